@@ -1,0 +1,1 @@
+"""Grammar correction, rephrasing, essay scoring and interview coverage for English text."""
