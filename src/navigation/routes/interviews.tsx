@@ -1,0 +1,6 @@
+export type InterviewsParamList = {
+  InterviewTutorial: {itemId: string};
+  InterviewReport: {attemptId: string};
+};
+
+export const interviewsScreens = <></>;

@@ -1,0 +1,5 @@
+export type MediaParamList = {
+  Clip: {itemId: string};
+};
+
+export const mediaScreens = <></>;

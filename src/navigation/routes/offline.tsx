@@ -1,0 +1,6 @@
+export type OfflineParamList = {
+  Storage: undefined;
+  UnsentWork: undefined;
+};
+
+export const offlineScreens = <></>;

@@ -1,0 +1,65 @@
+import {
+  brandColors,
+  darkColors,
+  darkTones,
+  heroColors,
+  lightColors,
+  lightTones,
+  type Colors,
+  type Tones,
+} from './colors';
+import {durations, opacities, radii, shadows, sizes, spacing} from './metrics';
+import {fonts, systemFonts, typography} from './typography';
+
+export type ColorScheme = 'light' | 'dark';
+
+/** `hero` is the navy gradient; `page` is every other background. */
+export type Surface = 'page' | 'hero';
+
+const sharedTokens = {
+  brandColors,
+  durations,
+  fonts,
+  opacities,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  systemFonts,
+  typography,
+};
+
+export type Theme = typeof sharedTokens & {
+  scheme: ColorScheme;
+  surface: Surface;
+  colors: Colors;
+  tones: Tones;
+  gradients: {hero: [string, string]; accent: [string, string]};
+};
+
+const lightTheme: Theme = {
+  ...sharedTokens,
+  scheme: 'light',
+  surface: 'page',
+  colors: lightColors,
+  tones: lightTones,
+  gradients: {hero: ['#2D3672', '#0D112B'], accent: [brandColors.lime, brandColors.brightLime]},
+};
+
+const darkTheme: Theme = {
+  ...lightTheme,
+  scheme: 'dark',
+  colors: darkColors,
+  tones: darkTones,
+  gradients: {...lightTheme.gradients, hero: ['#354088', '#1A2151']},
+};
+
+function createHeroTheme(pageTheme: Theme): Theme {
+  const colors = {...heroColors, overlay: pageTheme.colors.overlay};
+  return {...pageTheme, surface: 'hero', colors, tones: darkTones};
+}
+
+export const themes: Record<ColorScheme, Record<Surface, Theme>> = {
+  light: {page: lightTheme, hero: createHeroTheme(lightTheme)},
+  dark: {page: darkTheme, hero: createHeroTheme(darkTheme)},
+};
