@@ -1,0 +1,1 @@
+"""Speech recognition, forced alignment and speaking feedback."""
