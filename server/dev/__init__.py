@@ -1,0 +1,1 @@
+"""Development entry and stand-ins. The production package never imports this."""

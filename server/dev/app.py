@@ -1,0 +1,18 @@
+"""Development entry: local defaults and stand-ins for the outside services."""
+
+import os
+from pathlib import Path
+
+from speakbound.app import create_app
+from speakbound.config import SERVER_DIRECTORY, Config
+from speakbound.services import Services
+
+config = Config(
+    database_url=os.environ.get("DATABASE_URL", "postgresql://localhost/speakbound"),
+    redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379/0"),
+    redis_key_prefix=os.environ.get("REDIS_KEY_PREFIX", "speakbound:"),
+    secret_key="development-only-secret-key-of-speakbound",
+    media_directory=Path(os.environ.get("MEDIA_DIRECTORY", SERVER_DIRECTORY / "instance/media")),
+)
+app = create_app(config, Services())
+celery = app.extensions["celery"]

@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+dictionary_commands = AppGroup("dictionary")

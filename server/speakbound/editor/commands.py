@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+editor_commands = AppGroup("editor")

@@ -1,0 +1,1 @@
+"""Pure scoring code, with no Flask or SQLAlchemy import."""
