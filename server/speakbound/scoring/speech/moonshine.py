@@ -92,7 +92,8 @@ class MoonshineModel:
         inputs = {
             "input_ids": np.array([token_ids], dtype=np.int64),
             "encoder_hidden_states": states[np.newaxis],
-            "encoder_attention_mask": np.ones((1, len(states)), dtype=np.int64),
+            # No frame is padding, so one value is broadcast over all of them.
+            "encoder_attention_mask": np.ones((1, 1), dtype=np.int64),
             "use_cache_branch": np.array([is_cached]),
             **(attention_cache or dict.fromkeys(self._cache_names, EMPTY_CACHE)),
         }
