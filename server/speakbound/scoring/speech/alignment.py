@@ -31,11 +31,10 @@ HESITATION_CLASS_INDEX = len(PHONEME_CLASSES)
 
 @dataclass(frozen=True)
 class AlignmentCandidate:
-    """A token that the alignment includes at `entry_cost` or leaves out at `skip_cost`."""
+    """A token that the alignment may leave out at `skip_cost`."""
 
     token: TextToken
     skip_cost: float = REQUIRED_SKIP_COST
-    entry_cost: float = 0.0
 
 
 @dataclass(frozen=True)
@@ -108,7 +107,7 @@ def _build_chains(candidates: Sequence[AlignmentCandidate]) -> list[_Chain]:
     chains = _build_loops(0)
     for index, candidate in enumerate(candidates):
         chains += [
-            _Chain(index, index + 1, get_class_indexes(form.phonemes), candidate.entry_cost, form)
+            _Chain(index, index + 1, get_class_indexes(form.phonemes), form=form)
             for form in list_spoken_forms(candidate.token)
         ]
         chains += _build_loops(index + 1)

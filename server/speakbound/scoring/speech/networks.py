@@ -1,7 +1,9 @@
 """Fitted models, stored as JSON coefficients and evaluated with NumPy."""
 
 import json
-from dataclasses import dataclass, fields
+from collections.abc import Mapping
+from dataclasses import dataclass
+from enum import StrEnum, auto
 from functools import cache
 from pathlib import Path
 
@@ -11,6 +13,20 @@ from numpy.typing import ArrayLike
 from speakbound.scoring.speech.audio import FloatArray
 
 COEFFICIENTS_DIRECTORY = Path(__file__).parent / "coefficients"
+
+
+class NetworkName(StrEnum):
+    """The file stems in COEFFICIENTS_DIRECTORY."""
+
+    PHONEME_CLASSIFIER = auto()
+    SPEECH_DETECTOR = auto()
+    RECOGNITION_CONFIDENCE = auto()
+    TEXT_VERIFIER = auto()
+    DEVIATION_DETECTOR = auto()
+    PHONEME_SCORE = auto()
+    WORD_ERROR = auto()
+    KNOWN_TEXT_PRONUNCIATION = auto()
+    RECOGNIZED_TEXT_PRONUNCIATION = auto()
 
 
 @dataclass(frozen=True)
@@ -26,23 +42,17 @@ class DenseNetwork:
             values = np.maximum(values, 0) @ weights + biases
         return np.asarray(values[..., 0] if values.shape[-1] == 1 else values)
 
+    def predict_probability(self, features: ArrayLike) -> FloatArray:
+        """Apply the logistic function, in a form that cannot overflow."""
+        return np.asarray((1 + np.tanh(self.predict(features) / 2)) / 2)
 
-@dataclass(frozen=True)
-class ScoringNetworks:
-    """Each field is stored as COEFFICIENTS_DIRECTORY/<field name>.json."""
 
-    phoneme_classifier: DenseNetwork
-    phoneme_score: DenseNetwork
-    word_error: DenseNetwork
-    known_text_pronunciation: DenseNetwork
-    recognized_text_pronunciation: DenseNetwork
-    speech_detector: DenseNetwork
-    text_verifier: DenseNetwork
+Networks = Mapping[NetworkName, DenseNetwork]
 
 
 @cache
-def load_scoring_networks() -> ScoringNetworks:
-    return ScoringNetworks(*(_read_network(field.name) for field in fields(ScoringNetworks)))
+def load_networks() -> Networks:
+    return {name: _read_network(name) for name in NetworkName}
 
 
 def _read_network(name: str) -> DenseNetwork:
