@@ -3,6 +3,9 @@
 import os
 from pathlib import Path
 
+from flask_cors import CORS
+
+from dev.commands import dev_commands
 from speakbound.app import create_app
 from speakbound.config import SERVER_DIRECTORY, Config
 from speakbound.services import Services
@@ -15,4 +18,7 @@ config = Config(
     media_directory=Path(os.environ.get("MEDIA_DIRECTORY", SERVER_DIRECTORY / "instance/media")),
 )
 app = create_app(config, Services())
+app.cli.add_command(dev_commands)
+# The browser preview has its own origin. A phone needs no CORS, so production sends none.
+CORS(app, max_age=600)
 celery = app.extensions["celery"]

@@ -5,6 +5,7 @@ from flask_migrate import Migrate
 
 from speakbound import health
 from speakbound.accounts import routes as account_routes
+from speakbound.accounts.authentication import register_token_callbacks
 from speakbound.attempts import routes as attempt_routes
 from speakbound.authoring.commands import media_commands
 from speakbound.config import SERVER_DIRECTORY, Config
@@ -65,6 +66,7 @@ def create_app(config: Config, services: Services) -> Flask:
         SQLALCHEMY_DATABASE_URI=config.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
             "connect_args": {"options": "-c timezone=UTC"},
+            "hide_parameters": True,
             "pool_pre_ping": True,
         },
     )
@@ -72,6 +74,7 @@ def create_app(config: Config, services: Services) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     jwt.init_app(app)
+    register_token_callbacks(jwt)
     limiter.init_app(app)
     socketio.init_app(
         app,

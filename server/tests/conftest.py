@@ -10,7 +10,11 @@ from sqlalchemy import create_engine, make_url, text
 from speakbound.app import create_app
 from speakbound.config import Config
 from speakbound.database import db
+from speakbound.enums import Goal
 from speakbound.services import Services
+from tests.client import ApiClient
+from tests.factories.accounts import UserFactory
+from tests.factories.subscriptions import SubscriptionFactory
 
 
 @pytest.fixture(scope="session")
@@ -40,6 +44,7 @@ def config(database_url, tmp_path_factory):
 def migrated_app(config):
     app = create_app(config, Services())
     app.testing = True
+    app.test_client_class = ApiClient
     app.extensions["celery"].loader.import_default_modules()
     with app.app_context():
         flask_migrate.upgrade()
@@ -80,3 +85,23 @@ def run_jobs(app, enqueued_jobs):
         db.session.expire_all()
 
     return run_enqueued_jobs
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def create_client(app):
+    """Return a function that creates an account and a client signed in as its `user`."""
+
+    def create_signed_in_client(plan=None, is_editor=False, goal=Goal.IELTS):
+        user = UserFactory(profile__is_editor=is_editor, profile__goal=goal)
+        if plan is not None:
+            SubscriptionFactory(user_id=user.id, plan=plan)
+        client = app.test_client()
+        client.sign_in(user)
+        return client
+
+    return create_signed_in_client
