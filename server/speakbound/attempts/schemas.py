@@ -2,12 +2,28 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID
 
+from flask_smorest.fields import Upload
+from marshmallow import Schema
+from marshmallow.validate import Length, Range
+
 from speakbound.attempts.enums import AttemptMode, AttemptState
 from speakbound.content.documents.question import Solution
 from speakbound.content.documents.track import Track
 from speakbound.content.enums import ItemFormat, ItemKind
 from speakbound.enums import Goal, Section, TaskType
 from speakbound.media.schemas import MediaLink
+from speakbound.scoring.language.limits import MAX_TEXT_LENGTH
+
+MAX_RESPONSE_COUNT = 1000
+MAX_BLANK_COUNT = 40
+MAX_BLANK_LENGTH = 200
+MAX_REFERENCE_LENGTH = 3000
+NON_NEGATIVE = {"validate": Range(min=0)}
+
+
+def _validate_blank_texts(blank_texts: list[str]) -> None:
+    for blank_text in blank_texts:
+        Length(max=MAX_BLANK_LENGTH)(blank_text)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,17 +33,23 @@ class ResponseBody:
     id: UUID
     question_id: UUID
     # Counts the edits or recordings of this question. The highest wins, whatever the device clock.
-    version: int
+    version: int = field(metadata=NON_NEGATIVE)
     # Option indexes: the selection, the tile order, or one per blank with null for an empty one.
-    choice: list[int | None] | None = None
+    choice: list[int | None] | None = field(
+        default=None, metadata={"validate": Length(max=MAX_BLANK_COUNT)}
+    )
     # One per typed blank; for numeric entry the value, or the numerator and denominator.
-    blank_texts: list[str] | None = None
-    text: str | None = None
+    blank_texts: list[str] | None = field(
+        default=None, metadata={"validate": [Length(max=MAX_BLANK_COUNT), _validate_blank_texts]}
+    )
+    text: str | None = field(default=None, metadata={"validate": Length(max=MAX_TEXT_LENGTH)})
     has_recording: bool = False
     # Set when the learner chose to read this text aloud. Such a response counts in no score.
-    reference_text: str | None = None
+    reference_text: str | None = field(
+        default=None, metadata={"validate": Length(max=MAX_REFERENCE_LENGTH)}
+    )
     # Set when this answers the follow-up of the rubric criterion at that index.
-    follow_up_index: int | None = None
+    follow_up_index: int | None = field(default=None, metadata=NON_NEGATIVE)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -45,15 +67,29 @@ class AttemptUpload:
     revision_id: UUID
     mode: AttemptMode
     # Counts the changes to the attempt, so that a delayed request cannot restore an old position.
-    version: int
+    version: int = field(metadata=NON_NEGATIVE)
     started_at: datetime
     submitted_at: datetime | None = None
     # The device clock at sending, from which the server corrects the other instants.
     sent_at: datetime
     local_date: date
     position: AttemptPosition | None = None
-    # Any subset of the attempt's responses.
-    responses: list[ResponseBody] = field(default_factory=list)
+    # Any subset of the attempt's responses; all of them once `submitted_at` is set.
+    responses: list[ResponseBody] = field(
+        default_factory=list, metadata={"validate": Length(max=MAX_RESPONSE_COUNT)}
+    )
+
+
+class RecordingUploadSchema(Schema):
+    audio = Upload(required=True)
+
+
+@dataclass(frozen=True, kw_only=True)
+class AttemptQuery:
+    # The `nextCursor` of the previous page.
+    cursor: UUID | None = None
+    state: AttemptState | None = None
+    item_id: UUID | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -92,7 +128,7 @@ class AttemptSummary:
 @dataclass(frozen=True, kw_only=True)
 class AttemptPage:
     attempts: list[AttemptSummary]
-    next_cursor: str | None
+    next_cursor: UUID | None
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -101,6 +137,11 @@ class BestScore:
     score: ScaledScore | None
     correct_count: int | None
     mark_count: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class BestScoreList:
+    scores: list[BestScore]
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -25,7 +25,9 @@ class ItemSummary(ItemMetadata):
     goal: Goal | None
     published_at: datetime | None
     duration_seconds: int
+    # Counts question numbers, so a page with three marks is three questions.
     question_count: int
+    # The length of a library passage; for any other item, its cards or target words.
     word_count: int
     task_types: list[TaskType]
     thumbnail_url: str | None
@@ -53,6 +55,7 @@ class QuestionView(QuestionContent):
     id: UUID
     # A question with several marks takes the numbers from `first_number` on, within its section.
     first_number: int
+    # Zero for speaking and writing, which take one number.
     mark_count: int
     # The missing letters of each blank in Complete the Words.
     blank_lengths: list[int]

@@ -9,3 +9,8 @@ class MediaLink:
     url: str
     expires_at: datetime
     byte_count: int
+
+
+@dataclass(frozen=True, kw_only=True)
+class MediaQuery:
+    token: str
