@@ -1,7 +1,3 @@
-export const SECTIONS = ['listening', 'reading', 'speaking', 'writing', 'verbal', 'quant'] as const;
+import type {Schemas} from '../api/types';
 
-export type Section = (typeof SECTIONS)[number];
-
-export function isSection(value: string | null | undefined): value is Section {
-  return SECTIONS.some(section => section === value);
-}
+export type Section = NonNullable<Schemas['ItemSummary']['section']>;

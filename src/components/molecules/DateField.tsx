@@ -1,0 +1,61 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../services/ServicesContext';
+import {useTheme} from '../../theme/useTheme';
+import {formatDate, formatTime} from '../../utils/formatDate';
+import type {FieldProps} from './FieldFrame';
+import {PickerField} from './PickerField';
+
+type DateFieldProps = FieldProps & {
+  mode?: 'date' | 'time';
+  value: Date | null;
+  placeholder?: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+  /** Adds a button that clears the value. */
+  onClear?: () => void;
+};
+
+export function DateField({
+  mode = 'date',
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const {DatePickerView} = useServices();
+  const {scheme} = useTheme();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const formatValue = mode === 'date' ? formatDate : formatTime;
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        icon={mode === 'date' ? Calendar : Clock}
+        valueText={value ? formatValue(value) : undefined}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <DatePickerView
+        isVisible={isPickerVisible}
+        mode={mode}
+        value={value ?? minimumDate ?? new Date()}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        isDark={scheme === 'dark'}
+        confirmLabel={t('actions.confirm')}
+        cancelLabel={t('actions.cancel')}
+        onConfirm={date => {
+          setIsPickerVisible(false);
+          onChange(date);
+        }}
+        onCancel={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+
+import {Card} from '../atoms/Card';
+import {Icon} from '../atoms/Icon';
+import {Column} from '../atoms/Layout';
+import {ListRow} from '../molecules/ListRow';
+import type {SelectProps} from '../molecules/selectOption';
+import {BottomSheet} from './BottomSheet';
+
+type OptionSheetProps<Value> = SelectProps<Value> & {isVisible: boolean; onClose: () => void};
+
+/** A single-choice list in a bottom sheet that closes on selection. */
+export function OptionSheet<Value>({
+  isVisible,
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>): ReactElement {
+  return (
+    <BottomSheet isVisible={isVisible} title={label} onClose={onClose}>
+      <Column role="radiogroup" aria-label={label} gap="sm">
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Card
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isSelected}
+              variant={isSelected ? 'selected' : 'default'}
+              padding="none"
+              onPress={() => {
+                onClose();
+                onChange(option.value);
+              }}
+            >
+              <ListRow
+                title={option.label}
+                subtitle={option.description}
+                leading={option.icon && <Icon icon={option.icon} />}
+                trailing={
+                  <Icon
+                    icon={isSelected ? CircleCheck : Circle}
+                    color={isSelected ? 'text' : 'borderStrong'}
+                  />
+                }
+              />
+            </Card>
+          );
+        })}
+      </Column>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,4 @@
+/** "Topical · 8 min", omitting each absent part. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
