@@ -13,6 +13,8 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Shares the width of its row in place of having fixed padding. */
+  isFlexible?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   'aria-label'?: string;
@@ -24,6 +26,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isDisabled = false,
+  isFlexible = false,
   icon,
   trailingIcon,
   'aria-label': accessibleName,
@@ -39,11 +42,18 @@ export function Chip({
       onPress={() => onPress()}
       style={({pressed}) => [
         styles.target,
+        isFlexible && styles.flexibleTarget,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
     >
-      <View style={[styles.capsule, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.capsule,
+          isFlexible && styles.flexibleCapsule,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon icon={icon} size={sizes.iconSmall} color={color} />}
         <Text variant="labelSmall" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -75,6 +85,8 @@ const useStyles = createStyles(({colors, opacities, radii}) => ({
     borderRadius: radii.capsule,
     backgroundColor: colors.surface,
   },
+  flexibleTarget: {flexGrow: 1},
+  flexibleCapsule: {paddingHorizontal: 2},
   selected: {borderColor: colors.inverse, backgroundColor: colors.inverse},
   label: {flexShrink: 1},
 }));

@@ -1,0 +1,64 @@
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePlayback} from '../../hooks/usePlayback';
+import {useStoreValue} from '../../hooks/useStoreValue';
+import {useToast} from '../../hooks/useToast';
+import {Button, type ButtonProps} from '../atoms/Button';
+import {IconButton} from '../atoms/IconButton';
+import {PlaybackView} from './PlaybackView';
+
+type PlayButtonProps = Pick<ButtonProps, 'variant' | 'size'> & {
+  uri: string | null | undefined;
+  /** The accessible name. */
+  label: string;
+  /** Visible text. Without it the button is a round icon. */
+  text?: string;
+  range?: {startMs: number; endMs: number};
+  onEnd?: () => void;
+};
+
+/** Plays a short recording, or a range of one, from its start on each press. */
+export function PlayButton({
+  uri,
+  label,
+  text,
+  range,
+  variant = 'secondary',
+  size = 'small',
+  onEnd,
+}: PlayButtonProps): ReactElement {
+  const {t} = useTranslation('audio');
+  const showToast = useToast();
+  const playback = usePlayback({uri, onEnd});
+  const isPlaying = useStoreValue(playback, state => state.isPlaying);
+  const hasError = useStoreValue(playback, state => state.hasError);
+
+  useEffect(() => {
+    if (hasError) {
+      showToast(t('player.failed'), 'error');
+    }
+  }, [hasError, showToast, t]);
+
+  const accessibleName = isPlaying ? t('player.stop') : label;
+  const buttonProps = {
+    icon: isPlaying ? Square : Play,
+    variant: isPlaying ? 'soft' : variant,
+    isDisabled: !uri,
+    onPress: isPlaying
+      ? playback.pause
+      : () => playback.playRange(range?.startMs ?? 0, range?.endMs),
+  };
+  return (
+    <>
+      {text === undefined ? (
+        <IconButton {...buttonProps} label={accessibleName} />
+      ) : (
+        <Button {...buttonProps} label={text} aria-label={accessibleName} size={size} />
+      )}
+      <PlaybackView playback={playback} isLazy />
+    </>
+  );
+}

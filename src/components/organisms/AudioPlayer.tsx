@@ -1,0 +1,165 @@
+import Captions from 'lucide-react-native/icons/captions';
+import Check from 'lucide-react-native/icons/check';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+
+import type {Playback} from '../../audio/Playback';
+import type {ScriptLine} from '../../audio/scriptLines';
+import {useCountdown} from '../../hooks/useCountdown';
+import {useStoreValue} from '../../hooks/useStoreValue';
+import {useWindowClass} from '../../hooks/useWindowClass';
+import {createStyles} from '../../theme/createStyles';
+import {formatTimer} from '../../utils/formatDuration';
+import {Button} from '../atoms/Button';
+import {HeroCard} from '../atoms/HeroCard';
+import {Icon} from '../atoms/Icon';
+import {IconButton} from '../atoms/IconButton';
+import {Column, Row} from '../atoms/Layout';
+import {Text} from '../atoms/Text';
+import {PlaybackRates} from '../molecules/PlaybackRates';
+import {PlaybackTime} from '../molecules/PlaybackTime';
+import {PlaybackToggle} from '../molecules/PlaybackToggle';
+import {PlaybackView} from '../molecules/PlaybackView';
+import {PlaybackWaveform} from '../molecules/PlaybackWaveform';
+import {ScriptView} from './ScriptView';
+
+const SCRIPT_WINDOW_FRACTION = 0.19;
+
+type AudioPlayerProps = {
+  playback: Playback;
+  track: {lines?: readonly ScriptLine[]; waveform?: readonly number[]};
+  /** The script's initial state. `fill` is expanded and takes the parent's remaining height. */
+  script?: 'collapsed' | 'expanded' | 'fill' | 'none';
+  /** Mock mode: the track plays once at 1×, with no pause, seek or script. */
+  isRestricted?: boolean;
+  /** In mock mode, playback starts by itself at this time, in epoch milliseconds. */
+  startDeadline?: number | null;
+};
+
+export function AudioPlayer({
+  playback,
+  track,
+  script = 'collapsed',
+  isRestricted = false,
+  startDeadline = null,
+}: AudioPlayerProps): ReactElement {
+  const {t} = useTranslation('audio');
+  const {height} = useWindowDimensions();
+  const styles = useStyles();
+  const hasError = useStoreValue(playback, state => state.hasError);
+  const [isScriptVisible, setIsScriptVisible] = useState(
+    script === 'expanded' || script === 'fill',
+  );
+  const {lines = [], waveform} = track;
+  const hasScript = !isRestricted && script !== 'none' && lines.length > 0;
+  return (
+    <Column gap="md" flex={script === 'fill' ? 1 : undefined}>
+      <HeroCard gap="xs" style={styles.card}>
+        <Row gap="md">
+          {isRestricted ? (
+            <RestrictedControl playback={playback} />
+          ) : (
+            <PlaybackToggle playback={playback} />
+          )}
+          <PlaybackWaveform playback={playback} waveform={waveform} isSeekable={!isRestricted} />
+          <PlaybackTime playback={playback} />
+        </Row>
+        {hasError && (
+          <Text role="alert" variant="caption" color="error">
+            {t('player.failed')}
+          </Text>
+        )}
+        {isRestricted ? (
+          <RestrictedStatus playback={playback} startDeadline={startDeadline} />
+        ) : (
+          <Row gap="xs" wrap>
+            <PlaybackRates playback={playback} />
+            {hasScript && (
+              <ScriptToggle isExpanded={isScriptVisible} onChange={setIsScriptVisible} />
+            )}
+          </Row>
+        )}
+        <PlaybackView playback={playback} />
+      </HeroCard>
+      {hasScript && isScriptVisible && (
+        <ScriptView
+          playback={playback}
+          lines={lines}
+          style={script !== 'fill' && {maxHeight: height * SCRIPT_WINDOW_FRACTION}}
+        />
+      )}
+    </Column>
+  );
+}
+
+function ScriptToggle({
+  isExpanded,
+  onChange,
+}: {
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}) {
+  const {t} = useTranslation('audio');
+  const {isNarrow} = useWindowClass();
+  const props = {
+    label: t('player.script'),
+    icon: Captions,
+    variant: isExpanded ? 'soft' : 'secondary',
+    'aria-expanded': isExpanded,
+    onPress: () => onChange(!isExpanded),
+  } as const;
+  return isNarrow ? <IconButton {...props} /> : <Button {...props} size="small" />;
+}
+
+/** Offers Play before the track starts or after an interruption, and never Pause or replay. */
+function RestrictedControl({playback}: {playback: Playback}) {
+  const styles = useStyles();
+  const isPlaying = useStoreValue(playback, state => state.isPlaying);
+  const hasEnded = useStoreValue(playback, state => state.hasEnded);
+  if (!isPlaying && !hasEnded) {
+    return <PlaybackToggle playback={playback} />;
+  }
+  return (
+    <View style={styles.indicator}>
+      <Icon icon={hasEnded ? Check : Volume2} color="accentText" />
+    </View>
+  );
+}
+
+function RestrictedStatus({
+  playback,
+  startDeadline,
+}: {
+  playback: Playback;
+  startDeadline: number | null;
+}) {
+  const {t} = useTranslation('audio');
+  const hasStarted = useStoreValue(playback, state => state.hasStarted);
+  const hasEnded = useStoreValue(playback, state => state.hasEnded);
+  const hasSource = useStoreValue(playback, state => state.uri !== null);
+  const remainingSeconds = useCountdown(
+    hasSource && !hasStarted ? startDeadline : null,
+    playback.play,
+  );
+  return (
+    <Text variant="caption" color="textSecondary">
+      {remainingSeconds > 0
+        ? t('player.startsIn', {time: formatTimer(remainingSeconds)})
+        : t(hasEnded ? 'player.finished' : 'player.playsOnce')}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
+  card: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.surface,
+  },
+}));
