@@ -2,8 +2,9 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ForeignKey, Index, Text, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from speakbound.attempts.models import Response
 from speakbound.database import Base
 from speakbound.evaluations.enums import EvaluationStatus, TranscriptCorrectionStatus
 from speakbound.scoring.speech.results import UnscorableReason
@@ -26,6 +27,7 @@ class Evaluation(Base):
         ForeignKey("responses.id", ondelete="CASCADE"), primary_key=True
     )
     status: Mapped[EvaluationStatus] = mapped_column(default=EvaluationStatus.PENDING)
+    requested_at: Mapped[datetime]
     finished_at: Mapped[datetime | None]
 
     # Set while a job is queued or running. After this instant the job counts as lost.
@@ -46,5 +48,7 @@ class Evaluation(Base):
     accuracy: Mapped[int | None]
     fluency: Mapped[int | None]
     flagged_words: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
-    # The value that counts in the attempt's score. A transcript correction leaves it in a mock.
+    # In a mock, a transcript correction does not change this value.
     band_or_score: Mapped[float | None]
+
+    response: Mapped[Response] = relationship()

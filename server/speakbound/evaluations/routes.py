@@ -1,3 +1,43 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from flask_jwt_extended import get_jwt_identity, jwt_required
 from flask_smorest import Blueprint
 
-blueprint = Blueprint("evaluations", __name__)
+from speakbound.accounts.authentication import get_current_user
+from speakbound.evaluations import service
+from speakbound.evaluations.schemas import EvaluationView, TranscriptCorrection
+from speakbound.extensions import limiter
+from speakbound.serialization import get_schema
+
+blueprint = Blueprint("evaluations", __name__, url_prefix="/evals")
+
+# Each of these requests costs seconds of worker time.
+limit_rescoring = limiter.shared_limit("20/minute", scope="rescoring", key_func=get_jwt_identity)
+
+
+@blueprint.get("/<uuid:response_id>")
+@jwt_required()
+@blueprint.response(HTTPStatus.OK, get_schema(EvaluationView))
+def get_evaluation(response_id: UUID) -> EvaluationView:
+    """Get the feedback on a recording or an essay."""
+    return service.get_evaluation(get_current_user(), response_id)
+
+
+@blueprint.post("/<uuid:response_id>/retry")
+@jwt_required()
+@limit_rescoring
+@blueprint.response(HTTPStatus.OK, get_schema(EvaluationView))
+def retry_evaluation(response_id: UUID) -> EvaluationView:
+    """Run a failed evaluation again."""
+    return service.retry_evaluation(get_current_user(), response_id)
+
+
+@blueprint.put("/<uuid:response_id>/transcript")
+@jwt_required()
+@limit_rescoring
+@blueprint.arguments(get_schema(TranscriptCorrection))
+@blueprint.response(HTTPStatus.OK, get_schema(EvaluationView))
+def correct_transcript(body: TranscriptCorrection, response_id: UUID) -> EvaluationView:
+    """Score a recording again on the transcript that the learner confirmed."""
+    return service.correct_transcript(get_current_user(), response_id, body.transcript)
