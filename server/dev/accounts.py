@@ -2,10 +2,11 @@
 
 import json
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 from werkzeug.security import generate_password_hash
 
+from dev.fakes import DURATIONS_BY_PLAN, create_receipt
 from speakbound.accounts.users import create_user, find_user_by_email
 from speakbound.config import SERVER_DIRECTORY
 from speakbound.database import db
@@ -15,7 +16,6 @@ from speakbound.subscriptions.enums import Store, SubscriptionStatus
 from speakbound.subscriptions.models import Subscription
 
 ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev/accounts.json"
-SUBSCRIPTION_DURATION = timedelta(days=365)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -47,10 +47,10 @@ def _create_account(account: SeedAccount) -> None:
             Subscription(
                 user_id=user.id,
                 store=Store.APP_STORE,
-                store_tx_id=f"sandbox:{account.plan}:{user.id}:{int(now.timestamp() * 1000)}",
+                store_tx_id=create_receipt(account.plan, user.id, now),
                 plan=account.plan,
                 status=SubscriptionStatus.ACTIVE,
                 started_at=now,
-                expires_at=now + SUBSCRIPTION_DURATION,
+                expires_at=now + DURATIONS_BY_PLAN[account.plan],
             )
         )

@@ -4,6 +4,7 @@ from flask import Flask
 from flask_migrate import Migrate
 
 from speakbound import health
+from speakbound.accounts import deletion_page
 from speakbound.accounts import routes as account_routes
 from speakbound.accounts.authentication import register_token_callbacks
 from speakbound.attempts import routes as attempt_routes
@@ -19,6 +20,7 @@ from speakbound.editor.commands import editor_commands
 from speakbound.errors import register_error_handlers
 from speakbound.evaluations import routes as evaluation_routes
 from speakbound.evaluations.commands import speaking_commands, writing_commands
+from speakbound.evaluations.events import register_socket_handlers
 from speakbound.extensions import jwt, limiter, socketio
 from speakbound.jobs import create_celery
 from speakbound.media import routes as media_routes
@@ -59,6 +61,7 @@ def create_app(config: Config, services: Services) -> Flask:
     app.extensions.update(config=config, services=services)
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
+        RATELIMIT_HEADERS_ENABLED=True,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_KEY_PREFIX=config.redis_key_prefix,
         RATELIMIT_STORAGE_URI=config.redis_url,
@@ -84,11 +87,13 @@ def create_app(config: Config, services: Services) -> Flask:
         cors_allowed_origins="*",
         message_queue=config.redis_url,
     )
+    register_socket_handlers(socketio)
     create_celery(app, config)
 
     api = create_api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    app.register_blueprint(deletion_page.blueprint)
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
     register_error_handlers(app)

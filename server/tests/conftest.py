@@ -1,20 +1,23 @@
 """Each test process gets its own database, built by the migrations, and its own Redis keys."""
 
 import os
+from dataclasses import replace
 from uuid import uuid4
 
 import flask_migrate
 import pytest
+import responses
 from sqlalchemy import create_engine, make_url, text
 
+from dev.fakes import create_fake_services
 from speakbound.app import create_app
 from speakbound.config import Config
 from speakbound.database import db
 from speakbound.enums import Goal
-from speakbound.services import Services
 from tests.client import ApiClient
 from tests.factories.accounts import UserFactory
 from tests.factories.subscriptions import SubscriptionFactory
+from tests.mailer import RecordingMailer
 
 
 @pytest.fixture(scope="session")
@@ -42,7 +45,7 @@ def config(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def migrated_app(config):
-    app = create_app(config, Services())
+    app = create_app(config, create_fake_services(RecordingMailer()))
     app.testing = True
     app.test_client_class = ApiClient
     app.extensions["celery"].loader.import_default_modules()
@@ -105,3 +108,28 @@ def create_client(app):
         return client
 
     return create_signed_in_client
+
+
+@pytest.fixture
+def replace_services(app, monkeypatch):
+    """Return a function that replaces fields of the app's `Services` until the test ends."""
+
+    def replace_fields(**services):
+        replaced = replace(app.extensions["services"], **services)
+        monkeypatch.setitem(app.extensions, "services", replaced)
+
+    return replace_fields
+
+
+@pytest.fixture
+def mailer(replace_services):
+    recording_mailer = RecordingMailer()
+    replace_services(mailer=recording_mailer)
+    return recording_mailer
+
+
+@pytest.fixture
+def http_mock():
+    """Intercepts every call made with `requests`. An unregistered URL raises ConnectionError."""
+    with responses.RequestsMock(assert_all_requests_are_fired=False) as mock:
+        yield mock

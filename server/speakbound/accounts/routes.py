@@ -3,10 +3,23 @@ from http import HTTPStatus
 from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 
-from speakbound.accounts import passwords, profiles, sessions
+from speakbound.accounts import (
+    codes,
+    deletion,
+    identities,
+    passwords,
+    profiles,
+    rate_limits,
+    sessions,
+)
 from speakbound.accounts.authentication import get_current_session_id, get_current_user
+from speakbound.accounts.enums import CodePurpose
 from speakbound.accounts.schemas import (
+    CodeRequest,
     LoginRequest,
+    PasswordChange,
+    PasswordReset,
+    PlatformSignInRequest,
     ProfileUpdate,
     ProfileView,
     SessionTokens,
@@ -18,6 +31,7 @@ blueprint = Blueprint("accounts", __name__)
 
 
 @blueprint.post("/auth/signup")
+@rate_limits.limit_by_address
 @blueprint.arguments(get_schema(SignUpRequest))
 @blueprint.response(HTTPStatus.CREATED, get_schema(SessionTokens))
 @blueprint.doc(security=[])
@@ -27,12 +41,25 @@ def sign_up(body: SignUpRequest) -> SessionTokens:
 
 
 @blueprint.post("/auth/login")
+@rate_limits.limit_by_address
+@rate_limits.limit_login_failures_by_email
+@rate_limits.limit_login_failures_by_email_and_address
 @blueprint.arguments(get_schema(LoginRequest))
 @blueprint.response(HTTPStatus.OK, get_schema(SessionTokens))
 @blueprint.doc(security=[])
 def log_in(body: LoginRequest) -> SessionTokens:
     """Sign in with a password."""
     return passwords.log_in(body)
+
+
+@blueprint.post("/auth/platform")
+@rate_limits.limit_by_address
+@blueprint.arguments(get_schema(PlatformSignInRequest))
+@blueprint.response(HTTPStatus.OK, get_schema(SessionTokens))
+@blueprint.doc(security=[])
+def sign_in_with_platform(body: PlatformSignInRequest) -> SessionTokens:
+    """Sign in with an Apple or Google identity token, creating the account if needed."""
+    return identities.sign_in_with_identity(body)
 
 
 @blueprint.post("/auth/refresh")
@@ -49,6 +76,45 @@ def refresh_tokens() -> SessionTokens:
 def log_out() -> None:
     """Revoke the tokens of this sign-in."""
     sessions.revoke_session(get_current_session_id())
+
+
+@blueprint.post("/auth/password-reset")
+@rate_limits.limit_by_address
+@rate_limits.limit_code_requests
+@blueprint.arguments(get_schema(CodeRequest))
+@blueprint.response(HTTPStatus.ACCEPTED)
+@blueprint.doc(security=[])
+def request_password_reset(body: CodeRequest) -> None:
+    """Mail a reset code. The response is the same whether or not the account exists."""
+    codes.request_code(body.email, CodePurpose.PASSWORD_RESET)
+
+
+@blueprint.post("/auth/password-reset/confirm")
+@rate_limits.limit_by_address
+@blueprint.arguments(get_schema(PasswordReset))
+@blueprint.response(HTTPStatus.OK, get_schema(SessionTokens))
+@blueprint.doc(security=[])
+def reset_password(body: PasswordReset) -> SessionTokens:
+    """Set a password with a mailed code, revoke every sign-in and start a new one."""
+    return passwords.reset_password(body)
+
+
+@blueprint.put("/account/password")
+@jwt_required()
+@rate_limits.limit_password_changes
+@blueprint.arguments(get_schema(PasswordChange))
+@blueprint.response(HTTPStatus.NO_CONTENT)
+def change_password(body: PasswordChange) -> None:
+    """Change the password and revoke every other sign-in."""
+    passwords.change_password(get_current_user(), get_current_session_id(), body)
+
+
+@blueprint.delete("/account")
+@jwt_required()
+@blueprint.response(HTTPStatus.ACCEPTED)
+def delete_account() -> None:
+    """End every sign-in now and remove the caller's data in the background."""
+    deletion.delete_account(get_current_user())
 
 
 @blueprint.get("/profile")

@@ -1,7 +1,7 @@
 from dataclasses import dataclass, field
 from datetime import datetime
 
-from marshmallow import validate
+from marshmallow import EXCLUDE, validate
 
 from speakbound.enums import Plan
 from speakbound.subscriptions.enums import AccessLevel, Store, SubscriptionStatus
@@ -24,3 +24,28 @@ class SubscriptionView:
     store: Store | None = None
     expires_at: datetime | None = None
     is_auto_renewing: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
+class AppStoreNotification:
+    signed_payload: str
+
+    class Meta:
+        unknown = EXCLUDE
+
+
+@dataclass(frozen=True, kw_only=True)
+class PubSubMessage:
+    # A real-time developer notification, as JSON in Base64.
+    data: str
+
+    class Meta:
+        unknown = EXCLUDE
+
+
+@dataclass(frozen=True, kw_only=True)
+class GooglePlayNotification:
+    message: PubSubMessage
+
+    class Meta:
+        unknown = EXCLUDE

@@ -1,0 +1,1 @@
+"""Verifiers of Apple and Google identity tokens, behind one interface."""

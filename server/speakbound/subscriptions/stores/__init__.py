@@ -1,0 +1,1 @@
+"""Clients of the App Store and Google Play, behind one interface."""
