@@ -1,6 +1,7 @@
 import {type ComponentType, createContext, useContext} from 'react';
 
 import type {AudioRecorder} from './AudioRecorder';
+import type {Billing} from './Billing';
 import type {CrashReporter} from './CrashReporter';
 import type {DatePickerViewProps} from './DatePickerView';
 import type {FilePicker} from './FilePicker';
@@ -10,6 +11,7 @@ import type {KeyValueStore} from './KeyValueStore';
 import type {MicrophonePermission} from './MicrophonePermission';
 import type {NetworkMonitor} from './NetworkMonitor';
 import type {PagerViewProps} from './PagerView';
+import type {PlatformSignIn} from './PlatformSignIn';
 import type {ReminderScheduler} from './ReminderScheduler';
 import type {ScreenWakeLock} from './ScreenWakeLock';
 import type {SecureStore} from './SecureStore';
@@ -21,12 +23,14 @@ import type {VideoViewProps} from './VideoView';
 export interface Services {
   apiBaseUrl: string;
   audioRecorder: AudioRecorder;
+  billing: Billing;
   crashReporter: CrashReporter;
   filePicker: FilePicker;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   microphonePermission: MicrophonePermission;
   networkMonitor: NetworkMonitor;
+  platformSignIn: PlatformSignIn;
   reminderScheduler: ReminderScheduler;
   screenWakeLock: ScreenWakeLock;
   secureStore: SecureStore;

@@ -1,6 +1,6 @@
 import {v4} from 'uuid';
 
-/** Returns a random UUID. On a phone, the entry file installs `crypto.getRandomValues`. */
+/** Returns a random UUID. */
 export function createId(): string {
   return v4();
 }

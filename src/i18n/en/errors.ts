@@ -7,6 +7,8 @@ export const errors = {
   internal_server_error: '$t(errors:server_error)',
   service_unavailable: '$t(errors:server_error)',
   storage_full: 'Your phone is out of space. Free some up and try again.',
+  download_failed: 'The download didn’t finish. Check your connection and try again.',
+  recording_missing: 'This recording is no longer on your phone.',
   invalid_input: 'Some of that doesn’t look right. Check it and try again.',
   not_found: 'This is no longer available.',
   forbidden: 'Your account can’t do this.',

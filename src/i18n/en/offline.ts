@@ -1,1 +1,50 @@
-export const offline = {} as const;
+export const offline = {
+  writeFailed: 'Your phone couldn’t save your latest work. Free up space before you close the app.',
+  download: {
+    start: 'Download · {{size}}',
+    update: 'Update download · {{size}}',
+    inProgress: 'Downloading',
+    progress: '{{received}} of {{total}}',
+    cancel: 'Cancel download',
+    ready: 'Downloaded',
+    readyDetail: 'Works offline · {{size}}',
+    remove: 'Remove download',
+    removeItem: 'Remove {{title}}',
+    removeTitle_one: 'Remove this download?',
+    removeTitle_other: 'Remove {{count}} downloads?',
+    removeMessage: 'This frees {{size}}. Your answers, scores and card progress stay.',
+  },
+  storage: {
+    title: 'Storage',
+    summary_one: 'in {{count}} download',
+    summary_other: 'in {{count}} downloads',
+    freeSpace: '{{size}} free on this phone',
+    downloads: 'Downloads',
+    removeAll: 'Remove all',
+    empty: {
+      title: 'No downloads yet',
+      message:
+        'Download a test, tutorial or deck to study on a train, a plane or anywhere without a signal.',
+      action: 'Find a test',
+    },
+  },
+  unsent: {
+    title: 'Unsent work',
+    offline: 'This is saved on your phone. It will be sent as soon as you’re back online.',
+    online: 'This is saved on your phone and stays here until it has arrived.',
+    kinds: {
+      attempt_one: 'Answers',
+      attempt_other: 'Answers',
+      recording_one: '{{count}} recording',
+      recording_other: '{{count}} recordings',
+    },
+    status: {waiting: 'Waiting', sending: 'Sending', retrying: 'Retrying', refused: 'Not accepted'},
+    discardTitle: 'Discard this work?',
+    discardMessage: 'What wasn’t accepted will never be sent or scored. This can’t be undone.',
+    empty: {
+      title: 'Everything is sent',
+      message: 'Answers and recordings that you make offline wait here until you reconnect.',
+    },
+  },
+  size: {kilobytes: '{{value}} KB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB'},
+} as const;

@@ -1,0 +1,42 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useToast} from '../../hooks/useToast';
+import {getErrorMessage} from '../../i18n/errorMessages';
+import {type Download, sumDownloadBytes} from '../../store/downloadsSlice';
+import {useAppDispatch} from '../../store/hooks';
+import {deleteDownload} from '../../sync/downloads';
+import {formatByteCount} from '../../utils/formatByteCount';
+import {Dialog} from './Dialog';
+
+type RemoveDownloadsDialogProps = {downloads: Download[]; onClose: () => void};
+
+export function RemoveDownloadsDialog({
+  downloads,
+  onClose,
+}: RemoveDownloadsDialogProps): ReactElement {
+  const {t} = useTranslation(['offline', 'common']);
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+
+  function removeDownloads() {
+    onClose();
+    Promise.all(downloads.map(({itemId}) => dispatch(deleteDownload(itemId)))).catch(error =>
+      showToast(getErrorMessage(error), 'error'),
+    );
+  }
+
+  return (
+    <Dialog
+      isVisible
+      icon={Trash}
+      title={t('download.removeTitle', {count: downloads.length})}
+      message={t('download.removeMessage', {size: formatByteCount(sumDownloadBytes(downloads))})}
+      confirmLabel={t('common:actions.remove')}
+      isDestructive
+      onConfirm={removeDownloads}
+      onCancel={onClose}
+    />
+  );
+}

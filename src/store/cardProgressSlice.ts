@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const cardProgressSlice = createSlice({
+  name: 'cardProgress',
+  initialState: {},
+  reducers: {},
+});

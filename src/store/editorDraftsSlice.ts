@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const editorDraftsSlice = createSlice({
+  name: 'editorDrafts',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const savedWordsSlice = createSlice({name: 'savedWords', initialState: {}, reducers: {}});

@@ -1,0 +1,8 @@
+import type {SyncEntryKind} from '../store/syncQueueSlice';
+import {sendAttempt, sendRecording} from './attemptSenders';
+import type {Sender} from './SyncContext';
+
+export const SENDERS: Record<SyncEntryKind, Sender> = {
+  attempt: sendAttempt,
+  recording: sendRecording,
+};
