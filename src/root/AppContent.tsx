@@ -1,0 +1,44 @@
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useProfile} from '../api/profile';
+import {OfflineBanner} from '../components/organisms/OfflineBanner';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {useToast} from '../hooks/useToast';
+import {RootNavigator} from '../navigation/RootNavigator';
+import {useAppSelector} from '../store/hooks';
+import {selectIsSignedIn} from '../store/sessionSlice';
+import {selectHasWriteFailed} from '../store/storageStatusSlice';
+import {StartupView} from './StartupView';
+import {useSync} from './useSync';
+
+export function AppContent(): ReactElement {
+  const isOnline = useIsOnline();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  useWriteFailureToast();
+  return (
+    <OfflineBanner isOffline={!isOnline}>
+      {isSignedIn ? <SignedInContent /> : <RootNavigator flow="signedOut" />}
+    </OfflineBanner>
+  );
+}
+
+function SignedInContent() {
+  const {data: profile, error, refetch} = useProfile();
+  useSync();
+  if (profile === undefined) {
+    return <StartupView error={error} onRetry={refetch} />;
+  }
+  return <RootNavigator flow={profile.goal === null ? 'onboarding' : 'app'} />;
+}
+
+function useWriteFailureToast(): void {
+  const {t} = useTranslation('offline');
+  const showToast = useToast();
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  useEffect(() => {
+    if (hasWriteFailed) {
+      showToast(t('writeFailed'), 'error');
+    }
+  }, [hasWriteFailed, showToast, t]);
+}
