@@ -25,17 +25,20 @@ export type PlaybackState = {
 
 type PlaybackOptions = Pick<PlaybackState, 'uri' | 'positionMs' | 'durationMs'> & {
   onEnd: () => void;
+  /** Called when `play` follows an error, so that the owner can renew the URI. */
+  onRetry: () => void;
 };
 
 /** The state and controls of one track. It outlives its player, which `PlaybackView` mounts. */
 export class Playback extends ExternalStore<PlaybackState> {
   private readonly device: AudioDevice;
   private readonly onEnd: () => void;
+  private readonly onRetry: () => void;
   private player: VideoHandle | null = null;
   private rangeEndMs: number | null = null;
   private positionBeforeSeekMs: number | null = null;
 
-  constructor(device: AudioDevice, {onEnd, ...initialState}: PlaybackOptions) {
+  constructor(device: AudioDevice, {onEnd, onRetry, ...initialState}: PlaybackOptions) {
     super({
       ...initialState,
       rate: 1,
@@ -48,6 +51,7 @@ export class Playback extends ExternalStore<PlaybackState> {
     });
     this.device = device;
     this.onEnd = onEnd;
+    this.onRetry = onRetry;
   }
 
   play = (): void => {
@@ -56,6 +60,9 @@ export class Playback extends ExternalStore<PlaybackState> {
     }
     if (this.getState().hasEnded) {
       this.seekTo(0);
+    }
+    if (this.getState().hasError) {
+      this.onRetry();
     }
     this.setState({isPlaying: true, hasStarted: true, hasError: false});
   };

@@ -3,9 +3,10 @@ import {useEffect, useState} from 'react';
 import {Playback} from '../audio/Playback';
 import {useAudioDevice} from './useAudioDevice';
 import {useLatestCallback} from './useLatestCallback';
+import type {MediaUri} from './useMediaUri';
 import {useScreenBlur} from './useScreenBlur';
 
-type UsePlaybackOptions = {
+export type UsePlaybackOptions = Partial<Omit<MediaUri, 'uri'>> & {
   /** Absent while the address is being resolved. */
   uri: string | null | undefined;
   /** Shown until the player reports the duration. */
@@ -21,6 +22,8 @@ type UsePlaybackOptions = {
  */
 export function usePlayback({
   uri = null,
+  error,
+  retry,
   durationMs,
   initialPositionMs = 0,
   autoPlay = false,
@@ -28,6 +31,7 @@ export function usePlayback({
 }: UsePlaybackOptions): Playback {
   const device = useAudioDevice();
   const handleEnd = useLatestCallback(() => onEnd?.());
+  const handleRetry = useLatestCallback(() => retry?.());
   // The query holds only the signature, which changes whenever a link is fetched again.
   const trackId = uri?.split('?')[0];
 
@@ -37,16 +41,17 @@ export function usePlayback({
       durationMs: durationMs ?? 0,
       positionMs: initialPositionMs,
       onEnd: handleEnd,
+      onRetry: handleRetry,
     };
     return {id: trackId, playback: new Playback(device, options)};
   }
 
   const [track, setTrack] = useState(createTrack);
-  if (track.id !== trackId) {
+  if (trackId !== undefined && trackId !== track.id) {
     setTrack(createTrack());
   }
   const {playback} = track;
-  const shouldStart = autoPlay && uri !== null;
+  const shouldStart = autoPlay && track.id !== undefined;
 
   useEffect(() => playback.setUri(uri), [playback, uri]);
   useEffect(() => {
@@ -54,6 +59,11 @@ export function usePlayback({
       playback.play();
     }
   }, [playback, shouldStart]);
+  useEffect(() => {
+    if (error) {
+      playback.handleError();
+    }
+  }, [playback, error]);
   useScreenBlur(playback.pause);
 
   return playback;

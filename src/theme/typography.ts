@@ -25,6 +25,7 @@ export const typography = {
   labelSmall: {fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20},
   body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 22},
   passage: {fontFamily: fonts.regular, fontSize: 17, lineHeight: 28},
+  transcript: {fontFamily: fonts.regular, fontSize: 16, lineHeight: 28},
   caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   badge: {fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16},
 } as const satisfies Record<string, TextStyle>;

@@ -32,6 +32,7 @@ export type ButtonProps = {
   isLoading?: boolean;
   isDisabled?: boolean;
   'aria-label'?: string;
+  'aria-expanded'?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -48,8 +49,8 @@ export function Button({
   caption,
   isLoading = false,
   isDisabled = false,
-  'aria-label': accessibleName,
   style,
+  ...accessibilityProps
 }: ButtonProps): ReactElement {
   const {colors, sizes} = useTheme();
   const styles = useStyles();
@@ -59,7 +60,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibleName}
+      {...accessibilityProps}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -16,6 +16,7 @@ export type IconButtonProps = {
   isFilled?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  'aria-expanded'?: boolean;
 };
 
 export function IconButton({
@@ -27,6 +28,7 @@ export function IconButton({
   isFilled,
   isLoading = false,
   isDisabled = false,
+  'aria-expanded': isExpanded,
 }: IconButtonProps): ReactElement {
   const {colors} = useTheme();
   const styles = useStyles();
@@ -40,6 +42,7 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      aria-expanded={isExpanded}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -3,36 +3,34 @@ import Square from 'lucide-react-native/icons/square';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {usePlayback} from '../../hooks/usePlayback';
+import {usePlayback, type UsePlaybackOptions} from '../../hooks/usePlayback';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {useToast} from '../../hooks/useToast';
 import {Button, type ButtonProps} from '../atoms/Button';
 import {IconButton} from '../atoms/IconButton';
 import {PlaybackView} from './PlaybackView';
 
-type PlayButtonProps = Pick<ButtonProps, 'variant' | 'size'> & {
-  uri: string | null | undefined;
-  /** The accessible name. */
-  label: string;
-  /** Visible text. Without it the button is a round icon. */
-  text?: string;
-  range?: {startMs: number; endMs: number};
-  onEnd?: () => void;
-};
+type PlayButtonProps = Pick<ButtonProps, 'variant' | 'size'> &
+  Pick<UsePlaybackOptions, 'uri' | 'error' | 'retry' | 'onEnd'> & {
+    /** The accessible name. */
+    label: string;
+    /** Visible text. Without it the button is a round icon. */
+    text?: string;
+    range?: {startMs: number; endMs: number};
+  };
 
 /** Plays a short recording, or a range of one, from its start on each press. */
 export function PlayButton({
-  uri,
   label,
   text,
   range,
   variant = 'secondary',
   size = 'small',
-  onEnd,
+  ...source
 }: PlayButtonProps): ReactElement {
   const {t} = useTranslation('audio');
   const showToast = useToast();
-  const playback = usePlayback({uri, onEnd});
+  const playback = usePlayback(source);
   const isPlaying = useStoreValue(playback, state => state.isPlaying);
   const hasError = useStoreValue(playback, state => state.hasError);
 
@@ -46,7 +44,7 @@ export function PlayButton({
   const buttonProps = {
     icon: isPlaying ? Square : Play,
     variant: isPlaying ? 'soft' : variant,
-    isDisabled: !uri,
+    isDisabled: !source.uri && !source.error,
     onPress: isPlaying
       ? playback.pause
       : () => playback.playRange(range?.startMs ?? 0, range?.endMs),

@@ -26,7 +26,7 @@ export function PlaybackToggle({
 }: PlaybackToggleProps): ReactElement {
   const {t} = useTranslation('audio');
   const action = useStoreValue(playback, selectAction);
-  const hasSource = useStoreValue(playback, state => state.uri !== null);
+  const isResolving = useStoreValue(playback, state => state.uri === null && !state.hasError);
   return (
     <IconButton
       icon={ICONS_BY_ACTION[action]}
@@ -34,7 +34,7 @@ export function PlaybackToggle({
       variant={variant}
       size={size}
       isFilled={action !== 'replay'}
-      isDisabled={!hasSource}
+      isDisabled={isResolving}
       onPress={playback.togglePlayback}
     />
   );

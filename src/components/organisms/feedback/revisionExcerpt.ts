@@ -1,0 +1,30 @@
+import type {Schemas} from '../../../api/types';
+
+type Segment = Schemas['RevisionSegment'];
+
+const CONTEXT_WORD_COUNT = 5;
+
+function splitWords(segment: Segment): string[] {
+  return segment.original.replace(/\s+/g, ' ').split(' ');
+}
+
+/** Returns the change at `index` with a few of the unchanged words on each side. */
+export function getRevisionExcerpt(segments: readonly Segment[], index: number): Segment[] {
+  return segments.flatMap((segment, segmentIndex) => {
+    if (segmentIndex === index) {
+      return [segment];
+    }
+    if (Math.abs(segmentIndex - index) > 1 || segment.change !== null) {
+      return [];
+    }
+    // The space next to the change yields an empty word, which must be kept.
+    const words = splitWords(segment);
+    const keptCount = CONTEXT_WORD_COUNT + 1;
+    const ellipsis = words.length > keptCount ? '…' : '';
+    const original =
+      segmentIndex < index
+        ? ellipsis + words.slice(-keptCount).join(' ')
+        : words.slice(0, keptCount).join(' ') + ellipsis;
+    return [{original, change: null}];
+  });
+}

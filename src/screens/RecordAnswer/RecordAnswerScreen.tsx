@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SkeletonCard} from '../../components/molecules/SkeletonCard';
+import {QueryFallback} from '../../components/organisms/QueryView';
+import {StackScreen} from '../../components/templates/StackScreen';
+import {useLocalAttempt} from '../../hooks/useLocalAttempt';
+import type {RootScreenProps} from '../../navigation/types';
+import {AnswerRecorder} from './components/AnswerRecorder';
+
+export function RecordAnswerScreen({
+  route: {params},
+}: RootScreenProps<'RecordAnswer'>): ReactElement {
+  const {t} = useTranslation('feedback');
+  const {attempt, item, error, refetch} = useLocalAttempt(params.attemptId);
+  const question = item?.sections
+    .flatMap(section => section.parts)
+    .flatMap(part => part.questions)
+    .find(({id}) => id === params.questionId);
+  if (attempt === undefined || item === undefined || question === undefined) {
+    return (
+      <StackScreen surface="hero" backIcon="close" title={t('record.title')}>
+        <QueryFallback query={{error, refetch, fetchStatus: 'idle'}} skeleton={<SkeletonCard />} />
+      </StackScreen>
+    );
+  }
+  return (
+    <AnswerRecorder
+      target={params}
+      question={question}
+      media={item.media}
+      isMock={attempt.mode === 'mock'}
+    />
+  );
+}

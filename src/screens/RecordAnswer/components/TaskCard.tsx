@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {findMediaLink} from '../../../api/media';
+import {Badge} from '../../../components/atoms/Badge';
+import {Card} from '../../../components/atoms/Card';
+import {Row} from '../../../components/atoms/Layout';
+import {Text} from '../../../components/atoms/Text';
+import {PlayButton} from '../../../components/molecules/PlayButton';
+import {SpeakButton} from '../../../components/molecules/SpeakButton';
+import {QuestionBodyView} from '../../../components/organisms/question/QuestionBodyView';
+import {useMediaUri} from '../../../hooks/useMediaUri';
+import {sizes, spacing} from '../../../theme/metrics';
+import {getRecordingTask} from '../recordingTask';
+import type {AnswerRecorderProps} from './AnswerRecorder';
+
+const MAX_HEADING_LENGTH = 120;
+
+export function TaskCard({
+  target,
+  question,
+  media,
+  isMock,
+  isAudioEnabled,
+}: AnswerRecorderProps & {isAudioEnabled: boolean}): ReactElement {
+  const {t} = useTranslation('feedback');
+  const {kind, text, audio} = getRecordingTask(question, target);
+  const audioLink = findMediaLink(media, audio?.mediaKey);
+  const audioSource = useMediaUri(audioLink, {attemptId: target.attemptId});
+  const listenLabel = t('question.listen');
+  const listenButton = audioLink ? (
+    <PlayButton {...audioSource} text={listenLabel} label={listenLabel} />
+  ) : (
+    <SpeakButton text={text} caption={listenLabel} />
+  );
+  return (
+    <Card gap="sm">
+      <Row gap="sm" justify="space-between" style={styles.header}>
+        <Badge tone="speaking" label={t(`record.${kind}`)} />
+        {isAudioEnabled && listenButton}
+      </Row>
+      <Text variant={text.length > MAX_HEADING_LENGTH ? 'passage' : 'heading'}>{text}</Text>
+      {kind === 'question' && question.body && <QuestionBodyView body={question.body} />}
+      {isMock && (
+        <Text variant="caption" color="textSecondary">
+          {t('record.mockNote')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: sizes.touchTarget, marginVertical: -spacing.xs},
+});
