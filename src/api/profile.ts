@@ -31,6 +31,8 @@ export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileUpd
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: body => api.put('/profile', {body}),
+    // Sends consecutive changes in order.
+    scope: {id: 'profile'},
     onSuccess: profile => {
       queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
       // The study plan and the dashboard depend on the goal and the exam date.

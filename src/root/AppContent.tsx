@@ -10,6 +10,7 @@ import {useAppSelector} from '../store/hooks';
 import {selectIsSignedIn} from '../store/sessionSlice';
 import {selectHasWriteFailed} from '../store/storageStatusSlice';
 import {StartupView} from './StartupView';
+import {useBillingConnection} from './useBillingConnection';
 import {useSync} from './useSync';
 
 export function AppContent(): ReactElement {
@@ -26,6 +27,7 @@ export function AppContent(): ReactElement {
 function SignedInContent() {
   const {data: profile, error, refetch} = useProfile();
   useSync();
+  useBillingConnection();
   if (profile === undefined) {
     return <StartupView error={error} onRetry={refetch} />;
   }

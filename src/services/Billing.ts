@@ -21,6 +21,8 @@ export interface BillingAccount {
   userId: string;
   /** Sends `receipt` to the server. A transaction is finished only after this resolves. */
   verifyReceipt: (receipt: StoreReceipt) => Promise<void>;
+  /** Receives the failures that no pending call can reject with. */
+  onBackgroundError: (error: unknown) => void;
 }
 
 /** `pending` awaits a parent's approval or a slow payment method. */

@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+
+import {Text} from './Text';
+
+type HeroHeadlineProps = {first: string; second: string; align?: 'center'};
+
+/** A two-line title whose second line is lime. */
+export function HeroHeadline({first, second, align}: HeroHeadlineProps): ReactElement {
+  return (
+    <Text role="heading" variant="title" align={align}>
+      {`${first}\n`}
+      <Text color="accentText">{second}</Text>
+    </Text>
+  );
+}

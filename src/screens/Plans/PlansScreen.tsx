@@ -1,0 +1,91 @@
+import Lock from 'lucide-react-native/icons/lock';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useCatalogue} from '../../api/content';
+import {
+  getActivePlan,
+  type Subscription,
+  usePlanOffers,
+  useSubscription,
+} from '../../api/subscription';
+import {HeroHeadline} from '../../components/atoms/HeroHeadline';
+import {Text} from '../../components/atoms/Text';
+import {TextButton} from '../../components/atoms/TextButton';
+import {LegalLinks} from '../../components/molecules/LegalLinks';
+import {Notice} from '../../components/molecules/Notice';
+import {QueryFallback} from '../../components/organisms/QueryView';
+import {StackScreen} from '../../components/templates/StackScreen';
+import type {RootScreenProps} from '../../navigation/types';
+import type {Plan} from '../../services/Billing';
+import {describeSubscription} from '../../utils/describeSubscription';
+import {CheckoutFooter} from './components/CheckoutFooter';
+import {CheckoutNotice} from './components/CheckoutNotice';
+import {CurrentPlanCard} from './components/CurrentPlanCard';
+import {PlanBenefits} from './components/PlanBenefits';
+import {PlanList} from './components/PlanList';
+import {PlanSkeletons} from './components/PlanSkeletons';
+import {useCheckout} from './hooks/useCheckout';
+import {findSelectedOffer, isFullPlan} from './planOffers';
+
+export function PlansScreen({route}: RootScreenProps<'Plans'>): ReactElement {
+  const subscriptionQuery = useSubscription();
+  // Nothing is sold until the current plan is known, because the learner could pay twice.
+  if (subscriptionQuery.data === undefined) {
+    return (
+      <StackScreen surface="hero" backIcon="close">
+        <QueryFallback query={subscriptionQuery} skeleton={<PlanSkeletons />} />
+      </StackScreen>
+    );
+  }
+  return <PlansContent subscription={subscriptionQuery.data} itemId={route.params?.itemId} />;
+}
+
+function PlansContent({subscription, itemId}: {subscription: Subscription; itemId?: string}) {
+  const {t} = useTranslation('account');
+  const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
+  const activePlan = getActivePlan(subscription);
+  const checkout = useCheckout(activePlan, itemId);
+  const offer = findSelectedOffer(usePlanOffers().data ?? [], selectedPlan, activePlan);
+  const item = useCatalogue().data?.find(({id}) => id === itemId);
+  const isItemExcluded = item?.tier === 'full' && offer !== undefined && !isFullPlan(offer.plan);
+
+  return (
+    <StackScreen
+      surface="hero"
+      backIcon="close"
+      actions={
+        <TextButton
+          label={t(checkout.isRestoring ? 'plans.restoring' : 'plans.restore')}
+          onPress={checkout.restorePurchases}
+        />
+      }
+      footer={
+        <>
+          {checkout.notice !== null && <CheckoutNotice name={checkout.notice} />}
+          {checkout.notice === null && isItemExcluded && (
+            <Notice
+              tone="warning"
+              icon={Lock}
+              message={t('plans.needsFullPlan', {title: item.title})}
+            />
+          )}
+          {offer && (
+            <CheckoutFooter checkout={checkout} offer={offer} subscription={subscription} />
+          )}
+        </>
+      }
+    >
+      <HeroHeadline {...t(`plans.headline.${subscription.accessLevel}`, {returnObjects: true})} />
+      {activePlan !== null && <CurrentPlanCard subscription={subscription} />}
+      <PlanBenefits plan={offer?.plan ?? 'FULL_1Y'} />
+      <PlanList activePlan={activePlan} selectedPlan={offer?.plan} onSelect={setSelectedPlan} />
+      {activePlan === null && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {describeSubscription(subscription).detail}
+        </Text>
+      )}
+      <LegalLinks />
+    </StackScreen>
+  );
+}

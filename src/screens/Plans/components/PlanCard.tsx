@@ -1,0 +1,61 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Badge} from '../../../components/atoms/Badge';
+import {Card} from '../../../components/atoms/Card';
+import {Icon} from '../../../components/atoms/Icon';
+import {Column, Row} from '../../../components/atoms/Layout';
+import {Text} from '../../../components/atoms/Text';
+import type {PlanOffer} from '../../../services/Billing';
+import {createStyles} from '../../../theme/createStyles';
+import {sizes} from '../../../theme/metrics';
+import {formatMonthlyPrice, isFullPlan} from '../planOffers';
+
+type PlanCardProps = {offer: PlanOffer; badge?: string; isSelected: boolean; onPress: () => void};
+
+export function PlanCard({offer, badge, isSelected, onPress}: PlanCardProps): ReactElement {
+  const {t} = useTranslation('account');
+  const styles = useStyles();
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      variant={isSelected ? 'default' : 'translucent'}
+      style={isSelected && styles.selected}
+      onPress={onPress}
+    >
+      <Row gap="md">
+        <Icon icon={isSelected ? CircleCheck : Circle} size={sizes.iconLarge} />
+        <Column flex={1} gap="xxs">
+          {badge !== undefined && <Badge label={badge} />}
+          <Text variant="label">{t(`planName.${offer.plan}`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(isFullPlan(offer.plan) ? 'plans.fullDescription' : 'plans.basicDescription')}
+          </Text>
+        </Column>
+        <Column align="flex-end" style={styles.price}>
+          <Text variant="heading" align="right">
+            {offer.displayPrice}
+          </Text>
+          <Text variant="badge" weight="regular" color="textSecondary" align="right">
+            {t('plans.monthlyPrice', {price: formatMonthlyPrice(offer)})}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({colors, shadows}) => ({
+  // An outline thickens the border without moving the content.
+  selected: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.border,
+    boxShadow: shadows.glow,
+  },
+  price: {maxWidth: '45%'},
+}));

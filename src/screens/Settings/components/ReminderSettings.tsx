@@ -1,0 +1,92 @@
+import {useMutation} from '@tanstack/react-query';
+import {set} from 'date-fns/set';
+import {startOfToday} from 'date-fns/startOfToday';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+
+import {ListGroup} from '../../../components/molecules/ListGroup';
+import {Notice} from '../../../components/molecules/Notice';
+import {SwitchRow} from '../../../components/molecules/SwitchRow';
+import {useToast} from '../../../hooks/useToast';
+import {getErrorMessage} from '../../../i18n/errorMessages';
+import {useServices} from '../../../services/ServicesContext';
+import {cancelReminder} from '../../../store/accountThunks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {
+  type ReminderTime,
+  selectReminderTime,
+  setReminderTime,
+} from '../../../store/preferencesSlice';
+import {DateRow} from './DateRow';
+
+const DEFAULT_REMINDER_TIME = {hour: 19, minute: 0};
+
+export function ReminderSettings(): ReactElement {
+  const {t} = useTranslation(['account', 'common']);
+  const time = useAppSelector(selectReminderTime);
+  const {saveReminder, isBlocked} = useReminderUpdate();
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon={Bell}
+          title={t('reminder.title')}
+          value={time !== null}
+          onChange={isEnabled => saveReminder(isEnabled ? DEFAULT_REMINDER_TIME : null)}
+        />
+        {time !== null && (
+          <DateRow
+            icon={Clock}
+            title={t('reminder.time')}
+            mode="time"
+            value={set(startOfToday(), {hours: time.hour, minutes: time.minute})}
+            onChange={date => saveReminder({hour: date.getHours(), minute: date.getMinutes()})}
+          />
+        )}
+      </ListGroup>
+      {isBlocked && (
+        <Notice
+          tone="warning"
+          icon={BellOff}
+          title={t('reminder.blockedTitle')}
+          message={t('reminder.blockedMessage')}
+          action={{label: t('common:actions.openSettings'), onPress: () => Linking.openSettings()}}
+        />
+      )}
+    </>
+  );
+}
+
+function useReminderUpdate() {
+  const {t} = useTranslation('account');
+  const {reminderScheduler} = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const [isBlocked, setIsBlocked] = useState(false);
+
+  async function scheduleReminder(time: ReminderTime) {
+    const isAllowed = await reminderScheduler.requestPermission();
+    setIsBlocked(!isAllowed);
+    if (isAllowed) {
+      await reminderScheduler.scheduleDailyReminder({
+        ...time,
+        title: t('reminder.notificationTitle'),
+        body: t('reminder.notificationBody'),
+        channelName: t('reminder.title'),
+      });
+      dispatch(setReminderTime(time));
+    }
+  }
+
+  const {mutate: saveReminder} = useMutation({
+    mutationFn: (time: ReminderTime | null) =>
+      time === null ? dispatch(cancelReminder()) : scheduleReminder(time),
+    onError: error => showToast(getErrorMessage(error), 'error'),
+  });
+  return {saveReminder, isBlocked};
+}
