@@ -75,9 +75,18 @@ def can_score_attempt(user: User, item: TieredItem, started_at: datetime) -> boo
     if can_open_item(get_access_level(user), item):
         return True
     earliest_end = max(started_at, datetime.now(UTC) - LATE_SYNC_PERIOD)
+    return _had_access_during(user, item, started_at, earliest_end)
+
+
+def had_access_at(user: User, item: TieredItem, instant: datetime) -> bool:
+    """Return whether a subscription of `user` covered `item` at `instant`."""
+    return _had_access_during(user, item, instant, instant)
+
+
+def _had_access_during(user: User, item: TieredItem, start: datetime, end: datetime) -> bool:
     for subscription in list_subscriptions(user):
         access_end = _get_access_end(subscription, item)
-        if access_end and subscription.started_at <= started_at and access_end >= earliest_end:
+        if access_end is not None and subscription.started_at <= start and end <= access_end:
             return True
     return False
 

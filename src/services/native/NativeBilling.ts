@@ -38,7 +38,7 @@ async function convertPurchaseError(error: unknown): Promise<PurchaseOutcome> {
   if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) {
     return 'pending';
   }
-  throw new Error(`Purchase failed with code=${String(code)}`, {cause: error});
+  throw new Error(`Purchase failed with code=${String(code)}`);
 }
 
 /** Undefined for an App Store purchase. */
