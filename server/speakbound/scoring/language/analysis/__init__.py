@@ -1,0 +1,1 @@
+"""Tokenization, part-of-speech tagging and shallow parsing that tolerate learner errors."""

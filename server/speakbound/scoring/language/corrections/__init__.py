@@ -1,0 +1,1 @@
+"""Error detectors, one module for each kind of error that a rule table cannot express."""

@@ -1,0 +1,57 @@
+"""Subject-verb agreement."""
+
+from collections.abc import Iterator
+
+from speakbound.scoring.language.analysis.clauses import Clause
+from speakbound.scoring.language.analysis.coordination import find_coordinated_verbs
+from speakbound.scoring.language.analysis.noun_phrases import Number
+from speakbound.scoring.language.analysis.sentences import Sentence
+from speakbound.scoring.language.analysis.tokens import Token
+from speakbound.scoring.language.analysis.verb_forms import conjugate_past, conjugate_present
+from speakbound.scoring.language.edits import Edit, get_medial_text, replace_token
+from speakbound.scoring.language.results import ChangeKind
+
+
+def find_agreement_errors(sentence: Sentence) -> Iterator[Edit]:
+    for clause in sentence.clauses:
+        if clause.number == Number.UNKNOWN or _may_be_subjunctive(clause):
+            continue
+        verbs = [clause.verb]
+        if not clause.verb.has_label("VBD", "MODAL", "@auxiliary"):
+            verbs += find_coordinated_verbs(clause.verb)
+        for verb in verbs:
+            expected_form = _get_agreeing_form(verb, clause.number)
+            if expected_form != verb.word:
+                subject = get_medial_text(clause.subject)
+                reason = f"The verb agrees with its subject, “{subject}”: use “{expected_form}”."
+                edit = replace_token(verb, expected_form, ChangeKind.AGREEMENT, reason)
+                yield edit.add_evidence(clause.first)
+
+
+def _get_agreeing_form(verb: Token, number: Number) -> str:
+    if verb.has_label("was", "were"):
+        return conjugate_past("be", number)
+    # "He put" and "she read" may be in the past tense.
+    if verb.has_label("VBD", "MODAL", "be") or not verb.has_label("VB", "VBP", "VBZ"):
+        return verb.word
+    if verb.has_label("need", "dare") and verb.next.has_label("not", "only"):
+        return verb.word
+    return conjugate_present(verb.get_lemma("VERB"), number)
+
+
+def _may_be_subjunctive(clause: Clause) -> bool:
+    if clause.verb.word == "were":
+        triggers: tuple[str, ...] = (
+            "if",
+            "~wish",
+            "though",
+            "suppose",
+            "imagine",
+            "rather",
+            "unless",
+        )
+    elif clause.verb.has_label("VB") and clause.first.previous.has_label("that", "VERB", "lest"):
+        triggers = ("@mandative", "@mandative_modifier", "lest")
+    else:
+        return False
+    return any(token.has_label(*triggers) for token in clause.first.iterate_preceding())

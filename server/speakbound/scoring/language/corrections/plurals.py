@@ -1,0 +1,81 @@
+"""Nouns whose number contradicts their determiner."""
+
+from collections.abc import Iterator
+
+from speakbound.scoring.language.analysis.inflection import inflect_lemma
+from speakbound.scoring.language.analysis.noun_phrases import NounPhrase
+from speakbound.scoring.language.analysis.sentences import Sentence
+from speakbound.scoring.language.analysis.tokens import Token
+from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
+from speakbound.scoring.language.edits import Edit, replace_token
+from speakbound.scoring.language.results import ChangeKind
+
+# An unlisted noun is countable if its plural is at most this much rarer, in log10 units.
+_MAX_PLURAL_ZIPF_DEFICIT = 0.8
+
+
+def find_plural_errors(sentence: Sentence) -> Iterator[Edit]:
+    for phrase in sentence.noun_phrases:
+        head = phrase.head
+        if not head.has_label("HEAD") or any(token.tag == "POS" for token in phrase.tokens):
+            continue
+        trigger = _get_plural_determiner(phrase) or _get_plural_partitive(phrase)
+        if trigger and _is_countable_singular(head):
+            reason = f"Use a plural noun after “{trigger}”."
+            plural = inflect_lemma(head.word, "NNS")
+            edit = replace_token(head, plural, ChangeKind.PLURAL, reason)
+            yield edit.add_evidence(phrase.first, phrase.first.previous)
+
+
+def _is_countable_singular(noun: Token) -> bool:
+    if not noun.has_label("NN") or noun.has_label(
+        "@either_number", "@always_plural", "@uncountable", "UNKNOWN", "dozen"
+    ):
+        return False
+    if noun.has_label("@countable", "@count_or_mass", "@person"):
+        return True
+    plural = inflect_lemma(noun.word, "NNS")
+    deficit = get_zipf_frequency(noun.word) - get_zipf_frequency(plural)
+    is_plain_noun = noun.has_label("MOSTLY_NOUN") and not noun.has_label("JJ", "VBG", "@mass")
+    return is_plain_noun and plural != noun.word and deficit <= _MAX_PLURAL_ZIPF_DEFICIT
+
+
+def _get_plural_determiner(phrase: NounPhrase) -> str | None:
+    modifiers = phrase.tokens[:-1]
+    if any(token.has_label("a", "an", "one", "1", "each", "this", "per") for token in modifiers):
+        return "a few" if [token.word for token in modifiers[:2]] == ["a", "few"] else None
+    for token in modifiers:
+        if token.word == "both" and any(later.word == "and" for later in token.iterate_following()):
+            continue
+        if token.has_label("@plural_determiner") or _is_plural_count(token, phrase):
+            return token.word
+    return None
+
+
+def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
+    if token.tag != "NUM" or token.has_label("YEAR", "zero", "0") or phrase.head.word == "time":
+        return token.word.isalpha() and token.tag == "NUM" and token.next is phrase.head
+    # A number after a noun is an identifier: "type 2 error", "June 5 meeting".
+    if token.previous.has_label("NOUN", "NAME", "PUNCT") and token.previous.word != ",":
+        return False
+    if token.word.isdecimal():
+        return token is phrase.first and token.next is phrase.head
+    return not token.has_label("DIGITS") and (
+        token.next is phrase.head or not token.next.has_label("@unit", "NOUN")
+    )
+
+
+def _get_plural_partitive(phrase: NounPhrase) -> str | None:
+    preposition = phrase.first.previous
+    quantifier = preposition.previous
+    if preposition.word != "of" or phrase.head.has_label("@collective", "@mass"):
+        return None
+    if phrase.first.has_label("the", "@possessive"):
+        is_selection = quantifier.has_label("one", "many", "several", "few", "both", "each", "two")
+        is_selection &= not quantifier.previous.has_label("NOUN", "NAME", "the")
+        return f"{quantifier.word} of" if is_selection else None
+    is_quantity = quantifier.has_label("lot", "lots", "couple", "number", "@large_number", "plenty")
+    is_countable = phrase.head.has_label("@countable", "@person", "@time_unit")
+    return (
+        f"{quantifier.word} of" if is_quantity and is_countable and not phrase.determiners else None
+    )

@@ -1,0 +1,21 @@
+# The adjective for a feeling, by the adjective for its cause.
+amazing: amazed
+annoying: annoyed
+boring: bored
+confusing: confused
+depressing: depressed
+disappointing: disappointed
+embarrassing: embarrassed
+exciting: excited
+exhausting: exhausted
+fascinating: fascinated
+frightening: frightened
+frustrating: frustrated
+interesting: interested
+relaxing: relaxed
+satisfying: satisfied
+shocking: shocked
+surprising: surprised
+terrifying: terrified
+tiring: tired
+worrying: worried

@@ -1,0 +1,8 @@
+# The word that replaces a negative word after "not".
+neither: either
+never: ever
+no: any
+nobody: anybody
+none: any
+nothing: anything
+nowhere: anywhere

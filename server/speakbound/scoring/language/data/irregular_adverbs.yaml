@@ -1,0 +1,10 @@
+good: well
+fast: fast
+hard: hard
+late: late
+early: early
+full: fully
+"true": truly
+whole: wholly
+public: publicly
+shy: shyly

@@ -1,0 +1,159 @@
+# Misspellings that edit distance cannot resolve, that are also rare words, or that often start a
+# sentence, where an unknown capitalized word is otherwise taken for a name.
+activitys: activities
+actualy: actually
+adress: address
+allways: always
+alot: a lot
+althought: although
+altough: although
+alway: always
+arent: aren't
+arguement: argument
+aswell: as well
+atleast: at least
+basicly: basically
+beacuse: because
+becasue: because
+becaus: because
+becouse: because
+becuase: because
+begining: beginning
+beleive: believe
+belive: believe
+bether: better
+buisness: business
+bussiness: business
+cant: can't
+carrer: career
+choise: choice
+citys: cities
+colege: college
+comming: coming
+companys: companies
+couldnt: couldn't
+countrys: countries
+definately: definitely
+didnt: didn't
+diferent: different
+diffrent: different
+doesent: doesn't
+doesnt: doesn't
+dont: don't
+dosent: doesn't
+eachother: each other
+enviroment: environment
+eventhough: even though
+everytime: every time
+exemple: example
+familly: family
+familys: families
+finaly: finally
+firstable: first of all
+foward: forward
+freind: friend
+freinds: friends
+furthemore: furthermore
+futhermore: furthermore
+geting: getting
+goverment: government
+grammer: grammar
+hadnt: hadn't
+happend: happened
+hasnt: hasn't
+hav: have
+havent: haven't
+helth: health
+hes: he's
+highschool: high school
+hisself: himself
+hobbys: hobbies
+howerver: however
+im: I'm
+incase: in case
+infront: in front
+inspite: in spite
+isnt: isn't
+ive: I've
+lern: learn
+loosing: losing
+mony: money
+morover: moreover
+nead: need
+noone: no one
+nowaday: nowadays
+nowdays: nowadays
+occured: occurred
+ofcourse: of course
+oportunity: opportunity
+ourself: ourselves
+ourselfs: ourselves
+payed: paid
+peaple: people
+peolpe: people
+pepole: people
+planed: planned
+planing: planning
+poeple: people
+realy: really
+recieve: receive
+runing: running
+scool: school
+seperate: separate
+shes: she's
+shool: school
+shoping: shopping
+shouldnt: shouldn't
+somtimes: sometimes
+stoped: stopped
+storys: stories
+studens: students
+studing: studying
+studyed: studied
+studys: studies
+succes: success
+sucess: success
+swiming: swimming
+techonology: technology
+tecnology: technology
+teh: the
+tha: the
+thats: that's
+theirself: themselves
+theirselves: themselves
+themselfs: themselves
+therefor: therefore
+theres: there's
+thet: that
+theyll: they'll
+theyre: they're
+theyve: they've
+thier: their
+tho: though
+thru: through
+tommorow: tomorrow
+tomorow: tomorrow
+truely: truly
+tryed: tried
+trys: tries
+unfortunatly: unfortunately
+untill: until
+usualy: usually
+verry: very
+wasnt: wasn't
+wass: was
+wat: what
+wen: when
+werent: weren't
+wether: whether
+whats: what's
+whit: with
+wich: which
+wierd: weird
+wont: won't
+wouldnt: wouldn't
+writting: writing
+youll: you'll
+youre: you're
+yourselfs: yourselves
+youve: you've

@@ -1,0 +1,26 @@
+"After “there”, the verb agrees with the noun that follows: “{replacement}”.": |
+  there [is&!CLITIC] ADV* so? NP&NNS&!@either_number|@singular_in_s|@unit|lots|loads -> are
+  there [is&CLITIC] so|too? many|several -> are
+  there [was] ADV* so? NP&NNS&!@either_number|@singular_in_s|@unit|lots|loads -> were
+  there [is&!CLITIC] a? lot|lots|plenty of NP&NNS&!@either_number|@singular_in_s -> are
+  there [was] a? lot|lots|plenty of NP&NNS&!@either_number|@singular_in_s -> were
+  there [has] been NP&NNS&!@either_number|@singular_in_s|@unit|lots -> have
+  there [are] a|an|one ADJ* NN&HEAD&!@partitive|@collective|few|million PREP&!of NP BREAK&!, -> is
+  there [are] a|an|one ADJ* NN&HEAD&!@partitive|@collective|few|million BREAK|ADV|that|who&!, -> is
+  there [were] a|an ADJ* NN&HEAD&!@partitive|@collective PREP&!of NP BREAK&!, -> was
+  there [are] too|so|not? much|no|some? @uncountable|@mass&NN&HEAD !,|CONJ -> is
+  there [are] a lot of @uncountable|@mass&NN&HEAD !,|CONJ -> is
+  there [were] a lot of @uncountable|@mass&NN&HEAD !,|CONJ -> was
+  !if there [were] too|so|not? much NN&HEAD -> was
+"In a question, the verb agrees with the subject after it: “{phrase}”.": |
+  BOUNDARY|WH|time|much|long|often [do] not? he|she|everyone|anyone VB -> does
+  WH|much|long|BOUNDARY [do] not? it|this VB&MOSTLY_VERB&!like -> does
+  BOUNDARY|WH [do] @possessive|the|this NN&@person VB -> does
+  BOUNDARY|WH|time|much|long|often [does] not? i|you|we|they|people VB -> do
+  BOUNDARY|WH [does] @possessive|the|these NNS&@person VB -> do
+  BOUNDARY|WH|old [is] not? you|we|they -> are
+  BOUNDARY|WH [was] not? you|we|they -> were
+  BOUNDARY|WH [are] not? he|she|it !and -> is
+  BOUNDARY|where|how [is] @possessive|the|these|those NNS&HEAD&!@either_number|@singular_in_s -> are
+  BOUNDARY [is] there any|many|some ADJ? NNS&HEAD&!@either_number|@singular_in_s -> are
+  BOUNDARY here [is&!CLITIC] NP&NNS&!@either_number|@singular_in_s|@unit -> are

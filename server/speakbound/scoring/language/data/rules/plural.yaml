@@ -1,0 +1,49 @@
+"Use a singular noun here: “{phrase}”.": |
+  every|each&!SUBJECT ADJ&!few|other? [NNS&HEAD&!@either_number|@singular_in_s|MOSTLY_VERB|clothes] -> $1:NN
+  BOUNDARY|VERB|PREP|only one [@countable|@person|@time_unit&NNS&HEAD&!VBZ|people] -> $1:NN
+  is|was|am|as|become not? a|an ADV? ADJ&!few* [@countable|@person&NNS&HEAD&!people] -> $1:NN
+  is|was|am not? a|an ADV? ADJ&!few [people] -> person
+  once|twice|times|hours a [@time_unit&NNS] -> $1:NN
+  one of the [peoples] -> people
+  many|some|other|young|old|most|of|lot [peoples] !of|and|POS => people
+"A number word takes no -s after another number: “{phrase}”.": |
+  NUM|several|few&!YEAR [@large_number of] NOUN -> $1:NN
+  NUM&!YEAR [@large_number] !of -> $1:NN
+  NUM [percents] -> percent
+"Without a number before it, the word is plural: “{phrase}”.": |
+  VERB|PREP|BOUNDARY [hundred|thousand|million] of -> $1:NNS
+"A noun that describes another noun stays singular: “{phrase}”.": |
+  a|an [NUM years old] NOUN -> $1 - year - old
+  a|an [NUM&!hundred|thousand|million|billion @unit&NNS] walk|trip|course|break|drive|holiday|vacation|flight|program|programme|journey|contract|meeting|bill|degree|visa|internship -> $1 - $2:NN
+"Adjectives have no plural: “{phrase}”.": |
+  [others] NNS&MOSTLY_NOUN&!VBZ => other
+  [others] people|things|countries|students|places|ways|words -> other
+  [differents] -> different
+  [importants] -> important
+  [news|goods] things|friends|ideas|grades|people|places|skills|experiences => $1:adjective_without_s
+  [favorites|favourites|specials|olds|youngs|beautifuls|bigs|smalls|publics|socials|positives|negatives] NNS&NOUN -> $1:adjective_without_s
+"The word before a noun matches its number: “{phrase}”.": |
+  [this] ADJ|NUM* NNS&HEAD&!@either_number|@singular_in_s|VBZ|@unit -> these
+  [this] ADJ|NUM* NNS&!@either_number|@singular_in_s are|were|have|do|MODAL -> these
+  PREP|VERB&!@reporting|~do|~make|@clause_preposition [this] @countable|@count_or_mass&NNS&MOSTLY_NOUN&!@unit|@either_number BREAK|PREP|CONJ -> these
+  [this] days BREAK|@subject_pronoun|people|many -> these
+  PREP&!@clause_preposition [that] NNS&HEAD&!@either_number|@singular_in_s BREAK&!, -> those
+  these|those|many|different|all|various|several|two|three [kind|type|sort] of => $1:NNS
+"This noun is plural here: “{phrase}”.": |
+  ~brush @possessive [tooth] -> teeth
+  ~wash @possessive [hand] before|after|with -> hands
+  ~make new? [friend] with|BREAK|easily|and|in|from -> friends
+  ~shake [hand] with -> hands
+  we|they ~be|~become ADV? ADJ* [@person&NN&HEAD&!JJ] -> $1:NNS
+  NNS&@person&SUBJECT are|were both|all? ADJ* [@person&NN&HEAD&!JJ] -> $1:NNS
+  BOUNDARY|SUB|PREP|VERB|CONJ|, all|most|some [@person&NN&HEAD&!JJ|person|man|woman|kid|boy|girl] -> $1:NNS
+  all of? @possessive|the [friend|student|classmate|teacher|parent|colleague|relative|book&HEAD] -> $1:NNS
+  some|most|none of @possessive|the [@person&NN&HEAD&!audience] -> $1:NNS
+  from|in|to|with|of|about|learn|visit|meet|try different|other [country|culture|language|city|place|student|subject|thing&HEAD] -> $1:NNS
+  ~like|~love|~enjoy to? ~read|~watch|~play|~take|~eat|~collect|~visit video|computer? [book|movie|film|game|photo|picture|novel|vegetable|apple|stamp|museum&HEAD] -> $1:NNS
+  ~like|~love|~hate&VERB [dog|cat|animal|book|movie|apple|banana|vegetable|flower|egg|car&HEAD] -> $1:NNS
+  ~learn|~try|~do new|different [thing&HEAD] -> things
+  ~get good|bad|high|better|low [grade|mark&HEAD] -> $1:NNS
+  in other [word] , -> words
+  a pair of ADJ? [shoe|sock|glove|jean|trouser|boot|glass] -> $1:NNS
+  my|our|their|his|her [parent] are|were|have|live|want|do -> parents

@@ -1,0 +1,236 @@
+"The preposition here is “{replacement}”: “{phrase}”.": |
+  ~depend|~rely|dependent ADV? [of|from|to|in|at] !part|turn|large|some|a|all|course|least|many|fact|order -> on
+  ~depend [of|from|in] a|many|some -> on
+  ~focus|~concentrate|~insist&VERB ADV? [in|at|to|for] DET|VBG|@object_pronoun|what|NOUN&!class|school|order|part|detail|all|a|the|this -> on
+  ~focus|~concentrate|~insist&VERB [in|to] the|this|a => on
+  based [of|off] DET|NOUN|what -> on
+  based [in] DET? ADJ? ~story|~experience|~fact|~result|~book|~novel|data|research|evidence|~idea -> on
+  ~spend|~waste a? lot|lots? of? too|so? DET|more* money [for|in|to|at] NOUN|ADJ|VBG&!order|VB|advance|college|school -> on
+  ~congratulate @personal_object [about|with] -> on
+  congratulations [for] -> on
+  keen [in|of|at] -> on
+  ~have DET? ADV? ADJ* ~effect|~impact|~influence&NOUN [to|in|for|at] @possessive|people|children|society|students|health|me|us|them|environment -> on
+  ~have DET? ADV? ADJ* ~effect|~impact|~influence&NOUN [to] the -> on
+  interested [on|about|for|at|with|of|to] DET|NOUN|VBG|NAME|@object_pronoun|ADJ&!all|first|a|VERB -> in
+  interested [on|about|for|at|with|of|to] VBG -> in
+  ~participate|~specialize|~specialise|~believe|~major|~invest|~succeed&VERB [on|to|at|about] DET|NOUN|NAME|VBG|@object_pronoun&!VB|all|a|an|school|work|first|college|@weekday => in
+  ~participate [on|to|at] the|this|many|that -> in
+  ~take part [on|at|to] -> in
+  ~be ADV* involved [on|at|to] DET|NOUN => in
+  ~be&SUBJECT_PERSON ADV* so? good|bad|terrible|excellent [in|on] @school_subject|@language|@sport|VBG|languages|games -> at
+  ~be ADV* weak [at|on] @school_subject|@language => in
+  ~be|~get ADV* married|engaged [with] DET|NAME|@personal_object&!the|no|NUM !child|son|daughter|baby|family|young -> to
+  similar|addicted|allergic|superior|inferior|opposite|equal|accustomed|relevant|harmful|related&!NOUN [with|of] DET|NOUN|PRON|NAME|ADJ => to
+  similar [with|as|than|like] DET|PRON => to
+  addicted|allergic [with|of|in|on|from|for] -> to
+  ~belong [with|at|for|of] @personal_object|@possessive => to
+  ~be ADV* so? kind|polite|rude|nice|cruel&!NOUN [with] @personal_object|@possessive|others|people|everyone|@person -> to
+  harmful [for] => to
+  attention [on|in|at|for] DET|PRON|what|NOUN&!class|school|all|lectures|lessons|a => to
+  ~pay more|close|much? attention [on|at] !@weekday|school|all|work -> to
+  ~listen|~reply|~respond|~contribute|~adapt|~react [at|on|with] @object_pronoun|@possessive|music|the => to
+  ~listen [at] DET|PRON|NOUN&!all|night|home|first -> to
+  what ~happen [with] @personal_object -> to
+  ~invite NP [at|in] @possessive|the|a ADJ|NOUN? party|wedding|house|home|dinner -> to
+  ~go [at|in] the? @destination&!village|country|class|office|park|city|hotel|shop|store !NOUN -> to
+  ~go|~move|~come [at|in] @place_name -> to
+  ~go|~move|~come [at|in] the @place_with_article|united -> to
+  BOUNDARY welcome [in|at] -> to
+  the|a|no|best|good|only solution [of|about] this|the|that|these|our ~problem -> to
+  the answer [of] this|the|that|your|my ~question -> to
+  the key [of|for] success -> to
+  ~have ADJ? access [of|for|on] => to
+  afraid|scared|frightened|terrified [from|about|with|to] DET|NOUN|@object_pronoun&!VERB|death => of
+  afraid|scared|frightened|jealous|ashamed [from] -> of
+  proud|ashamed|jealous|fond|aware|capable|unaware [about|for|on|with|from|at|in] DET|NOUN|VBG|@object_pronoun&!all|a|first|some|many|years|advance -> of
+  ~be ADV* full [with|by] -> of
+  ~consist [from|on|with] -> of
+  ~consist [in] NUM -> of
+  ~be composed [by|from] NUM -> of
+  ~take good? care [about|for|to|on] DET|NOUN|@object_pronoun&!VERB -> of
+  ~take advantage [from|on] -> of
+  ~accuse NP? [for|with|about] VBG|NOUN -> of
+  ~die [by|with] cancer|hunger|a|old => of
+  in front [to|from] DET|PRON -> of
+  instead [than] -> of
+  in charge [for|on|to] => of
+  tired [about] -> of
+  the ADJ? advantage|advantages|disadvantage|disadvantages|importance [about|for] VBG => of
+  the ADJ? ~cause [for] this|the|pollution => of
+  ~dream&VERB [with] -> about
+  ~think [in|on] @personal_object|@possessive|it|VBG&!VERB !opinion|case|country|view|life|own|feet|mind|head => about
+  ~be thinking [in|on] VBG|@personal_object|@possessive !feet|own|head -> about
+  ~worry|~complain|curious|excited|nervous|anxious [of|on|from] DET|NOUN|VBG|PRON&!a|an => about
+  worried [of|on|from] -> about
+  ~complain [for|on] the|@possessive -> about
+  ~care&VERB [of] DET|PRON => about
+  ~be ADV* responsible [of|about|on] -> for
+  ~be ADV* famous [of|about|by|with] @possessive -> for
+  ~be ADV* good|bad|suitable [to] @possessive|the? health|environment -> for
+  the|a|no|main|one ~reason&NOUN [of] this|that|my|the|his|her|their|your|VBG|these -> for
+  ~apply&SUBJECT_PERSON [to|on|at] a|an|the|this ADJ|NOUN? ~visa|~scholarship|~loan|~passport !NOUN -> for
+  to apply [to|on|at] a|an|the|this ADJ|NOUN? ~visa|~scholarship|~loan|~passport !NOUN -> for
+  ~wait&VERB [to] @personal_object|@possessive|the -> for
+  ~apologize|~apologise [of|on|about] => for
+  ~thank you? [of|about|by] DET|VBG -> for
+  ~prepare|ready [to] the|my|his|her|their|an @exam|~interview -> for
+  ~search [about] -> for
+  demand&NOUN [of] => for
+  ~arrive&VERB [to|at] @place_name !NOUN|NAME|POS -> in
+  ~arrive&VERB [to] the|this @place_with_article|united|country|city !NOUN -> in
+  ~arrive&VERB late|early? [to] DET|@destination|NAME -> at
+  ~laugh|~smile|~stare [on|to|of|from] @personal_object|@possessive -> at
+  ~look [on|to] the|this|that ~picture|~photo|~board|~graph|~chart|~map|~screen|~sky => at
+  ~be ADV* angry [on|to|of|against] @personal_object|@possessive -> with
+  ~be ADV* satisfied|pleased|familiar|disappointed|bored [of|from|on] DET|NOUN|PRON -> with
+  fed up [from|about] -> with
+  ~agree|~disagree [to|on|at] me|you|him|her BREAK|that|about|because|on|ADV -> with
+  ~agree|~disagree [to|in|of|about] this|the|that|your ~statement|~opinion|~idea|~view => with
+  in love [of|to] DET|PRON|NAME -> with
+  ~cope|~deal [up with] -> with
+  ~communicate [to] each|people|others => with
+  crowded|filled [of] -> with
+  ~be ADV* different [of|with] mine|yours|my|that|ours|each|other|others|the => from
+  ~suffer [of|by] DET|NOUN|ADJ -> from
+  ~graduate&VERB [of|in|at] DET? ADJ? university|college|school|NAME&!@month|@place_name -> from
+  ~benefit&VERB [of|for] VBG => from
+  ~be ADV* far [of|to] here|my|the|home|our -> from
+  ~protect NP [of] -> from
+  ~recover|~escape&VERB [of] -> from
+  ~borrow NP [to|of] @personal_object -> from
+  ~divide|~translate NP? [in|to] NUM|@language&!YEAR => into
+  a|an ADJ? increase|decrease|rise|drop|decline|fall [of|on] the number|amount|price|population|percentage -> in
+"Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
+  [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
+  [in|at] @weekday @day_part|night|mornings|evenings -> on
+  [in|at] @month&CAPITALIZED DIGITS !NNS -> on
+  [in|at] the? DIGITS of? @month&CAPITALIZED -> on
+  [in] @possessive birthday !NOUN -> on
+  [in] the? ~weekend&HEAD !of -> on
+  VERB|NOUN|NAME|BOUNDARY|PRON|ADV&!@takes_on [on|at] @month&CAPITALIZED BREAK|YEAR|last|this|next|and|because|@subject_pronoun -> in
+  VERB|NOUN|NAME|BOUNDARY|PRON|ADV&!@takes_on [on|at] YEAR BREAK|CONJ|@subject_pronoun|in|with -> in
+  WORD|BOUNDARY&!@takes_on [on|at] the? @season&HEAD !of -> in
+  WORD|BOUNDARY&!@takes_on [at|on] the @day_part&HEAD BREAK|CONJ|because -> in
+  [at] the @day_part&HEAD @subject_pronoun -> in
+  [at] @day_part&HEAD -> in the
+  [in|on] night|noon|midnight&HEAD -> at
+  [in|on] NUM o'clock|pm|p.m.|a.m. -> at
+  [in|on|with] the age of NUM -> at
+  [in] the same time !NOUN|as|ADJ -> at
+  [in] the end of the|this|my !NUM -> at
+  BOUNDARY [in] this moment => at
+"The fixed expression is “{phrase}”.": |
+  [by] foot|feet !NOUN -> on
+  ~go|~come|~travel WORD* [by walk|walking] BREAK|every -> on foot
+  @motion WORD* [with|in|on] @vehicle&NN&HEAD -> by
+  [in] the? internet|tv|television|radio&HEAD => on
+  VERB|NOUN|PRON&!~interest|interested|~work|~invest|~change|~career|~job [in] the internet|radio|website !NOUN|NAME|POS -> on
+  ~watch|~see WORD* [in] tv|television|youtube !NOUN -> on
+  time|photos|pictures|videos|it|hours [in] social media !NOUN -> on
+  ~talk|~speak WORD* [by|in|at] the phone !NOUN -> on
+  ~be|~go [in] vacation|holiday&HEAD -> on
+  ~go [to|in] a ADJ? trip|vacation|holiday&HEAD -> on
+  [in] the first|second|third|fourth|fifth|ground|top floor !NOUN -> on
+  [in] the other hand , -> on
+  [in] the contrary -> on
+  ~be|~stay|~study|~work ADV? [in] home&!NAME BREAK|PREP|ADV|CONJ|SUB|all -> at
+  ~live|born|~grow up? [at|on] @place_name !NOUN|NAME|POS -> in
+  ~live [at|on] a|the ADJ? city|country|town|village&HEAD -> in
+  JJS|most ADJ? NOUN [of] the world BREAK => in
+  [on] the world BREAK => in
+  [by] my|his|her|their|your|our own BREAK -> on
+  [on] accident BREAK -> by
+  [by] purpose BREAK -> on
+  ~get [down from] the bus|train|plane -> off
+  ~get [in|into] the bus|train|plane&HEAD => on
+  between NUM [to] NUM => and
+  according [with] -> to
+  ~compare [than] -> with
+"This word needs the preposition: “{phrase}”.": |
+  ~listen&VERB [@article|@possessive|@object_pronoun|music|songs|podcasts|radio|what|others|people|some|this|@language] !@time_unit|whole|first|second|most|same|time|way|@day_part|test|section -> to $1
+  ~listen&VERB [ADJ|NOUN&!VBG] music|songs -> to $1
+  ~wait&VERB [me|him|us|them|you] !out|FINITE|MODAL -> for $1
+  ~wait&VERB [@possessive|the|a] @person|@vehicle|~answer|~reply|~result|~response|~call -> for $1
+  ~depend&VERB [@article|@possessive] !lot|great|little|bit -> on $1
+  ~look&VERB [me|him|her|them|us] BREAK|and|when|like -> at $1
+  ~look&VERB [this|the|that|these] ~picture|~photo|~graph|~chart|~board|~sky|~map|~star !up|over -> at $1
+  ~be ADV? looking [a|an|my] ADJ? ~job|~apartment|~house|~key|~room|~flat|~place|~phone -> for $1
+  ~search&VERB [a|an] ADJ? ~job|~apartment|~flat|~solution -> for $1
+  ~apply&VERB [a|an|the|this] ADJ|NOUN? ~job|~visa|~scholarship|~position&HEAD -> for $1
+  ~reply|~respond&VERB [me|him|us|them] -> to $1
+  ~reply|~respond&VERB [@possessive|the|this] ~email|~message|~letter|~question -> to $1
+  ~agree|~disagree&VERB [me|him|them|you] BREAK|because|about -> with $1
+  ~agree|~disagree&VERB [this|your|his|her|the|that] ~opinion|~idea|~statement|~view BREAK|because|that|for -> with $1
+  ~talk|~speak|~apologize|~apologise|~belong|~complain&VERB [me|him|us|them|you] BREAK|about|for|yesterday|tomorrow|later|every -> to $1
+  @no_indirect_object&VERB&!~say|~recommend|~mention|~describe [me|him|us] DET|WH|that|about -> to $1
+  ~explain [you|her|them] the|WH|my|this -> to $1
+  ~describe [me|us] the|your -> to $1
+  @motion&VERB&!~drive|~walk|~move|~return|~fly|~travel back? [school|work|university|college|church|bed|class&HEAD] !VERB -> to $1
+  ~go|~come|~move back? [@place_name] BREAK|PREP|ADV|last|next|every|NUM -> to $1
+  ~go back? [the|my|his|her|a] @destination&HEAD !VERB|MODAL -> to $1
+  ~go back? [@public_place|market|hospital&HEAD&!park] -> to the $1
+  ~arrive&VERB [the|my] @destination&HEAD !VERB|MODAL -> at $1
+  ~arrive&VERB [school|work] !VERB -> at $1
+  ~arrive&VERB [@place_name] !VERB -> in $1
+  ~live&FINITE [@place_name] -> in $1
+  ~graduate&VERB [university] -> from $1
+  ~participate&VERB [the|this|many|a] !@time_unit|lot|most|same|next -> in $1
+  ~be ADV* interested [VBG|@school_subject] -> in $1
+  ~take good? care [@possessive|@object_pronoun|children] !FINITE|MODAL -> of $1
+  ~be ADV* afraid|proud [@reflexive|me|him|them|dogs|spiders|snakes|heights] BREAK -> of $1
+  ~laugh|~smile&VERB [me|him|us|them] BREAK -> at $1
+  ~think|~worry|~care&VERB [me|him|them|us] BREAK -> about $1
+  ~knock&VERB [the] door !down|open|off|in -> on $1
+  ~ask&VERB [help|advice] BREAK|from|when|if -> for $1
+  ~pay attention [@article|@possessive|what] !whole|entire|first|next -> to $1
+  ~look forward [VBG|@possessive] => to $1
+  ~provide [@personal_object&!her] DET|NOUN|ADJ => $1 with
+  a lot [NNS&MOSTLY_NOUN] => of $1
+  a lot [money|time|work|people|things|friends|homework|information] -> of $1
+  in spite|front [DET|@object_pronoun] -> of $1
+  WORD instead [VBG] => of $1
+  according|due [@article|@possessive] !next|following|same|@time_unit -> to $1
+  BOUNDARY|SUB most|many|some|one [@possessive|the] ADJ? NNS -> of $1
+  born [YEAR] . -> in $1
+"No preposition is needed here: “{phrase}”.": |
+  ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|it|him|her|them|as ->
+  ~discuss [about] a|it|them ->
+  ~explain&VERB [about] the|my|this =>
+  ~discuss|~emphasize|~emphasise|~stress&VERB&!VBN [on] DET|NOUN&!@weekday ->
+  ~discuss|~emphasize|~emphasise&FINITE [on] DET ->
+  ~affect|~influence&VERB&!VBN [on|to] DET|NOUN|@object_pronoun&!some|a|VERB ->
+  ~affect|~influence&FINITE [on] DET|NOUN|@object_pronoun ->
+  ~enter&VERB [to|in|into] the|a|my|our|his|her ADJ? ~room|~classroom|~house|~building|university|~office|college|~shop|~store|~kitchen|~hall ->
+  ~enter&VERB [to] the|college|university ->
+  ~reach&VERB [to|at] the|my|our? ADJ? @destination|home|@place_name|destination|top|goal|goals ->
+  ~marry&FINITE|VB [with|to] DET|NAME|PRON ->
+  ~contact&FINITE [with|to] DET|NAME|PRON ->
+  please|to|MODAL contact [with|to] DET|NAME|PRON ->
+  !DET|ADJ|NOUN|~be ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~teach|~email|~advise|~obey|~respect|~inform&VERB&!VBN [to] @personal_object|@possessive ->
+  ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~email|~advise|~obey|~inform&FINITE [to] @personal_object|@possessive ->
+  ~ask|~tell|~help|~visit&FINITE [to] the @person ->
+  ~visit&FINITE [to] NAME|DET ->
+  to|MODAL visit|answer|attend|join [to] NAME|the|a|this|that|all|many ->
+  ~answer&FINITE [to] DET ~question ->
+  ~attend&VERB [to|in|at] DET? ADJ? ~class|school|~meeting|~conference|~lecture|university|college|~party|~wedding|~course|~seminar ->
+  ~join&VERB&!VBN [to|in] a|the|our ADJ|NOUN? ~club|~team|~company|~university|~gym ->
+  ~join&FINITE [to|in] a|the|our ADJ|NOUN? ~club|~team|~company|~university|~gym ->
+  ~lack&FINITE [of] ->
+  @subject_pronoun|who|MODAL ADV? ~lack [of] ->
+  ~approach|~oppose|~resemble|~accompany&FINITE [to|with] DET|PRON|NAME&!VERB ->
+  ~comprise&FINITE [of] ->
+  ~request|~order|~demand|~seek|~await&FINITE [for] DET|NOUN ->
+  ~face&FINITE [with|to] DET|NOUN|ADJ ->
+  despite [of] ->
+  regarding|including [to|about|of] DET|NOUN&!VERB|NUM ->
+  ~go|~come|~return|~get|~arrive|~walk|~drive|back [to|at] home !NOUN|ADJ =>
+  ~go|~come|~return|~get|~arrive|~walk|~drive back? [to] home !NOUN ->
+  ~go|~come|~travel|~study|~live|~work|~move [to|in|at] abroad|overseas|downtown|upstairs|downstairs !NOUN|NAME|ADJ ->
+  ~go|~come|~live|~arrive|~move|~get|~travel [to|at] there|here|somewhere|anywhere|everywhere ->
+  ~go [to] outside BREAK|and|to ->
+  VERB|NOUN|NAME|PRON|BOUNDARY|ADV&!@takes_on|~move|~come|~check|~hand|~go [in|on|at] last|next @calendar_period|@weekday BREAK|@subject_pronoun ->
+  [in|on] every day|morning|week|weekend|evening|@weekday BREAK =>
+  VERB|NOUN|PRON&!@takes_on|~move|~come|~check|~hand|~go [on|at] yesterday|tomorrow BREAK =>
+  near [of|from] DET|here|NAME|PRON ->
+  behind|beside [of] ->
+  BOUNDARY|SUB|,|VERB|CONJ&!~make most|many|some [of] people|students|children|NNS&NOUN&!@either_number !POS ->

@@ -1,0 +1,56 @@
+"A subject needs the subject pronoun: “{replacement}”.": |
+  BOUNDARY|SUB|when|yesterday|, [me|myself and @possessive ADJ? NOUN] VERB|MODAL|ADV&!VBG -> $3 $4 $5 and I
+  BOUNDARY|SUB|when|yesterday [me and NAME] VERB|MODAL|ADV -> $3 and I
+  BOUNDARY|SUB|when|yesterday [me and him|her] VERB|MODAL -> $3:subject_pronoun and I
+  BOUNDARY [him|her and me|i] VERB|MODAL -> $1:subject_pronoun and I
+  BOUNDARY|SUB|when|yesterday NP and [me] ADV? VERB|MODAL&!VBG -> I
+  BOUNDARY [him|them] and NP VERB|MODAL -> $1:subject_pronoun
+  BOUNDARY|SUB [me|him|them|us&PRON] @auxiliary|MODAL|VBD|VBZ -> $1:subject_pronoun
+"Name the other person first: “{replacement}”.": |
+  BOUNDARY|SUB|when|yesterday|, [i and @possessive ADJ? @person|family] VERB|MODAL|ADV -> $3 $4 $5 and I
+"Introduce yourself with “I am”.": |
+  BOUNDARY [myself] NAME -> I am
+"After a verb or a preposition, use “{replacement}”.": |
+  with|to|for|from|about|at|of [@subject_pronoun] BREAK|PREP|every|yesterday&!(|) -> $1:object_pronoun
+  between|with|for|to NP and [i|he|she] BREAK&!, -> $1:object_pronoun
+  between you and [i] -> me
+  ~help|~tell|~ask|~give|~call|~love|~see|~meet|~invite|~teach|~let|~visit|~want&VERB [@subject_pronoun] BREAK|to|DET|about|yesterday&!,|(|all|both|each -> $1:object_pronoun
+"Before a noun, use “{replacement}”.": |
+  with|of|in|for|on|to|about|from [they|he|she|we] own? NOUN&MOSTLY_NOUN -> $1:possessive
+  PREP|VERB [you|they|them|him|it] own NOUN => $1:possessive
+  in|of|with|on|about [you] life|family|future|friends|mind|job|house|parents|country|work|school|goals|career -> your
+  BOUNDARY [he|she|they|me|him] name|father|mother|parents|brother|sister|family|house|job @auxiliary|VBZ|VBD -> $1:possessive
+  PREP|VERB|BOUNDARY [yours|theirs|hers|ours] NOUN&MOSTLY_NOUN => $1:possessive
+"After “of”, use the possessive pronoun: “{phrase}”.": |
+  a|an ADJ? friend|colleague|classmate|relative of [me|my] !NOUN|ADJ|NAME|NUM|and -> mine
+  a|an ADJ? friend|colleague|classmate|relative of [him] -> his
+"The subject and the object are the same person, so use “{replacement}”.": |
+  i MODAL? ~introduce|~enjoy|~hurt|~teach|~ask|~consider|~prepare|~express|~see [me] -> myself
+  i ~want|~like|~need|would like? to introduce|express|improve|prepare|challenge [me] -> myself
+  let me introduce [me] -> myself
+  we MODAL? ~enjoy|~introduce|~protect|~ask|~prepare|~express [us] -> ourselves
+"This verb needs no reflexive pronoun: “{phrase}”.": |
+  ~feel [@reflexive] ADV? ADJ&!VBN|VBG BREAK|PREP|ADV|CONJ|SUB|WH ->
+  ~feel [@reflexive] ADV? tired|relaxed|bored ->
+  ~relax|~concentrate [@reflexive] ->
+"Use “who” for people.": |
+  BOUNDARY|VERB DET? ADJ* @person&NOUN [which] VERB|MODAL -> who
+"“Who” is for people. Use “that” for things.": |
+  BOUNDARY|VERB DET? ADJ* ~book|~car|~thing|~movie|~film|~house|~phone|~place|~job|~city|~computer|~problem|~subject|~game|~machine|~building [who] -> that
+"After a noun or “everything”, the linking word is “that”.": |
+  everything|something|anything|nothing|all [what] @subject_pronoun|you|is|was|happened -> that
+  BOUNDARY|is|was|like the ADJ* NOUN&!@person|question|problem|time|way|reason [what] @subject_pronoun|you -> that
+"Use “whose” to show who something belongs to.": |
+  @person [who is&CLITIC] @relative|name|car|house|parents|job @auxiliary|VBZ|VBD -> whose
+  @person [who|that his|her|their] NOUN @auxiliary|VBZ => whose
+"The sentence already has a subject, so leave out “{original}”.": |
+  BOUNDARY @possessive|the|this ADJ* @person&NN [he|she] VERB|MODAL|ADV&!VBG WORD&!VERB|MODAL** BREAK|CONJ|to|SUB ->
+  BOUNDARY @possessive ADJ* @person&NN [he|she] VERB|MODAL|ADV ->
+  BOUNDARY|SUB @possessive|some|many|most|these? ADJ* @person&NNS [they] VERB|MODAL|ADV ->
+  BOUNDARY @possessive|this ADJ* NOUN&NN&!@time_unit|@calendar_period|@day_part|way|opinion [it] is|was|has ->
+"The noun before this clause is already its object, so leave out “{original}”.": |
+  the|a ADJ* ~book|~car|~movie|~film|~house|~phone|~place|~city|~gift|~song|food|~thing|~laptop|~dress|~bag|~restaurant that|which @subject_pronoun|you @auxiliary|ADV? VERB&!@reporting|~make [it|them] BREAK|@finite_be|yesterday|last|PREP ->
+  the|a ADJ* @person who|whom @subject_pronoun|you @auxiliary|ADV? VERB PREP? [him|her|them] BREAK|@finite_be|yesterday|last ->
+  NOUN where @subject_pronoun @auxiliary? ~live|~work|~study|born|~stay|~grow up? [there] ->
+"The clause already has a subject, so leave out “{original}”.": |
+  a ADJ* @person who [he|she] lives|works|is|has|studies|speaks DET|ADJ|in|at|NAME|very|NUM ->

@@ -1,0 +1,65 @@
+"One linking word is enough for two clauses, so leave out the second.": |
+  BOUNDARY even? although|though WORD&!CONJ** [,? but] @subject_pronoun|it|you|there|DET WORD&!,** BREAK&!, -> ,
+  BOUNDARY because|since WORD&!of WORD&!CONJ** [,? so] @subject_pronoun|it|you|there|the|@possessive WORD** BREAK&!, -> ,
+"Before a subject and a verb, use “{replacement}”.": |
+  [despite of?] @subject_pronoun|it FINITE|@auxiliary -> although
+  [in spite of] @subject_pronoun|it FINITE|@auxiliary -> although
+  [because of] @subject_pronoun VERB|MODAL -> because
+  WORD [because of] it is|was -> because
+  [due to] @subject_pronoun VERB|MODAL -> because
+"Before a noun, use “{replacement}”.": |
+  [because] the|@possessive? ADJ* NOUN&MOSTLY_NOUN . -> because of
+  BOUNDARY [although] the|@possessive ADJ* NOUN , @subject_pronoun -> despite
+"This sentence needs the verb “be”: “{phrase}”.": |
+  [i&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN -> $1 am
+  [he|she|it&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN => $1 is
+  [we|they|you&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN -> $1 are
+  [i&START] @degree_adverb|so* tired|interested|bored|excited|worried|married&!worried|married PREP|BREAK|CONJ -> $1 am
+  [he|she&START] very|so tired|interested|bored|excited|worried -> $1 is
+  [we|they&START] very|so tired|interested|bored|excited|worried -> $1 are
+  BOUNDARY [i] a|an|from|NUM WORD&!VERB|MODAL* BREAK|CONJ&!, -> $1 am
+  BOUNDARY [he|she|it|this] a|an WORD&!VERB|MODAL* BREAK|CONJ&!, -> $1 is
+  BOUNDARY [he|she] from|NUM|my WORD&!VERB|MODAL* BREAK|CONJ&!, -> $1 is
+  BOUNDARY|because|think DET ADJ? [NOUN&NN] very|too|so|really @predicate_adjective BREAK|CONJ|PREP|today&!, -> $1 is
+  BOUNDARY|because|think DET ADJ? [NOUN&NNS] very|too|so|really @predicate_adjective BREAK|CONJ|PREP|today&!, -> $1 are
+  BOUNDARY|because [there] many|several|two|three NNS PREP -> $1 are
+  PRON|NOUN MODAL not? [@degree_adverb? @predicate_adjective&!VB|kind] BREAK|PREP|CONJ|SUB|WH -> be $1 $2
+  ~want|~need|~have|~try to [@degree_adverb? @predicate_adjective&!VB|kind] BREAK|PREP|SUB|WH&!, -> be $1 $2
+  i|he|she|@person&NN|PRON&START [born] in|on|at -> was born
+  we|they|you [born] in|on|at -> were born
+  BOUNDARY @possessive @person&NN [born] in|on NAME|NUM BREAK -> was born
+"This clause needs a subject: “{phrase}”.": |
+  BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear WORD** BREAK&!? -> it $1
+  because|if|when [is|was] a|an|the|my|not -> it $1
+  BOUNDARY i think that? [is] not|@degree_adverb* ADJ|a|an -> it is
+  BOUNDARY [is] a|an ADV? ADJ NOUN WORD** . -> it is
+  opinion|me , [is] not|@degree_adverb* ADJ to|that|for -> it is
+"To say that something exists, use “{phrase}”.": |
+  there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
+  there&START [have|has] a lot of ADJ? NNS -> are
+  there&START [have|has] a|an|no|much -> is
+  there&START [had] many|some|several|NUM ADJ? NNS -> were
+  BOUNDARY in DET ADJ? NOUN ,? [have|has] many|several|NUM|lots -> there are
+  BOUNDARY in NAME ,? [have|has] many|several|NUM|lots -> there are
+  BOUNDARY in DET? NOUN|NAME ,? [have|has] a lot of ADJ? NNS -> there are
+"English uses one negative in a clause: “{phrase}”.": |
+  ~do|MODAL|~have not VERB&!~say|~be|~mean|~take @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
+  ~do not have|need|want|see|know|get|make [no] NOUN -> any
+  never VERB&!~say @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
+  ~do|MODAL not VERB PREP? [no one] !VERB|MODAL -> anyone
+  without [no|nothing|nobody] -> $1:nonnegative
+  [can|could not] hardly|barely -> $1:word
+  nobody|nothing [~do not VB] -> $3:$1
+"“{original}” repeats the meaning of another word: say “{phrase}”.": |
+  ~return|~reply|~revert&VERB [back] !NOUN&!pain ->
+  ~return&VERB [back] home ->
+  ~repeat it|that|this? [again] BREAK|please ->
+  can [be? able to] ->
+  the reason WORD&!SUB|CONJ|it|this** is|was [because] !of -> that
+  [and] etc ->
+"This word is written twice.": |
+  the [the] ->
+  a [a] ->
+  to [to] ->
+  of [of] ->
+  and [and] ->

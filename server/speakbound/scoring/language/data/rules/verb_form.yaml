@@ -1,0 +1,85 @@
+"After a modal verb, use the base form: “{phrase}”.": |
+  MODAL&!will|might|'d not? ADV? [to] VB =>
+  SUBJECT MODAL&!can|could not? ADV? [to] VB ->
+  BOUNDARY|CONJ|SUB NP can|could not? [to] VB ->
+  BOUNDARY|WH MODAL PRON [to] VB ->
+  MODAL&FINITE&!'d not? ADV? [VERB&VBZ|VBD|VBN|VBG|am|are&!VB|@base_homograph|is|was|including] -> $1:VB
+  MODAL&FINITE&!'d not? [found|saw|fell] !a -> $1:VB
+  BOUNDARY|WH MODAL not? @subject_pronoun|you [VERB&VBZ|VBD|VBG&!VB|@base_homograph] -> $1:VB
+"After “do”, “does” or “did”, use the base form: “{phrase}”.": |
+  do|does|did not ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay|bore] -> $1:VB
+  BOUNDARY|WH|time|long|much|often|NNS do|does|did not? @subject_pronoun|you|it ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay] WORD** ? -> $1:VB
+  BOUNDARY|WH does|did DET ADJ? NOUN [VBZ|VBD&VERB&!VB|~be] WORD** ? -> $1:VB
+  do|does|did not [VBG&VERB] -> $1:VB
+"After “to”, use the base form: “{phrase}”.": |
+  @requires_to|able|how|order|going|~have|supposed&!~prefer|~agree|~tend|~start|~begin|~love to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|JJ|NNS] !NOUN -> $1:VB
+  ~want|~need|~decide|~try|~like|~hope|~plan|~have|able|how|order&!NOUN to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|@auxiliary] -> $1:VB
+  @subject_pronoun used to [VBD|VBG&!VB] -> $1:VB
+  ADJ|NOUN|@personal_object to [VBD&!VB|VBN|NN|JJ|@base_homograph|@auxiliary] -> $1:VB
+  important|difficult|easy|hard|necessary|possible|impossible to [VBG|VBN&VERB&!VB] DET|PRON|NAME => $1:VB
+"After “have”, use the past participle: “{phrase}”.": |
+  ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
+  SUBJECT&START ~have ADV* [did|was] => $1:VBN
+  ~have never|already|just|ever|not|always|recently|also ADV? [VB&VERB&!VBN|like] -> $1:VBN
+  have|has|had&FINITE [VB&!VBN|NN|JJ|RB|like|@auxiliary] -> $1:VBN
+  have|has|had&FINITE [finish|visit|live|work|study|change|increase|start|try|make|take|go|see|meet|buy|give|travel|watch|play|wait|stay|pass|help|use|call|ask|do|complete|move|leave|lose|find|graduate] @article|@possessive|@object_pronoun|here|there|since|NAME|many|this => $1:VBN
+  have|has [live|work|study|stay|wait] WORD&!VERB* for|since NUM|many|a -> $1:VBN
+  could|would|should|must|might not? have [VB&MOSTLY_VERB&!VBN|like|NN] -> $1:VBN
+  BOUNDARY|WH|long have|has @subject_pronoun|you ADV? [VB|VBD&VERB&!VBN] -> $1:VBN
+"This verb needs no “be”: “{phrase}”.": |
+  [@finite_be&FINITE ADV&!not? agree|disagree|depend|depends|belong|belongs|exist|consist|consists|agrees] -> $2 $3:$1
+  [@finite_be&FINITE not ADV? agree|disagree|depend|belong|exist|know|understand|want|need|have|think|believe|remember|care|matter] -> do:$1 $2 $3 $4
+  BOUNDARY|WH [are|is] you|he|she|they agree|disagree|want|know|understand|think|have|need|speak -> do:$1
+  [am|is|are&SUBJECT_PERSON ADV&!not? agreed|disagreed] with -> $2 $3:$1
+  PRON&START&!this|that|it [@finite_be&FINITE ADV&!not? @rejects_be&VB|VBZ&!like|mean|love|live|hope|VBN|@basic_action] -> $2 $3:$1
+  @subject_pronoun [am|is|are ADV&!not? live|lives|love|loves|hope|come|comes|feel|feels|enjoy|likes|works] in|with|from|to|that|DET|PRON|ADJ|very|at -> $2 $3:$1
+  i [am like] to|VBG -> like
+  it|this|that [is means|seems|depends|makes|helps|takes|gives|has] !of|to|- -> $2
+  [was|were&FINITE ADV? happened|occurred|died|arrived|appeared|disappeared|existed|belonged|consisted|emerged|came|became|remained|fell|rose|seemed|went|succeeded|happen|occur|die|arrive] -> $2 $3:VBD
+  what [was|is&!CLITIC happened|happen] -> happened
+  [is|are&FINITE&!CLITIC happened|occurred|died|arrived|appeared|disappeared|became|came|went] -> $2:VBD
+  [is|are&!CLITIC consisted|belonged|existed|depended] -> $2:$1
+  have|has|had [been] happened|occurred|died|arrived|appeared|disappeared|existed|become|risen|fallen !at ->
+  MODAL [be happened|occurred|died|disappeared|happen|occur|disappear|become|agree|depend] -> $2:VB
+"After “be”, use the -ing form for an action in progress: “{phrase}”.": |
+  @finite_be&SUBJECT_PERSON ADV* [go|come|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have|read|run&!come|read|run] !by|NN -> $1:VBG
+  @finite_be&SUBJECT_PERSON ADV* [play|watch|study|learn|cook|eat|do|make|take|drink] NOUN|NAME -> $1:VBG
+  have|has|had ADV? been [work|study|try|look|wait|play|watch|talk|live|learn|do|think|teach|rain|go] -> $1:VBG
+  it is|was [rain|snow] now|outside|heavily|today|when -> $1:VBG
+  i [am look] forward -> am looking
+"The passive needs the past participle: “{phrase}”.": |
+  ~be&!CLITIC ADV* [VBD&VERB&!VBN|VB|JJ|NN|@auxiliary|@intransitive|went] -> $1:VBN
+  ~be ADV* [broke|stole] by|into|yesterday|last -> $1:VBN
+  be|been|being ADV? [VB&!VBN|NN|JJ|RB|like|@auxiliary|@intransitive|@rejects_be] BREAK|PREP|CONJ|ADV|SUB -> $1:VBN
+  ~be ADV? [VB&MOSTLY_VERB&!VBN|JJ|like|@auxiliary|@intransitive|work|travel] by -> $1:VBN
+  ~be ADV* [@often_passive&VB&!VBN] PREP|BREAK|ADV|last|every&!of|- -> $1:VBN
+  ~be ADV* [make] of|in|from|by -> made
+  is|are|was|were|be [call|name] NAME|the|a|"|“ => $1:VBN
+  be|been ADV? [use|change|finish|do|see|take|give|make|find|pay|treat|control|cancel|answer|test|check|ban|need|blame|trust] BREAK|PREP|ADV|CONJ&!of -> $1:VBN
+  ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
+  @subject_pronoun|people [use] to VB&VERB => used
+  ~be|~get ADV? [use] to|for -> used
+"The -ing form needs “be” before it: “{phrase}”.": |
+  [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
+  [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is
+  [we|they&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 are
+  BOUNDARY|SUB|WH [you] not? going|doing|trying|looking|working|gonna => $1 are
+  BOUNDARY|SUB [it] raining|snowing|getting|going -> $1 is
+  BOUNDARY @possessive [@person&NN] VBG&VERB WORD&!VERB|MODAL** . -> $1 is
+  BOUNDARY @possessive|the [@person&NNS] VBG&VERB WORD&!VERB|MODAL** . -> $1 are
+  @subject_pronoun&START always|usually|often|never|sometimes [VBG&VERB] -> $1:VB
+"A past participle cannot stand alone: say “{phrase}”.": |
+  i|we|they|you&START [never|already|always? been] -> have $1 $2
+  he|she|it&START [never|already|always? been] -> has $1 $2
+  i|we|they&START [never|already VBN&!VBD|VB] -> have $1 $2
+  @subject_pronoun&START [VBN&FINITE&!VBD|VB|been|born] -> $1:VBD
+"A negative needs “do”, “does” or “did”: “{phrase}”.": |
+  i|we|they|you&START [no|not] VB&!JJ|VBN -> do not
+  he|she|it&START [no|not VB|VBZ&MOSTLY_VERB|like&!VBN|matter|~be] -> does not $2:VB
+  i|we|they&START [no|not] like|live -> do not
+  @subject_pronoun&START [no|not VBD&!JJ|~be] -> did not $2:VB
+  BOUNDARY DET? @person&NNS [no|not] VB&MOSTLY_VERB|like -> do not
+  BOUNDARY DET @person&NN [no|not VB|VBZ&MOSTLY_VERB|like&!~be] -> does not $2:VB
+  @subject_pronoun|it|you&START [no|not MODAL|@finite_be] -> $2 not
+"Before an adjective, use “be” instead of “do”: “{phrase}”.": |
+  [do|does|did&FINITE] not very? sure|able|afraid|ready|happy|interested|aware|hungry|tired|necessary|important|possible !NOUN -> be:$1

@@ -1,0 +1,96 @@
+"This expression is followed by the -ing form: “{phrase}”.": |
+  !~be|DET|ADJ|ADV|PREP&!~get @takes_gerund&VERB&!VBN [to VB&VERB] -> $2:VBG
+  @takes_gerund&FINITE [to VB&VERB] -> $2:VBG
+  to|not|~have @takes_gerund&VERB&!considered|recommended|suggested|kept|delayed|postponed|involved|denied|imagined [to VB&VERB] -> $2:VBG
+  ~enjoy|~avoid [to VB] -> $2:VBG
+  you|not mind [to VB] -> $2:VBG
+  ~enjoy|~avoid|~finish|~keep|~mind|~quit|~stop|~consider&VERB [VB&MOSTLY_VERB&!VBN|VBD|like|work|JJ|help|play|watch|travel|hold|pace|count|hope|love|change] !of|BREAK -> $1:VBG
+  ~enjoy [travel|read|cook|swim|dance|sing|play|watch|listen|learn] !of|VBG|NNS -> $1:VBG
+  ~look forward to [VB&!NN] -> $1:VBG
+  ~look forward to [VB&VERB] DET|PRON|with|from|in -> $1:VBG
+  ~be|~get&SUBJECT_PERSON ADV* used|accustomed to [VB&VERB] -> $1:VBG
+  ~get used to [VB&MOSTLY_VERB&!work|change] -> $1:VBG
+  ~be ADV? committed|dedicated|addicted|opposed|devoted to [VB&MOSTLY_VERB&!work|change|love|travel] -> $1:VBG
+  ~give up [to VB&MOSTLY_VERB|smoke] -> $2:VBG
+  ~stop [to smoke] last|BREAK|because|NUM -> smoking
+  ~be ADV* worth|busy [to VB] => $2:VBG
+  ~be not? worth [to VB] -> $2:VBG
+  can|could not stand [to VB] -> $2:VBG
+  can|could not help [to laugh|cry|think|feel|smile|wonder] -> $2:VBG
+  ~feel like [to VB] -> $2:VBG
+  ~spend|~waste a? lot|lots? of? too|so? DET|NUM|more* ADJ? time|hours [to VB&VERB] -> $2:VBG
+  ~spend|~waste a? lot|lots? of? too|so? DET|NUM|more* ADJ? time|hours [for|to] VBG ->
+  ~have DET? ADJ? difficulty|trouble|difficulties [to VB] -> $2:VBG
+  no use|point [to VB] -> $2:VBG
+  ~go [to|for] shopping|swimming|fishing|camping|hiking|skiing|jogging|sightseeing|dancing !NOUN ->
+"After a preposition, use the -ing form: “{phrase}”.": |
+  of|about|without|by|from|at|in|on|with|despite|after|before [VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED] !-|NOUN&!POS -> $1:VBG
+  of|about|without|by|from|at|in|on|after|before [VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED] NOUN => $1:VBG
+  of|about|without|by|from|at|after|before|in [VB&MOSTLY_VERB&!like|CAPITALIZED|work|love|need|return|turn|help|use|hope|play|control|charge|change|support] @article|@possessive|me|him|them|us|any|anything|something -> $1:VBG
+  before|after|without [go|leave|eat|say|take|make|get|finish|do|think|ask|pay|come|read|watch|graduate] PREP|DET|NOUN|PRON|home|BREAK => $1:VBG
+  instead of [VB&MOSTLY_VERB] -> $1:VBG
+  good|bad|interested at|in [play|cook|swim|sing|draw|read|write|speak|make|drive|study|work] NOUN|NAME|DET|abroad|with|BREAK => $1:VBG
+  by [use|help|work|play|practice|study|watch|read|talk] DET|NOUN|hard|with|to|NAME|others => $1:VBG
+  ~thank you? for [VB&MOSTLY_VERB] DET|PRON|to|BREAK -> $1:VBG
+  sorry|responsible|~apologize|~apologise|famous for [VB&MOSTLY_VERB] DET|PRON|ADJ -> $1:VBG
+  without|before|after [to VB&MOSTLY_VERB] => $2:VBG
+  instead of [to VB] -> $2:VBG
+  instead [to VB] => of $2:VBG
+"The pattern is “{phrase}”.": |
+  ~succeed [to VB&VERB] -> in $2:VBG
+  ~insist [to VB] -> on $2:VBG
+  ~dream&VERB [to VB&VERB] -> of $2:VBG
+  capable|incapable|fond [to VB] -> of $2:VBG
+  am|is|are|was thinking [to VB&VERB] -> of $2:VBG
+  ~be ADV* interested [to study|work|join|apply|buy|do|pursue|play|go|take|become] -> in $2:VBG
+  ~apologize|~apologise [to be] -> for being
+  @prevents&VERB NP [to VB&VERB] -> from $2:VBG
+  ~stop @personal_object [to VB&VERB] => from $2:VBG
+  ~suggest [@personal_object to] VB -> that $1:subject_pronoun
+  ~recommend [me|him|us|them to] VB&VERB -> that $1:subject_pronoun
+  ~hope&VERB [@personal_object to] VB -> $1:subject_pronoun will
+  ~want [that @subject_pronoun|you MODAL? VERB] -> $2:object_pronoun to $4:VB
+  ~want [that @possessive NOUN MODAL? VERB] -> $2 $3 to $5:VB
+  would like [that @subject_pronoun|you MODAL? VERB] -> $2:object_pronoun to $4:VB
+  ~know&FINITE [to] swim|drive|cook|play|speak|use|read|write|dance|ride -> how to
+  not know [to] swim|drive|cook|play|speak|use|read|write|dance|ride -> how to
+"This expression is followed by “to” and the base verb: “{phrase}”.": |
+  !DET|ADJ|PREP @takes_infinitive&VERB&!~offer|~choose|~plan|~manage|~attempt|~expect|~fail|~promise|~afford [VBG&VERB&!including|regarding|following|according] -> to $1:VB
+  ~plan|~promise|~afford|~expect|~manage&VERB [going|buying|visiting|studying|getting|having|being|seeing|finishing|helping|coming|taking|paying] -> to $1:VB
+  would|'d like [VBG&VERB] -> to $1:VB
+  PRON|NOUN|not|ADV|MODAL|to @requires_to&VERB&!VBG|~like|~love|~start|~begin|~continue|~hate|~learn [VB&MOSTLY_VERB&!NN|VBD|VBN|JJ|like|@auxiliary|please] -> to $1
+  @requires_to&VERB&!VBN [@basic_action|be|study|work|travel|talk|live|use|know|read|do|have|help|change|pass|move|call|try|thank|apply|join&VB] DET|@object_pronoun|NAME|abroad|more|hard|something|how|home => to $1
+  @requires_to&FINITE|VBG [go|be|buy|eat|see|meet|get|take|make|visit|learn|speak|come|stay|find|give|tell|say|ask|leave|know|swim|become|bring|lock|study&VB] !of|VERB -> to $1
+  ~want|~decide|~like|~love&VERB [work|travel|play|talk|live|watch|read|listen|sleep|do|have|study|cook|dance|drink|move|go|be|eat|buy|visit|thank|know|see|learn|ask|say] PREP|DET|NOUN|NAME|ADV|PRON&!of => to $1
+  would like [VB&MOSTLY_VERB&!help] -> to $1
+  ~be ADV? able|unable|supposed|willing [VB&MOSTLY_VERB] -> to $1
+  ~be going [be|have|get|take|make|buy|see|visit|study|do|tell|talk] -> to $1
+  in order [VB&MOSTLY_VERB] -> to $1
+  ~know|~learn|@personal_object how [VB&MOSTLY_VERB&!@auxiliary|JJ|VBN|like] DET|NOUN|NAME|BREAK|@object_pronoun => to $1
+  @subject_pronoun|you ADV? ~have [go|do|be|take|make|get|study|wait|pay|wear|learn|leave|finish|buy&VB] => to $1
+  it is|was ADV* important|difficult|easy|necessary|hard|possible|impossible|better [VB&MOSTLY_VERB&!like|work|VBN] -> to $1
+  ought [VB] -> to $1
+  @takes_object_infinitive&VERB @personal_object&!her|you [VB&MOSTLY_VERB&!like|VBN|JJ|please|@auxiliary] -> to $1
+  ~want|~allow|~encourage|~advise|~force|~enable&VERB you|her|@person [VB&MOSTLY_VERB&!like|VBN|JJ|NN] -> to $1
+  @takes_object_infinitive&VERB @personal_object [do not] VB -> not to
+  ~allow|~encourage|~advise|~force|~enable|~persuade @personal_object|@person [for? VBG&VERB] DET|NOUN|PRON|PREP => to $2:VB
+  able|unable [of|for VBG] -> to $2:VB
+  ~decide|~want|~need|~refuse&VERB [for|of VBG&VERB] DET|PREP|PRON => to $2:VB
+"To give a purpose, use “to” and the base verb: “{replacement}”.": |
+  [for to] VB&VERB => to
+  [for] VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
+  !~thank|you|thanks|sorry|responsible [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to
+  [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
+  ~go|~come WORD&!VERB* [for studying|buying|learning|seeing|meeting|visiting|improving|getting|watching|finding] -> to $2:VB
+"After this verb, use the base form without “to”: “{phrase}”.": |
+  ~let NP [to] VB ->
+  ~make&VERB @personal_object|@person [to] VB&VERB ->
+  ~make&VERB DET @person [to] VB&VERB ->
+  ~let|~make&VERB me|him|us|them [VBZ|VBG&MOSTLY_VERB&!@participial_adjective|@auxiliary|JJ|NNS] -> $1:VB
+  ~make&VERB @personal_object [felt|feels|feeling|laughed|cried|thought|laughing|crying|laughs] -> $1:VB
+  ~let me|him|us|them|her [went|knew|took|came|saw|stayed|played|used] -> $1:VB
+  ~help&VERB me|him|us|them [VBG&VERB] DET|PRON|NAME => $1:VB
+  had|'d better not? [to] VB ->
+  would|'d rather not? [to] VB ->
+  ~see|~hear|~watch me|him|her|them [to] cross|go|come|leave|sing|play|cry|run|enter ->
+  why not [to] VB WORD** ? ->

@@ -1,0 +1,127 @@
+"""The features from which the essay model predicts raters' scores."""
+
+import math
+import re
+from collections import Counter
+from statistics import fmean
+
+from speakbound.scoring.language import lexical_measures
+from speakbound.scoring.language.analysis.sentences import (
+    Sentence,
+    analyze_text,
+    list_content_tokens,
+)
+from speakbound.scoring.language.analysis.tokenizer import split_words
+from speakbound.scoring.language.analysis.tokens import Token
+from speakbound.scoring.language.analysis.vocabulary import is_known_word
+from speakbound.scoring.language.edits import MECHANICS_KINDS
+from speakbound.scoring.language.essay.structure import count_paragraphs
+from speakbound.scoring.language.results import ChangeKind, TextRevision
+from speakbound.scoring.language.tables import load_inverted_table
+from speakbound.scoring.language.word_order import list_context_gains, split_sentence_words
+
+Features = dict[str, float]
+
+_MAX_COUNTED_PARAGRAPHS = 5
+_MIN_RUN_ON_WORD_COUNT = 45
+_MAX_SURPRISING_GAIN = -0.5
+_MIN_IDIOMATIC_GAIN = 2.0
+_SPACE_BEFORE_PUNCTUATION = re.compile(r"\w [,.]")
+_COUNTED_LABELS = ("NOUN", "ADJ", "ADV", "PREP", "PRON", "MODAL", "CONJ", "SUB", "DET", ",")
+_FORM_LABELS = ("VBG", "VBZ", "VB", "VBD", "VBN")
+
+
+def extract_features(text: str, revision: TextRevision) -> Features:
+    """Return the dense features of `text`. Only the two size features depend on its length."""
+    sentence_words = [words for words in split_sentence_words(text) if words]
+    words = split_words(text)
+    return {
+        **build_size_features(len(words), count_paragraphs(text)),
+        **_extract_error_features(revision, len(words)),
+        **_extract_vocabulary_features(words),
+        **_extract_phrasing_features(sentence_words),
+        **_extract_syntax_features(analyze_text(text), len(words)),
+        "misplaced_space_rate": math.sqrt(
+            len(_SPACE_BEFORE_PUNCTUATION.findall(text)) / len(words)
+        ),
+    }
+
+
+def build_size_features(word_count: float, paragraph_count: float) -> Features:
+    return {
+        "log_word_count": math.log(word_count),
+        "paragraph_count": min(paragraph_count, _MAX_COUNTED_PARAGRAPHS),
+    }
+
+
+def extract_construction_features(text: str) -> Features:
+    """Return unit-length counts of n-grams over function words and tags, which carry no topic."""
+    counts: Counter[str] = Counter()
+    for sentence in analyze_text(text):
+        symbols = ["^", *map(_get_symbol, sentence.tokens)]
+        for length in (1, 2, 3):
+            counts.update(map(" ".join, lexical_measures.list_ngrams(symbols, length)))
+    weights = {ngram: 1 + math.log(count) for ngram, count in counts.items()}
+    norm = math.hypot(*weights.values())
+    return {ngram: weight / norm for ngram, weight in weights.items()}
+
+
+def _get_symbol(token: Token) -> str:
+    if token.word in load_inverted_table("closed_class_tags") or token.has_label(
+        "~be", "@auxiliary"
+    ):
+        return token.word
+    if token.tag == "VERB":
+        return next((form for form in _FORM_LABELS if token.has_label(form)), "VB")
+    if token.tag == "NOUN":
+        return "NNS" if token.has_label("NNS") else "NN"
+    return token.word if token.has_label(",", ".") else token.tag
+
+
+def _extract_error_features(revision: TextRevision, word_count: int) -> Features:
+    counts = Counter(segment.change.kind for segment in revision.segments if segment.change)
+    grammar_error_count = revision.error_count - sum(counts[kind] for kind in MECHANICS_KINDS)
+    kinds = [
+        *MECHANICS_KINDS,
+        ChangeKind.AGREEMENT,
+        ChangeKind.VERB_FORM,
+        ChangeKind.SENTENCE_SPLIT,
+    ]
+    # The square root makes the first errors cost more than the later ones, as they do with raters.
+    return {
+        "grammar_error_rate": math.sqrt(grammar_error_count / word_count),
+        **{f"{kind}_rate": math.sqrt(counts[kind] / word_count) for kind in kinds},
+    }
+
+
+def _extract_vocabulary_features(words: list[str]) -> Features:
+    known_words = {word for word in words if is_known_word(word)}
+    return {
+        "diversity": lexical_measures.measure_diversity(words),
+        "sophistication": math.sqrt(lexical_measures.measure_sophistication(words)),
+        "repetitiveness": lexical_measures.measure_repetitiveness(words),
+        "mean_word_length": fmean(map(len, known_words or words)),
+    }
+
+
+def _extract_phrasing_features(sentence_words: list[list[str]]) -> Features:
+    gains = list_context_gains(sentence_words) or [0.0]
+    lengths = list(map(len, sentence_words))
+    run_on_word_count = sum(length for length in lengths if length >= _MIN_RUN_ON_WORD_COUNT)
+    return {
+        "mean_context_gain": fmean(gains),
+        "surprising_word_rate": fmean(gain <= _MAX_SURPRISING_GAIN for gain in gains),
+        "idiomatic_word_rate": fmean(gain >= _MIN_IDIOMATIC_GAIN for gain in gains),
+        "log_sentence_length": math.log(fmean(lengths)),
+        "run_on_word_rate": run_on_word_count / sum(lengths),
+    }
+
+
+def _extract_syntax_features(sentences: list[Sentence], word_count: int) -> Features:
+    tokens = [token for sentence in sentences for token in sentence.tokens]
+    features = {
+        f"label_rate:{label}": sum(token.has_label(label) for token in tokens) / word_count
+        for label in _COUNTED_LABELS
+    }
+    lemmas = [token.get_lemma() for token in list_content_tokens(sentences)]
+    return {**features, "content_diversity": lexical_measures.measure_diversity(lemmas)}

@@ -1,0 +1,49 @@
+"""The facts about an essay on which its checks, penalties and comments are based."""
+
+from dataclasses import dataclass
+
+from speakbound.scoring.language.analysis.tokenizer import split_words
+from speakbound.scoring.language.essay import structure
+from speakbound.scoring.language.essay.exams import TaskRequirements, get_requirements
+from speakbound.scoring.language.lexical_measures import measure_repetitiveness
+from speakbound.scoring.language.relevance import assess_relevance
+from speakbound.scoring.language.results import EssayTask, RelevanceLevel, TextRevision
+from speakbound.scoring.language.revision import revise_text
+
+
+@dataclass(frozen=True)
+class EssayInspection:
+    """`own_text` and `own_word_count` exclude what is copied from the prompt or duplicated."""
+
+    text: str
+    words: list[str]
+    revision: TextRevision
+    own_text: str
+    own_word_count: int
+    copied_word_count: int
+    paragraph_count: int
+    has_misordered_signposts: bool
+    repetitiveness: float
+    relevance_level: RelevanceLevel | None
+    requirements: TaskRequirements
+
+
+def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
+    revision = revise_text(text)
+    words = split_words(text)
+    prompt = task.prompt or ""
+    own_text = structure.remove_redundant_sentences(text, prompt)
+    relevance = assess_relevance(own_text, prompt, task.sample_answer) if prompt else None
+    return EssayInspection(
+        text=text,
+        words=words,
+        revision=revision,
+        own_text=own_text,
+        own_word_count=len(split_words(own_text)) - structure.count_copied_words(own_text, prompt),
+        copied_word_count=structure.count_copied_words(text, prompt),
+        paragraph_count=structure.count_paragraphs(text),
+        has_misordered_signposts=structure.has_misordered_signposts(text),
+        repetitiveness=measure_repetitiveness(words),
+        relevance_level=relevance.level if relevance else None,
+        requirements=get_requirements(task),
+    )

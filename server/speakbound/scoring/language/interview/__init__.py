@@ -1,0 +1,1 @@
+"""Matching of rubric cues against an interview answer."""

@@ -1,0 +1,1 @@
+"""The token pattern language of the rule tables. docs/language.md describes its syntax."""

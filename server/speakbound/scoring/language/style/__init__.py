@@ -1,0 +1,1 @@
+"""Style suggestions. They change the rephrase and never count as errors."""

@@ -1,0 +1,50 @@
+"""How much a text's word order resembles English, according to the trigram model."""
+
+from statistics import fmean
+
+import numpy as np
+
+from speakbound.scoring.language.analysis.ngram_model import (
+    SENTENCE_START,
+    get_log_probability,
+    is_in_vocabulary,
+)
+from speakbound.scoring.language.analysis.tokenizer import split_sentences, split_words
+
+# The mean advantage of a text over its reversal is about 0 for shuffled words.
+_ORDER_ADVANTAGE_RANGE = (0.15, 0.4)
+_MIN_PLAUSIBILITY = 0.1
+_MIN_WORD_COUNT = 15
+
+
+def list_context_gains(sentences: list[list[str]]) -> list[float]:
+    """Return, for each known word, the log10 ratio of its trigram to its unigram probability."""
+    gains = []
+    for words in sentences:
+        history = [SENTENCE_START]
+        for word in words:
+            if is_in_vocabulary(word):
+                gains.append(get_log_probability(word, history) - get_log_probability(word))
+            history.append(word)
+    return gains
+
+
+def split_sentence_words(text: str) -> list[list[str]]:
+    return [split_words(text[span.start : span.end]) for span in split_sentences(text)]
+
+
+def measure_order_advantage(text: str) -> float | None:
+    """Return the mean log10 gain per word over the reversed text, or None for a short text."""
+    sentences = split_sentence_words(text)
+    gains = list_context_gains(sentences)
+    if len(gains) < _MIN_WORD_COUNT:
+        return None
+    return fmean(gains) - fmean(list_context_gains([words[::-1] for words in sentences]))
+
+
+def measure_order_plausibility(text: str) -> float:
+    """Return a score multiplier: 1 for English, even with errors, and 0.1 for shuffled words."""
+    advantage = measure_order_advantage(text)
+    if advantage is None:
+        return 1.0
+    return float(np.interp(advantage, _ORDER_ADVANTAGE_RANGE, (_MIN_PLAUSIBILITY, 1.0)))
