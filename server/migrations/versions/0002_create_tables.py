@@ -356,6 +356,7 @@ def upgrade() -> None:
         sa.Column("duration_seconds", sa.Integer(), nullable=False),
         sa.Column("mark_count", sa.Integer(), nullable=False),
         sa.Column("task_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
         sa.Column(
             "summary_json",
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
