@@ -1,0 +1,54 @@
+import {Fragment, type ReactElement} from 'react';
+import {Circle, Polyline} from 'react-native-svg';
+
+import {ChartAxes, getPlotScale} from './ChartAxes';
+import {formatChartValue, formatPoints} from './chartGeometry';
+import type {FigureProps} from './figureProps';
+import {FigureText} from './FigureText';
+import {useSeriesStyles} from './useSeriesStyles';
+
+const LINE_WIDTH = 2.5;
+const POINT_RADIUS = 3.5;
+const VALUE_OFFSET = 13;
+
+export function LineChart({figure, width}: FigureProps): ReactElement {
+  const getSeriesStyle = useSeriesStyles();
+  const scale = getPlotScale({figure, width});
+  // The labels of several lines would overlap where the lines cross.
+  const hasValueLabels = figure.series.length === 1;
+  return (
+    <ChartAxes figure={figure} width={width} scale={scale}>
+      {figure.series.map((series, seriesIndex) => {
+        const {color, dashPattern} = getSeriesStyle(seriesIndex);
+        const points = series.values.map((value, index) => ({
+          x: scale.getX(index),
+          y: scale.getY(value),
+          value,
+        }));
+        return (
+          <Fragment key={seriesIndex}>
+            <Polyline
+              points={formatPoints(points)}
+              fill="none"
+              stroke={color}
+              strokeWidth={LINE_WIDTH}
+              strokeDasharray={dashPattern}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+            {points.map(({x, y, value}) => (
+              <Fragment key={x}>
+                <Circle cx={x} cy={y} r={POINT_RADIUS} fill={color} />
+                {hasValueLabels && (
+                  <FigureText x={x} y={y - VALUE_OFFSET}>
+                    {formatChartValue(value)}
+                  </FigureText>
+                )}
+              </Fragment>
+            ))}
+          </Fragment>
+        );
+      })}
+    </ChartAxes>
+  );
+}

@@ -1,0 +1,7 @@
+import type {Schemas} from '../../../api/types';
+
+export interface FigureProps {
+  figure: Schemas['Figure'];
+  /** The available width in points. */
+  width: number;
+}

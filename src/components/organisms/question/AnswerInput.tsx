@@ -1,0 +1,83 @@
+import {type ReactElement, type Ref, useState} from 'react';
+import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
+
+import {createStyles} from '../../../theme/createStyles';
+import {useTheme} from '../../../theme/useTheme';
+import {Text} from '../../atoms/Text';
+import {useStatusStyles} from './answerStatus';
+import {useBlankStyles} from './BlankSlot';
+
+/** The exams give no help with spelling. */
+export const UNASSISTED_INPUT_PROPS = {
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  spellCheck: false,
+} as const satisfies TextInputProps;
+
+const MAX_ANSWER_LENGTH = 60;
+
+type AnswerInputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  value: string;
+  /** The question number at the start of the field. */
+  marker?: string;
+  containerStyle?: StyleProp<ViewStyle>;
+};
+
+/** A single-line field for a typed blank or a number. */
+export function AnswerInput({
+  marker,
+  containerStyle,
+  style,
+  ...inputProps
+}: AnswerInputProps): ReactElement {
+  const {scheme} = useTheme();
+  const styles = useStyles();
+  const blankStyles = useBlankStyles();
+  const statusStyles = useStatusStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const fillStyle = inputProps.value === '' ? blankStyles.empty : statusStyles.selected;
+  return (
+    <View
+      style={[
+        blankStyles.slot,
+        blankStyles.interactive,
+        fillStyle,
+        isFocused && styles.focused,
+        containerStyle,
+      ]}
+    >
+      {marker !== undefined && (
+        <Text aria-hidden variant="badge" color="textSecondary">
+          {marker}
+        </Text>
+      )}
+      <TextInput
+        {...UNASSISTED_INPUT_PROPS}
+        autoCapitalize="none"
+        keyboardAppearance={scheme}
+        maxLength={MAX_ANSWER_LENGTH}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, style]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors, fonts, typography}) => ({
+  focused: {borderColor: colors.text, boxShadow: `0 0 0 2px ${colors.accent}`},
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.text,
+    fontFamily: fonts.semibold,
+    fontSize: typography.label.fontSize,
+  },
+}));

@@ -1,0 +1,98 @@
+import {type ReactElement, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type TextInput, useWindowDimensions} from 'react-native';
+
+import {createStyles} from '../../../theme/createStyles';
+import {useTheme} from '../../../theme/useTheme';
+import {AnswerInput} from './AnswerInput';
+import {getBlankStatus} from './answerStatus';
+import {BlankSlot} from './BlankSlot';
+import {QuestionBodyView} from './QuestionBodyView';
+import type {QuestionProps} from './questionProps';
+import {getBlankTexts, replaceEntry} from './responses';
+
+const CHARACTER_WIDTH = 10;
+const MIN_WORD_LENGTH = 8;
+const WORD_FIELD_INSET = 44;
+const LETTER_WIDTH = 13;
+const LETTER_FIELD_INSET = 16;
+
+/** Typed blanks: whole words, or the missing letters of Complete the Words. */
+export function ClozeQuestion({question, response, onChange, review}: QuestionProps): ReactElement {
+  const {t} = useTranslation('tests');
+  const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const styles = useStyles();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const texts = getBlankTexts(question, response);
+
+  function renderBlank(blankIndex: number) {
+    const text = texts[blankIndex] ?? '';
+    const number = question.firstNumber + blankIndex;
+    const letterCount = question.blankLengths[blankIndex];
+    if (review) {
+      const marker = letterCount === undefined ? String(number) : undefined;
+      return (
+        <BlankSlot
+          status={getBlankStatus(text !== '', review.marks[blankIndex])}
+          marker={marker}
+          text={text}
+        />
+      );
+    }
+
+    const isLast = blankIndex === texts.length - 1;
+    const focusNextInput = () => inputsRef.current[blankIndex + 1]?.focus();
+    return (
+      <AnswerInput
+        ref={input => {
+          inputsRef.current[blankIndex] = input;
+        }}
+        aria-label={t('question.number', {number})}
+        value={text}
+        enterKeyHint={isLast ? 'done' : 'next'}
+        submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+        onSubmitEditing={focusNextInput}
+        onChangeText={nextText => {
+          onChange?.({blankTexts: replaceEntry(texts, blankIndex, nextText)});
+          if (nextText.length === letterCount) {
+            focusNextInput();
+          }
+        }}
+        {...(letterCount === undefined
+          ? getWordFieldProps(number, text)
+          : getLetterFieldProps(letterCount))}
+      />
+    );
+  }
+
+  function getWordFieldProps(number: number, text: string) {
+    const textWidth = Math.max(text.length, MIN_WORD_LENGTH) * CHARACTER_WIDTH * fontScale;
+    return {marker: String(number), containerStyle: {width: textWidth + WORD_FIELD_INSET}};
+  }
+
+  function getLetterFieldProps(letterCount: number) {
+    return {
+      maxLength: letterCount,
+      placeholder: '_'.repeat(letterCount),
+      placeholderTextColor: colors.textSecondary,
+      containerStyle: [
+        styles.letterField,
+        {width: letterCount * LETTER_WIDTH * fontScale + LETTER_FIELD_INSET},
+      ],
+      style: styles.letters,
+    };
+  }
+
+  return <QuestionBodyView body={question.body} renderBlank={renderBlank} />;
+}
+
+const useStyles = createStyles(({radii, sizes, spacing}) => ({
+  letterField: {
+    minWidth: 0,
+    minHeight: sizes.chip,
+    paddingHorizontal: 0,
+    borderRadius: radii.small,
+  },
+  letters: {paddingLeft: spacing.xs + spacing.xxs, letterSpacing: 3},
+}));

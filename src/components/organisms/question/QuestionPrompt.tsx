@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Column} from '../../atoms/Layout';
+import {Text} from '../../atoms/Text';
+import {getInstruction} from './instructions';
+import type {Question} from './questionProps';
+import {RichText} from './RichText';
+
+/** A longer prompt at heading size would push the answer area off a small screen. */
+const MAX_HEADING_LENGTH = 90;
+
+export function QuestionPrompt({question}: {question: Question}): ReactElement {
+  const {t} = useTranslation('tests');
+  const instruction = getInstruction(question, t);
+  const variant = question.prompt.length > MAX_HEADING_LENGTH ? 'label' : 'heading';
+  return (
+    <Column gap="xs">
+      {question.prompt.split(/\n+/).map((line, index) => (
+        <RichText
+          key={index}
+          role={index === 0 ? 'heading' : undefined}
+          text={line}
+          variant={variant}
+        />
+      ))}
+      {instruction !== null && (
+        <Text variant="labelSmall" weight="regular" color="textSecondary">
+          {instruction}
+        </Text>
+      )}
+    </Column>
+  );
+}
