@@ -1,13 +1,11 @@
 import type {Schemas} from '../api/types';
 import {sumValues} from '../utils/sumValues';
+import type {LocalAttempt} from './localAttempt';
 
 /** A mock starts each section by itself after its instructions have shown for this long. */
 export const INSTRUCTIONS_DURATION_MS = 60_000;
 
-export interface TrackProgress {
-  positionMs: number;
-  hasEnded: boolean;
-}
+type TimedSection = Pick<Schemas['SectionView'], 'durationSeconds'>;
 
 /** The state of a running test that stays on the device. Instants are epoch milliseconds. */
 export interface RunnerSession {
@@ -23,18 +21,21 @@ export interface RunnerSession {
   questionDeadline: number | null;
   /** The last instant at which the runner was open. A practice timer is paused from then on. */
   lastActiveAt: number;
+  /** Whether the previous section ended because its timer expired. */
+  hasTimedOut: boolean;
   flaggedQuestionIds: string[];
   notes: string;
   highlightedSentenceIdsByPart: Record<string, string[]>;
   /** How much of each recording a mock has played, by track id. */
-  trackProgress: Record<string, TrackProgress>;
+  trackPositionsMs: Record<string, number>;
+  endedTrackIds: string[];
   /** Questions whose first recording was cut short, which a mock lets the learner repeat once. */
   interruptedQuestionIds: string[];
 }
 
 export function createSession(
   mode: RunnerSession['mode'],
-  sections: Pick<Schemas['SectionView'], 'durationSeconds'>[],
+  sections: TimedSection[],
   now: number,
 ): RunnerSession {
   return {
@@ -48,10 +49,12 @@ export function createSession(
     deadline: getInstructionsDeadline(mode, now),
     questionDeadline: null,
     lastActiveAt: now,
+    hasTimedOut: false,
     flaggedQuestionIds: [],
     notes: '',
     highlightedSentenceIdsByPart: {},
-    trackProgress: {},
+    trackPositionsMs: {},
+    endedTrackIds: [],
     interruptedQuestionIds: [],
   };
 }
@@ -63,7 +66,7 @@ function getInstructionsDeadline(mode: RunnerSession['mode'], shownAt: number): 
 export function enterQuestions(session: RunnerSession, startedAt: number): RunnerSession {
   const durationMs = session.sectionDurationsMs[session.sectionIndex] ?? null;
   const deadline = durationMs === null ? null : startedAt + durationMs;
-  return {...session, phase: 'questions', deadline};
+  return {...session, phase: 'questions', deadline, hasTimedOut: false};
 }
 
 export function leaveSection(session: RunnerSession, endedAt: number): RunnerSession {
@@ -85,8 +88,10 @@ export function leaveSection(session: RunnerSession, endedAt: number): RunnerSes
 export function applyDeadlines(session: RunnerSession, now: number): RunnerSession {
   let current = session;
   while (current.deadline !== null && current.deadline <= now) {
-    const endPhase = current.phase === 'instructions' ? enterQuestions : leaveSection;
-    current = endPhase(current, current.deadline);
+    current =
+      current.phase === 'instructions'
+        ? enterQuestions(current, current.deadline)
+        : {...leaveSection(current, current.deadline), hasTimedOut: true};
   }
   return {...current, lastActiveAt: now};
 }
@@ -123,19 +128,34 @@ export function getPosition(session: RunnerSession): Schemas['AttemptPosition'] 
   };
 }
 
-/** Moves a new session to the `position` that another phone reported at `reportedAt`. */
-export function restorePosition(
-  session: RunnerSession,
-  {sectionIndex, pageIndex, remainingSeconds}: Schemas['AttemptPosition'],
-  reportedAt: number,
+/**
+ * Returns the session with which `attempt` continues: the stored one, unless this phone has none or
+ * another phone has reported a later section.
+ */
+export function resolveSession(
+  storedSession: RunnerSession | undefined,
+  {
+    mode,
+    position,
+    startedAt,
+    updatedAt,
+  }: Pick<LocalAttempt, 'mode' | 'position' | 'startedAt' | 'updatedAt'>,
+  sections: TimedSection[],
 ): RunnerSession {
-  const deadline = remainingSeconds === null ? null : reportedAt + remainingSeconds * 1000;
+  const session = storedSession ?? createSession(mode, sections, Date.parse(startedAt));
+  if (position === null || (storedSession && storedSession.sectionIndex >= position.sectionIndex)) {
+    return session;
+  }
+  const {sectionIndex, pageIndex, remainingSeconds} = position;
+  const lastActiveAt = Date.parse(updatedAt);
+  const deadline = remainingSeconds === null ? null : lastActiveAt + remainingSeconds * 1000;
   return {
     ...session,
     sectionIndex,
     pageIndex,
     phase: 'questions',
     deadline,
-    lastActiveAt: reportedAt,
+    questionDeadline: null,
+    lastActiveAt,
   };
 }

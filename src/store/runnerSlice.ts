@@ -1,13 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {toggleValue} from '../utils/toggleValue';
+import {removeAttempt} from './attemptsSlice';
 import {
   applyDeadlines,
   applyInactiveTime,
   enterQuestions,
   leaveSection,
   type RunnerSession,
-  type TrackProgress,
 } from './runnerSession';
 
 /** Sessions by attempt id. */
@@ -15,7 +15,7 @@ type RunnerState = Record<string, RunnerSession>;
 
 const initialState: RunnerState = {};
 
-/** Builds a reducer for one session. An action that arrives after submission is ignored. */
+/** Builds a reducer for one session. An action for a removed session is ignored. */
 function createSessionReducer<Payload>(
   getChanges: (session: RunnerSession, payload: Payload) => Partial<RunnerSession>,
 ) {
@@ -36,9 +36,6 @@ export const runnerSlice = createSlice({
       {payload}: PayloadAction<{attemptId: string; session: RunnerSession}>,
     ) {
       sessions[payload.attemptId] = payload.session;
-    },
-    removeRunnerSession(sessions, {payload}: PayloadAction<{attemptId: string}>) {
-      delete sessions[payload.attemptId];
     },
     resumeTimer: createSessionReducer<{now: number}>((session, {now}) =>
       applyInactiveTime(session, now),
@@ -70,14 +67,22 @@ export const runnerSlice = createSlice({
         },
       }),
     ),
-    saveTrackProgress: createSessionReducer<{trackId: string; progress: TrackProgress}>(
-      (session, {trackId, progress}) => ({
-        trackProgress: {...session.trackProgress, [trackId]: progress},
+    saveTrackPosition: createSessionReducer<{trackId: string; positionMs: number}>(
+      (session, {trackId, positionMs}) => ({
+        trackPositionsMs: {...session.trackPositionsMs, [trackId]: positionMs},
       }),
     ),
+    finishTrack: createSessionReducer<{trackId: string}>((session, {trackId}) => ({
+      endedTrackIds: [...session.endedTrackIds, trackId],
+    })),
     markInterrupted: createSessionReducer<{questionId: string}>((session, {questionId}) => ({
       interruptedQuestionIds: [...session.interruptedQuestionIds, questionId],
     })),
+  },
+  extraReducers: builder => {
+    builder.addCase(removeAttempt, (sessions, {payload}) => {
+      delete sessions[payload.attemptId];
+    });
   },
   selectors: {
     selectRunnerSession: (sessions, attemptId: string): RunnerSession | undefined =>
@@ -89,11 +94,11 @@ export const {
   addRunnerSession,
   advanceTimer,
   finishSection,
+  finishTrack,
   markInterrupted,
   openPage,
-  removeRunnerSession,
   resumeTimer,
-  saveTrackProgress,
+  saveTrackPosition,
   setNotes,
   startQuestionTimer,
   startSection,

@@ -1,13 +1,97 @@
-import type {ReactElement} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Text} from '../../components/atoms/Text';
+import {invalidateAttempts} from '../../api/attempts';
+import {useCatalogue} from '../../api/content';
+import {IconButton} from '../../components/atoms/IconButton';
+import {SearchField} from '../../components/molecules/SearchField';
+import {CatalogueList} from '../../components/organisms/CatalogueList';
+import {ExamSelect} from '../../components/organisms/ExamSelect';
+import {QueryView} from '../../components/organisms/QueryView';
+import {ResumeCard} from '../../components/organisms/ResumeCard';
+import {TabScreen} from '../../components/templates/TabScreen';
+import type {TabScreenProps} from '../../navigation/types';
+import {type Exam, EXAMS, filterItems, sortItems} from '../../utils/itemFilters';
+import {LibraryLinks} from './components/LibraryLinks';
+import {SectionFilter} from './components/SectionFilter';
+import {TaskTypeFilter} from './components/TaskTypeFilter';
+import {useExamFilter} from './useExamFilter';
 
-export function PracticeScreen(): ReactElement {
-  const {t} = useTranslation();
+export function PracticeScreen({navigation, route}: TabScreenProps<'Practice'>): ReactElement {
+  const {t} = useTranslation(['tests', 'common']);
+  const queryClient = useQueryClient();
+  const catalogue = useCatalogue();
+  const [exam, setExam] = useExamFilter();
+  // Undefined while the search field is closed.
+  const [query, setQuery] = useState<string>();
+  // Other screens link here with these two filters, so the route holds them.
+  const {section, taskType} = route.params ?? {};
+  const isSearching = query !== undefined;
+
+  const examItems = useMemo(
+    () => sortItems(filterItems(catalogue.data ?? [], {exam, kinds: ['test', 'audio', 'passage']})),
+    [catalogue.data, exam],
+  );
+  const matchingItems = filterItems(examItems, {section, taskType, query});
+
+  function clearFilters() {
+    navigation.setParams({section: undefined, taskType: undefined});
+    setQuery(undefined);
+  }
+
+  function changeExam(nextExam: Exam | undefined) {
+    navigation.setParams({section: undefined, taskType: undefined});
+    setExam(nextExam);
+  }
+
+  const actions = (
+    <>
+      <ExamSelect exams={EXAMS} value={exam} onChange={changeExam} />
+      <IconButton
+        icon={isSearching ? X : Search}
+        label={t(isSearching ? 'practice.closeSearch' : 'common:actions.search')}
+        onPress={() => setQuery(isSearching ? undefined : '')}
+      />
+    </>
+  );
+  const header = !isSearching && (
+    <>
+      <ResumeCard />
+      <LibraryLinks items={matchingItems} exam={exam} />
+    </>
+  );
   return (
-    <Text role="heading" variant="title">
-      {t('tabs.Practice')}
-    </Text>
+    <TabScreen title={t('common:tabs.Practice')} actions={actions} body="fixed">
+      {isSearching && (
+        <SearchField autoFocus label={t('practice.search')} value={query} onChangeText={setQuery} />
+      )}
+      <QueryView query={catalogue}>
+        {() => (
+          <>
+            <SectionFilter
+              items={examItems}
+              value={section}
+              onChange={value => navigation.setParams({section: value, taskType: undefined})}
+            />
+            <TaskTypeFilter
+              taskType={taskType}
+              onRemove={() => navigation.setParams({taskType: undefined})}
+            />
+            <CatalogueList
+              items={isSearching ? matchingItems : filterItems(matchingItems, {kinds: ['test']})}
+              formatCount={count =>
+                t(isSearching ? 'practice.resultCount' : 'practice.testCount', {count})
+              }
+              header={header}
+              onClearFilters={clearFilters}
+              onRefresh={() => Promise.all([catalogue.refetch(), invalidateAttempts(queryClient)])}
+            />
+          </>
+        )}
+      </QueryView>
+    </TabScreen>
   );
 }

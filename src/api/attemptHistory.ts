@@ -1,0 +1,28 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+
+import {attemptKeys} from './attempts';
+import {useApiClient} from './client';
+import type {Schemas} from './types';
+
+/** The first page of the learner's attempts, newest first. */
+export function useRecentAttempts(): UseQueryResult<Schemas['AttemptSummary'][]> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: [...attemptKeys.all, 'recent'],
+    queryFn: async () => (await api.get('/attempts')).attempts,
+  });
+}
+
+function indexByItemId({scores}: Schemas['BestScoreList']): Map<string, Schemas['BestScore']> {
+  return new Map(scores.map(score => [score.itemId, score]));
+}
+
+/** The learner's best result by item id. */
+export function useBestScores(): UseQueryResult<Map<string, Schemas['BestScore']>> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: [...attemptKeys.all, 'bestScores'],
+    queryFn: () => api.get('/best-scores'),
+    select: indexByItemId,
+  });
+}

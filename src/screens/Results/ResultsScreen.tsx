@@ -1,0 +1,104 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAttemptItem, useAttemptResult} from '../../api/attempts';
+import {Button} from '../../components/atoms/Button';
+import {Skeleton} from '../../components/atoms/Skeleton';
+import {Text} from '../../components/atoms/Text';
+import {EmptyState} from '../../components/molecules/EmptyState';
+import {SkeletonList} from '../../components/molecules/SkeletonList';
+import {QueryFallback} from '../../components/organisms/QueryView';
+import {StackScreen} from '../../components/templates/StackScreen';
+import type {RootScreenProps} from '../../navigation/types';
+import {selectAttempt} from '../../store/attemptsSlice';
+import {useAppSelector} from '../../store/hooks';
+import {NextScoreCard} from './components/NextScoreCard';
+import {ResultNotice} from './components/ResultNotice';
+import {ResultsLayout} from './components/ResultsLayout';
+import {ScoreSummary} from './components/ScoreSummary';
+import {SectionScores} from './components/SectionScores';
+import {TaskList} from './components/TaskList';
+import {TaskTypeAccuracy} from './components/TaskTypeAccuracy';
+import {UnsentSummary} from './components/UnsentSummary';
+
+const SKELETON = (
+  <>
+    <Skeleton height={200} radius="hero" />
+    <SkeletonList rowCount={4} />
+  </>
+);
+
+export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): ReactElement {
+  const {attemptId} = route.params;
+  const {t} = useTranslation(['tests', 'common']);
+  const resultQuery = useAttemptResult(attemptId);
+  const itemQuery = useAttemptItem(attemptId);
+  const localAttempt = useAppSelector(state => selectAttempt(state, attemptId));
+  const item = itemQuery.data;
+  // Until the submission arrives, the server still describes the attempt as in progress.
+  const result = resultQuery.data?.submittedAt ? resultQuery.data : undefined;
+
+  if (item && result) {
+    const reviewButton = (
+      <Button
+        label={t('results.review')}
+        isDisabled={result.reviews.length === 0}
+        onPress={() => navigation.navigate('Review', {attemptId})}
+      />
+    );
+    return (
+      <ResultsLayout
+        title={item.title}
+        summary={<ScoreSummary result={result} />}
+        footer={reviewButton}
+        onRefresh={resultQuery.refetch}
+      >
+        <ResultNotice attemptId={attemptId} result={result} />
+        <SectionScores result={result} item={item} />
+        <NextScoreCard result={result} />
+        <TaskList attemptId={attemptId} item={item} result={result} />
+        <TaskTypeAccuracy taskTypes={result.taskTypes} />
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('results.disclaimer')}
+        </Text>
+      </ResultsLayout>
+    );
+  }
+  if (item && localAttempt?.submittedAt) {
+    const doneButton = (
+      <Button variant="secondary" label={t('common:actions.done')} onPress={navigation.goBack} />
+    );
+    return (
+      <ResultsLayout
+        title={item.title}
+        summary={<UnsentSummary attempt={localAttempt} />}
+        footer={doneButton}
+        onRefresh={resultQuery.refetch}
+      >
+        <ResultNotice
+          attemptId={attemptId}
+          error={resultQuery.error}
+          onRetry={resultQuery.refetch}
+        />
+        <TaskList attemptId={attemptId} item={item} />
+      </ResultsLayout>
+    );
+  }
+  return (
+    <StackScreen title={t('results.title')} backIcon="close">
+      {item && resultQuery.data && !resultQuery.isFetching ? (
+        <EmptyState
+          illustration="test"
+          title={t('results.unfinished.title')}
+          message={t('results.unfinished.message')}
+          action={{
+            label: t('results.unfinished.action'),
+            onPress: () => navigation.replace('TestIntro', {itemId: item.id}),
+          }}
+        />
+      ) : (
+        <QueryFallback query={item ? resultQuery : itemQuery} skeleton={SKELETON} />
+      )}
+    </StackScreen>
+  );
+}

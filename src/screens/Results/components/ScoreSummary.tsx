@@ -1,0 +1,67 @@
+import Equal from 'lucide-react-native/icons/equal';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {Badge} from '../../../components/atoms/Badge';
+import {Text} from '../../../components/atoms/Text';
+import {ScoreRing} from '../../../components/molecules/ScoreRing';
+import {formatScaledScore, isRawScorePrimary} from '../../../utils/formatResult';
+import {formatBand, formatScore} from '../../../utils/formatScore';
+import {joinDetails} from '../../../utils/joinDetails';
+
+export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): ReactElement {
+  const {t} = useTranslation('tests', {keyPrefix: 'results'});
+  const {score, previousScore, correctCount, markCount} = result;
+  const isRawPrimary = isRawScorePrimary(result, result.format);
+  const scaleLabel = t(result.goal === 'ielts' ? 'estimatedBand' : 'estimatedScore');
+  const details =
+    score &&
+    joinDetails(
+      isRawPrimary && `${scaleLabel} ${formatScaledScore(score)}`,
+      !isRawPrimary && result.goal !== 'ielts' && t('outOf', {maximum: score.maximum}),
+      score.band !== null && t('band', {band: formatBand(score.band)}),
+    );
+  return (
+    <>
+      {isRawPrimary ? (
+        <ScoreRing
+          size="large"
+          label={t('correctOf', {markCount})}
+          value={correctCount}
+          max={markCount}
+        />
+      ) : (
+        <ScoreRing
+          size="large"
+          label={scaleLabel}
+          value={score?.value ?? null}
+          valueText={formatScaledScore(score)}
+          min={score?.minimum}
+          max={score?.maximum ?? 1}
+        />
+      )}
+      {Boolean(details) && (
+        <Text variant="labelSmall" align="center">
+          {details}
+        </Text>
+      )}
+      {score && previousScore !== null && <ScoreChange change={score.value - previousScore} />}
+    </>
+  );
+}
+
+function ScoreChange({change}: {change: number}) {
+  const {t} = useTranslation('tests', {keyPrefix: 'results.change'});
+  const difference = formatScore(Math.abs(change));
+  if (change === 0) {
+    return <Badge tone="neutral" icon={Equal} label={t('same')} />;
+  }
+  return change > 0 ? (
+    <Badge icon={TrendingUp} label={t('above', {difference})} />
+  ) : (
+    <Badge tone="neutral" icon={TrendingDown} label={t('below', {difference})} />
+  );
+}

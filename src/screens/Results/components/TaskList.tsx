@@ -1,0 +1,118 @@
+import {Fragment, type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {Badge} from '../../../components/atoms/Badge';
+import {Button} from '../../../components/atoms/Button';
+import {Card} from '../../../components/atoms/Card';
+import {Column, Row} from '../../../components/atoms/Layout';
+import {Text} from '../../../components/atoms/Text';
+import {SectionHeading} from '../../../components/molecules/SectionHeading';
+import {BottomSheet} from '../../../components/organisms/BottomSheet';
+import {FeedbackButton} from '../../../components/organisms/question/FeedbackButton';
+import {TaskSample} from '../../../components/organisms/question/TaskSample';
+import {selectAnswer, selectLatestRecording} from '../../../store/attemptsSlice';
+import {useAppSelector} from '../../../store/hooks';
+import {formatBand} from '../../../utils/formatScore';
+import {getTestPages} from '../../../utils/testPages';
+
+const TASK_QUESTION_TYPES = ['speaking', 'essay'] as const;
+
+interface TaskListProps {
+  attemptId: string;
+  item: Schemas['ItemDetail'];
+  /** Undefined until the server has the submission. */
+  result?: Schemas['AttemptResult'];
+}
+
+/** The speaking and writing tasks, each with its feedback and sample answer. */
+export function TaskList(props: TaskListProps): ReactElement[] {
+  const {t} = useTranslation('tests');
+  const questions = getTestPages(props.item.sections).map(page => page.question);
+  return TASK_QUESTION_TYPES.map(type => {
+    const tasks = questions.filter(question => question.type === type);
+    return (
+      <Fragment key={type}>
+        {tasks.length > 0 && <SectionHeading title={t(`results.tasks.${type}`)} />}
+        {tasks.map(question => (
+          <TaskCard key={question.id} question={question} {...props} />
+        ))}
+      </Fragment>
+    );
+  });
+}
+
+function TaskCard({
+  attemptId,
+  result,
+  question,
+}: TaskListProps & {question: Schemas['QuestionView']}) {
+  const {t} = useTranslation(['tests', 'taskTypes']);
+  const [isSampleVisible, setIsSampleVisible] = useState(false);
+  const isSpeaking = question.type === 'speaking';
+  const localResponseId = useAppSelector(
+    state => (isSpeaking ? selectLatestRecording : selectAnswer)(state, attemptId, question.id)?.id,
+  );
+  const review = result?.reviews.find(({questionId}) => questionId === question.id);
+  const responseId = review ? review.responseId : localResponseId;
+
+  function getStatus() {
+    if (!responseId) {
+      return 'unanswered';
+    }
+    if (!result) {
+      return 'unsent';
+    }
+    return result.state === 'scored' ? 'unscored' : 'pending';
+  }
+
+  return (
+    <Card gap="sm">
+      <Row gap="sm">
+        <Column flex={1}>
+          <Badge
+            tone={isSpeaking ? 'speaking' : 'writing'}
+            label={t(`taskTypes:${question.taskType}`)}
+          />
+        </Column>
+        {responseId && review?.bandOrScore != null ? (
+          <Text variant="heading">{formatBand(review.bandOrScore)}</Text>
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {t(`results.taskStatus.${getStatus()}`)}
+          </Text>
+        )}
+      </Row>
+      <Text variant="label" numberOfLines={3}>
+        {question.referenceText ?? question.prompt}
+      </Text>
+      <Row wrap gap="sm">
+        {responseId != null && (
+          <FeedbackButton
+            attemptId={attemptId}
+            question={question}
+            responseId={responseId}
+            size="small"
+          />
+        )}
+        {review?.sampleAnswer != null && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('results.sampleAnswer')}
+            onPress={() => setIsSampleVisible(true)}
+          />
+        )}
+      </Row>
+      {result && review && (
+        <BottomSheet
+          isVisible={isSampleVisible}
+          title={t('results.sampleAnswer')}
+          onClose={() => setIsSampleVisible(false)}
+        >
+          <TaskSample title={question.prompt} result={result} review={review} />
+        </BottomSheet>
+      )}
+    </Card>
+  );
+}

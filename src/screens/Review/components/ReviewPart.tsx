@@ -1,0 +1,111 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Play from 'lucide-react-native/icons/play';
+import {type ReactElement, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type ScrollView, View} from 'react-native';
+
+import type {Schemas} from '../../../api/types';
+import type {ButtonAction} from '../../../components/atoms/Button';
+import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
+import {AudioPlayer} from '../../../components/organisms/AudioPlayer';
+import {PassageTabs} from '../../../components/organisms/passage/PassageTabs';
+import {findQuotedSentenceIds} from '../../../components/organisms/passage/passageText';
+import {PassageView} from '../../../components/organisms/passage/PassageView';
+import {ScreenBody} from '../../../components/templates/ScreenBody';
+import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
+import {createStyles} from '../../../theme/createStyles';
+import {spacing} from '../../../theme/metrics';
+import type {ReviewPage} from '../reviewPages';
+import {ReviewedQuestion} from './ReviewedQuestion';
+
+interface ReviewPartProps {
+  item: Schemas['ItemDetail'];
+  result: Schemas['AttemptResult'];
+  page: ReviewPage;
+}
+
+/** A reviewed question with the passage or recording in which its evidence can be found. */
+export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement {
+  const {t} = useTranslation('tests');
+  const styles = useStyles();
+  const {part, question, review} = page;
+  const track = question.type === 'speaking' ? part.audio : (question.audio ?? part.audio);
+  const {playback, hasFailed, retry} = useTrackPlayback({
+    track,
+    media: item.media,
+    source: {attemptId: result.id},
+  });
+  // The passage stays open only until the learner moves to another question.
+  const [passageQuestionId, setPassageQuestionId] = useState<string | null>(null);
+  const passageRef = useRef<ScrollView>(null);
+  const paragraphOffsetsRef = useRef<number[]>([]);
+  const paragraphs = part.passage?.paragraphs ?? [];
+
+  function getEvidenceAction(evidence: string): ButtonAction | undefined {
+    const {startMs, endMs} = track?.lines.find(({text}) => text.includes(evidence)) ?? {};
+    if (startMs != null) {
+      return {
+        label: t('review.playLine'),
+        icon: Play,
+        onPress: () => playback.playRange(startMs, endMs),
+      };
+    }
+    const paragraphIndex = paragraphs.findIndex(paragraph => paragraph.includes(evidence));
+    return paragraphIndex < 0
+      ? undefined
+      : {
+          label: t('review.showInPassage'),
+          icon: BookOpen,
+          onPress: () => showParagraph(paragraphIndex),
+        };
+  }
+
+  function showParagraph(paragraphIndex: number) {
+    passageRef.current?.scrollTo({y: paragraphOffsetsRef.current[paragraphIndex], animated: false});
+    setPassageQuestionId(question.id);
+  }
+
+  const passage = part.passage && (
+    <ScreenBody scrollRef={passageRef} bottomClearance={spacing.lg}>
+      <PassageView
+        passage={part.passage}
+        lexicon={item.lexicon}
+        highlightedSentenceIds={review.solutions.flatMap(({evidence}) =>
+          evidence ? findQuotedSentenceIds(paragraphs, evidence) : [],
+        )}
+        onParagraphLayout={(paragraphIndex, offset) =>
+          (paragraphOffsetsRef.current[paragraphIndex] = offset)
+        }
+      />
+    </ScreenBody>
+  );
+  return (
+    <>
+      {track && (
+        <View style={styles.player}>
+          {hasFailed ? (
+            <TrackErrorNotice onRetry={retry} />
+          ) : (
+            <AudioPlayer playback={playback} track={track} />
+          )}
+        </View>
+      )}
+      <PassageTabs
+        tab={passageQuestionId === question.id ? 'passage' : 'question'}
+        onTabChange={tab => setPassageQuestionId(tab === 'passage' ? question.id : null)}
+        passage={passage}
+      >
+        <ReviewedQuestion
+          key={question.id}
+          result={result}
+          page={page}
+          getEvidenceAction={getEvidenceAction}
+        />
+      </PassageTabs>
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  player: {paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm},
+}));

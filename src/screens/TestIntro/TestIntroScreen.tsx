@@ -1,0 +1,100 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Timer from 'lucide-react-native/icons/timer';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useItem} from '../../api/content';
+import {getErrorCode} from '../../api/errors';
+import type {Schemas} from '../../api/types';
+import {Card} from '../../components/atoms/Card';
+import {Skeleton} from '../../components/atoms/Skeleton';
+import {Text} from '../../components/atoms/Text';
+import {ItemHeading} from '../../components/molecules/ItemHeading';
+import {ListGroup} from '../../components/molecules/ListGroup';
+import {ListRow} from '../../components/molecules/ListRow';
+import {Notice} from '../../components/molecules/Notice';
+import {SectionHeading} from '../../components/molecules/SectionHeading';
+import {SkeletonList} from '../../components/molecules/SkeletonList';
+import {DownloadButton} from '../../components/organisms/DownloadButton';
+import {QueryView} from '../../components/organisms/QueryView';
+import {ResumeCard} from '../../components/organisms/ResumeCard';
+import {StackScreen} from '../../components/templates/StackScreen';
+import type {RootScreenProps} from '../../navigation/types';
+import {formatDuration} from '../../utils/formatDuration';
+import {joinDetails} from '../../utils/joinDetails';
+import {getTestPages} from '../../utils/testPages';
+import {MicrophoneCheck} from './components/MicrophoneCheck';
+import {SectionOutline} from './components/SectionOutline';
+import {SoundCheck} from './components/SoundCheck';
+import {StartActions} from './components/StartActions';
+
+export function TestIntroScreen({route}: RootScreenProps<'TestIntro'>): ReactElement {
+  const {itemId} = route.params;
+  const query = useItem(itemId);
+  // A cached copy outlives the plan that unlocked it.
+  const openItem = getErrorCode(query.error) === 'plan_required' ? undefined : query.data;
+  const skeleton = (
+    <>
+      <Skeleton width="35%" height={24} />
+      <Skeleton width="75%" height={32} />
+      <SkeletonList rowCount={4} />
+    </>
+  );
+  return (
+    <StackScreen
+      actions={openItem && <DownloadButton itemId={itemId} />}
+      footer={openItem && <StartActions item={openItem} />}
+    >
+      <QueryView query={query} itemId={itemId} skeleton={skeleton}>
+        {item => <TestOverview item={item} />}
+      </QueryView>
+    </StackScreen>
+  );
+}
+
+function TestOverview({item}: {item: Schemas['ItemDetail']}) {
+  const {t} = useTranslation(['tests', 'common']);
+  const pages = getTestPages(item.sections);
+  const hasAudio = pages.some(({part, question}) => part.audio ?? question.audio);
+  const hasSpeaking = pages.some(({question}) => question.type === 'speaking');
+  const isWholeExam = item.format === 'mock' || item.format === 'short_mock';
+  return (
+    <>
+      <ItemHeading
+        item={item}
+        details={joinDetails(
+          formatDuration(item.durationSeconds),
+          item.format === 'mock' ? t('intro.timedLikeExam') : item.topic,
+        )}
+      />
+      {item.description !== '' && <Text>{item.description}</Text>}
+      <ResumeCard itemId={item.id} />
+      <SectionOutline sections={item.sections} />
+      {(hasAudio || hasSpeaking) && (
+        <>
+          <SectionHeading title={t('intro.beforeYouStart')} />
+          <Card gap="sm">
+            {hasAudio && <SoundCheck />}
+            {hasSpeaking && <MicrophoneCheck />}
+          </Card>
+        </>
+      )}
+      <SectionHeading title={t('intro.chooseMode')} />
+      <ListGroup>
+        <ListRow
+          icon={Timer}
+          title={t('intro.modes.mock.title')}
+          subtitle={t('intro.modes.mock.description')}
+        />
+        <ListRow
+          icon={Coffee}
+          title={t('intro.modes.practice.title')}
+          subtitle={t('intro.modes.practice.description')}
+        />
+      </ListGroup>
+      {isWholeExam && (item.exam === 'toefl' || item.exam === 'gre') && (
+        <Notice message={t('intro.adaptive', {exam: t(`common:exam.${item.exam}`)})} />
+      )}
+    </>
+  );
+}

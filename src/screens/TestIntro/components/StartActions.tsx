@@ -1,0 +1,54 @@
+import {StackActions} from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/atoms/Button';
+import {ButtonRow} from '../../../components/molecules/ButtonRow';
+import {Dialog} from '../../../components/organisms/Dialog';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useResumableAttemptId} from '../../../hooks/useResumableAttemptId';
+import {startAttempt} from '../../../store/attemptsSlice';
+import {useAppDispatch} from '../../../store/hooks';
+
+type Mode = Schemas['AttemptUpload']['mode'];
+
+export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElement {
+  const {t} = useTranslation('tests', {keyPrefix: 'intro'});
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const hasOpenAttempt = useResumableAttemptId(item.id) !== undefined;
+  const [modeToConfirm, setModeToConfirm] = useState<Mode | null>(null);
+
+  function startTest(mode: Mode) {
+    const {attemptId} = dispatch(startAttempt({item, mode})).payload;
+    setModeToConfirm(null);
+    navigation.dispatch(StackActions.replace('TestRunner', {attemptId}));
+  }
+
+  const requestStart = hasOpenAttempt ? setModeToConfirm : startTest;
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('modes.practice.start')}
+          onPress={() => requestStart('practice')}
+        />
+        <Button label={t('modes.mock.start')} onPress={() => requestStart('mock')} />
+      </ButtonRow>
+      {modeToConfirm && (
+        <Dialog
+          isVisible
+          icon={RotateCcw}
+          title={t('restart.title')}
+          message={t('restart.message')}
+          confirmLabel={t('restart.confirm')}
+          onConfirm={() => startTest(modeToConfirm)}
+          onCancel={() => setModeToConfirm(null)}
+        />
+      )}
+    </>
+  );
+}
