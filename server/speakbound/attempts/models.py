@@ -60,6 +60,11 @@ class Attempt(Base):
     item: Mapped[ContentItem] = relationship()
     revision: Mapped[ContentRevision] = relationship()
 
+    @property
+    def has_results(self) -> bool:
+        """Whether the answers have been scored, which also releases the answer keys."""
+        return self.correct_count is not None
+
 
 class Response(Base):
     __tablename__ = "responses"

@@ -7,15 +7,15 @@ from marshmallow import Schema
 from marshmallow.validate import Length, Range
 
 from speakbound.attempts.enums import AttemptMode, AttemptState
-from speakbound.content.documents.question import Solution
+from speakbound.content.documents.question import MAX_BLANK_COUNT, Solution
 from speakbound.content.documents.track import Track
 from speakbound.content.enums import ItemFormat, ItemKind
 from speakbound.enums import Goal, Section, TaskType
 from speakbound.media.schemas import MediaLink
 from speakbound.scoring.language.limits import MAX_TEXT_LENGTH
+from speakbound.scoring.objective.scales import ScaledScore
 
 MAX_RESPONSE_COUNT = 1000
-MAX_BLANK_COUNT = 40
 MAX_BLANK_LENGTH = 200
 MAX_REFERENCE_LENGTH = 3000
 NON_NEGATIVE = {"validate": Range(min=0)}
@@ -93,15 +93,6 @@ class AttemptQuery:
 
 
 @dataclass(frozen=True, kw_only=True)
-class ScaledScore:
-    value: float
-    minimum: float
-    maximum: float
-    # The TOEFL 1-6 band.
-    band: float | None
-
-
-@dataclass(frozen=True, kw_only=True)
 class AttemptSummary:
     id: UUID
     item_id: UUID
@@ -150,6 +141,7 @@ class SectionResult:
     score: ScaledScore | None
     correct_count: int
     mark_count: int
+    # Speaking and writing tasks that are left out of `score`: not yet evaluated, or with no result.
     pending_count: int
     failed_count: int
     next_score: float | None

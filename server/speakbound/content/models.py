@@ -2,16 +2,17 @@ from datetime import datetime
 from functools import cached_property
 from uuid import UUID, uuid4
 
+from marshmallow import EXCLUDE
 from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from speakbound.content.documents.item import ItemDocument
+from speakbound.content.documents.item import ItemDocument, ItemMetadata
 from speakbound.content.documents.question import QuestionDocument
 from speakbound.content.enums import ItemFormat, ItemKind, ItemStatus, PartOfSpeech
 from speakbound.database import Base
 from speakbound.enums import Exam, Goal, InterviewType, QuestionType, Section, TaskType, Tier
-from speakbound.serialization import JsonObject, load_dataclass
+from speakbound.serialization import JsonObject, get_schema, load_dataclass
 
 
 class ContentItem(Base):
@@ -80,6 +81,7 @@ class ContentRevision(Base):
     # The marks of the objective questions.
     mark_count: Mapped[int]
     task_types: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    thumbnail_key: Mapped[str | None]
     # The serialised fields of ItemSummary that are the same for every learner.
     summary_json: Mapped[JsonObject]
     # The other fields of ItemDetail as JSON text, which a read returns without parsing.
@@ -92,6 +94,11 @@ class ContentRevision(Base):
     questions: Mapped[list["Question"]] = relationship(
         back_populates="revision", order_by="Question.index", passive_deletes="all"
     )
+
+    @cached_property
+    def item_metadata(self) -> ItemMetadata:
+        metadata: ItemMetadata = get_schema(ItemMetadata).load(self.summary_json, unknown=EXCLUDE)
+        return metadata
 
     @cached_property
     def document(self) -> ItemDocument:

@@ -5,7 +5,9 @@ from flask import Response
 from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 
-from speakbound.content import models
+from speakbound.accounts.authentication import get_current_user
+from speakbound.content import service
+from speakbound.content.json_response import create_json_response
 from speakbound.content.schemas import CataloguePage, CatalogueQuery, ItemDetail
 from speakbound.serialization import get_schema
 
@@ -18,7 +20,7 @@ blueprint = Blueprint("content", __name__)
 @blueprint.response(HTTPStatus.OK, get_schema(CataloguePage))
 def get_catalogue(query: CatalogueQuery) -> Response:
     """List the items published, changed or retired after `since`."""
-    raise NotImplementedError(models)
+    return create_json_response(service.get_catalogue_page(get_current_user(), query.since))
 
 
 @blueprint.get("/items/<uuid:item_id>")
@@ -26,4 +28,4 @@ def get_catalogue(query: CatalogueQuery) -> Response:
 @blueprint.response(HTTPStatus.OK, get_schema(ItemDetail))
 def get_item(item_id: UUID) -> Response:
     """Return an item without its answer keys, with fresh media links."""
-    raise NotImplementedError
+    return create_json_response(service.render_item_detail(get_current_user(), item_id))

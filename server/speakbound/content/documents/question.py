@@ -5,6 +5,8 @@ from speakbound.content.documents.figure import Figure
 from speakbound.content.documents.track import Track
 from speakbound.enums import QuestionType, TaskType
 
+MAX_BLANK_COUNT = 40
+
 
 class BodyStyle(StrEnum):
     TEXT = auto()

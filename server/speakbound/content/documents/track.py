@@ -22,5 +22,5 @@ class Track:
     lines: list[TrackLine] = field(default_factory=list)
     media_key: str | None = None
     duration_ms: int | None = None
-    # Peak levels from 0 to 100, evenly spaced over the duration.
+    # Levels from 0 to 100, evenly spaced over the duration.
     waveform: list[int] = field(default_factory=list)

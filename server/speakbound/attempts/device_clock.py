@@ -1,0 +1,32 @@
+"""Converts the instants of an upload from the device's clock to the server's."""
+
+from dataclasses import replace
+from datetime import UTC, datetime, timedelta
+
+from speakbound.attempts.schemas import AttemptUpload
+
+ONE_DAY = timedelta(days=1)
+# A smaller offset is more likely the request's time in transit than a wrong clock.
+MIN_CLOCK_OFFSET = timedelta(minutes=2)
+
+
+def correct_device_times(upload: AttemptUpload, earliest_start: datetime) -> AttemptUpload:
+    """Shift by the clock's offset, then clamp, as the clock may have been reset mid-attempt."""
+    now = datetime.now(UTC)
+    offset = now - upload.sent_at
+    if abs(offset) < MIN_CLOCK_OFFSET:
+        offset = timedelta()
+
+    started_at = min(max(upload.started_at + offset, earliest_start), now)
+    ended_at = (
+        min(max(upload.submitted_at + offset, started_at), now) if upload.submitted_at else now
+    )
+    local_date = upload.local_date + round(offset / ONE_DAY) * ONE_DAY
+    # No time zone is more than a day from UTC.
+    local_date = min(max(local_date, started_at.date() - ONE_DAY), ended_at.date() + ONE_DAY)
+    return replace(
+        upload,
+        started_at=started_at,
+        submitted_at=ended_at if upload.submitted_at else None,
+        local_date=local_date,
+    )

@@ -1,0 +1,1 @@
+"""Standards of the committed library, beyond what publishing an item requires."""

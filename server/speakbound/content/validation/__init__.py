@@ -1,0 +1,1 @@
+"""The rules that content must meet. Their messages are shown to editors, beside the field."""

@@ -1,0 +1,40 @@
+import re
+
+from speakbound.content.documents.lexicon import LexiconEntryDocument
+from speakbound.enums import Language
+from speakbound.errors import FieldError
+
+KEY_PATTERN = re.compile(r"\S{1,120}")
+SCRIPT_PATTERNS_BY_LANGUAGE = {
+    Language.ZH: re.compile("[\u3400-\u9fff]"),
+    Language.HI: re.compile("[\u0900-\u097f]"),
+    Language.ES: re.compile("[A-Za-z]"),
+    Language.AR: re.compile("[\u0620-\u06ff]"),
+    Language.KO: re.compile("[\uac00-\ud7a3]"),
+}
+
+
+def validate_lexicon_entry(entry: LexiconEntryDocument) -> list[FieldError]:
+    errors = []
+    if not KEY_PATTERN.fullmatch(entry.key):
+        errors.append(FieldError("key", "Use 1 to 120 characters and no spaces."))
+    if not entry.word.strip():
+        errors.append(FieldError("word", "Enter the word."))
+    if not entry.definition.strip():
+        errors.append(FieldError("definition", "Enter a definition."))
+    for language in Language:
+        translation = getattr(entry.translations, language)
+        if translation and not _uses_script(translation, language):
+            message = f"“{translation}” is not in the script of language {language}."
+            errors.append(FieldError(f"translations.{language}", message))
+    return errors
+
+
+def _uses_script(translation: str, language: Language) -> bool:
+    languages = {
+        candidate
+        for candidate, pattern in SCRIPT_PATTERNS_BY_LANGUAGE.items()
+        if pattern.search(translation)
+    }
+    # Latin letters occur in every language, in abbreviations such as DNA.
+    return language in languages and languages <= {language, Language.ES}

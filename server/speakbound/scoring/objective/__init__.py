@@ -1,0 +1,1 @@
+"""Marks objective answers and converts marks to the scale of each exam."""
