@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#94C23C</color>
+</resources>
