@@ -41,7 +41,7 @@ def send_code(user_id: UUID, purpose: CodePurpose) -> None:
         VerificationCode(
             user_id=user.id,
             purpose=purpose,
-            digest=_compute_digest(code),
+            digest=compute_code_digest(code),
             failure_count=0,
             expires_at=datetime.now(UTC) + timedelta(minutes=CODE_LIFETIME_MINUTES),
         )
@@ -63,7 +63,7 @@ def consume_code(confirmation: CodeConfirmation, purpose: CodePurpose) -> User:
     stored_code = db.session.get(VerificationCode, (user.id, purpose), with_for_update=True)
     if stored_code is None or not _is_usable(stored_code):
         raise error
-    if not hmac.compare_digest(stored_code.digest, _compute_digest(confirmation.code)):
+    if not hmac.compare_digest(stored_code.digest, compute_code_digest(confirmation.code)):
         stored_code.failure_count += 1
         db.session.commit()
         raise error
@@ -75,5 +75,5 @@ def _is_usable(code: VerificationCode) -> bool:
     return code.failure_count < MAX_FAILURE_COUNT and datetime.now(UTC) < code.expires_at
 
 
-def _compute_digest(code: str) -> str:
+def compute_code_digest(code: str) -> str:
     return hmac.digest(get_config().secret_key.encode(), code.encode(), "sha256").hex()

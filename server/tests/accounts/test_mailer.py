@@ -1,0 +1,34 @@
+from unittest.mock import patch
+
+from flask import Flask
+
+from speakbound.accounts.mailer import SmtpMailer
+
+
+def send_mail(port):
+    app = Flask(__name__)
+    app.config.update(
+        MAIL_SERVER="smtp.example.com",
+        MAIL_PORT=port,
+        MAIL_USERNAME="user",
+        MAIL_PASSWORD="password",
+        MAIL_DEFAULT_SENDER="accounts@example.com",
+    )
+    with app.app_context():
+        SmtpMailer(app).send_mail("mina@example.com", "Subject", "Body")
+
+
+def test_submission_port_starts_verified_tls_before_login():
+    with patch("smtplib.SMTP") as smtp_class:
+        send_mail(port=587)
+
+    host = smtp_class.return_value
+    assert [call[0] for call in host.method_calls] == ["starttls", "login", "sendmail", "quit"]
+    assert host.starttls.call_args.kwargs["context"].check_hostname
+
+
+def test_port_465_connects_with_verified_tls():
+    with patch("smtplib.SMTP_SSL") as smtp_class:
+        send_mail(port=465)
+
+    assert smtp_class.call_args.kwargs["context"].check_hostname
