@@ -4,8 +4,8 @@ import {clampFraction} from '../utils/clamp';
 export const SILENCE_WARNING_DELAY_MS = 3000;
 
 const SILENCE_THRESHOLD_DB = -50;
-const METER_FLOOR_DB = -55;
-const METER_CEILING_DB = -12;
+const METER_FLOOR_DB = -50;
+const METER_CEILING_DB = -8;
 const METER_SAMPLE_COUNT = 40;
 
 export type InputMeter = {

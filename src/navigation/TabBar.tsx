@@ -13,6 +13,7 @@ import {Text} from '../components/atoms/Text';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useTabBarLayout} from '../hooks/useTabBarLayout';
+import {useWindowClass} from '../hooks/useWindowClass';
 import {createStyles} from '../theme/createStyles';
 import {durations} from '../theme/metrics';
 import {SurfaceProvider} from '../theme/ThemeProvider';
@@ -76,6 +77,7 @@ type TabButtonProps = {
 };
 
 function TabButton({icon, label, isSelected, onPress}: TabButtonProps) {
+  const {isNarrow} = useWindowClass();
   const styles = useStyles();
   return (
     <Pressable
@@ -88,7 +90,7 @@ function TabButton({icon, label, isSelected, onPress}: TabButtonProps) {
       <Icon icon={icon} color={isSelected ? 'onAccent' : 'textSecondary'} />
       {isSelected && (
         <Text
-          variant="labelSmall"
+          variant={isNarrow ? 'badge' : 'labelSmall'}
           color="onAccent"
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
@@ -126,7 +128,7 @@ const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: 6,
     width: '14.5%',
     minWidth: sizes.touchTarget,
     height: 48,

@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {Schemas} from '../api/types';
 import type {Section} from '../utils/sections';
 import type {AccountParamList} from './routes/account';
 import type {AuthParamList, OnboardingParamList} from './routes/auth';
@@ -16,7 +17,7 @@ import type {WordsParamList} from './routes/words';
 
 export type TabParamList = {
   Home: undefined;
-  Practice: {section?: Section; taskType?: string} | undefined;
+  Practice: {section?: Section; taskType?: Schemas['QuestionView']['taskType']} | undefined;
   Interviews: undefined;
   Words: undefined;
   Media: undefined;

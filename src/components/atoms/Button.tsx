@@ -91,7 +91,12 @@ export function Button({
 }
 
 const useStyles = createStyles(({opacities, radii, sizes, spacing}) => ({
-  target: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center'},
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radii.capsule,
+  },
   pressed: {opacity: opacities.pressed, transform: [{scale: 0.98}]},
   disabled: {opacity: opacities.disabled},
   capsule: {
@@ -102,7 +107,7 @@ const useStyles = createStyles(({opacities, radii, sizes, spacing}) => ({
     borderWidth: sizes.border,
     borderRadius: radii.capsule,
   },
-  large: {minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.lg},
+  large: {minWidth: 88, minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.md},
   medium: {minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: spacing.lg},
   small: {minHeight: sizes.chip, gap: 6, paddingHorizontal: spacing.md},
   labels: {flexShrink: 1},

@@ -40,7 +40,7 @@ function CardBody({
     styles.card,
     styles[variant],
     tone && {backgroundColor: tones[tone].background, borderColor: colors.transparent},
-    {padding: padding === 'none' ? 0 : spacing[padding], gap: gap && spacing[gap]},
+    {padding: padding === 'none' ? undefined : spacing[padding], gap: gap && spacing[gap]},
     style,
   ];
   if (!onPress) {

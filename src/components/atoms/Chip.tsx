@@ -70,6 +70,7 @@ const useStyles = createStyles(({colors, opacities, radii}) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    borderRadius: radii.capsule,
   },
   pressed: {opacity: opacities.pressed},
   disabled: {opacity: opacities.disabled},

@@ -3,6 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useLatestCallback} from '../../hooks/useLatestCallback';
 import {usePlayback, type UsePlaybackOptions} from '../../hooks/usePlayback';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {useToast} from '../../hooks/useToast';
@@ -11,7 +12,7 @@ import {IconButton} from '../atoms/IconButton';
 import {PlaybackView} from './PlaybackView';
 
 type PlayButtonProps = Pick<ButtonProps, 'variant' | 'size'> &
-  Pick<UsePlaybackOptions, 'uri' | 'error' | 'retry' | 'onEnd'> & {
+  Pick<UsePlaybackOptions, 'uri' | 'error' | 'retry' | 'autoPlay' | 'onEnd'> & {
     /** The accessible name. */
     label: string;
     /** Visible text. Without it the button is a round icon. */
@@ -26,6 +27,7 @@ export function PlayButton({
   range,
   variant = 'secondary',
   size = 'small',
+  autoPlay = false,
   ...source
 }: PlayButtonProps): ReactElement {
   const {t} = useTranslation('audio');
@@ -33,6 +35,17 @@ export function PlayButton({
   const playback = usePlayback(source);
   const isPlaying = useStoreValue(playback, state => state.isPlaying);
   const hasError = useStoreValue(playback, state => state.hasError);
+
+  const startPlayback = useLatestCallback(() =>
+    playback.playRange(range?.startMs ?? 0, range?.endMs),
+  );
+  const shouldStart = autoPlay && Boolean(source.uri);
+
+  useEffect(() => {
+    if (shouldStart) {
+      startPlayback();
+    }
+  }, [shouldStart, startPlayback]);
 
   useEffect(() => {
     if (hasError) {
@@ -45,9 +58,7 @@ export function PlayButton({
     icon: isPlaying ? Square : Play,
     variant: isPlaying ? 'soft' : variant,
     isDisabled: !source.uri && !source.error,
-    onPress: isPlaying
-      ? playback.pause
-      : () => playback.playRange(range?.startMs ?? 0, range?.endMs),
+    onPress: isPlaying ? playback.pause : startPlayback,
   };
   return (
     <>

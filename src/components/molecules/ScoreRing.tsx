@@ -8,7 +8,7 @@ import {ProgressRing} from '../atoms/ProgressRing';
 import {Text} from '../atoms/Text';
 
 const RING_SIZES = {
-  small: {diameter: 60, variant: 'label'},
+  small: {diameter: 56, variant: 'label'},
   medium: {diameter: 80, variant: 'heading'},
   large: {diameter: 152, variant: 'score'},
 } as const;
@@ -43,7 +43,13 @@ export function ScoreRing({
   const accessibleName =
     value === null ? t('score.missing', {label}) : t('score.outOf', {label, value: text, max});
   const caption = !isLabelHidden && (
-    <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+    <Text
+      variant={size === 'small' ? 'badge' : 'caption'}
+      weight="regular"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={1.3}
+    >
       {label}
     </Text>
   );

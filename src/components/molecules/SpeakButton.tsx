@@ -30,7 +30,7 @@ export function SpeakButton({
   const buttonProps = {
     icon,
     variant: isSpeaking ? 'soft' : variant,
-    onPress: isSpeaking ? stopSpeaking : () => speakText(text, {isSlow}),
+    onPress: isSpeaking ? stopSpeaking : () => void speakText(text, {isSlow}),
   };
   return caption === undefined ? (
     <IconButton {...buttonProps} label={label ?? t('speech.listen', {text})} />

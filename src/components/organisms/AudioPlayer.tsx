@@ -152,8 +152,8 @@ function RestrictedStatus({
   );
 }
 
-const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
-  card: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+const useStyles = createStyles(({colors, radii, sizes}) => ({
+  card: {padding: 14},
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',

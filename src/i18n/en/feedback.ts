@@ -20,7 +20,7 @@ export const feedback = {
   status: {
     sending: {
       title: 'Sending your answer',
-      message: 'It’s saved on this phone, so nothing can be lost.',
+      message: 'It’s already saved on this phone.',
     },
     queued: {
       title: 'Feedback pending',
@@ -71,6 +71,7 @@ export const feedback = {
     confirmed: 'Confirmed',
     editConfirmed: 'Transcript confirmed. Edit it again',
     hint: 'Tap any word to hear it.',
+    legend: 'Key:',
     wordLabel: '{{word}}, {{status}}',
     wordStatus: {
       clear: 'Clear',
@@ -166,7 +167,7 @@ export const feedback = {
     longPauses_other: 'long pauses',
     fillers_one: 'filler',
     fillers_other: 'fillers',
-    runLength: 'words between pauses',
+    runLength: 'words per stretch',
     legend: {pace: 'Pace', speech: 'Speaking', longPause: 'Long pause'},
   },
   question: {

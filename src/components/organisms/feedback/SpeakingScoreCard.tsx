@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Schemas} from '../../../api/types';
+import {spacing} from '../../../theme/metrics';
 import {formatBand} from '../../../utils/formatScore';
 import {Divider} from '../../atoms/Divider';
 import {HeroCard} from '../../atoms/HeroCard';
@@ -27,11 +28,11 @@ export function SpeakingScoreCard({
   const {band} = feedback;
   return (
     <HeroCard padding="lg">
-      <Row wrap gap="sm" align="flex-start">
+      <Row wrap align="flex-start" style={styles.scores}>
         {band && <BandSummary value={band.value} maximum={band.maximum} range={band} />}
         <Row gap="xs" align="flex-start" justify="space-around" style={styles.rings}>
           {MEASURES.map(measure => (
-            <Column key={measure} align="center">
+            <Column key={measure} align="center" style={measure !== 'accuracy' && styles.outerRing}>
               <ScoreRing
                 size="small"
                 value={feedback[measure]}
@@ -86,5 +87,8 @@ function BandComparison({
 }
 
 const styles = StyleSheet.create({
-  rings: {flexGrow: 1},
+  scores: {rowGap: spacing.md, columnGap: spacing.xs},
+  rings: {flexGrow: 1, marginRight: -10},
+  // Both outer columns are as wide as the longest label, which spaces the rings evenly.
+  outerRing: {minWidth: 78},
 });

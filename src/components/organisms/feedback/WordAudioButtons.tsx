@@ -11,6 +11,7 @@ import type {SpokenWord} from './spokenWords';
 type WordAudioButtonsProps = {
   word: SpokenWord;
   recording: MediaUri;
+  autoPlay?: boolean;
   size?: 'small' | 'medium' | 'large';
 };
 
@@ -18,6 +19,7 @@ type WordAudioButtonsProps = {
 export function WordAudioButtons({
   word: {word, startMs, endMs},
   recording,
+  autoPlay,
   size = 'small',
 }: WordAudioButtonsProps): ReactElement {
   const {t} = useTranslation('feedback');
@@ -27,6 +29,7 @@ export function WordAudioButtons({
       {startMs !== null && endMs !== null && (
         <PlayButton
           {...recording}
+          autoPlay={autoPlay}
           range={{startMs, endMs}}
           text={t('word.you')}
           label={t('word.playYours', {word})}

@@ -20,11 +20,11 @@ export function getRevisionExcerpt(segments: readonly Segment[], index: number):
     // The space next to the change yields an empty word, which must be kept.
     const words = splitWords(segment);
     const keptCount = CONTEXT_WORD_COUNT + 1;
-    const ellipsis = words.length > keptCount ? '…' : '';
-    const original =
+    const ellipsis = words.length > keptCount ? ['…'] : [];
+    const keptWords =
       segmentIndex < index
-        ? ellipsis + words.slice(-keptCount).join(' ')
-        : words.slice(0, keptCount).join(' ') + ellipsis;
-    return [{original, change: null}];
+        ? [...ellipsis, ...words.slice(-keptCount)]
+        : [...words.slice(0, keptCount), ...ellipsis];
+    return [{original: keptWords.join(' '), change: null}];
   });
 }

@@ -9,7 +9,7 @@ import {Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {PlayButton} from '../../../components/molecules/PlayButton';
 import {SpeakButton} from '../../../components/molecules/SpeakButton';
-import {QuestionBodyView} from '../../../components/organisms/question/QuestionBodyView';
+import {QuestionBodyContent} from '../../../components/organisms/question/QuestionBodyView';
 import {useMediaUri} from '../../../hooks/useMediaUri';
 import {sizes, spacing} from '../../../theme/metrics';
 import {getRecordingTask} from '../recordingTask';
@@ -41,7 +41,7 @@ export function TaskCard({
         {isAudioEnabled && listenButton}
       </Row>
       <Text variant={text.length > MAX_HEADING_LENGTH ? 'passage' : 'heading'}>{text}</Text>
-      {kind === 'question' && question.body && <QuestionBodyView body={question.body} />}
+      {kind === 'question' && question.body && <QuestionBodyContent body={question.body} />}
       {isMock && (
         <Text variant="caption" color="textSecondary">
           {t('record.mockNote')}

@@ -93,7 +93,13 @@ export function PaceTimeline({
 const useStyles = createStyles(({colors, spacing, tones}) => ({
   chart: {height: MAX_BAR_HEIGHT + 20},
   interval: {bottom: 0, gap: spacing.xxs, paddingHorizontal: 1},
-  pace: {minHeight: 2, borderRadius: 4, backgroundColor: colors.accent},
+  pace: {
+    minHeight: 3,
+    borderTopWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: 3,
+    backgroundColor: colors.accentBorder,
+  },
   track: {justifyContent: 'center', height: 18},
   speech: {height: 6, borderRadius: 3, backgroundColor: colors.text},
   longPause: {

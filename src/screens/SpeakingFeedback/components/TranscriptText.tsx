@@ -36,15 +36,22 @@ export const TranscriptText = memo(function TranscriptText({
           </Fragment>
         ))}
       </Text>
-      <Row wrap gap="sm">
-        {markedStatuses.map(status => (
-          <Text key={status} variant="caption" style={styles[status]}>
-            {t(`wordStatus.${status}`)}
-          </Text>
-        ))}
+      <Row wrap gap="sm" justify="space-between">
         <Text variant="caption" color="textSecondary">
           {t('hint')}
         </Text>
+        {markedStatuses.length > 0 && (
+          <Row wrap gap="sm">
+            <Text variant="caption" color="textSecondary">
+              {t('legend')}
+            </Text>
+            {markedStatuses.map(status => (
+              <Text key={status} variant="caption" style={styles[status]}>
+                {t(`wordStatus.${status}`)}
+              </Text>
+            ))}
+          </Row>
+        )}
       </Row>
     </>
   );

@@ -30,7 +30,7 @@ export function WordSheet({word, recording, onClose}: WordSheetProps): ReactElem
           {word.word}
         </Text>
       }
-      footer={<WordAudioButtons word={word} recording={recording} size="large" />}
+      footer={<WordAudioButtons word={word} recording={recording} size="large" autoPlay />}
       onClose={onClose}
     >
       <Row wrap gap="sm">
