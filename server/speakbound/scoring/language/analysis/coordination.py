@@ -11,7 +11,11 @@ def find_coordinated_verbs(verb: Token) -> list[Token]:
     for token in verb.iterate_following():
         if token.has_label("SUB", "WH", "MODAL", "FINITE", "PUNCT") and token.word != ",":
             break
-        if token.tag != "VERB":
+        if token.tag != "VERB" and not (
+            token.previous.word == "to"
+            and token.has_label("VB")
+            and token.next.has_label("NOUN", "DET")
+        ):
             continue
         is_certain_verb = token.has_label("MOSTLY_VERB") and not token.has_label("NN", "NNS")
         is_certain_verb |= token.has_label("@basic_action") or token.next.has_label(

@@ -46,6 +46,11 @@ class WordEntry:
 @lru_cache(maxsize=8192)
 def get_entry(word: str) -> WordEntry:
     """Return the entry of the lowercase `word`. An unknown word is classified by its suffix."""
+    # "Like" is the only function word whose open-class reading is common.
+    if not word[0].isalpha() or (
+        word in load_inverted_table("closed_class_tags") and word != "like"
+    ):
+        return WordEntry({}, {"NOUN": 1.0}, (word, *_get_class_labels(word, {})))
     lemma_by_tag = get_lemmas(word)
     labels = {word}
     for tag, lemma in lemma_by_tag.items():
@@ -53,8 +58,7 @@ def get_entry(word: str) -> WordEntry:
     if not lemma_by_tag:
         tag, form = _guess_tag_and_form(word)
         lemma_by_tag = {tag: word}
-        is_function_word = word in load_inverted_table("closed_class_tags")
-        labels |= {f"~{word}"} if is_function_word or not word[0].isalpha() else {form, "UNKNOWN"}
+        labels |= {form, "UNKNOWN"}
     prior_by_tag = _estimate_priors(word, list(lemma_by_tag))
     labels |= {f"MOSTLY_{tag}" for tag, prior in prior_by_tag.items() if prior >= _DOMINANT_PRIOR}
     labels |= _get_class_labels(word, lemma_by_tag)

@@ -42,8 +42,10 @@ class NounPhrase:
         if following.has_label("and", "or", ","):
             conjunct = following.skip_forward("ADJ")
             return not (conjunct.tag == "NOUN" and conjunct.next.has_label("NOUN", "and", "or"))
-        is_possible_head = following.has_label("NNS", "UNKNOWN") and not following.has_label(
-            "@auxiliary"
+        is_possible_head = following.has_label(
+            "NNS", "UNKNOWN", "MOSTLY_NOUN"
+        ) and not following.has_label(
+            "@auxiliary", "MODAL", "PREP", "SUB", "ADV", "@basic_action", "@habitual"
         )
         is_modifier = following.has_label("ADJ", "VBG") and following.next.tag == "NOUN"
         return not is_possible_head and not is_modifier
@@ -67,7 +69,8 @@ def get_number(phrase: NounPhrase) -> Number:
     if head.word == "i":
         return Number.FIRST_SINGULAR
     if head.tag == "NAME":
-        is_singular = len(phrase.tokens) == 1 and not head.word.endswith(("s", "ese", "i", "a"))
+        is_singular = phrase.first.tag == "NAME" and not head.word.endswith(("s", "ese"))
+        is_singular &= not head.has_label("NNS", "@collective", "@either_number", "@always_plural")
         return Number.SINGULAR if is_singular or head.has_label("@place_name") else Number.UNKNOWN
     if head.has_label("@singular_pronoun"):
         return Number.SINGULAR
@@ -80,7 +83,8 @@ def get_number(phrase: NounPhrase) -> Number:
     if head.has_label("NNS"):
         return Number.PLURAL
     is_ambiguous = head.has_label("@collective", "@partitive") or (
-        head.has_label("JJ", "JJR", "JJS") and not head.has_label("@countable", "@person")
+        head.has_label("JJ", "JJR", "JJS")
+        and not head.has_label("@countable", "@count_or_mass", "@person")
     )
     return Number.UNKNOWN if is_ambiguous else Number.SINGULAR
 
@@ -101,6 +105,12 @@ def _continues_phrase(token: Token) -> bool:
             )
         is_complete = previous.tag == "NOUN" and previous.has_label("NNS")
         is_complete &= not previous.has_label("@plural_modifier")
+        # "In my country people eat late" has two phrases.
+        is_complete |= (
+            previous.has_label("@ends_adverbial")
+            and token.has_label("@person", "NAME")
+            and previous.previous.has_label("DET", "PREP", "last", "next", "other")
+        )
         return token.tag == "POS" or (token.tag in ("NOUN", "NAME") and not is_complete)
     if token.tag == "DET":
         return previous.tag in ("DET", "NUM") and not token.has_label("every", "each", "this")

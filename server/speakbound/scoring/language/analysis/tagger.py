@@ -69,7 +69,10 @@ def _disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
     previous, following = token.previous, token.next
     if token.word == "like":
         context = token.skip_backward("ADV")
-        is_after_subject = context.has_label("NOUN", "NAME", "PRON", "who") and not has_clause_verb
+        is_after_subject = (
+            context.has_label("@person", "@collective", "~dog", "~cat", "NAME", "PRON", "who")
+            and not has_clause_verb
+        )
         is_verb = context.has_label("MODAL", "~do", "to", "@subject_pronoun") or (
             is_after_subject and (following.word == "to" or not _has_later_verb(token))
         )
@@ -82,6 +85,9 @@ def _disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
             return "DET"
         is_pronoun = previous.has_label("BREAK", "PREP", "CONJ", "SUB") and previous.word != "so"
         return "PRON" if is_pronoun or following.has_label("BREAK") else "SUB"
+    is_subject = token.word == "this" and not has_clause_verb and previous.tag != "PREP"
+    if is_subject and following.has_label("VBZ") and not _has_later_verb(following):
+        return "PRON"
     return "DET" if _is_nominal(following) or following.has_label("NUM") else "PRON"
 
 
@@ -116,19 +122,29 @@ def _choose_open_class_tag(token: Token, has_clause_verb: bool) -> str:
 def _weigh_verb(token: Token, has_clause_verb: bool) -> float:
     context = token.skip_backward("ADV")
     object_weight = _LIKELY if token.next.has_label(*_OBJECT_START) else _NEUTRAL
-    if token.previous.has_label("DET", "POS", "very") and not token.previous.has_label("@floating"):
+    if token.previous.has_label("DET", "POS", "very") and not (
+        token.previous.has_label("@floating") and not token.has_label("NNS")
+    ):
         return _EXCLUDED
     if context.has_label("MODAL", "@subject_pronoun", "who", "please") or (
         context.has_label("~do") and token.previous.word == "not"
     ):
         return _CERTAIN
+    if token.has_label("VBG") and token.has_label("@participial_adjective"):
+        return object_weight * _UNLIKELY
     if token.has_label("VBG"):
         is_compound = context.has_label("ADJ", "NOUN") and token.next.has_label("BREAK", "of")
-        return object_weight * (_NEUTRAL if is_compound else _LIKELY)
+        return (
+            _CERTAIN
+            if context.has_label("~be")
+            else object_weight * (_UNLIKELY if is_compound else _LIKELY)
+        )
     if token.has_label("VBN") and context.has_label("~have", "~be"):
         return _NEUTRAL if token.has_label("@participial_adjective") else _CERTAIN
     if context.word == "to":
         return object_weight * _PLAUSIBLE if token.has_label("VB") else _UNLIKELY
+    if context.tag == "NUM" and token.has_label("NN", "NNS"):
+        return object_weight * _UNLIKELY
     if context.has_label("NOUN", "NAME", "PRON", "NUM", "which", "that", "@floating"):
         return object_weight * _weigh_verb_after_nominal(token, has_clause_verb)
     if context.has_label("CONJ", ",") and not token.next.has_label("@auxiliary", "MODAL", "of"):
@@ -136,6 +152,12 @@ def _weigh_verb(token: Token, has_clause_verb: bool) -> float:
         return object_weight * (_UNLIKELY if is_noun_list else _NEUTRAL)
     if context.has_label("PREP", "ADJ"):
         return _EXCLUDED
+    if (
+        context.has_label("BOUNDARY", "~be")
+        and token.has_label("VB")
+        and not _has_later_verb(token)
+    ):
+        return object_weight
     return object_weight * object_weight * _UNLIKELY
 
 
@@ -145,7 +167,7 @@ def _weigh_verb_after_nominal(token: Token, has_clause_verb: bool) -> float:
         return _UNLIKELY * _UNLIKELY
     if token.previous.has_label("PRON", "ADV", "which") or token.has_label("VBD"):
         return _PLAUSIBLE if has_clause_verb else _LIKELY
-    if has_clause_verb or _has_later_verb(token):
+    if has_clause_verb or _has_later_verb(token) or following.has_label(",", "CONJ", "(", ")"):
         return _NEUTRAL if token.previous.has_label("NNS", "that") else _UNLIKELY
     return _LIKELY
 
@@ -170,7 +192,7 @@ def _weigh_adjective(token: Token) -> float:
     if context.has_label("~be", "@linking") or token.previous.has_label("@degree_adverb"):
         return _PLAUSIBLE
     if _is_nominal(token.next):
-        return _LIKELY
+        return _NEUTRAL if token.has_label("@person", "@countable") else _LIKELY
     return _UNLIKELY if token.previous.has_label("DET", "ADJ") else _NEUTRAL
 
 

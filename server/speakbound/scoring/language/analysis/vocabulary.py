@@ -18,13 +18,15 @@ _PREFIX = re.compile(
     r"^(?:un|non|re|pre|post|over|under|anti|inter|multi|micro|macro|sub|super|semi|mis|co|eco|bio"
     r"|geo|neuro|cyber|hyper|mega|mini|nano|photo|socio|tele|thermo|hydro|out|de)(?=.{5})"
 )
-_SUFFIX = re.compile(r"(?<=.{5})(?:(?<![sxyho])s|ness|less|like|ism|ists?|hood|ship|wide)$")
+_SUFFIX = re.compile(
+    r"(?<=.{5})(?:(?<![sxyho])s|(?<![yc])(?<!le)ly|ness|less|like|ism|ists?|hood|ship|wide)$"
+)
 _MIN_VARIANT_STEM_LENGTH = 3
 
 
 @lru_cache(maxsize=8192)
 def is_known_word(word: str) -> bool:
-    """Return whether the lowercase `word` is listed, or is a variant or derivative of one that is."""
+    """Return whether the lowercase `word` is a listed word, or its variant or derivative."""
     forms = {word, _PREFIX.sub("", word), _SUFFIX.sub("", word)}
     return any(_is_listed(variant) for form in forms for variant in _list_variants(form))
 

@@ -34,6 +34,8 @@ def _get_agreeing_form(verb: Token, number: Number) -> str:
     # "He put" and "she read" may be in the past tense.
     if verb.has_label("VBD", "MODAL", "be") or not verb.has_label("VB", "VBP", "VBZ"):
         return verb.word
+    if verb.has_label("VBZ") and number == Number.SINGULAR:
+        return verb.word
     if verb.has_label("need", "dare") and verb.next.has_label("not", "only"):
         return verb.word
     return conjugate_present(verb.get_lemma("VERB"), number)

@@ -1,5 +1,6 @@
 """Missing articles, and the choice between "a" and "an"."""
 
+import math
 import re
 from collections.abc import Iterator
 
@@ -15,7 +16,8 @@ _VOWEL_SOUND = re.compile(
 )
 _VARIABLE_INITIAL_SOUND = re.compile(r"herb|histor|homage|[a-z]-|[^aeiouy]+$|x")
 # An added word lowers a sentence's probability, so a loss of this size still supports an article.
-_MIN_FLUENCY_GAIN = -0.7
+_MIN_FLUENCY_GAIN = -0.3
+_MIN_IDIOM_FLUENCY_GAIN = 0.8
 
 
 def choose_indefinite_article(next_word: str) -> str:
@@ -46,7 +48,7 @@ def find_missing_articles(sentence: Sentence) -> Iterator[Edit]:
         candidates = [f"{article} {get_medial_text(first)}" for article in _list_articles(phrase)]
         gains = {text: compute_fluency_gain(first, first, text) for text in candidates}
         replacement = max(gains, key=gains.__getitem__)
-        if gains[replacement] >= _MIN_FLUENCY_GAIN or _is_introduced(phrase):
+        if gains[replacement] >= _get_min_fluency_gain(phrase):
             reason = f"“{phrase.head.word}” is countable, so the singular needs an article."
             edit = replace_token(first, replacement, ChangeKind.ARTICLE, reason)
             yield edit.add_evidence(first.previous, phrase.head)
@@ -59,22 +61,9 @@ def _is_bare_singular(phrase: NounPhrase) -> bool:
     )
     if not (is_countable and head.has_label("NN") and head.has_label("HEAD")):
         return False
-    blockers = (
-        "DET",
-        "NUM",
-        "POS",
-        "NAME",
-        "VBG",
-        "more",
-        "most",
-        "less",
-        "other",
-        "next",
-        "last",
-        "own",
-    )
     return not any(
-        token.has_label(*blockers) and not token.has_label("@participial_adjective", "@language")
+        token.has_label("DET", "NUM", "POS", "NAME", "VBG", "@replaces_article")
+        and not token.has_label("@participial_adjective", "@language")
         for token in phrase.tokens[:-1]
     )
 
@@ -86,7 +75,10 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
         "NN"
     ):
         return head.next.next.tag != "NOUN" and previous.tag == "VERB"
-    if len(phrase.tokens) == 1 and head.has_label("@bare_in_idiom", "VBG", "MOSTLY_VERB"):
+    if len(phrase.tokens) == 1 and (
+        head.has_label("VBG")
+        or (head.has_label("VB") and previous.word == "to" and not head.has_label("@destination"))
+    ):
         return False
     if previous.tag == "PREP":
         return not previous.has_label("by", "per", "of", "via", "between", "than") and (
@@ -100,6 +92,15 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
     return verb.tag == "VERB" and not verb.has_label(
         "~elect", "~appoint", "~name", "~call", "~turn"
     )
+
+
+def _get_min_fluency_gain(phrase: NounPhrase) -> float:
+    is_described = phrase.head.previous.tag == "ADJ" and not phrase.first.has_label(
+        "first", "second"
+    )
+    if phrase.head.has_label("@bare_in_idiom") and not is_described:
+        return _MIN_IDIOM_FLUENCY_GAIN
+    return -math.inf if _is_introduced(phrase) else _MIN_FLUENCY_GAIN
 
 
 def _is_introduced(phrase: NounPhrase) -> bool:

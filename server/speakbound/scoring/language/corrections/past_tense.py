@@ -35,7 +35,9 @@ def find_tense_shifts(sentence: Sentence) -> Iterator[Edit]:
                 is_action = verb.has_label("VB") and not verb.has_label(
                     "@stative", "@lasting_state"
                 )
-                is_perfect = verb.word == "have" and verb.skip_forward("ADV").has_label("VBN")
+                is_perfect = verb.word == "have" and verb.skip_forward("ADV", "since").has_label(
+                    "VBN"
+                )
                 if is_action and not is_perfect and (edit := _convert_to_past(verb, reason)):
                     yield edit.add_evidence(clause.verb)
 
@@ -46,19 +48,7 @@ def _match_past_time(token: Token) -> list[Token]:
     if token.word == "last" and token.next.has_label("@calendar_period", "@weekday", "@month"):
         last = token.next
     elif token.word == "ago":
-        quantity = (
-            "@time_unit",
-            "NUM",
-            "a",
-            "few",
-            "many",
-            "some",
-            "several",
-            "long",
-            "time",
-            "about",
-        )
-        first = token.skip_backward(*quantity).next
+        first = token.skip_backward("@time_unit", "NUM", "@duration_modifier", "time").next
     elif token.word == "in" and _is_past_year(token.next):
         last = token.next
     elif token.word == "when" and token.next.has_label("@subject_pronoun"):
@@ -81,7 +71,10 @@ def _list_modified_clauses(marker: list[Token], clauses: list[Clause]) -> list[C
     if not any(token.has_label("VERB", "MODAL", "NOUN", "NAME", "PRON") for token in preceding):
         return _list_narrative_clauses(marker[-1], clauses)
     for token in preceding:
-        if token.has_label("SUB", "WH", "PUNCT", "than", "as", "since", "from"):
+        if (
+            token.has_label("SUB", "WH", "PUNCT", "than", "since", "~plan", "~hope", "~expect")
+            and token.word != "that"
+        ):
             break
         if token.has_label("FINITE"):
             is_commentary = token.has_label("@reporting") and not token.has_label("@basic_action")

@@ -20,7 +20,7 @@ _STARTING_POINTS = (
     "@day_part",
     "long",
 )
-_QUANTITIES = ("NUM", "a", "few", "many", "several", "long", "about", "almost", "over", "the")
+_QUANTITIES = ("NUM", "@duration_modifier", "the")
 
 
 def find_perfect_tense_errors(sentence: Sentence) -> Iterator[Edit]:

@@ -36,7 +36,7 @@ def _is_countable_singular(noun: Token) -> bool:
         return True
     plural = inflect_lemma(noun.word, "NNS")
     deficit = get_zipf_frequency(noun.word) - get_zipf_frequency(plural)
-    is_plain_noun = noun.has_label("MOSTLY_NOUN") and not noun.has_label("JJ", "VBG", "@mass")
+    is_plain_noun = not noun.has_label("MOSTLY_VERB") and not noun.has_label("JJ", "VBG", "@mass")
     return is_plain_noun and plural != noun.word and deficit <= _MAX_PLURAL_ZIPF_DEFICIT
 
 
@@ -55,6 +55,8 @@ def _get_plural_determiner(phrase: NounPhrase) -> str | None:
 def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
     if token.tag != "NUM" or token.has_label("YEAR", "zero", "0") or phrase.head.word == "time":
         return token.word.isalpha() and token.tag == "NUM" and token.next is phrase.head
+    if token.has_label("million", "billion") and not phrase.head.has_label("@person", "@unit"):
+        return False
     # A number after a noun is an identifier: "type 2 error", "June 5 meeting".
     if token.previous.has_label("NOUN", "NAME", "PUNCT") and token.previous.word != ",":
         return False
@@ -68,7 +70,9 @@ def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
 def _get_plural_partitive(phrase: NounPhrase) -> str | None:
     preposition = phrase.first.previous
     quantifier = preposition.previous
-    if preposition.word != "of" or phrase.head.has_label("@collective", "@mass"):
+    if preposition.word != "of" or phrase.head.has_label(
+        "@mass", "kind", "family", "crew", "audience", "group"
+    ):
         return None
     if phrase.first.has_label("the", "@possessive"):
         is_selection = quantifier.has_label("one", "many", "several", "few", "both", "each", "two")

@@ -1,5 +1,6 @@
 """Misspelled words, ranked by edit distance, sound and context."""
 
+import math
 import re
 from collections.abc import Iterator
 from functools import cache, lru_cache
@@ -8,6 +9,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from speakbound.scoring.language.analysis.fluency import compute_fluency_gain
+from speakbound.scoring.language.analysis.lexicon import get_lemmas
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
@@ -20,11 +22,12 @@ from speakbound.scoring.language.results import ChangeKind
 from speakbound.scoring.language.tables import load_inverted_table, load_table
 
 _MIN_CANDIDATE_ZIPF = 2.8
-_MIN_SPLIT_PART_ZIPF = 4.5
+_MIN_COMMON_WORD_ZIPF = 4.5
 _WORD_LENGTHS = range(3, 21)
 # The shortest word that may be corrected, by (letter distance, consonant distance). Short unknown
 # words are often loanwords or names, and they are near many unrelated words.
-_MIN_LENGTH_BY_DISTANCES = {(1, 0): 3, (1, 1): 5, (1, 2): 6, (2, 0): 6, (2, 1): 8, (3, 0): 9}
+_MIN_LENGTH_BY_DISTANCES = {(1, 0): 4, (1, 1): 5, (1, 2): 6, (2, 0): 6, (2, 1): 8, (3, 0): 9}
+_RARE_CANDIDATE_EXTRA_LENGTH = 2
 # Costs are in the log10 units of the trigram model.
 _LETTER_EDIT_COST = 2.0
 _CONSONANT_EDIT_COST = 1.5
@@ -69,8 +72,10 @@ def _list_candidates(word: str) -> dict[str, float]:
         word, choices, scorer=OSA.distance, score_cutoff=3, limit=30
     ):
         consonant_distance = OSA.distance(consonants, _reduce_to_consonants(candidate))
-        min_length = _MIN_LENGTH_BY_DISTANCES.get((int(distance), consonant_distance))
-        if min_length is not None and len(word) >= min_length:
+        min_length = _MIN_LENGTH_BY_DISTANCES.get((int(distance), consonant_distance), math.inf)
+        if get_spoken_zipf_frequency(candidate) < _MIN_COMMON_WORD_ZIPF:
+            min_length += _RARE_CANDIDATE_EXTRA_LENGTH
+        if len(word) >= min_length:
             cost = distance * _LETTER_EDIT_COST + consonant_distance * _CONSONANT_EDIT_COST
             cost_by_candidate[candidate] = cost
     return cost_by_candidate
@@ -82,7 +87,7 @@ def _list_splits(word: str) -> Iterator[str]:
     for index in range(2, len(word) - 1):
         parts = (word[:index], word[index:])
         if any(part in function_words for part in parts) and all(
-            get_spoken_zipf_frequency(part) >= _MIN_SPLIT_PART_ZIPF for part in parts
+            get_spoken_zipf_frequency(part) >= _MIN_COMMON_WORD_ZIPF for part in parts
         ):
             yield " ".join(parts)
 
@@ -93,8 +98,16 @@ def _load_candidate_words(initial: str) -> list[str]:
     return [
         word
         for word in [*load_zipf_frequencies(), *load_inverted_table("supplementary_words")]
-        if word[0] in initials and get_spoken_zipf_frequency(word) >= _MIN_CANDIDATE_ZIPF
+        if word[0] in initials and _is_suggestible(word)
     ]
+
+
+def _is_suggestible(word: str) -> bool:
+    if get_spoken_zipf_frequency(word) < _MIN_CANDIDATE_ZIPF:
+        return False
+    word_classes = load_inverted_table("word_classes/function_words").get(word, [])
+    is_common_word = bool(get_lemmas(word)) or word in load_inverted_table("closed_class_tags")
+    return (is_common_word or bool(word_classes)) and "offensive" not in word_classes
 
 
 def _reduce_to_consonants(word: str) -> str:

@@ -26,4 +26,5 @@ ADV: >-
   then here there yesterday today tomorrow tonight ago soon almost quite rather really however
   therefore thus hence moreover furthermore nevertheless instead perhaps maybe together away abroad
   up down out off more most less least once twice yet else nowadays everywhere anywhere somewhere
-  nowhere otherwise meanwhile indeed anymore please yes well seldom somewhat afterwards anyway
+  nowhere otherwise meanwhile indeed anymore please yes well seldom somewhat afterwards anyway kinda
+  sorta

@@ -48,3 +48,5 @@ leave: VBD=left VBN=left
 bad: JJR=worse JJS=worst
 far: JJR=farther|further JJS=farthest|furthest
 old: JJR=older|elder JJS=oldest|eldest
+lay: VBD=laid|lay VBN=laid
+relay: VBD=relayed VBN=relayed

@@ -100,3 +100,9 @@ clothings: NOUN=clothing
 weathers: NOUN=weather
 rices: NOUN=rice
 funs: NOUN=fun
+lay: VERB=lay
+thanks: NOUN=thanks
+wrong: ADJ=wrong ADV=wrong
+ground: NOUN=ground
+bit: NOUN=bit
+situ: NOUN=situ

@@ -3,12 +3,12 @@ american: >-
   favorite favorites neighbor neighbors neighborhood neighborhoods honor labor flavor humor theater
   favor traveled traveling colorful colors behaviors
 technology: >-
-  chatbot chatbots podcast podcasts podcaster vlog vlogs vlogger influencer influencers selfie selfies
-  hashtag emoji emojis wifi ebook ebooks blockchain cryptocurrency cryptocurrencies dataset datasets
-  livestream livestreaming smartwatch touchscreen webinar webinars startup startups fintech backend
-  frontend codebase onboarding offline telehealth coworking crowdfunding microplastics gamification
-  esports upskill upskilling reskill reskilling rideshare walkable walkability covid lockdown
-  lockdowns login logins workflow workflows
+  chatbot chatbots podcast podcasts podcaster vlog vlogs vlogger influencer influencers selfie
+  selfies hashtag emoji emojis wifi ebook ebooks blockchain cryptocurrency cryptocurrencies dataset
+  datasets livestream livestreaming smartwatch touchscreen webinar webinars startup startups fintech
+  backend frontend codebase onboarding offline telehealth coworking crowdfunding microplastics
+  gamification esports upskill upskilling reskill reskilling rideshare walkable walkability covid
+  lockdown lockdowns login logins workflow workflows fracking vape vapes vaping vaper vapers
 academic: >-
   postdoc postdocs postdoctoral preprint preprints practicum mentee mentees mentorship reproducibility
   generalizability generalisability interpretability explainability employability transcriptomics

@@ -6,8 +6,8 @@ from speakbound.scoring.language.results import EssayCheck, EssayCheckKind, Rele
 
 _MESSAGE_BY_RELEVANCE_LEVEL = {
     RelevanceLevel.ON_TOPIC: "Your answer is about the topic of the task.",
-    RelevanceLevel.PARTLY_ON_TOPIC: "The link to the task is weak. Refer to its key ideas directly.",
-    RelevanceLevel.OFF_TOPIC: "Your answer seems to be about another topic, which limits its score.",
+    RelevanceLevel.PARTLY_ON_TOPIC: "The link to the task is weak. Refer to its key ideas.",
+    RelevanceLevel.OFF_TOPIC: "This seems to be about another topic, which limits its score.",
 }
 
 

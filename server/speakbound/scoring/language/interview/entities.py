@@ -1,4 +1,4 @@
-"""Recognition of the entities that a cue can name: <amount>, <number>, <date>, <duration>, <name>."""
+"""The entities that a cue can name: <amount>, <number>, <date>, <duration>, <name>."""
 
 from collections.abc import Callable
 

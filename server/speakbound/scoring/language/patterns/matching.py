@@ -11,7 +11,12 @@ Groups = list[list[Token]]
 
 def find_matches(elements: Sequence[Element], sentence: Sentence) -> Iterator[Groups]:
     """Yield, for each match, the tokens that each element consumed."""
-    for token in [sentence.tokens[0].previous, *sentence.tokens]:
+    first = elements[0]
+    start_tokens = [sentence.tokens[0].previous, *sentence.tokens]
+    if first.min_count and not first.is_noun_phrase:
+        for labels in first.required:
+            start_tokens = [token for token in start_tokens if not labels.isdisjoint(token.labels)]
+    for token in start_tokens:
         if (groups := _match_elements(elements, token, sentence)) is not None:
             yield groups
 

@@ -19,7 +19,6 @@ from speakbound.scoring.language.patterns.templates import (
 from speakbound.scoring.language.results import ChangeKind
 from speakbound.scoring.language.tables import load_table
 
-_MIN_FLUENCY_GAIN = 0.5
 # Assumed Zipf frequencies of the labels that are not words.
 _WORD_CLASS_FREQUENCY = 6.0
 _TAG_FREQUENCY = 9.0
@@ -58,9 +57,7 @@ class RuleTable:
         gains = {text: compute_fluency_gain(first, last, text) for text in candidates}
         replacement = max(candidates, key=gains.__getitem__)
         original = format_group(target)
-        if replacement == original or (
-            rule.requires_fluency_gain and gains[replacement] < _MIN_FLUENCY_GAIN
-        ):
+        if replacement == original or gains[replacement] < rule.min_fluency_gain:
             return None
         phrase = _format_corrected_phrase(rule, groups, replacement)
         reason = rule.reason.format(original=original, replacement=replacement, phrase=phrase)

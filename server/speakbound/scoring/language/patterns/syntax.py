@@ -1,5 +1,6 @@
 """Parsing of a rule such as `~depend [of|from] -> on`."""
 
+import math
 import re
 from dataclasses import dataclass
 
@@ -7,8 +8,9 @@ from speakbound.scoring.language.analysis.tokens import Token
 
 NOUN_PHRASE = "NP"
 _RULE = re.compile(
-    r"(?P<before>[^\[]*)\[(?P<target>[^\]]+)\](?P<after>.*?) (?P<arrow>->|=>)(?P<templates>.*)"
+    r"(?P<before>[^\[]*)\[(?P<target>[^\]]+)\](?P<after>.*?) (?P<arrow>->|==?>)(?P<templates>.*)"
 )
+_MIN_FLUENCY_GAIN_BY_ARROW = {"->": -math.inf, "=>": 0.5, "==>": 2.0}
 _COUNT_RANGE_BY_QUANTIFIER = {"**": (0, 14), "*": (0, 4), "?": (0, 1)}
 
 
@@ -39,7 +41,7 @@ class Rule:
     elements: tuple[Element, ...]
     target: slice
     templates: tuple[str, ...]
-    requires_fluency_gain: bool
+    min_fluency_gain: float
     reason: str
 
 
@@ -53,7 +55,7 @@ def parse_rule(source: str, reason: str) -> Rule:
         elements=tuple(map(_parse_element, [*before, *target, *after])),
         target=slice(len(before), len(before) + len(target)),
         templates=tuple(template.strip() for template in match["templates"].split(" / ")),
-        requires_fluency_gain=match["arrow"] == "=>",
+        min_fluency_gain=_MIN_FLUENCY_GAIN_BY_ARROW[match["arrow"]],
         reason=reason,
     )
 

@@ -12,8 +12,8 @@ _RESTART_REASON = "Say it once and keep going."
 # These phrases are fillers only where commas set them off.
 _DISCOURSE_FILLER = r"(?i:you know|i mean|like|how to say|how can i say)"
 _INITIAL_FILLER = re.compile(
-    rf"(?:\A|(?<=[.!?] ))(?P<target>(?:{HESITATION_PATTERN}[,.]{{0,3}} |{_DISCOURSE_FILLER}, ){{1,8}}"
-    r"(?P<next_word>\w+))"
+    rf"(?:\A|(?<=[.!?] ))(?P<target>(?:{HESITATION_PATTERN}[,.]{{0,3}} "
+    rf"|{_DISCOURSE_FILLER}, ){{1,8}}(?P<next_word>\w+))"
 )
 _MEDIAL_FILLER = re.compile(
     rf"(?P<target>(?:,? {HESITATION_PATTERN}|, {_DISCOURSE_FILLER}(?=[,.])){{1,8}},?"

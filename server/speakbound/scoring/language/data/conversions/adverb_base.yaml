@@ -27,3 +27,5 @@ steadily: steady
 successfully: successful
 terribly: terrible
 wonderfully: wonderful
+firstly: first
+secondly: second

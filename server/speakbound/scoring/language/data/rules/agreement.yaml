@@ -12,6 +12,9 @@
   there [are] a lot of @uncountable|@mass&NN&HEAD !,|CONJ -> is
   there [were] a lot of @uncountable|@mass&NN&HEAD !,|CONJ -> was
   !if there [were] too|so|not? much NN&HEAD -> was
+  there [is] ADV* so? many|several|few|two|three|four|five|various|numerous !@unit|a|hundred|thousand|million|billion|percent|per|times|more -> are
+  there [was] ADV* so? many|several|few|two|three|four|five|various|numerous !@unit|a|hundred|thousand|million|billion|percent|per|times|more -> were
+  there [have] been a|an ADJ* NN&HEAD&!@partitive|@collective|few -> has
 "In a question, the verb agrees with the subject after it: “{phrase}”.": |
   BOUNDARY|WH|time|much|long|often [do] not? he|she|everyone|anyone VB -> does
   WH|much|long|BOUNDARY [do] not? it|this VB&MOSTLY_VERB&!like -> does
@@ -24,3 +27,6 @@
   BOUNDARY|where|how [is] @possessive|the|these|those NNS&HEAD&!@either_number|@singular_in_s -> are
   BOUNDARY [is] there any|many|some ADJ? NNS&HEAD&!@either_number|@singular_in_s -> are
   BOUNDARY here [is&!CLITIC] NP&NNS&!@either_number|@singular_in_s|@unit -> are
+  BOUNDARY|WH [have] not? he|she|it ADV? VBN -> has
+  BOUNDARY|WH [has] not? i|you|we|they ADV? VBN -> have
+  BOUNDARY [are] there a|an ADJ? NN&HEAD&!@partitive -> is

@@ -1,8 +1,8 @@
 "“{phrase}” needs its article.": |
-  VERB|PREP&!~do [best|worst] NOUN&!practice|practices|friends|wishes|interests|regards|results|VBG -> the $1
+  VERB|PREP&!~do [best|worst] NOUN&!practice|practices|friends|wishes|interests|regards|results|VBG|VBN -> the $1
   ~be [JJS&ADJ&!best|worst] NOUN|ADJ|one -> the $1
   ~be [JJS&ADJ] in|of the|my|our|all class|world|family|country|city|school|team|BREAK -> the $1
-  is|was [most] ADJ NOUN -> the $1
+  is|was [most] JJ NOUN -> the $1
   one of [JJS|most] ADJ|NOUN -> the $1
   VERB|PREP|not [same] !sex|- -> the $1
   BOUNDARY|is|was [main|only] reason|problem|way|thing|difference|advantage|purpose|goal|solution -> the $1
@@ -11,8 +11,8 @@
   VERB|for|on|to|about [environment&HEAD] -> the $1
   BOUNDARY|in|at [sky|moon&HEAD] -> the $1
   BOUNDARY [sun] VERB -> the $1
-  PREP|~visit [@place_with_article] !NOUN|NAME|ADJ|POS|-|CONJ -> the $1
-  PREP|~visit [us&NAME] BREAK|PREP|SUB -> the $1
+  PREP|~visit [@place_with_article] !NOUN|NNS|NAME|ADJ|POS|-|CONJ|VBG -> the $1
+  PREP|~visit [us&NAME] BREAK|PREP|SUB&!$|- -> the $1
   PREP|~visit|BOUNDARY [united] states|kingdom|nations !NOUN|NAME|ADJ|POS -> the $1
   in [@day_part&HEAD] -> the $1
   in [past] BREAK|@subject_pronoun|people|few|NUM -> the $1
@@ -28,7 +28,7 @@
   ~tell @object_pronoun? [truth] !from|to -> the $1
   all [time] BREAK -> the $1
   most of [time] BREAK|@subject_pronoun -> the $1
-  VERB|PREP [lot] of|BREAK -> a $1
+  VERB|PREP&!parking [lot] of|BREAK -> a $1
   VERB|PREP|BOUNDARY [couple] of -> a $1
   BOUNDARY|that|,|shows [number|majority|percentage|proportion] of NP PREP? NP? FINITE -> the $1
   once|twice|times [in] a day|week|month|year ->
@@ -44,6 +44,21 @@
   BOUNDARY|after [few] @time_unit ago|later|,|@subject_pronoun -> a $1
   such [ADJ] @countable&NN&HEAD -> a $1
   BOUNDARY what [@opinion_adjective|great|good] @countable|day&NN&HEAD BREAK -> a $1
+  for|in|about|after|~take|~wait|~spend|than [hour&HEAD] !after|by|to|of -> an $1
+  for|about|~take|~spend [week|month|year&HEAD] !after|by|to|of|NUM|round -> a $1
+  BOUNDARY|think [government] should|must|needs -> the $1
+  BOUNDARY|SUB|but [weather] is|was|here|there|in -> the $1
+  is|was [capital] of -> the $1
+  ~go back? to [@public_place&NN&HEAD] -> the $1
+  at|in [@public_place&NN&HEAD&!office|store|gym|park] -> the $1
+  in|at [beginning|end] , -> the $1
+  on [left|right] BREAK|side|of => the $1
+  on [first|second|third|fourth|fifth|ground|top] floor&HEAD -> the $1
+  in [north|south|east|west] of -> the $1
+  ~have|~be [ADJ] sense of humor|humour => a $1
+  ~make|~do|~take [mistake|decision|plan|test|exam|trip|photo|picture|appointment|effort&HEAD] !NOUN|VBG -> a $1
+  as [example] ,|of -> an $1
+  as [matter] of fact -> a $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->
@@ -66,9 +81,22 @@
   ~go [to? the] abroad|home BREAK|ADV|to|for|at|after|and ->
   ~study|~like|~love|~teach [the] mathematics|math|maths|physics|chemistry|biology|economics BREAK|at|because ->
   on [the] @weekday BREAK =>
+  ~be [the] one of the|my JJS|most ->
+  ~be|~have [a] very? good|bad luck|health|weather|English BREAK ->
+  ~speak [a] very? good|fluent|perfect @language !NOUN ->
+  BOUNDARY|SUB [the] technology|pollution|smoking|tourism has changed|made our ->
+  BOUNDARY|VERB|NAME|PRON [the] last|next @weekday BREAK =>
+  BOUNDARY [the] last year|week|month|night|summer|weekend ,? @subject_pronoun VBD WORD&!VERB|MODAL** . ->
+  key to|of [the] success|happiness BREAK|is|in ->
+  ~go to [the] work BREAK|by|at|every|early ->
+  ~listen to [the] music every ->
 "“A” and “an” go only with a singular noun.": |
-  !such|many [a|an&!CAPITALIZED] ADV? ADJ&!few|little|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots ->
+  !such|many [a|an&!CAPITALIZED] ADV? ADJ&!few|little|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->
   [a] lots of ->
   [a] many|several|some|much NOUN ->
   ~be ADV? [a|an] @degree_adverb? @predicate_adjective&!NN BREAK&!,|-|"|“|(|/|‘|' ->
+"The fixed expression is “{phrase}”.": |
+  [a] same -> the
+  ~be [a] JJS&ADJ&!best|most|least NOUN -> the
+  ~be [a] best NOUN&!friend|seller|man|practice|case|guess -> the

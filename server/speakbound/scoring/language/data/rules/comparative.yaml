@@ -12,7 +12,7 @@
   the|@possessive [most good] NOUN -> best
   [more well] BREAK|than -> better
 "A comparison with “than” needs “{replacement}”.": |
-  ~be much|far|not? [@short_adjective|@predicate_adjective&!different] than -> $1:JJR
+  @finite_be|@linking&!be much|far|not|very? [@short_adjective|@predicate_adjective&!different|sorry] than -> $1:JJR
 "Use “than” after a comparative.": |
   ~be ADV|much? JJR&ADJ&!better|earlier|later|clearer|further|farther|closer [that|as|from] @object_pronoun|mine|yours|NAME|before BREAK -> than
   ~be ADV|much? JJR&ADJ&!further|farther|closer [that] NP BREAK -> than

@@ -47,3 +47,7 @@
   in other [word] , -> words
   a pair of ADJ? [shoe|sock|glove|jean|trouser|boot|glass] -> $1:NNS
   my|our|their|his|her [parent] are|were|have|live|want|do -> parents
+  some|most|all|other|different [@countable|@count_or_mass&NN&HEAD&!@unit|time|way|kind|sort|type|part|point|reason|room|paper] are|were|have ==> $1:NNS
+  BOUNDARY|SUB|think|, [student|teacher|parent|kid|teenager] are|were|have|need|do|should|can|will|would|want -> $1:NNS
+  lot|lots of [@count_or_mass&NN&HEAD&!@mass|@uncountable] ==> $1:NNS
+  to|with|help|for|from|helping|about [other] BREAK|because|if|when&!,|-|"|“|( -> others

@@ -13,7 +13,7 @@
   ~have DET? ADV? ADJ* ~effect|~impact|~influence&NOUN [to] the -> on
   interested [on|about|for|at|with|of|to] DET|NOUN|VBG|NAME|@object_pronoun|ADJ&!all|first|a|VERB -> in
   interested [on|about|for|at|with|of|to] VBG -> in
-  ~participate|~specialize|~specialise|~believe|~major|~invest|~succeed&VERB [on|to|at|about] DET|NOUN|NAME|VBG|@object_pronoun&!VB|all|a|an|school|work|first|college|@weekday => in
+  ~participate|~specialize|~specialise|~believe|~major|~invest&VERB [on|to|at|about] DET|NOUN|NAME|VBG|@object_pronoun&!VB|all|a|an|school|work|first|college|@weekday => in
   ~participate [on|to|at] the|this|many|that -> in
   ~take part [on|at|to] -> in
   ~be ADV* involved [on|at|to] DET|NOUN => in
@@ -26,7 +26,6 @@
   ~belong [with|at|for|of] @personal_object|@possessive => to
   ~be ADV* so? kind|polite|rude|nice|cruel&!NOUN [with] @personal_object|@possessive|others|people|everyone|@person -> to
   harmful [for] => to
-  attention [on|in|at|for] DET|PRON|what|NOUN&!class|school|all|lectures|lessons|a => to
   ~pay more|close|much? attention [on|at] !@weekday|school|all|work -> to
   ~listen|~reply|~respond|~contribute|~adapt|~react [at|on|with] @object_pronoun|@possessive|music|the => to
   ~listen [at] DET|PRON|NOUN&!all|night|home|first -> to
@@ -62,7 +61,7 @@
   ~be thinking [in|on] VBG|@personal_object|@possessive !feet|own|head -> about
   ~worry|~complain|curious|excited|nervous|anxious [of|on|from] DET|NOUN|VBG|PRON&!a|an => about
   worried [of|on|from] -> about
-  ~complain [for|on] the|@possessive -> about
+  ~complain [for] the|@possessive -> about
   ~care&VERB [of] DET|PRON => about
   ~be ADV* responsible [of|about|on] -> for
   ~be ADV* famous [of|about|by|with] @possessive -> for
@@ -75,12 +74,11 @@
   ~thank you? [of|about|by] DET|VBG -> for
   ~prepare|ready [to] the|my|his|her|their|an @exam|~interview -> for
   ~search [about] -> for
-  demand&NOUN [of] => for
   ~arrive&VERB [to|at] @place_name !NOUN|NAME|POS -> in
   ~arrive&VERB [to] the|this @place_with_article|united|country|city !NOUN -> in
   ~arrive&VERB late|early? [to] DET|@destination|NAME -> at
-  ~laugh|~smile|~stare [on|to|of|from] @personal_object|@possessive -> at
-  ~look [on|to] the|this|that ~picture|~photo|~board|~graph|~chart|~map|~screen|~sky => at
+  ~laugh|~smile|~stare&VERB [on|of|from] @personal_object|@possessive -> at
+  ~look [on] the|this|that ~picture|~photo|~board|~graph|~chart|~map|~screen|~sky => at
   ~be ADV* angry [on|to|of|against] @personal_object|@possessive -> with
   ~be ADV* satisfied|pleased|familiar|disappointed|bored [of|from|on] DET|NOUN|PRON -> with
   fed up [from|about] -> with
@@ -95,11 +93,40 @@
   ~graduate&VERB [of|in|at] DET? ADJ? university|college|school|NAME&!@month|@place_name -> from
   ~benefit&VERB [of|for] VBG => from
   ~be ADV* far [of|to] here|my|the|home|our -> from
-  ~protect NP [of] -> from
+  ~protect @personal_object|@reflexive [of] -> from
   ~recover|~escape&VERB [of] -> from
   ~borrow NP [to|of] @personal_object -> from
   ~divide|~translate NP? [in|to] NUM|@language&!YEAR => into
   a|an ADJ? increase|decrease|rise|drop|decline|fall [of|on] the number|amount|price|population|percentage -> in
+  ~learn [of] the|my|our|their|your|his|her? mistakes -> from
+  ~share NP [to] @personal_object|each|others|@possessive|other => with
+  ~help @personal_object [in|on] @possessive ~homework => with
+  ~be ADV* popular [between] -> among
+  difference [of|among] NP and => between
+  ~be ADV* surprised|amazed|shocked|impressed [of|from|for] DET|PRON -> by
+  ~be made [by] wood|plastic|glass|metal|steel|cotton|leather|gold|paper|stone&HEAD -> of
+  ~pay [with|in] credit? card&HEAD -> by
+  ~get rid [from|with] -> of
+  ~take [of] @possessive ~shoe|~coat|~jacket|~hat -> off
+  ~shout|~yell [on] @personal_object|@possessive -> at
+  ~cope|~deal [to|about] => with
+  ~be ADV* sorry [of] -> for
+  ~be late [to|at|in|on] the|my ~meeting|~interview|~appointment|~exam => for
+  ~be ADV* short [from] -> of
+  ~lead|~contribute&VERB [in|for|on] a|an|many|serious ==> to
+  ~result&VERB [to|into] DET|NOUN|ADJ&!VERB -> in
+  ~prefer NOUN|VBG [from] NOUN|VBG => to
+  ~remind @personal_object [to|about] my childhood|mother|father|hometown|home -> of
+  ~differ [with|to|than] DET ==> from
+  ~be absent [in|at|to] class|school|work|the -> from
+  ~be ADV* rich [of|with] NOUN => in
+  ~have DET? ADJ? experience [on|about] -> in
+  ~have DET? ADJ? degree [of|on] @school_subject|computer|business -> in
+  ~have DET? ADJ? interest&NOUN [on|about|for] VBG|@school_subject|@sport -> in
+  ~talk|~speak [on] @language BREAK|at|with -> in
+  ~translate NP? [in|on] @language => into
+  ~be|~keep|~stay|~get in touch|contact [to] -> with
+  ~leave [to] @place_name|work|school BREAK|at|tomorrow|next|on => for
 "Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
   [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
   [in|at] @weekday @day_part|night|mornings|evenings -> on
@@ -146,6 +173,21 @@
   between NUM [to] NUM => and
   according [with] -> to
   ~compare [than] -> with
+  [on] the long run -> in
+  [in] a daily|regular|weekly basis -> on
+  [in] the way to|home => on
+  [in|at] the left|right side|BREAK => on
+  [in] the wall|ceiling|roof BREAK ==> on
+  [in] average ,|BREAK -> on
+  [in] strike|sale|fire|duty BREAK ==> on
+  ~arrive|~come|~be [at] time BREAK -> on
+  [on] the picture|photo ,|there|we|you|i -> in
+  [in|on] the moment ,|@subject_pronoun ==> at
+  ~sit [in] the table|desk -> at
+  ~sit [in] the floor|ground -> on
+  [in] a farm&HEAD -> on
+  [at] the past|future BREAK|@subject_pronoun => in
+  [on] the past|future ,|@subject_pronoun => in
 "This word needs the preposition: “{phrase}”.": |
   ~listen&VERB [@article|@possessive|@object_pronoun|music|songs|podcasts|radio|what|others|people|some|this|@language] !@time_unit|whole|first|second|most|same|time|way|@day_part|test|section -> to $1
   ~listen&VERB [ADJ|NOUN&!VBG] music|songs -> to $1
@@ -168,7 +210,7 @@
   @motion&VERB&!~drive|~walk|~move|~return|~fly|~travel back? [school|work|university|college|church|bed|class&HEAD] !VERB -> to $1
   ~go|~come|~move back? [@place_name] BREAK|PREP|ADV|last|next|every|NUM -> to $1
   ~go back? [the|my|his|her|a] @destination&HEAD !VERB|MODAL -> to $1
-  ~go back? [@public_place|market|hospital&HEAD&!park] -> to the $1
+  ~go back? [@public_place|market|hospital&NN&HEAD] -> to the $1
   ~arrive&VERB [the|my] @destination&HEAD !VERB|MODAL -> at $1
   ~arrive&VERB [school|work] !VERB -> at $1
   ~arrive&VERB [@place_name] !VERB -> in $1
@@ -192,6 +234,14 @@
   according|due [@article|@possessive] !next|following|same|@time_unit -> to $1
   BOUNDARY|SUB most|many|some|one [@possessive|the] ADJ? NNS -> of $1
   born [YEAR] . -> in $1
+  ~consist&VERB [NUM|VBG|many|several|@article] -> of $1
+  ~focus|~concentrate|~rely&VERB [@possessive] ~study|~lesson|work|parents BREAK -> on $1
+  ~suffer&VERB [stress|depression|cancer|diabetes|insomnia] ==> from $1
+  ~deal&VERB [the|this|these|many] ~problem|~situation|~issue -> with $1
+  ~pay&VERB [the|my] ~ticket|~meal|dinner|food|~book|~drink|lunch&HEAD -> for $1
+  ~be ADV* good|bad [VBG&VERB] NOUN|NAME|BREAK ==> at $1
+  ~get married [@personal_object] -> to $1
+  ~be ADV* famous [its|their] -> for $1
 "No preposition is needed here: “{phrase}”.": |
   ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|it|him|her|them|as ->
   ~discuss [about] a|it|them ->
@@ -234,3 +284,10 @@
   near [of|from] DET|here|NAME|PRON ->
   behind|beside [of] ->
   BOUNDARY|SUB|,|VERB|CONJ&!~make most|many|some [of] people|students|children|NNS&NOUN&!@either_number !POS ->
+  beyond [of] ->
+  ~ask&VERB [from] @personal_object|@possessive =>
+  ~pay&VERB [for] the|my ~bill|rent|~fee|~tax&HEAD =>
+  ~marry&VERB&!VBN [with] ->
+  ~leave&VERB [from] home|work|the office|house? at =>
+  ~play&VERB [with] @sport&HEAD ->
+  ~play&VERB [to|at] @sport&HEAD ->

@@ -11,9 +11,9 @@
   [because] the|@possessive? ADJ* NOUN&MOSTLY_NOUN . -> because of
   BOUNDARY [although] the|@possessive ADJ* NOUN , @subject_pronoun -> despite
 "This sentence needs the verb “be”: “{phrase}”.": |
-  [i&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN -> $1 am
-  [he|she|it&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN => $1 is
-  [we|they|you&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN -> $1 are
+  [i&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of -> $1 am
+  [he|she|it&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of => $1 is
+  [we|they|you&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of -> $1 are
   [i&START] @degree_adverb|so* tired|interested|bored|excited|worried|married&!worried|married PREP|BREAK|CONJ -> $1 am
   [he|she&START] very|so tired|interested|bored|excited|worried -> $1 is
   [we|they&START] very|so tired|interested|bored|excited|worried -> $1 are
@@ -28,12 +28,22 @@
   i|he|she|@person&NN|PRON&START [born] in|on|at -> was born
   we|they|you [born] in|on|at -> were born
   BOUNDARY @possessive @person&NN [born] in|on NAME|NUM BREAK -> was born
+  BOUNDARY|CONJ|, [that] why|because @subject_pronoun|you|the|it|my|people -> $1 is
+  BOUNDARY|because @possessive ADJ? [name|hobby|hometown|major|dream|job] NAME|to WORD&!@auxiliary|MODAL|VBZ|VBD* . -> $1 is
+  BOUNDARY @possessive [@person&NN] a|an|from WORD&!VERB|MODAL* . -> $1 is
+  BOUNDARY [@place_name|@language] very|a WORD&!VERB|MODAL** . -> $1 is
+  BOUNDARY where [you] from -> are you
+  BOUNDARY WH [you] VBG&VERB WORD&!VERB|MODAL** ? -> are you
+  [i&START] very|so|not? afraid|proud|sure of -> $1 am
 "This clause needs a subject: “{phrase}”.": |
   BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear WORD** BREAK&!? -> it $1
-  because|if|when [is|was] a|an|the|my|not -> it $1
-  BOUNDARY i think that? [is] not|@degree_adverb* ADJ|a|an -> it is
+  because|if [is|was] a|an|the|my|not -> it $1
+  BOUNDARY i think [is] not|@degree_adverb* ADJ|a|an -> it is
   BOUNDARY [is] a|an ADV? ADJ NOUN WORD** . -> it is
   opinion|me , [is] not|@degree_adverb* ADJ to|that|for -> it is
+  BOUNDARY but|so|and [is] not|@degree_adverb* @predicate_adjective|better|hard|true to|that|for WORD** . -> it is
+  because [is] ADV|ADJ -> it is
+  BOUNDARY in DET? NOUN|NAME ,? [is] very|too|always hot|cold|difficult|easy|common|important -> it is
 "To say that something exists, use “{phrase}”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are
@@ -63,3 +73,7 @@
   to [to] ->
   of [of] ->
   and [and] ->
+  about [about] ->
+  your [your] ->
+  my [my] NOUN ->
+  with [with] ->

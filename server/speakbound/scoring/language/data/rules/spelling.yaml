@@ -16,13 +16,13 @@
   [its&START] time|raining to|for|BREAK|ADV -> it's
   [it is&CLITIC] own -> its
   of|for|with|in|on|by|from|at [it is&CLITIC] ADJ? NOUN -> its
-  JJR|rather|other [then] DET|NOUN|NAME|NUM|@object_pronoun|VBG|before|ever|others|mine|yours|that => than
+  JJR|rather|more|less [then] DET|NOUN|NAME|NUM|@object_pronoun|VBG|before|ever|others|mine|yours|that => than
   more|less ADJ|ADV|NOUN? [then] DET|NOUN|NAME|NUM|@object_pronoun|VBG|before|ever|others|mine => than
   and [than] !to|PREP -> then
   BOUNDARY [than] ,|@subject_pronoun -> then
   ~be ADV? [to] JJ&MOSTLY_ADJ&!VB BREAK|to|for|and|because -> too
   VERB [to] much|many !of => too
-  [too] VB&MOSTLY_VERB&!JJ DET|@object_pronoun => to
+  [too] VB&MOSTLY_VERB&!JJ|@auxiliary DET|@object_pronoun => to
   [too] the|a|my|school|be => to
   to|MODAL|not|@subject_pronoun|you [loose] DET|NOUN|PRON|BREAK -> lose
   MODAL|not ADV? [effect] DET|NOUN|PRON&!a|change|changes -> affect
@@ -62,7 +62,39 @@
   it|he|she|that [dose] not -> does
   [sow|sou] that -> so
   @subject_pronoun|you [will not&CLITIC] to VB -> want
-  PREP|VERB|SUB|WH|CONJ [u&!CAPITALIZED] WORD -> you
+  PREP|VERB|SUB|WH|CONJ [u&!CAPITALIZED] WORD&!is -> you
+  [the] MODAL|are|were|have|do|need|want|know|get|think&!will|can|might ==> they
+  [the] will|can not|be|have|get|do => they
+  PREP|VERB [you] NOUN&MOSTLY_NOUN&!guys|people|kids|folks ==> your
+  [you&START] NN&MOSTLY_NOUN MODAL|is ==> your
+  [your] MODAL|are|were|have|do ==> you
+  [your] VBG|in|at|on|so|very|just|always ==> you're
+  [its] ADJ|ADV|VBG|NUM|PREP !NOUN ==> it's
+  [there] NOUN|ADJ|VBG&!last|next|@time_unit ==> their / they're
+  [then] NOUN|DET|NUM|PRON ==> than
+  JJR|more NOUN? [then] @subject_pronoun|you|it => than
+  [thing] ==> think
+  [think] ==> thing
+  ~be|~feel|~get ADV* so? [exited] -> excited
+  ~be ADV* so? [exiting] BREAK|to|and|because -> exciting
+  an|very|more|most [exiting] -> exciting
+  [were] @subject_pronoun|you|VBG ==> where / we're
+  [where] VBG|VBN|ADJ|not ==> were
+  [know] BREAK|@subject_pronoun ==> now
+  [of] BREAK ==> off
+  PREP|VERB [are] NOUN&MOSTLY_NOUN ==> our
+  [an] @subject_pronoun|you|it|the|that|then|if => and
+  [form] the|home|my|your|their|a|other|each ==> from
+  [trough] ==> through
+  [were] ADJ? NOUN ==> wear
+  [well] be|have|help|get|not|make ==> will
+  [mush] ==> much
+  [some time] BREAK|PRON ==> sometimes
+  [us] VBN|a|well ==> as
+  [had|has] a result|well ==> as
+  [hole] day|life|time|world|year|class|family|week -> whole
+  BOUNDARY|so|, [lets] VB&MOSTLY_VERB -> let's
+  what|WH|to [no] to VB => not
 "Here “{replacement}” is written this way.": |
   [everyday] BREAK|PREP|CONJ|SUB|@subject_pronoun|@article|you|is -> every day
   [every day] life|activities|lives -> everyday
@@ -86,3 +118,9 @@
   [class mates] -> classmates
   [class room] -> classroom
   BOUNDARY [may be] @subject_pronoun|it|you -> maybe
+  [no body] VERB|MODAL => nobody
+  each [others] !POS|NOUN -> other
+  [may be] BREAK|@subject_pronoun ==> maybe
+"A plural or a verb ending needs no apostrophe.": |
+  [NN&MOSTLY_NOUN&!CAPITALIZED 's] are|were|have|should|would|do|who|that|to|in => $1:NNS
+  [want|need|make|get|say|help|come|take|give|think|know 's] -> $1:VBZ

@@ -1,13 +1,20 @@
+"The passive needs “be” before the participle: “{phrase}”.": |
+  MODAL&!'d not? [VBN&VERB&!VB] by DET|NOUN|NAME -> be $1
+  BOUNDARY DET? ADJ? NOUN|NAME|it [located|situated] in|on|near|at WORD&!VERB|MODAL** . -> is $1
+  BOUNDARY the|this ADJ? NN&NOUN&!@person|company|government|team|city [built|written|founded|invented|established|published|discovered] in|by WORD&!VERB|MODAL** . -> was $1
 "After a modal verb, use the base form: “{phrase}”.": |
-  MODAL&!will|might|'d not? ADV? [to] VB =>
+  MODAL&!will|might|can|'d not? ADV? [to] VB =>
   SUBJECT MODAL&!can|could not? ADV? [to] VB ->
   BOUNDARY|CONJ|SUB NP can|could not? [to] VB ->
   BOUNDARY|WH MODAL PRON [to] VB ->
+  WORD&!WH|NN MODAL&!'d not? ADV? [VERB&VBZ|VBD|VBN|VBG|am|are&!VB|@base_homograph|is|was|including] -> $1:VB
   MODAL&FINITE&!'d not? ADV? [VERB&VBZ|VBD|VBN|VBG|am|are&!VB|@base_homograph|is|was|including] -> $1:VB
-  MODAL&FINITE&!'d not? [found|saw|fell] !a -> $1:VB
+  should|would|could|must not? ADV? [VERB&VBZ|VBD|VBN&!VB|@base_homograph|~be] -> $1:VB
+  MODAL&!'d not? ADV? [found|saw|fell] !a -> $1:VB
   BOUNDARY|WH MODAL not? @subject_pronoun|you [VERB&VBZ|VBD|VBG&!VB|@base_homograph] -> $1:VB
 "After “do”, “does” or “did”, use the base form: “{phrase}”.": |
-  do|does|did not ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay|bore] -> $1:VB
+  !WH|BOUNDARY do|does|did not ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay|bore] -> $1:VB
+  BOUNDARY do not [VBD&!VB] -> $1:VB
   BOUNDARY|WH|time|long|much|often|NNS do|does|did not? @subject_pronoun|you|it ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay] WORD** ? -> $1:VB
   BOUNDARY|WH does|did DET ADJ? NOUN [VBZ|VBD&VERB&!VB|~be] WORD** ? -> $1:VB
   do|does|did not [VBG&VERB] -> $1:VB
@@ -17,12 +24,14 @@
   @subject_pronoun used to [VBD|VBG&!VB] -> $1:VB
   ADJ|NOUN|@personal_object to [VBD&!VB|VBN|NN|JJ|@base_homograph|@auxiliary] -> $1:VB
   important|difficult|easy|hard|necessary|possible|impossible to [VBG|VBN&VERB&!VB] DET|PRON|NAME => $1:VB
+  ~way|~chance|~opportunity|ability&NOUN to [VBD|VBN&VERB&!VB|@base_homograph] => $1:VB
+  hobby|goal|dream|plan|aim|job is to [VBG|VBD|VBZ&!VB] -> $1:VB
+  @takes_object_infinitive|~help @personal_object to [VBD|VBZ|VBG&VERB&!VB|@base_homograph] -> $1:VB
+  can|will|should|must&FINITE VB WORD&!VERB|MODAL|SUB|WH|PRON* and [VBD&!VB|VBN|JJ|NN|@auxiliary|@base_homograph] -> $1:VB
 "After “have”, use the past participle: “{phrase}”.": |
   ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
   SUBJECT&START ~have ADV* [did|was] => $1:VBN
   ~have never|already|just|ever|not|always|recently|also ADV? [VB&VERB&!VBN|like] -> $1:VBN
-  have|has|had&FINITE [VB&!VBN|NN|JJ|RB|like|@auxiliary] -> $1:VBN
-  have|has|had&FINITE [finish|visit|live|work|study|change|increase|start|try|make|take|go|see|meet|buy|give|travel|watch|play|wait|stay|pass|help|use|call|ask|do|complete|move|leave|lose|find|graduate] @article|@possessive|@object_pronoun|here|there|since|NAME|many|this => $1:VBN
   have|has [live|work|study|stay|wait] WORD&!VERB* for|since NUM|many|a -> $1:VBN
   could|would|should|must|might not? have [VB&MOSTLY_VERB&!VBN|like|NN] -> $1:VBN
   BOUNDARY|WH|long have|has @subject_pronoun|you ADV? [VB|VBD&VERB&!VBN] -> $1:VBN
@@ -42,23 +51,24 @@
   have|has|had [been] happened|occurred|died|arrived|appeared|disappeared|existed|become|risen|fallen !at ->
   MODAL [be happened|occurred|died|disappeared|happen|occur|disappear|become|agree|depend] -> $2:VB
 "After “be”, use the -ing form for an action in progress: “{phrase}”.": |
-  @finite_be&SUBJECT_PERSON ADV* [go|come|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have|read|run&!come|read|run] !by|NN -> $1:VBG
+  @finite_be&SUBJECT_PERSON ADV* [go|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have] !by|NOUN|to -> $1:VBG
   @finite_be&SUBJECT_PERSON ADV* [play|watch|study|learn|cook|eat|do|make|take|drink] NOUN|NAME -> $1:VBG
   have|has|had ADV? been [work|study|try|look|wait|play|watch|talk|live|learn|do|think|teach|rain|go] -> $1:VBG
   it is|was [rain|snow] now|outside|heavily|today|when -> $1:VBG
-  i [am look] forward -> am looking
 "The passive needs the past participle: “{phrase}”.": |
   ~be&!CLITIC ADV* [VBD&VERB&!VBN|VB|JJ|NN|@auxiliary|@intransitive|went] -> $1:VBN
   ~be ADV* [broke|stole] by|into|yesterday|last -> $1:VBN
-  be|been|being ADV? [VB&!VBN|NN|JJ|RB|like|@auxiliary|@intransitive|@rejects_be] BREAK|PREP|CONJ|ADV|SUB -> $1:VBN
-  ~be ADV? [VB&MOSTLY_VERB&!VBN|JJ|like|@auxiliary|@intransitive|work|travel] by -> $1:VBN
   ~be ADV* [@often_passive&VB&!VBN] PREP|BREAK|ADV|last|every&!of|- -> $1:VBN
   ~be ADV* [make] of|in|from|by -> made
   is|are|was|were|be [call|name] NAME|the|a|"|“ => $1:VBN
-  be|been ADV? [use|change|finish|do|see|take|give|make|find|pay|treat|control|cancel|answer|test|check|ban|need|blame|trust] BREAK|PREP|ADV|CONJ&!of -> $1:VBN
+  be|been ADV? [use|finish|do|see|take|give|make|find|pay|treat|control|cancel|answer|test|check|ban|need|blame|trust] BREAK|PREP|ADV|CONJ&!of -> $1:VBN
   ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
   @subject_pronoun|people [use] to VB&VERB => used
   ~be|~get ADV? [use] to|for -> used
+  SUBJECT&NOUN|@language&!@person|goal|dream|plan|aim|way|thing|solution|reason|idea|job|hobby|purpose @finite_be ADV? [VB&MOSTLY_VERB&!VBN|JJ|JJR|like|@auxiliary|@intransitive|@motion|work|love|help|hope|change|play|wait|look|live|stay|rain|increase|grow] in|at|on|from|every|all|last|yesterday|to|for|with -> $1:VBN
+  ~feel|~get ADV* [VB&!NN|JJ|JJR|RB|VBN|like|please|@auxiliary|@intransitive|@rejects_be|@basic_action] BREAK|PREP|CONJ ==> $1:VBN
+  ~be ADV* [influence|affect|award|cause|design|force|support|damage|limit|interview|delay|schedule|reward|impact] by|to|for ==> $1:VBN
+  ~have|~get @possessive hair|car|phone|computer|photo|eyes|teeth [repair|fix|take|check|wash|test] BREAK|yesterday|last -> $1:VBN
 "The -ing form needs “be” before it: “{phrase}”.": |
   [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
   [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is

@@ -1,6 +1,8 @@
 "This expression is followed by the -ing form: “{phrase}”.": |
-  !~be|DET|ADJ|ADV|PREP&!~get @takes_gerund&VERB&!VBN [to VB&VERB] -> $2:VBG
-  @takes_gerund&FINITE [to VB&VERB] -> $2:VBG
+  !~be|DET|ADJ|ADV|PREP&!~get @takes_gerund&VERB&!VBN [to VB&VERB&!be] -> $2:VBG
+  @takes_gerund&FINITE&!~consider|recommended [to VB&VERB] -> $2:VBG
+  SUBJECT ~consider&SUBJECT_PERSON [to VB&VERB&!be|have] -> $2:VBG
+  ~be considering [to VB] -> $2:VBG
   to|not|~have @takes_gerund&VERB&!considered|recommended|suggested|kept|delayed|postponed|involved|denied|imagined [to VB&VERB] -> $2:VBG
   ~enjoy|~avoid [to VB] -> $2:VBG
   you|not mind [to VB] -> $2:VBG
@@ -23,10 +25,9 @@
   ~have DET? ADJ? difficulty|trouble|difficulties [to VB] -> $2:VBG
   no use|point [to VB] -> $2:VBG
   ~go [to|for] shopping|swimming|fishing|camping|hiking|skiing|jogging|sightseeing|dancing !NOUN ->
+  hobby|hobbies is|are [VB&MOSTLY_VERB] -> $1:VBG
+  ~spend|~waste a? lot|lots? of? too|so? DET|NUM|more* ADJ? time|hours [VB&MOSTLY_VERB&!like|@auxiliary|VBN] => $1:VBG
 "After a preposition, use the -ing form: “{phrase}”.": |
-  of|about|without|by|from|at|in|on|with|despite|after|before [VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED] !-|NOUN&!POS -> $1:VBG
-  of|about|without|by|from|at|in|on|after|before [VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED] NOUN => $1:VBG
-  of|about|without|by|from|at|after|before|in [VB&MOSTLY_VERB&!like|CAPITALIZED|work|love|need|return|turn|help|use|hope|play|control|charge|change|support] @article|@possessive|me|him|them|us|any|anything|something -> $1:VBG
   before|after|without [go|leave|eat|say|take|make|get|finish|do|think|ask|pay|come|read|watch|graduate] PREP|DET|NOUN|PRON|home|BREAK => $1:VBG
   instead of [VB&MOSTLY_VERB] -> $1:VBG
   good|bad|interested at|in [play|cook|swim|sing|draw|read|write|speak|make|drive|study|work] NOUN|NAME|DET|abroad|with|BREAK => $1:VBG
@@ -76,6 +77,16 @@
   ~allow|~encourage|~advise|~force|~enable|~persuade @personal_object|@person [for? VBG&VERB] DET|NOUN|PRON|PREP => to $2:VB
   able|unable [of|for VBG] -> to $2:VB
   ~decide|~want|~need|~refuse&VERB [for|of VBG&VERB] DET|PREP|PRON => to $2:VB
+  ~be|it ADV* important|difficult|easy|necessary|hard|impossible|happy|glad [for VBG&VERB] DET|NAME|you|BREAK ==> to $2:VB
+  ~have DET? ADJ? opportunity|chance|ability [VB&MOSTLY_VERB&!@auxiliary|like|VBN] => to $1
+  ability [of|for VBG] -> to $2:VB
+  ~be ADV? allowed|required|forced|expected [VB&MOSTLY_VERB&!@auxiliary|like|VBN] => to $1
+  ~learn|~like|~love|~start|~begin|~continue&VERB [VB&!NN|VBD|VBN|JJ|JJR|RB|like|@auxiliary|please] => to $1
+  ~know|~decide|sure what|where [do|go|say] BREAK -> to $1
+  goal|dream|plan|aim|purpose|ambition|solution|way|step|intention|objective @finite_be [VB&MOSTLY_VERB&!VBN|JJ|like] -> to $1
+  ADJ&!NN|JJR|JJS|VBG|VBN [VB&MOSTLY_VERB&!VBN|JJ|like|@auxiliary|FINITE] DET|PRON ==> to $1
+  going|used|trying|planning|wanting|hoping [VB&MOSTLY_VERB&!VBN|JJ|like] ==> to $1
+  will|not have [VB&MOSTLY_VERB&!VBN|JJ|like] ==> to $1
 "To give a purpose, use “to” and the base verb: “{replacement}”.": |
   [for to] VB&VERB => to
   [for] VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
@@ -94,3 +105,10 @@
   would|'d rather not? [to] VB ->
   ~see|~hear|~watch me|him|her|them [to] cross|go|come|leave|sing|play|cry|run|enter ->
   why not [to] VB WORD** ? ->
+"When an action is the subject, use the -ing form: “{replacement}”.": |
+  BOUNDARY|because|think [VB&MOSTLY_VERB&!@auxiliary|VBD|like|@reporting|let|note|please|love|work|help|hope|need|change|use|travel|play|do|suppose|imagine|assume|ensure|check|consider] DET? ADJ* NOUN|NAME NOUN? is|helps|makes ADV|ADJ|DET|@personal_object -> $1:VBG
+  BOUNDARY [read|play|use|study|watch|cook|drink|have] a|an? ADJ? NNS|@sport|@language|tv|water is|helps|makes -> $1:VBG
+  BOUNDARY [have|use|play] a|an ADJ? NOUN is|helps|makes -> $1:VBG
+  BOUNDARY|because|think [live|go|stay|learn|eat|swim|be|walk|sit|listen] PREP&!like NP is|helps|makes -> $1:VBG
+  BOUNDARY|because|think [live|go|swim|drive|learn|cook|sing|eat] abroad|alone|outside|fast|out? is ADV|ADJ|DET -> $1:VBG
+  BOUNDARY [smoke] is bad|harmful|not -> $1:VBG

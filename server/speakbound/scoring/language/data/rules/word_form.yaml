@@ -25,6 +25,8 @@
   @finite_be @degree_adverb? [@has_adverb_base&!well] BREAK&!,|-|(|"|“ -> $1:adverb_base
   it @finite_be @degree_adverb? [easily|importantly|hardly] to|for -> $1:adverb_base
   a|an [@has_adverb_base&!well] NOUN&MOSTLY_NOUN|increase|decrease|rise|change|drop&!JJ|VBG|VBN -> $1:adverb_base
+  it|that|this is ADV* [truth] BREAK|that -> true
+  the [firstly|secondly] NOUN -> $1:adverb_base
 "Use the noun here: “{phrase}”.": |
   the|@possessive&!her ADJ? [@has_noun&!NN|poor|strong|safe|true|live|beautiful|healthy|proud|able] of|between|BREAK|is|was&!,|-|"|“|(|/ -> $1:noun
   a|an ADJ? [@has_noun&VB&!NN|JJ] BREAK|PREP|SUB -> $1:noun
@@ -34,11 +36,15 @@
   some|good|any|for|of|much|an|useful|give|gives|gave|me|you [advise] BREAK|PREP|CONJ|SUB => advice
   my|your|his|her|daily|real|whole|better|good|social|of [live] BREAK|PREP|CONJ|SUB|is|was|will => life
   our|their [live] BREAK|PREP|CONJ|SUB|easier|better -> lives
+  ~tell|~speak|~know|is the [true] BREAK|PREP|CONJ -> truth
+  for|about|of|on|improve|affect|affects @possessive&!her [healthy|safe|happy] BREAK|CONJ&!,|and -> $1:noun
+  in @possessive&!her [live] -> life
 "Use the verb here: “{phrase}”.": |
   PRON|NOUN MODAL not? ADV? [@has_verb&!weight|effect] !VERB|NOUN|MODAL -> $1:verb
   @requires_to|able|how|order|~have|going|hard|difficult|easy&!~tend|~agree to [@has_verb&!effect|weight|graduation] !NOUN -> $1:verb
   @subject_pronoun ADV? [advice|choice|belief|life|complaint|success|response|loss] DET|PRON|PREP|that -> $1:verb
   ~do not [advice|choice|belief|life|complaint|success|response|loss] -> $1:verb
+  never|not|to [loss] DET|NOUN => lose
 "An adverb describes how something happens: “{phrase}”.": |
   @manner&VERB&!~grow|~fall|~think|~play|~eat|~run @degree_adverb? so? [@manner_adjective&!complete|active|patient|calm|happy|angry] BREAK|PREP|SUB|WH|every|yesterday|last|today&!,|-|of -> $1:RB
   ~grow|~fall [rapid|sharp|significant|dramatic|steady|gradual|slight|considerable|quick] BREAK|PREP -> $1:RB

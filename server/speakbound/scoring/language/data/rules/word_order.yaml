@@ -48,4 +48,5 @@
   [@possessive&!her all] NOUN&!time -> $2 $1
   [@possessive&!her both] NOUN -> $2 $1
   the [two|three|four|five first|last|next] NNS => $2 $1
-  @separable&VERB [up|off|on|out|away|back it|them|him|me] BREAK|at|from|before|tomorrow|please => $2 $1
+  @separable&VERB [up|off|out|away|back it|them|him|me] BREAK|at|from|before|tomorrow|please => $2 $1
+  ~turn|~switch|~try&VERB [on it|them] BREAK -> $2 $1

@@ -40,7 +40,7 @@ either_number: >-
   headquarters crossroads works sports percent cent youth personnel bacteria criteria phenomena
   salmon trout shrimp bison moose livestock graffiti dice folk mechanics dynamics genetics
   electronics logistics robotics athletics analytics plankton algae coral krill spacecraft yen won
-  yuan thanks whereabouts squid cod reindeer elk buffalo prey kin clergy
+  yuan thanks whereabouts squid cod reindeer elk buffalo prey kin clergy odds telecoms
 plural_modifier: >-
   sports sales arts savings customs goods clothes arms systems communications admissions materials
   operations earnings rights skills resources services studies relations emissions weapons drugs
@@ -58,13 +58,23 @@ place_name: >-
   china india korea japan spain mexico egypt canada australia england america france germany italy
   brazil russia vietnam thailand pakistan bangladesh nepal indonesia colombia peru argentina iran
   iraq nigeria kenya ireland scotland britain sweden norway switzerland singapore malaysia portugal
-  greece poland taiwan venezuela ecuador guatemala honduras lebanon syria kuwait qatar morocco europe
-  asia africa london paris beijing shanghai seoul busan delhi mumbai bangalore madrid barcelona cairo
-  dubai riyadh tokyo toronto vancouver sydney melbourne boston chicago berlin rome moscow bangkok
-  istanbul lima bogota manchester california texas florida
+  greece poland taiwan venezuela ecuador guatemala honduras lebanon syria kuwait qatar morocco
+  europe asia africa london paris beijing shanghai seoul busan delhi mumbai bangalore madrid
+  barcelona cairo dubai riyadh tokyo toronto vancouver sydney melbourne boston chicago berlin rome
+  moscow bangkok istanbul lima bogota manchester california texas florida wales
 place_with_article: usa uk uae netherlands philippines u.s. u.k. u.s.a. maldives
 # Correct words that look like an irregular word with a regular ending.
 regular_homograph: >-
   seed bed singed ringed sited wined hanged lighted costed putted bitted spited rided peoples badger
   feed teed shed weed heed deed reed beed goods gated fared founded felled sawed
 base_homograph: found lay bore wound ground bound rent smelt saw fell
+replaces_article: more most less other next last own little
+duration_modifier: a an few many some several long about almost over
+# Never suggested as a spelling.
+offensive: >-
+  fuck fucking fucked fucker shit shits bitch bitches cunt cock cocks dick pussy whore slut nigger
+  faggot fag ass asses asshole piss pissed rape raped raping porn penis tits bastard retard retarded
+currency: won lakh lakhs crore crores usd gbp rmb yuan riyals dirhams
+ends_adverbial: >-
+  country hometown opinion example instance conclusion addition hand fact result day days year week
+  month night morning weekend summer past

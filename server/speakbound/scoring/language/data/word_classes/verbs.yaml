@@ -58,3 +58,5 @@ often_passive: >-
   destroy select admit reject relate
 # "On" or "at" after these belongs to the verb and does not introduce a time.
 takes_on: focus depend rely base concentrate decide agree count comment reflect report look aim settle
+ditransitive: >-
+  give tell offer award ask call name consider teach show send pay grant allow deny elect

@@ -1,0 +1,49 @@
+"""A second opinion on words that the tagger read as verbs but that can also be nouns."""
+
+from speakbound.scoring.language.analysis.ngram_model import get_log_probability
+from speakbound.scoring.language.analysis.tokens import Token
+
+_MIN_VERB_PRIOR = 0.1
+_MIN_COMPOUND_GAIN = 1.3
+
+
+def may_be_noun(verb: Token, subject_start: Token) -> bool:
+    """Return whether `verb` may instead end a compound noun, as in "climate change"."""
+    previous, following = verb.previous, verb.next
+    is_homograph = verb.has_label("NN", "NNS", "JJ") and not verb.has_label("@auxiliary", "MODAL")
+    if not is_homograph or previous.has_label("PRON", "@frequency_adverb", "also", "really"):
+        return False
+    if _has_subjectless_verb_after(verb):
+        return True
+    if following.has_label("@article", "@possessive", "@object_pronoun"):
+        return False
+    if previous.has_label("@person", "@place_name") and verb.has_label("MOSTLY_VERB"):
+        return False
+    gain = get_log_probability(verb.word, [previous.word]) - get_log_probability(verb.word)
+    is_compound = previous.has_label("NN") and verb.has_label("NN") and gain >= _MIN_COMPOUND_GAIN
+    is_appositive = subject_start.previous.word == "," and not _is_after_introduction(subject_start)
+    is_final_noun = following.has_label("BREAK", "CONJ") and not verb.has_label("MOSTLY_VERB")
+    is_rare_verb = verb.entry.prior_by_tag.get("VERB", 1.0) < _MIN_VERB_PRIOR
+    return is_compound or is_appositive or is_final_noun or is_rare_verb
+
+
+def _has_subjectless_verb_after(verb: Token) -> bool:
+    for token in verb.iterate_following():
+        if token.has_label(
+            "SUB", "WH", "PRON", "that", "there", "but", "so", "@clause_preposition"
+        ):
+            return False
+        if token.has_label("@auxiliary", "MODAL") or (
+            token.tag == "VERB" and token.has_label("VBZ")
+        ):
+            is_dependent = token.skip_backward("ADV", "NOUN", "ADJ", "DET").has_label("CONJ", "to")
+            return not is_dependent and not verb.has_label("@reporting")
+    return False
+
+
+def _is_after_introduction(subject_start: Token) -> bool:
+    preceding = list(subject_start.previous.iterate_preceding())
+    is_first_comma = not any(token.word == "," for token in preceding)
+    return is_first_comma and any(
+        token.has_label("PREP", "ADV", "SUB", "WH", "ADJ", "every") for token in preceding[-1:]
+    )
