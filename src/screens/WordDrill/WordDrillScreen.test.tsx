@@ -11,7 +11,7 @@ import {
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {emitInput, startRecording} from '../../../test/recording';
 import {renderScreen} from '../../../test/render';
-import {startAttempt} from '../../store/attemptsSlice';
+import {startAttempt, submitAttempt} from '../../store/attemptsSlice';
 import {WordDrillScreen} from './WordDrillScreen';
 
 const DRILLS = [
@@ -29,10 +29,11 @@ function renderDrill(drillEvaluation = {}) {
         : drillEvaluation,
     ),
   );
-  const params = ({dispatch}) => ({
-    attemptId: dispatch(startAttempt({item: createItem(), mode: 'practice'})).payload.attemptId,
-    responseId: 'answer',
-  });
+  const params = ({dispatch}) => {
+    const {attemptId} = dispatch(startAttempt({item: createItem(), mode: 'practice'})).payload;
+    dispatch(submitAttempt({attemptId}));
+    return {attemptId, responseId: 'answer'};
+  };
   return renderScreen(WordDrillScreen, {api, params});
 }
 
