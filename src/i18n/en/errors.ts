@@ -27,4 +27,7 @@ export const errors = {
   recording_too_short: 'Too short. Speak for at least 3 seconds.',
   recording_too_long: 'This recording is longer than the task allows.',
   recording_unreadable: 'This recording is damaged, so we can’t play or score it.',
+  transcript_not_editable: 'This transcript can’t be changed right now. Try again in a moment.',
+  invalid_media_link: 'That link has expired. Try again to get a new one.',
+  attempt_conflict: 'This doesn’t match the test as it was saved earlier, so we couldn’t add it.',
 } as const;
