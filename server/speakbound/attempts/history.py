@@ -22,7 +22,7 @@ from speakbound.content.models import Question
 from speakbound.content.service import render_revision_detail
 from speakbound.database import db
 from speakbound.media.links import serialize_media_links
-from speakbound.media.storage import get_media_size, is_publishable_media
+from speakbound.media.storage import get_media_size
 from speakbound.serialization import JsonObject
 
 ATTEMPT_PAGE_SIZE = 30
@@ -69,9 +69,7 @@ def get_attempt_result(user: User, attempt_id: UUID) -> JsonObject:
         "sectionScores": [attempt.section_scores[section] for section in sections],
         "taskTypes": serialize_task_type_accuracy(results),
         "reviews": reviews,
-        "media": serialize_media_links(
-            {key: get_media_size(key) for key in sample_keys if is_publishable_media(key)}
-        ),
+        "media": serialize_media_links({key: get_media_size(key) for key in sample_keys}),
     }
 
 

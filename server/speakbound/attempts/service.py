@@ -94,10 +94,13 @@ def _get_revision(user: User, upload: AttemptUpload) -> ContentRevision:
 def _lock_or_create_attempt(
     user: User, attempt_id: UUID, revision: ContentRevision, upload: AttemptUpload
 ) -> Attempt:
-    if find_attempt(attempt_id) is None:
+    attempt = find_attempt(attempt_id, should_lock=True)
+    if attempt is None:
         require_access_at_start(user, revision, upload.started_at)
         _insert_attempt(user, attempt_id, revision, upload)
-    attempt = get_own_attempt(user, attempt_id, should_lock=True)
+        attempt = get_own_attempt(user, attempt_id, should_lock=True)
+    elif attempt.user_id != user.id:
+        raise NotFoundError(f"attempt_id={attempt_id} does not exist")
     if (attempt.revision_id, attempt.mode) != (upload.revision_id, upload.mode):
         raise AttemptConflictError(
             f"attempt_id={attempt_id} has revision_id={attempt.revision_id}, mode={attempt.mode}"

@@ -22,19 +22,19 @@ def score_submission(attempt: Attempt) -> list[UUID]:
         response.question_id: response for response in responses if response.is_scorable
     }
     responses_to_evaluate = _list_unevaluated_recordings(attempt)
-    attempt.correct_count = 0
+    results = []
     for question in attempt.revision.questions:
         response = latest_responses.get(question.id)
         if response and not _has_answer(question, response):
             response = None
         if response and question.type is QuestionType.ESSAY:
             responses_to_evaluate.append(response)
-        result = _score_question(attempt, question, response)
-        attempt.correct_count += result.correct_count
-        db.session.add(result)
+        results.append(_score_question(attempt, question, response))
 
+    db.session.add_all(results)
     for response in responses_to_evaluate:
         create_evaluation(response)
+    attempt.correct_count = sum(result.correct_count for result in results)
     attempt.is_awaiting_plan = False
     recompute_scores(attempt)
     return [response.id for response in responses_to_evaluate]

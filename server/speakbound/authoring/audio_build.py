@@ -91,7 +91,7 @@ def encode_aac(samples: FloatArray) -> bytes:
         options = {"movflags": "+faststart", "fflags": "+bitexact"}
         with av.open(str(path), "w", options=options) as container:
             stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
-            stream.bit_rate = BIT_RATE
+            stream.codec_context.bit_rate = BIT_RATE
             frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="fltp", layout="mono")
             frame.sample_rate = SAMPLE_RATE
             frame.pts = 0

@@ -34,6 +34,7 @@ ABBREVIATION_PATTERN = re.compile(
     rf"\b(?:{'|'.join(map(re.escape, READINGS_BY_ABBREVIATION))})(?!\w)"
 )
 UNIT_PATTERN = re.compile(rf"(\d[\d,.]*) ?({'|'.join(NAMES_BY_UNIT)})\b")
+PHONE_NUMBER_PATTERN = re.compile(r"\b\d{3,5}(?: \d{3,6})+\b|\b(?:\d{3}-)+\d{4}\b")
 PHRASE_RULES = [
     (r"(?<=\d) ?– ?(?=[\d$£€])", " to "),
     (r"°C\b", " degrees Celsius"),
@@ -44,7 +45,6 @@ PHRASE_RULES = [
     (r"\b((?:at|until|till) [12]?\d)\.([0-5][05])\b(?!%| per)", r"\1:\2"),
     (r"(?<=\d) ?a\.?m\b(?:\.(?= [a-z]|,))?", " AM"),
     (r"(?<=\d) ?p\.?m\b(?:\.(?= [a-z]|,))?", " PM"),
-    (r"(?<=\d{3})[ -](?=\d{3})", ", "),
     (r"(?<=[a-z])\.(?=(?:com|org|edu|net)\b)", " dot "),
 ]
 
@@ -78,6 +78,7 @@ def _spell_out(characters: str, separator: str) -> str:
 
 
 def _expand_numbers(text: str) -> str:
+    text = PHONE_NUMBER_PATTERN.sub(_read_phone_number, text)
     text = re.sub(
         r"([$£€])([\d.]+ (?:thousand|million|billion))",
         lambda match: f"{match[2]} {UNITS_BY_CURRENCY[match[1]][0]}s",
@@ -95,6 +96,10 @@ def _expand_numbers(text: str) -> str:
         text,
     )
     return NUMERAL_PATTERN.sub(_read_number, text)
+
+
+def _read_phone_number(match: re.Match[str]) -> str:
+    return ", ".join(_spell_out(digits, " ") for digits in re.findall(r"\d+", match[0]))
 
 
 def _read_measurement(match: re.Match[str]) -> str:

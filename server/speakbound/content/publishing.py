@@ -32,7 +32,7 @@ from speakbound.content.validation.lexicon import validate_lexicon_entry
 from speakbound.content.validation.paths import prefix_paths
 from speakbound.database import db
 from speakbound.errors import FieldError, InvalidInputError, NotFoundError
-from speakbound.serialization import dump_dataclass, load_dataclass
+from speakbound.serialization import load_dataclass
 
 logger = logging.getLogger(__name__)
 

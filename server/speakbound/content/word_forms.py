@@ -82,7 +82,7 @@ def transcribe_ipa(word: str, part_of_speech: PartOfSpeech | None = None) -> str
 def _choose_pronunciation(
     word: str, pronunciations: list[Pronunciation], part_of_speech: PartOfSpeech | None
 ) -> Pronunciation:
-    """Tell a verb from its homograph: "to reCORD" and "a REcord", "to estimate" and "an estimate"."""
+    """Tell a verb from its homograph by stress (record) or by the vowel of -ate (estimate)."""
     is_verb = part_of_speech is PartOfSpeech.VERB
     matches = []
     if part_of_speech and word.endswith("ate"):

@@ -60,7 +60,9 @@ def is_publishable_media(key: str) -> bool:
 
 
 def get_media_size(key: str) -> int:
-    return get_media_path(key).stat().st_size
+    """Return 0 for a missing file, since an old revision can name audio that has been pruned."""
+    path = get_media_path(key)
+    return path.stat().st_size if path.is_file() else 0
 
 
 def save_media(key: str, source: IO[bytes]) -> None:

@@ -17,6 +17,8 @@ from speakbound.content.validation.question import list_source_texts
 from speakbound.content.word_forms import contains_form, list_word_forms
 from speakbound.enums import Exam, Language, Section
 from speakbound.errors import FieldError
+from speakbound.scoring.language.coverage import check_coverage
+from speakbound.scoring.language.results import CoverageCriterion
 
 FLASHCARD_EXAMPLE_COUNT = 2
 # A notice or message shorter than this may have no difficult word.
@@ -60,6 +62,16 @@ def _check_sample_answer(question: QuestionDocument) -> Iterator[FieldError]:
     elif word_count < (question.min_word_count or 0):
         message = f"Write at least {question.min_word_count} words, not {word_count}."
         yield FieldError("sampleAnswer", message)
+
+    if question.sample_answer and question.rubric_criteria:
+        criteria = [
+            CoverageCriterion(criterion.label, criterion.cues)
+            for criterion in question.rubric_criteria
+        ]
+        for coverage in check_coverage(question.sample_answer, criteria):
+            if not coverage.is_covered:
+                message = f"No cue of the criterion “{coverage.criterion_id}” matches it."
+                yield FieldError("sampleAnswer", message)
 
 
 def _check_translations(document: ItemDocument, lexicon: Lexicon) -> Iterator[FieldError]:

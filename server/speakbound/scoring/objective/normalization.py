@@ -35,6 +35,7 @@ NUMBER_TOKEN_PATTERN = re.compile(r"[-£$€]?\d[\d./-]*(?:%|st|nd|rd|th|am|pm|s
 # Applied in order, after number words have become digits.
 NUMBER_FORMAT_RULES = [
     (r"(?<=\d),(?=\d{3}\b)", ""),  # 1,500
+    (r"(?<![\w.])\.(?=\d)", "0."),  # .5
     (r"(?<=\d) point (?=\d)", "."),  # 2 point 5
     (r"(?<![\d.] )(?<![\d.])([12]?\d) ([0-5]\d)\b(?! \d)", r"\1.\2"),  # nine thirty
     (r"(?<=\d):(?=\d\d)", "."),  # 9:30

@@ -1,0 +1,151 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from speakbound.attempts import history
+from speakbound.attempts.schemas import AttemptPage, AttemptResult, BestScoreList
+from speakbound.enums import Section
+from speakbound.serialization import dump_dataclass, load_dataclass
+from tests.attempts.device import Device
+from tests.factories.attempts import AttemptFactory, submit_attempt
+from tests.factories.content import (
+    ClozeQuestionFactory,
+    ContentItemFactory,
+    QuestionFactory,
+    SpeakingQuestionFactory,
+    create_track,
+)
+from tests.queries import record_queries
+
+
+def list_attempt_ids(page):
+    return [attempt["id"] for attempt in page["attempts"]]
+
+
+@pytest.mark.parametrize(
+    ("path", "data_class"),
+    [("/attempts", AttemptPage), ("/attempts/{}", AttemptResult), ("/best-scores", BestScoreList)],
+)
+def test_body_matches_its_schema(client, device, path, data_class):
+    device.submit_attempt(device.build_response(choice=[1]))
+
+    body = client.get(path.format(device.attempt_id)).json
+
+    assert dump_dataclass(load_dataclass(data_class, body)) == body
+
+
+def test_solutions_are_withheld_until_submission(device):
+    device.save_attempt(device.build_response(choice=[0]))
+
+    assert device.get_result()["reviews"] == []
+
+
+def test_review_covers_unanswered_questions(device):
+    device.submit_attempt(device.build_response(1, choice=[1]))
+
+    reviews = device.get_result()["reviews"]
+
+    assert [review["marks"] for review in reviews] == [[False], [True]]
+    assert reviews[0]["solutions"][0]["answerKey"] == [1]
+
+
+def test_result_links_the_sample_audio(client):
+    audio = create_track("The sample.")
+    device = Device(
+        client, ContentItemFactory(questions=[SpeakingQuestionFactory(sample_audio=audio)])
+    )
+    device.submit_attempt()
+
+    assert [link["key"] for link in device.get_result()["media"]] == [audio.media_key]
+
+
+def test_accuracy_is_reported_by_task_type(client):
+    item = ContentItemFactory(questions=[*QuestionFactory.build_batch(2), ClozeQuestionFactory()])
+    attempt = submit_attempt(client.user, item, choices=[1, 0])
+
+    rows = client.get(f"/attempts/{attempt.id}").json["taskTypes"]
+
+    assert [(row["taskType"], row["correctCount"], row["markCount"]) for row in rows] == [
+        ("multiple_choice", 1, 2),
+        ("sentence_completion", 0, 1),
+    ]
+
+
+def test_previous_score_comes_from_the_same_section(client, device):
+    submit_attempt(client.user, ContentItemFactory(section=Section.READING), choices=[1])
+    submit_attempt(client.user, ContentItemFactory(section=Section.LISTENING), choices=[0])
+
+    device.submit_attempt()
+
+    assert device.get_result()["previousScore"] == 9
+
+
+def test_best_score_is_the_highest_of_an_item(client, device):
+    for choices in ([1, 0], [1, 1], [0, 0]):
+        submit_attempt(client.user, device.item, choices)
+
+    assert [score["correctCount"] for score in client.get("/best-scores").json["scores"]] == [2]
+
+
+def test_paging_loses_no_attempt_started_at_the_same_instant(client, monkeypatch):
+    monkeypatch.setattr(history, "ATTEMPT_PAGE_SIZE", 2)
+    attempts = AttemptFactory.create_batch(3, user_id=client.user.id, started_at=datetime.now(UTC))
+
+    first_page = client.get("/attempts").json
+    last_page = client.get("/attempts", query_string={"cursor": first_page["nextCursor"]}).json
+
+    listed_ids = list_attempt_ids(first_page) + list_attempt_ids(last_page)
+    assert sorted(listed_ids) == sorted(str(attempt.id) for attempt in attempts)
+    assert last_page["nextCursor"] is None
+
+
+def test_list_is_filtered_by_learner_state_and_item(client, device):
+    device.save_attempt()
+    submit_attempt(client.user, device.item)
+    AttemptFactory(item=device.item)
+    AttemptFactory(user_id=client.user.id)
+
+    page = client.get(f"/attempts?state=in_progress&itemId={device.item.id}").json
+
+    assert list_attempt_ids(page) == [str(device.attempt_id)]
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_count"),
+    [("/attempts", 2), ("/attempts/{}", 5), ("/attempts/{}/item", 3), ("/best-scores", 2)],
+)
+def test_read_query_count(client, device, path, expected_count):
+    submit_attempt(client.user, device.item, choices=[1, 1])
+    device.submit_attempt(device.build_response(choice=[1]))
+
+    with record_queries() as statements:
+        client.get(path.format(device.attempt_id))
+
+    assert len(statements) == expected_count
+
+
+@pytest.mark.parametrize("question_count", [2, 20])
+@pytest.mark.parametrize(("is_submitted", "expected_count"), [(False, 7), (True, 15)])
+def test_save_query_count(client, question_count, is_submitted, expected_count):
+    device = Device(
+        client, ContentItemFactory(questions=QuestionFactory.build_batch(question_count))
+    )
+    device.save_attempt()
+    responses = [device.build_response(index, choice=[1]) for index in range(0, question_count, 2)]
+    body = device.build_json(*responses, version=2, is_submitted=is_submitted)
+
+    with record_queries() as statements:
+        client.put(device.url, json=body)
+
+    assert len(statements) == expected_count
+
+
+def test_upload_query_count(client, speaking_item):
+    device = Device(client, speaking_item)
+    recording = device.build_recording()
+    device.save_attempt(recording)
+
+    with record_queries() as statements:
+        device.upload_audio(recording)
+
+    assert len(statements) == 9
