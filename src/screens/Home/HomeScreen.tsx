@@ -1,13 +1,23 @@
+import Settings from 'lucide-react-native/icons/settings';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Text} from '../../components/atoms/Text';
+import {IconButton} from '../../components/atoms/IconButton';
+import {TabScreen} from '../../components/templates/TabScreen';
+import type {TabScreenProps} from '../../navigation/types';
 
-export function HomeScreen(): ReactElement {
-  const {t} = useTranslation();
+export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
+  const {t} = useTranslation(['common', 'account']);
   return (
-    <Text role="heading" variant="title">
-      {t('tabs.Home')}
-    </Text>
+    <TabScreen
+      title={t('tabs.Home')}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('account:settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    />
   );
 }

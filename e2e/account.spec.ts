@@ -1,0 +1,74 @@
+import {randomUUID} from 'node:crypto';
+
+import {addMonths, differenceInDays} from 'date-fns';
+
+import {authenticateAccount} from './harness/accounts';
+import {expect, test} from './harness/fixtures';
+import {findItem, openFullTierMock, openSettings} from './steps/account';
+import {submitSignIn} from './steps/auth';
+import {getButton} from './steps/tests';
+
+async function submitAttempt(learner) {
+  const item = await findItem(learner, ({kind}) => kind === 'test');
+  const now = new Date().toISOString();
+  await learner.callApi('PUT', `/attempts/${randomUUID()}`, {
+    itemId: item.id,
+    revisionId: item.revisionId,
+    mode: 'practice',
+    version: 1,
+    startedAt: now,
+    submittedAt: now,
+    sentAt: now,
+    localDate: now.slice(0, 10),
+    responses: [],
+  });
+}
+
+test('acceptance 2: without a plan, a full-tier mock opens Plans', async ({
+  page,
+  signInLearner,
+}) => {
+  await openFullTierMock(page, await signInLearner({goal: 'gre'}));
+
+  await expect(page.getByRole('radiogroup', {name: 'Plans'}).getByRole('radio')).toHaveCount(3);
+});
+
+test('acceptance 3: FULL_6M unlocks the mock for six months', async ({page, signInLearner}) => {
+  const learner = await signInLearner({goal: 'gre'});
+  await openFullTierMock(page, learner);
+
+  await page.getByRole('radio', {name: 'Full Plan · 6 months'}).click();
+  await getButton(page, 'Subscribe for $39.99').click();
+
+  await expect(getButton(page, 'Start mock')).toBeVisible();
+  const {expiresAt} = await learner.callApi('GET', '/subscriptions/status');
+  expect(Math.abs(differenceInDays(expiresAt, addMonths(new Date(), 6)))).toBeLessThan(4);
+});
+
+test('acceptance 4: with BASIC_1Y, a full-tier mock opens Plans', async ({page, signInLearner}) => {
+  await openFullTierMock(page, await signInLearner({goal: 'gre', plan: 'BASIC_1Y'}));
+
+  await expect(page.getByRole('radio', {name: 'Basic Plan'})).toContainText('Your plan');
+  await expect(getButton(page, 'Start mock')).toBeHidden();
+});
+
+test('acceptance 12: a deleted account cannot sign in and leaves no attempts', async ({
+  page,
+  request,
+  signInLearner,
+}) => {
+  const learner = await signInLearner({plan: 'FULL_1Y'});
+  const credentials = {email: learner.email, password: learner.password};
+  await submitAttempt(learner);
+  await openSettings(page);
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
+
+  await getButton(page, 'I already have an account').click();
+  await submitSignIn(page, credentials);
+  await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
+  const newAccount = await authenticateAccount(request, '/auth/signup', credentials);
+  expect((await newAccount.callApi('GET', '/attempts')).attempts).toEqual([]);
+});

@@ -1,0 +1,95 @@
+import {addDays} from 'date-fns';
+
+import {BILLING_SCENARIO_KEY} from '../../dev/services/FakeBilling';
+import {setStoredValue} from '../harness/accounts';
+import {expect, test} from '../harness/fixtures';
+import {openFullTierMock, openSettings} from '../steps/account';
+import {getButton} from '../steps/tests';
+
+const NOTICES_BY_SCENARIO = {
+  cancelled: 'Purchase cancelled',
+  failed: 'The purchase didn’t go through',
+  pending: 'Waiting for payment',
+};
+
+test('plans', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner();
+  await openSettings(page);
+  await setStoredValue(page, BILLING_SCENARIO_KEY, 'unavailable');
+  await getButton(page, 'See plans').click();
+  await expect(page.getByText('The store isn’t answering')).toBeVisible();
+  await captureScreen('plans-store-unavailable');
+
+  await setStoredValue(page, BILLING_SCENARIO_KEY, '');
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, /^Subscribe/)).toBeVisible();
+  await captureScreen('plans');
+
+  for (const [scenario, notice] of Object.entries(NOTICES_BY_SCENARIO)) {
+    await setStoredValue(page, BILLING_SCENARIO_KEY, scenario);
+    await getButton(page, /^Subscribe/).click();
+    await expect(page.getByText(notice)).toBeVisible();
+    await captureScreen(`plans-${scenario}`);
+  }
+
+  await setStoredValue(page, BILLING_SCENARIO_KEY, '');
+  await getButton(page, /^Subscribe/).click();
+  await expect(getButton(page, 'Manage in the App Store')).toBeVisible();
+  await captureScreen('plans-purchased');
+});
+
+test('plans for a locked mock', async ({page, signInLearner, captureScreen}) => {
+  await openFullTierMock(page, await signInLearner({goal: 'gre'}));
+  await page.getByRole('radio', {name: 'Basic Plan'}).click();
+  await captureScreen('plans-basic-selected');
+});
+
+test('plans in grace', async ({page, signInLearner, captureScreen}) => {
+  await page.route('**/subscriptions/status', async route => {
+    const response = await route.fetch();
+    const grace = {status: 'grace', expiresAt: addDays(new Date(), 16)};
+    await route.fulfill({response, json: {...(await response.json()), ...grace}});
+  });
+  await signInLearner({plan: 'BASIC_1Y'});
+  await openSettings(page);
+  await getButton(page, 'Manage plan').click();
+  await expect(getButton(page, /^Switch/)).toBeVisible();
+  await captureScreen('plans-grace');
+});
+
+test('settings', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y', examDate: '2030-05-01', targetScore: 7.5});
+  await openSettings(page);
+  await expect(getButton(page, 'Manage plan')).toBeVisible();
+  await captureScreen('settings');
+
+  await getButton(page, /^Target score/).click();
+  await captureScreen('settings-target-score');
+  await page.getByRole('radio', {name: '7.0'}).click();
+
+  await page.getByRole('switch', {name: 'Daily reminder'}).click();
+  await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await captureScreen('settings-end');
+
+  await getButton(page, 'Sign out').click();
+  await captureScreen('settings-sign-out');
+});
+
+test('settings sub-screens', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await openSettings(page);
+
+  await getButton(page, 'Licences').click();
+  await captureScreen('licenses');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Change password').click();
+  await captureScreen('change-password');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Delete account').click();
+  await captureScreen('delete-account');
+
+  await getButton(page, 'Delete my account').click();
+  await captureScreen('delete-account-confirmation');
+});
