@@ -1,42 +1,63 @@
 """Relevance of an answer to its prompt, from shared stems and shared semantic fields."""
 
 import math
-from collections import Counter
+import re
+from collections import Counter, defaultdict
 from dataclasses import dataclass
-from functools import cache
+from itertools import pairwise
+
+import numpy as np
 
 from speakbound.scoring.language.analysis.sentences import analyze_text, list_content_tokens
-from speakbound.scoring.language.analysis.stems import get_stem
+from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
+from speakbound.scoring.language.analysis.tokenizer import split_words
 from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
 from speakbound.scoring.language.limits import validate_text_length
 from speakbound.scoring.language.results import RelevanceLevel, TopicRelevance
 from speakbound.scoring.language.tables import load_inverted_table
 
-_MIN_ON_TOPIC_SCORE = 40
-_MIN_PARTLY_ON_TOPIC_SCORE = 25
-_MIN_ANSWER_STEM_COUNT = 8
+_STEM_COSINE_WEIGHT = 2.5
+_STEM_RECALL_WEIGHT = 0.6
+_FIELD_COSINE_WEIGHT = 0.5
+# A sample is one of many possible answers, and two long texts share more by chance.
+_SAMPLE_ANSWER_WEIGHT = 0.55
+# A stem weighs this value minus its Zipf frequency, within _STEM_WEIGHT_RANGE.
 _UNINFORMATIVE_ZIPF = 6.5
-_MAX_STEM_WEIGHT = 2.5
+_STEM_WEIGHT_RANGE = (0.3, 2.5)
+# The off-topic threshold by the answer's stem count. A short answer can be relevant without
+# sharing a word with its prompt, but a long one cannot.
+_OFF_TOPIC_SIMILARITY = ((12, 60), (0.04, 0.33))
+_MIN_ANSWER_STEM_COUNT = 6
+_MIN_PROMPT_STEM_COUNT = 4
+# The score by the ratio of the similarity to that threshold.
+_MIN_PARTLY_ON_TOPIC_SCORE = 30
+_MIN_ON_TOPIC_SCORE = 50
+_SCORE_BY_RATIO = ((0.0, 1.0, 1.4, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
+_OPEN_PROMPT = re.compile(
+    r"\b(describe|about) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
+    r"(event|experience|decision|skill|goal|object|mistake|problem|achievement))\b",
+    re.IGNORECASE,
+)
 
 
 @dataclass(frozen=True)
 class _TopicProfile:
+    stem_counts: Counter[str]
     stem_weights: dict[str, float]
     field_weights: dict[str, float]
 
 
 def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -> TopicRelevance:
-    answer_profile, prompt_profile = _build_profile(text), _build_profile(prompt)
-    similarity = _compute_similarity(answer_profile, prompt_profile)
+    """The result is ON_TOPIC when `text` is too short or `prompt` too open for a verdict."""
+    answer, topic = _build_profile(text), _build_profile(prompt)
+    similarity = _compute_similarity(answer, topic)
     if sample_answer:
-        similarity = max(
-            similarity, _compute_similarity(answer_profile, _build_profile(sample_answer))
-        )
-    score = round(100 * min(similarity, 1.0))
-    if (
-        len(answer_profile.stem_weights) < _MIN_ANSWER_STEM_COUNT
-        or not prompt_profile.field_weights
-    ):
+        sample_similarity = _compute_similarity(answer, _build_profile(sample_answer))
+        similarity = max(similarity, _SAMPLE_ANSWER_WEIGHT * sample_similarity)
+    stem_count = len(answer.stem_counts)
+    ratio = similarity / np.interp(stem_count, *_OFF_TOPIC_SIMILARITY)
+    score = round(float(np.interp(ratio, *_SCORE_BY_RATIO)))
+    if stem_count < _MIN_ANSWER_STEM_COUNT or not _is_specific(prompt, topic):
         score = max(score, _MIN_ON_TOPIC_SCORE)
     if score >= _MIN_ON_TOPIC_SCORE:
         return TopicRelevance(score, RelevanceLevel.ON_TOPIC)
@@ -45,34 +66,50 @@ def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -
     return TopicRelevance(score, RelevanceLevel.OFF_TOPIC)
 
 
+def _is_specific(prompt: str, topic: _TopicProfile) -> bool:
+    has_subject = bool(topic.field_weights) or len(topic.stem_counts) >= _MIN_PROMPT_STEM_COUNT
+    return has_subject and _OPEN_PROMPT.search(prompt) is None
+
+
 def _compute_similarity(answer: _TopicProfile, topic: _TopicProfile) -> float:
-    stem_cosine = _compute_cosine(answer.stem_weights, topic.stem_weights)
-    return 2.5 * stem_cosine + 0.5 * _compute_cosine(answer.field_weights, topic.field_weights)
+    # One occurrence may be chance, so it earns half of a stem's weight.
+    recalled_weight = sum(
+        weight * min(answer.stem_counts[stem] / 2, 1.0)
+        for stem, weight in topic.stem_weights.items()
+    )
+    recall = recalled_weight / sum(topic.stem_weights.values()) if recalled_weight else 0.0
+    return (
+        _STEM_COSINE_WEIGHT * _compute_cosine(answer.stem_weights, topic.stem_weights)
+        + _STEM_RECALL_WEIGHT * recall
+        + _FIELD_COSINE_WEIGHT * _compute_cosine(answer.field_weights, topic.field_weights)
+    )
 
 
 def _build_profile(text: str) -> _TopicProfile:
     validate_text_length(text)
-    generic_words = load_inverted_table("generic_words")
-    tokens = list_content_tokens(analyze_text(text))
-    words = [part for token in tokens for part in token.get_lemma().split("-")]
-    stem_weights: dict[str, float] = {}
-    for word, count in Counter(word for word in words if word not in generic_words).items():
-        rarity = min(max(_UNINFORMATIVE_ZIPF - get_zipf_frequency(word), 0.0), _MAX_STEM_WEIGHT)
-        stem = get_stem(word)
-        stem_weights[stem] = stem_weights.get(stem, 0.0) + rarity * (1 + math.log(count))
-    field_weights: dict[str, float] = {}
-    for stem, weight in stem_weights.items():
-        for field in _load_fields_by_stem().get(stem, ()):
-            field_weights[field] = field_weights.get(field, 0.0) + weight
-    return _TopicProfile(stem_weights, field_weights)
+    lemmas = [
+        lemma
+        for token in list_content_tokens(analyze_text(text))
+        for lemma in token.get_lemma().split("-")
+        if lemma not in load_inverted_table("generic_words")
+    ]
+    stem_counts = Counter(map(get_stem, lemmas))
+    stem_weights = {
+        get_stem(lemma): _weigh_lemma(lemma) * (1 + math.log(stem_counts[get_stem(lemma)]))
+        for lemma in lemmas
+    }
+    phrases = map("_".join, pairwise(map(get_stem, split_words(text))))
+    phrase_weights = dict.fromkeys(phrases, _STEM_WEIGHT_RANGE[1])
+    field_weights: dict[str, float] = defaultdict(float)
+    for stem, weight in (stem_weights | phrase_weights).items():
+        for field in load_groups_by_stem("topics").get(stem, ()):
+            field_weights[field] += weight
+    return _TopicProfile(stem_counts, stem_weights, field_weights)
 
 
-@cache
-def _load_fields_by_stem() -> dict[str, set[str]]:
-    fields_by_stem: dict[str, set[str]] = {}
-    for word, fields in load_inverted_table("topics").items():
-        fields_by_stem.setdefault(get_stem(word), set()).update(fields)
-    return fields_by_stem
+def _weigh_lemma(lemma: str) -> float:
+    lower, upper = _STEM_WEIGHT_RANGE
+    return min(max(_UNINFORMATIVE_ZIPF - get_zipf_frequency(lemma), lower), upper)
 
 
 def _compute_cosine(left: dict[str, float], right: dict[str, float]) -> float:

@@ -21,7 +21,7 @@ def can_start_clause(token: Token, has_earlier_verb: bool) -> bool:
         return previous.has_label("START")
     if previous.has_label("@takes_bare_clause"):
         return previous.has_label("VERB") and not previous.has_label("VBG", "VBN")
-    if previous.has_label("before", "after", "since", "until", "as", "what", "how"):
+    if previous.has_label("before", "after", "since", "until", "as", "what", "how", "much", "long"):
         is_initial = previous.previous.has_label("BOUNDARY") and previous.tag == "PREP"
         return token.has_label("it", "you") or (is_initial and token.next.has_label("@person"))
     if previous.has_label("NOUN", "NAME", "YEAR", "ago"):

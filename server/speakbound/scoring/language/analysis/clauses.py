@@ -48,9 +48,16 @@ def _parse_clause(first: Token, phrase_by_first: PhraseIndex) -> Clause | None:
         return None
     phrases = _extend_phrase(subject, phrase_by_first)
     verb = _get_finite_verb(phrases[-1].head) or _skip_relative_clause(phrases[-1].head)
-    if verb is None or may_be_noun(verb, first):
+    if verb is None or may_be_noun(verb, first) or any(map(_hides_clause, phrases)):
         return None
     return Clause(first, subject.head, get_subject_number(phrases), verb)
+
+
+def _hides_clause(phrase: NounPhrase) -> bool:
+    """Return whether `phrase` joins a noun to the subject of its clause: "the way people talk"."""
+    return any(
+        token.has_label("way", "time", "reason", "thing", "money") for token in phrase.tokens[:-1]
+    )
 
 
 def _extend_phrase(phrase: NounPhrase, phrase_by_first: PhraseIndex) -> list[NounPhrase]:
@@ -113,7 +120,7 @@ def _parse_gerund_clause(gerund: Token, phrase_by_first: PhraseIndex) -> Clause 
     if complement := phrase_by_first.get(end.next):
         phrases = _extend_phrase(complement, phrase_by_first)
     verb = _get_finite_verb(phrases[-1].head if phrases else gerund)
-    if verb is None or may_be_noun(verb, gerund):
+    if verb is None or may_be_noun(verb, gerund) or any(map(_hides_clause, phrases)):
         return None
     if any(phrase.head.has_label("PRON", "NUM") for phrase in phrases):
         return None

@@ -11,17 +11,23 @@ def find_coordinated_verbs(verb: Token) -> list[Token]:
     for token in verb.iterate_following():
         if token.has_label("SUB", "WH", "MODAL", "FINITE", "PUNCT") and token.word != ",":
             break
-        if token.tag != "VERB" and not (
+        is_infinitive = (
             token.previous.word == "to"
             and token.has_label("VB")
-            and token.next.has_label("NOUN", "DET")
-        ):
-            continue
-        is_certain_verb = token.has_label("MOSTLY_VERB") and not token.has_label("NN", "NNS")
-        is_certain_verb |= token.has_label("@basic_action") or token.next.has_label(
-            *_COMPLEMENT_START
+            and not token.has_label("@destination")
         )
-        if token.skip_backward("then", "also").word != "and" or not is_certain_verb:
+        is_activity = token.has_label("VBG") and token.previous.has_label("~go")
+        if (token.tag != "VERB" or is_activity) and not is_infinitive:
+            continue
+        if token.previous.word == "to" and not is_infinitive:
+            continue
+        if token.skip_backward("then", "also").word != "and" or not _is_certain_verb(token):
             break
         verbs.append(token)
     return verbs
+
+
+def _is_certain_verb(token: Token) -> bool:
+    if token.has_label("@basic_action") or token.next.has_label(*_COMPLEMENT_START):
+        return True
+    return token.has_label("MOSTLY_VERB") and not token.has_label("NN", "NNS")

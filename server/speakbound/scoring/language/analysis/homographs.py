@@ -15,7 +15,7 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
         return False
     if _has_subjectless_verb_after(verb):
         return True
-    if following.has_label("@article", "@possessive", "@object_pronoun"):
+    if following.has_label("@article", "@possessive", "@object_pronoun", "many", "some"):
         return False
     if previous.has_label("@person", "@place_name") and verb.has_label("MOSTLY_VERB"):
         return False

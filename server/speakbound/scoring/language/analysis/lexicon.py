@@ -27,6 +27,7 @@ _CONTEXTS_BY_TAG = {
     "ADV": ("it _ </s>", "work _", "go _", "do _ </s>"),
 }
 _DOMINANT_PRIOR = 0.75
+_FREQUENT_PRIOR = 0.12
 _TAG_AND_FORM_BY_SUFFIXES = {
     ("ly",): ("ADV", "RB"),
     ("ing",): ("VERB", "VBG"),
@@ -61,6 +62,8 @@ def get_entry(word: str) -> WordEntry:
         labels |= {form, "UNKNOWN"}
     prior_by_tag = _estimate_priors(word, list(lemma_by_tag))
     labels |= {f"MOSTLY_{tag}" for tag, prior in prior_by_tag.items() if prior >= _DOMINANT_PRIOR}
+    if prior_by_tag.get("VERB", 0.0) >= _FREQUENT_PRIOR:
+        labels.add("OFTEN_VERB")
     labels |= _get_class_labels(word, lemma_by_tag)
     return WordEntry(lemma_by_tag, prior_by_tag, tuple(labels))
 
@@ -69,7 +72,14 @@ def get_lemmas(word: str) -> dict[str, str]:
     """Return the lemma of `word` for each open-class tag that it can have."""
     if override := load_table("lemma_overrides").get(word):
         return dict(pair.split("=") for pair in override.split())
-    return {tag: lemmas[0] for tag, lemmas in getAllLemmas(word).items() if tag in _FORMS_BY_TAG}
+    lemma_by_tag = {
+        tag: lemmas[0] for tag, lemmas in getAllLemmas(word).items() if tag in _FORMS_BY_TAG
+    }
+    # lemminflect lists some plurals, such as "lectures", only as verbs.
+    verb = lemma_by_tag.get("VERB", word)
+    if word in (f"{verb}s", f"{verb}es") and "NOUN" in getAllLemmas(verb):
+        lemma_by_tag.setdefault("NOUN", verb)
+    return lemma_by_tag
 
 
 def _get_forms(word: str, tag: str, lemma: str) -> set[str]:

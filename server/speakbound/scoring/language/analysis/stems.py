@@ -1,11 +1,12 @@
 """Stems, which equate derived words such as "educate" and "education"."""
 
 import re
-from functools import lru_cache
+from functools import cache, lru_cache
 
 import snowballstemmer
 
 from speakbound.scoring.language.analysis.lexicon import get_lemmas
+from speakbound.scoring.language.tables import load_inverted_table
 
 _AMERICAN_BY_BRITISH_PATTERN = {
     r"(?<=...[iy])s(?=e$|ation)": "z",
@@ -24,3 +25,13 @@ def get_stem(word: str) -> str:
         lemma = re.sub(british_pattern, american, lemma)
     # A stemmer keeps state between calls, so threads cannot share one.
     return str(snowballstemmer.stemmer("english").stemWord(lemma))
+
+
+@cache
+def load_groups_by_stem(table_name: str) -> dict[str, set[str]]:
+    """Return the groups of each stem in a table, in which an underscore joins a phrase."""
+    groups_by_stem: dict[str, set[str]] = {}
+    for phrase, groups in load_inverted_table(table_name).items():
+        stem = "_".join(map(get_stem, phrase.split("_")))
+        groups_by_stem.setdefault(stem, set()).update(f"@{group}" for group in groups)
+    return groups_by_stem

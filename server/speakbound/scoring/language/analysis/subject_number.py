@@ -51,6 +51,8 @@ def _get_partitive_number(quantifier: NounPhrase, whole: NounPhrase) -> Number:
     if quantifier.head.word == "number":
         is_definite = [token.word for token in quantifier.tokens] == ["the", "number"]
         return Number.SINGULAR if is_definite else Number.UNKNOWN
+    if quantifier.first.has_label("this", "that") and get_number(whole) == Number.SINGULAR:
+        return Number.SINGULAR
     is_transparent = quantifier.head.has_label(
         "lot", "lots", "most", "some", "all", "many", "both", "several", "few"
     )

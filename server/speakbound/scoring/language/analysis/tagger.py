@@ -18,7 +18,7 @@ _UNLIKELY = 0.05
 _EXCLUDED = 0.0001
 
 _VERB_LOOKAHEAD = 10
-_OBJECT_START = ("@article", "@possessive", "@object_pronoun")
+_OBJECT_START = ("@article", "@possessive", "@object_pronoun", "many", "some")
 _CLAUSE_BOUNDARY = ("SUB", "WH", "PUNCT", "but", "so", "that", "@subject_pronoun")
 
 
@@ -68,20 +68,20 @@ def _is_year(word: str) -> bool:
 def _disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
     previous, following = token.previous, token.next
     if token.word == "like":
-        context = token.skip_backward("ADV")
-        is_after_subject = (
-            context.has_label("@person", "@collective", "~dog", "~cat", "NAME", "PRON", "who")
-            and not has_clause_verb
-        )
-        is_verb = context.has_label("MODAL", "~do", "to", "@subject_pronoun") or (
-            is_after_subject and (following.word == "to" or not _has_later_verb(token))
-        )
-        return "VERB" if is_verb else "PREP"
+        return "VERB" if _is_verb_like(token, has_clause_verb) else "PREP"
     if token.tag == "MODAL":
         is_noun = previous.has_label("@article", "@possessive", "POS", "in", "of", "free")
         return "NOUN" if is_noun and previous.word != "her" else "MODAL"
+    if token.tag == "ADV":
+        is_subject_start = token.word == "most" and previous.has_label("BREAK", "SUB", "CONJ")
+        is_before_noun = following.has_label("MOSTLY_NOUN", "NNS") and not following.has_label("JJ")
+        return (
+            "DET"
+            if is_before_noun or (is_subject_start and not following.has_label("RB", "ADV"))
+            else "ADV"
+        )
     if token.word == "that":
-        if previous.has_label("PREP", "BOUNDARY") and _is_nominal(following):
+        if previous.has_label("PREP", "BOUNDARY", "SUB") and _is_nominal(following):
             return "DET"
         is_pronoun = previous.has_label("BREAK", "PREP", "CONJ", "SUB") and previous.word != "so"
         return "PRON" if is_pronoun or following.has_label("BREAK") else "SUB"
@@ -89,6 +89,17 @@ def _disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
     if is_subject and following.has_label("VBZ") and not _has_later_verb(following):
         return "PRON"
     return "DET" if _is_nominal(following) or following.has_label("NUM") else "PRON"
+
+
+def _is_verb_like(like: Token, has_clause_verb: bool) -> bool:
+    context = like.skip_backward("ADV")
+    if context.has_label("MODAL", "to", "@subject_pronoun") or (
+        context.has_label("~do") and like.previous.word == "not"
+    ):
+        return True
+    can_feel = context.has_label("@person", "@collective", "~dog", "~cat", "NAME", "PRON", "who")
+    is_after_subject = can_feel and not has_clause_verb and not context.word.endswith("thing")
+    return is_after_subject and (like.next.word == "to" or not _has_later_verb(like))
 
 
 def _is_nominal(token: Token) -> bool:
@@ -105,7 +116,11 @@ def _choose_open_class_tag(token: Token, has_clause_verb: bool) -> str:
     is_after_determiner = previous.has_label("@article", "@possessive", "POS") and (
         previous.tag != "PRON"
     )
-    if is_after_determiner and token.has_label("VBG", "VBN") and not token.has_label("NN"):
+    if (
+        is_after_determiner
+        and token.has_label("VBG", "VBN", "VB")
+        and not token.has_label("NN", "RB")
+    ):
         return "ADJ" if _is_nominal(token.next) or token.has_label("JJ") else "NOUN"
     priors = token.entry.prior_by_tag
     if len(priors) == 1:

@@ -17,7 +17,7 @@ _VOWEL_SOUND = re.compile(
 _VARIABLE_INITIAL_SOUND = re.compile(r"herb|histor|homage|[a-z]-|[^aeiouy]+$|x")
 # An added word lowers a sentence's probability, so a loss of this size still supports an article.
 _MIN_FLUENCY_GAIN = -0.3
-_MIN_IDIOM_FLUENCY_GAIN = 0.8
+_MIN_IDIOM_FLUENCY_GAIN = 1.0
 
 
 def choose_indefinite_article(next_word: str) -> str:
@@ -75,6 +75,8 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
         "NN"
     ):
         return head.next.next.tag != "NOUN" and previous.tag == "VERB"
+    if head.next.has_label("VBG") and not _is_introduced(phrase):
+        return False
     if len(phrase.tokens) == 1 and (
         head.has_label("VBG")
         or (head.has_label("VB") and previous.word == "to" and not head.has_label("@destination"))
@@ -88,7 +90,7 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
         return head.has_label("SUBJECT") and head.next.has_label(
             "@auxiliary", "VBD", "MODAL", "shows"
         )
-    verb = phrase.first.skip_backward("not", "also", "still", "really", "just")
+    verb = phrase.first.skip_backward("not", "also", "still", "really", "just", "me", "him", "us")
     return verb.tag == "VERB" and not verb.has_label(
         "~elect", "~appoint", "~name", "~call", "~turn"
     )
@@ -105,7 +107,7 @@ def _get_min_fluency_gain(phrase: NounPhrase) -> float:
 
 def _is_introduced(phrase: NounPhrase) -> bool:
     """Return whether the phrase follows a verb that normally introduces something new."""
-    return phrase.first.skip_backward("ADV").has_label("@introduces_object")
+    return phrase.first.skip_backward("ADV", "me", "him", "us").has_label("@introduces_object")
 
 
 def _list_articles(phrase: NounPhrase) -> list[str]:
@@ -115,6 +117,10 @@ def _list_articles(phrase: NounPhrase) -> list[str]:
     )
     if is_unique or phrase.first.previous.has_label("BOUNDARY"):
         return ["the"]
-    if _is_introduced(phrase) or phrase.first.previous.has_label("as", "for", "like"):
+    if (
+        _is_introduced(phrase)
+        or phrase.first.previous.has_label("as", "for", "like", "with")
+        or phrase.first.previous.previous.has_label("~live", "~work", "~stay")
+    ):
         return [indefinite_article]
     return [indefinite_article, "the"]

@@ -67,7 +67,7 @@ def _list_expected_forms(verb: Token, governor: Token) -> dict[str, float]:
     if governor.has_label("~have"):
         return {} if verb.previous.has_label("more", "less") else {"VBN": 0.0}
     # "All I did was ask" is correct.
-    if not governor.has_label("~be") or _follows_main_verb_do(governor):
+    if not governor.has_label("~be") or _may_be_cleft(governor):
         return {}
     if verb.next.word == "by":
         return {"VBN": 0.0}
@@ -80,9 +80,10 @@ def _list_expected_forms(verb: Token, governor: Token) -> dict[str, float]:
     return {"VBG": -_ANIMACY_BONUS, "VBN": 0.0}
 
 
-def _follows_main_verb_do(copula: Token) -> bool:
+def _may_be_cleft(copula: Token) -> bool:
     return any(
-        token.has_label("~do") and token.next.word != "not" for token in copula.iterate_preceding()
+        token.has_label("~do", "say", "thing") and token.next.word != "not"
+        for token in copula.iterate_preceding()
     )
 
 

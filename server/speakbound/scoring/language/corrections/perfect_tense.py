@@ -63,7 +63,11 @@ def _is_elapsed_duration(preposition: Token, main_verb: Token) -> bool:
         return False
     if unit.next.has_label("now", "already") or preposition.next.next.has_label("last", "past"):
         return unit.word != "time" or unit.previous.word == "long"
-    is_long = unit.has_label("years", "months") or unit.previous.word == "long"
+    is_long = (
+        unit.has_label("years", "months")
+        or main_verb.word == "waiting"
+        or unit.previous.word == "long"
+    )
     return (
         is_long
         and unit.next.has_label("BREAK", "CONJ")

@@ -157,3 +157,8 @@ youll: you'll
 youre: you're
 yourselfs: yourselves
 youve: you've
+anyones: anyone's
+everyones: everyone's
+someones: someone's
+elses: else's
+todays: today's

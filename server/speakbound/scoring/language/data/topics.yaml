@@ -6,9 +6,9 @@ education: >-
   textbook principal programme program admission qualification literacy mathematics math
 work: >-
   job work career employer employee company office salary boss colleague manager profession business
-  hire staff interview promotion workplace intern internship role position retire unemployment worker
-  occupation client customer deadline project team skill engineer industry firm coworker resume
-  wage shift overtime entrepreneur analyst developer
+  hire staff interview promotion workplace intern internship role position retire unemployment
+  worker occupation client customer deadline project team skill engineer industry firm coworker
+  resume wage shift overtime entrepreneur analyst developer task weakness strength graduate launch
 money: >-
   money pay cost price expensive cheap fund finance financial bank loan savings income budget afford
   dollar pound euro rupee sponsor scholarship fee tuition expense salary tax debt invest wealth rich
@@ -22,18 +22,18 @@ friendship: >-
   conversation chat peer together stranger
 housing: >-
   home house apartment flat room bedroom kitchen garden furniture rent accommodation dormitory
-  building balcony landlord housing residence sofa window floor hall architecture architect
+  building balcony landlord housing residence sofa window floor hall architecture architect live_in
 places: >-
   city town village hometown countryside neighborhood neighbourhood street urban rural capital
-  population downtown suburb region district square bridge park resident province local coast crowded
-  north south east west market
+  population downtown suburb region district square bridge park resident province local coast
+  crowded north south east west market you_live grow_up river
 travel: >-
   travel trip journey holiday vacation tourist tourism visit abroad hotel flight airport beach
   passport destination luggage sightseeing foreign country overseas tour souvenir island backpack
 transport: >-
   transport transportation car bus train bicycle bike cycle subway metro taxi traffic road drive
   commute vehicle ticket station passenger congestion parking railway fuel petrol tram walk lane
-  motorbike plane fare highway pedestrian
+  motorbike plane fare highway pedestrian get_around get_to ride journey travel car-free
 food: >-
   food eat cook meal restaurant dish breakfast lunch dinner recipe taste delicious rice vegetable
   fruit meat chicken bread soup noodle spicy snack drink coffee tea kitchen diet menu cafeteria cafe
@@ -47,7 +47,7 @@ sport: >-
 technology: >-
   technology computer internet phone smartphone cellphone online digital device app software website
   laptop email robot artificial machine screen data electronic mobile tablet video automation code
-  algorithm network invention innovation gadget text virtual
+  algorithm network invention innovation gadget text virtual message call communicate wifi
 media: >-
   media news newspaper television tv advertise advertisement journalist magazine radio channel
   celebrity broadcast article headline facebook instagram youtube podcast post famous
@@ -68,7 +68,7 @@ reading: >-
   book read novel story author library literature writer poem poetry chapter fiction character page
 leisure: >-
   hobby weekend leisure relax fun game entertainment pastime enjoy club movie music chess evening
-  unwind extracurricular
+  unwind extracurricular free_time spare_time day_off draw ride hike read cook guitar
 shopping: >-
   shop shopping buy store mall market product customer brand purchase clothes fashion consumer sell
   sale discount delivery supermarket gift wear shoe dress shirt uniform refund order
@@ -82,7 +82,7 @@ science: >-
   evidence dissertation sample measure researcher space journal
 language: >-
   language english speak word grammar vocabulary translate communication communicate accent fluent
-  bilingual pronunciation
+  bilingual pronunciation letter message call conversation
 culture: >-
   culture cultural tradition traditional festival celebrate celebration custom history historical
   heritage religion ceremony ancient birthday party wedding temple holiday
@@ -96,7 +96,19 @@ character: >-
 achievement: >-
   success successful succeed goal achieve achievement accomplish failure fail mistake ambition effort
   challenge motivation dream overcome proud
-teamwork: team teamwork group cooperate cooperation collaborate leader leadership member conflict partner
+teamwork: >-
+  team teamwork group cooperate cooperation collaborate leader leadership member conflict partner
+  disagreement argue compromise
 statistics: >-
   chart graph table diagram percent percentage proportion figure increase decrease rise fall trend
   peak decline
+possessions: >-
+  repair fix mend break replace possession object item tool own throw spare borrow lend gift
+  appliance device factory manufacturer
+memory: memory remember forget recall remind note diary childhood
+farming: farm farmer agriculture crop harvest soil irrigation livestock grain food
+space: space planet astronaut rocket moon satellite orbit exploration universe
+age: elderly aging ageing retire pension youth teenager generation adult lifespan
+business: >-
+  business company trade global globalization international corporation market export import
+  industry competition

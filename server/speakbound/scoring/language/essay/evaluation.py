@@ -20,7 +20,6 @@ from speakbound.scoring.language.results import (
     EssayTask,
     RelevanceLevel,
 )
-from speakbound.scoring.language.revision import revise_text
 from speakbound.scoring.language.word_order import measure_order_plausibility
 
 MIN_SCORED_WORD_COUNT = 10
@@ -103,10 +102,9 @@ def _build_unscored_evaluation(
 def _predict_language_scores(essay: EssayInspection) -> tuple[float, dict[Trait, float]]:
     """Return the overall score as written, and the trait scores with size relative to the task."""
     text, requirements = essay.own_text, essay.requirements
-    revision = essay.revision if text == essay.text else revise_text(text)
-    values = features.extract_features(text, revision) | features.extract_construction_features(
-        text
-    )
+    values = features.extract_features(
+        text, essay.own_revision
+    ) | features.extract_construction_features(text)
     relative_size = features.build_size_features(
         essay.own_word_count * _TRAINING_MINIMUM_WORDS / requirements.minimum_words,
         essay.paragraph_count * _TRAINING_MINIMUM_PARAGRAPHS / requirements.minimum_paragraphs,

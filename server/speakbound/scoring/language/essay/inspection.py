@@ -13,12 +13,13 @@ from speakbound.scoring.language.revision import revise_text
 
 @dataclass(frozen=True)
 class EssayInspection:
-    """`own_text` and `own_word_count` exclude what is copied from the prompt or duplicated."""
+    """The `own_` fields exclude what is copied from the prompt or duplicated."""
 
     text: str
     words: list[str]
     revision: TextRevision
     own_text: str
+    own_revision: TextRevision
     own_word_count: int
     copied_word_count: int
     paragraph_count: int
@@ -33,12 +34,18 @@ def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
     words = split_words(text)
     prompt = task.prompt or ""
     own_text = structure.remove_redundant_sentences(text, prompt)
-    relevance = assess_relevance(own_text, prompt, task.sample_answer) if prompt else None
+    own_revision = revision if own_text == text else revise_text(own_text)
+    relevance = (
+        assess_relevance(own_revision.corrected_text, prompt, task.sample_answer)
+        if prompt
+        else None
+    )
     return EssayInspection(
         text=text,
         words=words,
         revision=revision,
         own_text=own_text,
+        own_revision=own_revision,
         own_word_count=len(split_words(own_text)) - structure.count_copied_words(own_text, prompt),
         copied_word_count=structure.count_copied_words(text, prompt),
         paragraph_count=structure.count_paragraphs(text),

@@ -2,15 +2,13 @@
 
 import re
 from dataclasses import dataclass
-from functools import cache
 
 from speakbound.scoring.language.analysis.sentences import Sentence
-from speakbound.scoring.language.analysis.stems import get_stem
+from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
 from speakbound.scoring.language.analysis.tokenizer import tokenize_sentence
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.interview.entities import PREDICATE_BY_ENTITY
 from speakbound.scoring.language.interview.negation import NEGATORS, find_negated_tokens
-from speakbound.scoring.language.tables import load_inverted_table
 
 _MAX_GAP_LENGTH = 5
 _ENTITY = re.compile(f"({'|'.join(PREDICATE_BY_ENTITY)})")
@@ -105,18 +103,11 @@ def _match_terms(cue: Cue, words: list[AnswerWord], first_index: int) -> list[in
 
 def _get_word_keys(word: str) -> set[str]:
     stem = get_stem(word)
-    return {stem, *_load_groups_by_stem().get(stem, ())}
+    return {stem, *load_groups_by_stem("interview_synonyms").get(stem, ())}
 
 
 def _get_phrase_groups(first: Token) -> set[str]:
     """Return the synonym groups of the two-word phrase that starts at `first`."""
-    return _load_groups_by_stem().get(f"{get_stem(first.word)}_{get_stem(first.next.word)}", set())
-
-
-@cache
-def _load_groups_by_stem() -> dict[str, set[str]]:
-    groups_by_stem: dict[str, set[str]] = {}
-    for phrase, groups in load_inverted_table("interview_synonyms").items():
-        stem = "_".join(map(get_stem, phrase.split("_")))
-        groups_by_stem.setdefault(stem, set()).update(f"@{group}" for group in groups)
-    return groups_by_stem
+    return load_groups_by_stem("interview_synonyms").get(
+        f"{get_stem(first.word)}_{get_stem(first.next.word)}", set()
+    )

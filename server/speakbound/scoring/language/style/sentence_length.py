@@ -25,6 +25,7 @@ _SUBORDINATORS = (
     "WH",
     "@clause_preposition",
     "once",
+    "even",
     "time",
     '"',
     "“",

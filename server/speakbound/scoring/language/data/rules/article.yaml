@@ -26,7 +26,7 @@
   as [result] ,|of|@subject_pronoun -> a $1
   ~play [@instrument&HEAD&NN] -> the $1
   ~tell @object_pronoun? [truth] !from|to -> the $1
-  all [time] BREAK -> the $1
+  !of|for all [time] BREAK -> the $1
   most of [time] BREAK|@subject_pronoun -> the $1
   VERB|PREP&!parking [lot] of|BREAK -> a $1
   VERB|PREP|BOUNDARY [couple] of -> a $1
@@ -59,6 +59,15 @@
   ~make|~do|~take [mistake|decision|plan|test|exam|trip|photo|picture|appointment|effort&HEAD] !NOUN|VBG -> a $1
   as [example] ,|of -> an $1
   as [matter] of fact -> a $1
+  ~have|~be [@degree_adverb? wonderful|great|amazing|unforgettable|terrible|bad|interesting|exciting|memorable] experience&HEAD !in|of|with|as -> a $1 $2
+  ~have|~live|~lead|~want|for [@degree_adverb? good|better|happy|healthy|comfortable|normal|hard] life&HEAD -> a $1 $2
+  ~take|~spend|~wait|after @personal_object? [very? long] time&HEAD -> a $1 $2
+  ~work in [office|bank|company|hospital|factory|restaurant|shop&HEAD] -> a $1
+  in [north|south|east|west] . -> the $1
+  BOUNDARY|please|you|to|, open|close|lock|shut [door|window] BREAK|please -> the $1
+  ~have|~ask [few] questions for|about -> a $1
+  ~have [@countable&NN&!@bare_in_idiom|@person and @countable&NN] BREAK -> a $1 and a $3
+  ~learn|~speak|~study|is [new|foreign|second|international|difficult] language&HEAD -> a $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->
@@ -90,6 +99,8 @@
   key to|of [the] success|happiness BREAK|is|in ->
   ~go to [the] work BREAK|by|at|every|early ->
   ~listen to [the] music every ->
+  ~love|~like|~enjoy|~protect [the] nature BREAK|and|because|very ->
+  ~go to [the] school|church every ->
 "“A” and “an” go only with a singular noun.": |
   !such|many [a|an&!CAPITALIZED] ADV? ADJ&!few|little|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->

@@ -39,7 +39,8 @@
   [~lose] the|this|an|a ADJ? class|lesson|lecture&HEAD -> miss:$1
   [~win|~gain] a|an? ADJ? salary|wage|wages|living&HEAD -> earn:$1
   [~gain] more|much|enough|some? money -> earn:$1
-  [~win|~earn|~learn] more|much|some|new? ~knowledge|experience&HEAD -> gain:$1
+  [~win|~earn|~learn] more|much|some|new? ~knowledge&HEAD -> gain:$1
+  [~win|~earn&!VBG] more|much|some|new? experience&HEAD -> gain:$1
   [~learn|~study] a lot of ~knowledge -> gain:$1
   [~learn] many ~knowledge -> gain:$1
   [~win] the|their|our other? team|~opponent BREAK|ADV|PREP&!over -> beat:$1
@@ -82,3 +83,23 @@
   he|she|brother|sister|father|i ~be @degree_adverb [high] BREAK|and -> tall
   [tall] ~price|~salary|~temperature|~level -> high
   [fast] shower|look|glance|question&HEAD -> quick
+  [~say] a|an|the|some|many ADJ ~story|~joke|~lie&HEAD BREAK|about|to -> tell:$1
+  [~pass&SUBJECT_PERSON] NUM|a|the|all ADJ|few? @time_unit|weekend|summer in|at|with|there -> spend:$1
+  [~do] a|an ADJ? speech|lecture about|on|to -> give:$1
+  [~do] a|an ADJ? trip|journey&HEAD -> take:$1
+  [~make|~live|~pass] a|an ADJ? experience BREAK|in|at|with -> have:$1
+  [~do] a|an ADJ? meeting|conversation|discussion|argument|fight with -> have:$1
+  [~make] a|an ADJ? conversation|discussion|fight with -> have:$1
+  [~do|~make] a|an? ADJ? role in -> play:$1
+  [~do|~make] care|advantage of -> take:$1
+  [~make|~do] @personal_object? some? advice -> give:$1
+  [~make] @possessive teeth BREAK -> brush:$1
+  [~wash] @possessive teeth -> brush:$1
+  [~do] @possessive|the bed BREAK|every|in -> make:$1
+  [~make] a|an ADJ? goal in|during the match|game -> score:$1
+  [~get|~take] a ADJ? baby BREAK|last|next => have:$1
+  [~lose] @possessive? time VBG&VERB -> waste:$1
+  [strong|heavy] disease|illness|injury|accident&HEAD -> serious
+  [hard|heavy] headache|pain&HEAD -> bad
+  population ~be ADV* [many|much] BREAK -> large
+  [~do|~make] part in -> take:$1

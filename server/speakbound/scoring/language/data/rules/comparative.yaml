@@ -11,6 +11,7 @@
   the|@possessive [most @short_adjective&!good] !and|,|-|VBG|VBN -> $2:JJS
   the|@possessive [most good] NOUN -> best
   [more well] BREAK|than -> better
+  ~get|~become|~grow [more and more @short_adjective] !NOUN -> $4:JJR and $4:JJR
 "A comparison with “than” needs “{replacement}”.": |
   @finite_be|@linking&!be much|far|not|very? [@short_adjective|@predicate_adjective&!different|sorry] than -> $1:JJR
 "Use “than” after a comparative.": |
@@ -33,6 +34,7 @@
   ~be the [JJR&ADJ] NOUN that? i|we have ever -> $1:JJS
   ~be the [more] ADJ NOUN in|of|i the|my|have -> most
   the [worse] NOUN of|i my|have -> worst
+  ~be the [more] ADJ in the|my -> most
 "To compare two things, use “{replacement}”.": |
   !the|at [JJS&!most|least] than -> $1:JJR
   ~be [most] ADJ than -> more

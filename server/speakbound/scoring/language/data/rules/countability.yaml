@@ -5,6 +5,7 @@
   [a few ADJ* @uncountable&HEAD] -> some $3 $4:NN
   [these|those|few|fewer|several ADJ* @uncountable&HEAD] -> $1:singular_determiner $2 $3:NN
   two|three|four|five [advices|furnitures|luggages|baggages|equipments|informations|evidences|homeworks] -> pieces of $1:NN
+  two|three|four|five [breads] -> loaves of bread
   !@subject_pronoun|who|it|NAME [@uncountable&NNS&NOUN&!vocabularies|grammars|literatures|monies|news] -> $1:NN
   ~give|~need|~want|~get|~have|~buy|~ask|for|@personal_object [a|an] advice|information|furniture|equipment|luggage|feedback|news|bread|money|homework|evidence&HEAD -> some
   [a|an&!CAPITALIZED] ADV? ADJ&!little* @uncountable&NN&HEAD&!knowledge|vocabulary|grammar|literature|fun|happiness|patience|courage|violence|honesty|safety|nonsense|poverty ->
@@ -15,6 +16,9 @@
   years of [experiences] -> experience
   lot|lots of [works] to -> work
   my|your|his|her|our|their free|spare [times] -> time
+  ~have [many works] to do -> a lot of work
+  my|her|his [hairs] are|were -> hair
+  ~have a lot of [experiences] in VBG -> experience
 "With an uncountable noun, use “{replacement}”.": |
   how|too|so [many] @mass&NN&HEAD&!time -> much
   ~spend|~have|~take|~waste|~need too|so [many] time -> much
@@ -26,7 +30,7 @@
   ~have|~need a|very? [few] time|experience&HEAD -> little
   [fewer] @mass&NN&HEAD -> less
 "With a plural noun, use “{replacement}”.": |
-  !thank|you [much] ADJ&!JJR|VBN|different? NNS&HEAD&!@either_number|@singular_in_s !MODAL|VERB -> many
+  !thank|you [much] ADJ&!JJR|VBN|different? NNS&HEAD&!@uncountable|@either_number|@singular_in_s !MODAL|VERB -> many
   so|too [much] NNS&HEAD&!@either_number|@singular_in_s @auxiliary => many
   how [much] NNS&HEAD&!@either_number|@singular_in_s @auxiliary PRON|there -> many
   VERB|PREP [less] @countable|@person&NNS&HEAD -> fewer

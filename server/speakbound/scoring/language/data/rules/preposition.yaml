@@ -127,6 +127,12 @@
   ~translate NP? [in|on] @language => into
   ~be|~keep|~stay|~get in touch|contact [to] -> with
   ~leave [to] @place_name|work|school BREAK|at|tomorrow|next|on => for
+  ~look forward [for] -> to
+  ~apologize|~apologise [for|with] me|him|us|them BREAK|for => to
+  ~study|student [in] NAME NAME? university|college -> at
+  ~study|student [in] the university of -> at
+  ~arrive [in] the airport|station|hotel|party&HEAD -> at
+  ~ask @personal_object [about] help|advice|permission BREAK -> for
 "Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
   [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
   [in|at] @weekday @day_part|night|mornings|evenings -> on
@@ -146,6 +152,7 @@
   [in] the same time !NOUN|as|ADJ -> at
   [in] the end of the|this|my !NUM -> at
   BOUNDARY [in] this moment => at
+  ~study|~work|~sleep|~go|~read|out|late [in the] night BREAK -> at
 "The fixed expression is “{phrase}”.": |
   [by] foot|feet !NOUN -> on
   ~go|~come|~travel WORD* [by walk|walking] BREAK|every -> on foot
@@ -226,11 +233,10 @@
   ~ask&VERB [help|advice] BREAK|from|when|if -> for $1
   ~pay attention [@article|@possessive|what] !whole|entire|first|next -> to $1
   ~look forward [VBG|@possessive] => to $1
-  ~provide [@personal_object&!her] DET|NOUN|ADJ => $1 with
   a lot [NNS&MOSTLY_NOUN] => of $1
   a lot [money|time|work|people|things|friends|homework|information] -> of $1
   in spite|front [DET|@object_pronoun] -> of $1
-  WORD instead [VBG] => of $1
+  WORD&!CONJ instead [VBG] => of $1
   according|due [@article|@possessive] !next|following|same|@time_unit -> to $1
   BOUNDARY|SUB most|many|some|one [@possessive|the] ADJ? NNS -> of $1
   born [YEAR] . -> in $1
@@ -242,6 +248,7 @@
   ~be ADV* good|bad [VBG&VERB] NOUN|NAME|BREAK ==> at $1
   ~get married [@personal_object] -> to $1
   ~be ADV* famous [its|their] -> for $1
+  ~search&VERB [@possessive] ~key|~phone|glasses|~passport everywhere|BREAK -> for $1
 "No preposition is needed here: “{phrase}”.": |
   ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|it|him|her|them|as ->
   ~discuss [about] a|it|them ->
@@ -291,3 +298,7 @@
   ~leave&VERB [from] home|work|the office|house? at =>
   ~play&VERB [with] @sport&HEAD ->
   ~play&VERB [to|at] @sport&HEAD ->
+  [in] nowadays ->
+  BOUNDARY [in] these days ,|people|many|@subject_pronoun ->
+  about [of] DET|PRON ->
+  from [in] @place_name ->

@@ -21,6 +21,8 @@
   in|of|with|on|about [you] life|family|future|friends|mind|job|house|parents|country|work|school|goals|career -> your
   BOUNDARY [he|she|they|me|him] name|father|mother|parents|brother|sister|family|house|job @auxiliary|VBZ|VBD -> $1:possessive
   PREP|VERB|BOUNDARY [yours|theirs|hers|ours] NOUN&MOSTLY_NOUN => $1:possessive
+  ~do|~try [they|he|she|we|you] best -> $1:possessive
+  is|are|with|in [mine] @countable&NOUN&!worker|owner|manager -> my
 "After “of”, use the possessive pronoun: “{phrase}”.": |
   a|an ADJ? friend|colleague|classmate|relative of [me|my] !NOUN|ADJ|NAME|NUM|and -> mine
   a|an ADJ? friend|colleague|classmate|relative of [him] -> his
@@ -54,3 +56,13 @@
   NOUN where @subject_pronoun @auxiliary? ~live|~work|~study|born|~stay|~grow up? [there] ->
 "The clause already has a subject, so leave out “{original}”.": |
   a ADJ* @person who [he|she] lives|works|is|has|studies|speaks DET|ADJ|in|at|NAME|very|NUM ->
+  @person&NNS who [they] live|work|are|study|come|speak here|there|in|at|from|NAME|ADJ ->
+"Without a noun, use “{replacement}”.": |
+  is|are|was|than|as [my] . -> mine
+  is|are|was|than|as [your] . -> yours
+  is|are|was|than|as [our] . -> ours
+"The pronoun matches the person it refers to: “{replacement}”.": |
+  BOUNDARY my sister|mother|aunt|daughter|grandmother and [his] husband|boyfriend -> her
+  BOUNDARY my brother|father|uncle|son|grandfather and [her] wife|girlfriend -> his
+  BOUNDARY my sister|mother|aunt|daughter|grandmother|wife ~love|~lose|~finish|~quit|~start|~enjoy [his] job|homework|studies|degree|career -> her
+  BOUNDARY my brother|father|uncle|son|grandfather|husband ~love|~lose|~finish|~quit|~start|~enjoy [her] job|homework|studies|degree|career -> his

@@ -35,8 +35,9 @@
   BOUNDARY where [you] from -> are you
   BOUNDARY WH [you] VBG&VERB WORD&!VERB|MODAL** ? -> are you
   [i&START] very|so|not? afraid|proud|sure of -> $1 am
+  BOUNDARY [there] a|an|no WORD&!VERB|MODAL|NNS** . -> $1 is
 "This clause needs a subject: “{phrase}”.": |
-  BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear WORD** BREAK&!? -> it $1
+  BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear BREAK|PREP|SUB|WH|VERB|ADV&!?|- -> it $1
   because|if [is|was] a|an|the|my|not -> it $1
   BOUNDARY i think [is] not|@degree_adverb* ADJ|a|an -> it is
   BOUNDARY [is] a|an ADV? ADJ NOUN WORD** . -> it is
@@ -44,6 +45,7 @@
   BOUNDARY but|so|and [is] not|@degree_adverb* @predicate_adjective|better|hard|true to|that|for WORD** . -> it is
   because [is] ADV|ADJ -> it is
   BOUNDARY in DET? NOUN|NAME ,? [is] very|too|always hot|cold|difficult|easy|common|important -> it is
+  BOUNDARY for me|us ,? [is] ADV|ADJ -> it is
 "To say that something exists, use “{phrase}”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are
@@ -52,6 +54,8 @@
   BOUNDARY in DET ADJ? NOUN ,? [have|has] many|several|NUM|lots -> there are
   BOUNDARY in NAME ,? [have|has] many|several|NUM|lots -> there are
   BOUNDARY in DET? NOUN|NAME ,? [have|has] a lot of ADJ? NNS -> there are
+  BOUNDARY [is|are] many|several NNS WORD** . -> there are
+  BOUNDARY [it has] many|a lot? of? people in|at|on|here|there -> there are
 "English uses one negative in a clause: “{phrase}”.": |
   ~do|MODAL|~have not VERB&!~say|~be|~mean|~take @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
   ~do not have|need|want|see|know|get|make [no] NOUN -> any
@@ -60,20 +64,31 @@
   without [no|nothing|nobody] -> $1:nonnegative
   [can|could not] hardly|barely -> $1:word
   nobody|nothing [~do not VB] -> $3:$1
+  ~do|MODAL not [never] -> ever
+  BOUNDARY unless PRON [do not] VB ->
 "“{original}” repeats the meaning of another word: say “{phrase}”.": |
   ~return|~reply|~revert&VERB [back] !NOUN&!pain ->
   ~return&VERB [back] home ->
   ~repeat it|that|this? [again] BREAK|please ->
   can [be? able to] ->
-  the reason WORD&!SUB|CONJ|it|this** is|was [because] !of -> that
   [and] etc ->
+  BOUNDARY the reason why WORD&!SUB|CONJ|it|this** is|was [because] !of -> that
 "This word is written twice.": |
   the [the] ->
   a [a] ->
-  to [to] ->
   of [of] ->
   and [and] ->
   about [about] ->
   your [your] ->
   my [my] NOUN ->
   with [with] ->
+"Link the second verb with “who”.": |
+  there ~be DET|ADJ|NUM* [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who
+  there ~be a lot of [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who
+  there ~be many|some [people|students] like to|VBG|@sport -> $1 who
+  BOUNDARY i|we have a ADJ? [@person&NN] VBZ&MOSTLY_VERB|lives|works|studies -> $1 who
+"These linking words come in a pair: “{phrase}”.": |
+  neither NP [or] -> nor
+  VERB both NOUN [or] NOUN BREAK -> and
+  BOUNDARY [even] @subject_pronoun|it FINITE WORD&!VERB|SUB|WH* , @subject_pronoun -> even though
+  ~be not [@short_adjective] as @object_pronoun|mine|yours|before BREAK -> as $1

@@ -21,7 +21,7 @@
   and [than] !to|PREP -> then
   BOUNDARY [than] ,|@subject_pronoun -> then
   ~be ADV? [to] JJ&MOSTLY_ADJ&!VB BREAK|to|for|and|because -> too
-  VERB [to] much|many !of => too
+  VERB [to] much|many !of|JJR ==> too
   [too] VB&MOSTLY_VERB&!JJ|@auxiliary DET|@object_pronoun => to
   [too] the|a|my|school|be => to
   to|MODAL|not|@subject_pronoun|you [loose] DET|NOUN|PRON|BREAK -> lose
@@ -72,7 +72,7 @@
   [its] ADJ|ADV|VBG|NUM|PREP !NOUN ==> it's
   [there] NOUN|ADJ|VBG&!last|next|@time_unit ==> their / they're
   [then] NOUN|DET|NUM|PRON ==> than
-  JJR|more NOUN? [then] @subject_pronoun|you|it => than
+  JJR|more NOUN? [then] @subject_pronoun|you|it VERB BREAK -> than
   [thing] ==> think
   [think] ==> thing
   ~be|~feel|~get ADV* so? [exited] -> excited
@@ -112,7 +112,7 @@
   [every where] -> everywhere
   [with out] !of -> without
   [an other] -> another
-  [my|your|him|her|it self] !NOUN|-|ADJ -> $1:reflexive
+  [my|your|him|his|her|it self] !NOUN|-|ADJ -> $1:reflexive
   [them|their|our self|selves] !NOUN|-|ADJ -> $1:reflexive
   @possessive|do|the|of [home work] -> homework
   [class mates] -> classmates
@@ -121,6 +121,10 @@
   [no body] VERB|MODAL => nobody
   each [others] !POS|NOUN -> other
   [may be] BREAK|@subject_pronoun ==> maybe
+  [a other] -> another
 "A plural or a verb ending needs no apostrophe.": |
   [NN&MOSTLY_NOUN&!CAPITALIZED 's] are|were|have|should|would|do|who|that|to|in => $1:NNS
   [want|need|make|get|say|help|come|take|give|think|know 's] -> $1:VBZ
+"Use an apostrophe to show who something belongs to.": |
+  [peoples] lives|life|eyes|opinions|minds|health|behavior|behaviour|feelings|attention|ideas|point|points -> people's
+  my|his|her|our [friend|brother|sister|father|mother|teacher|uncle|neighbor|neighbour] car|house|name|birthday|wedding|job|room|phone|advice|office|book !NOUN -> $1 's

@@ -14,7 +14,7 @@
 "An unreal condition has “would” in its result: “{replacement}”.": |
   BOUNDARY if NP had ADV? VBN&VERB WORD** ,? NP [will] not? have -> would
   BOUNDARY if @subject_pronoun had ADV? VBN&VERB WORD** ,? @subject_pronoun [will VB&!have] -> would have $2:VBN
-  BOUNDARY if i|we|he|she had|were|won|knew|could WORD&!VBN** ,? @subject_pronoun [will] !not -> would
+  BOUNDARY if i|we|he|she had|were|was|won|knew|could WORD&!VBN** ,? @subject_pronoun [will] !not -> would
 "After “wish”, use a past form: “{phrase}”.": |
   ~wish&FINITE that? @subject_pronoun [can] !not -> could
   ~wish&FINITE that? i|we [will] !not -> could
@@ -48,6 +48,13 @@
   this|it is the|my first time that? i [VB&@basic_action|try|fly|travel] -> have $1:VBN
   i|we|they [do not VB&finish|decide|receive|eat|see|start|find|arrive|visit] NP? yet -> have $2 $3:VBN
   i|we|they [am|are] never|already? been -> have
+  i|we|they [did not finish|decide|receive|eat|see|start|find|arrive|visit] NP? yet -> have $2 $3:VBN
+  [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
+  [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN
+  BOUNDARY how long [are you] living|working|studying|waiting|learning|married -> have you been
+  BOUNDARY how long [do you know] -> have you known
+  BOUNDARY i have [ever] VBN ->
+  BOUNDARY since YEAR|childhood|then ,? @subject_pronoun [live|work|study|lives|works|studies|am|is|are] -> have $1:VBN
 "A question about a finished time takes the past simple: “{phrase}”.": |
   BOUNDARY when [have|has PRON VBN&!been] WORD&!ever** ? -> did $2 $3:VB
   BOUNDARY WH? [do|does] PRON VB&!@reporting WORD&!VERB|PREP* yesterday|ago -> did
@@ -60,3 +67,4 @@
   was|were VBG WORD&!VERB* when NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   BOUNDARY while @subject_pronoun was|were VBG WORD&!VERB* , NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   by the time NP VBD WORD* ,? NP [has|have] already? VBN -> had
+  BOUNDARY while NP [am|is|are] VBG WORD&!VERB* , NP VBD&FINITE&!VB -> was

@@ -18,6 +18,7 @@
   BOUNDARY|WH|time|long|much|often|NNS do|does|did not? @subject_pronoun|you|it ADV? [VBZ|VBD|VBN&VERB&!VB|~be|lay] WORD** ? -> $1:VB
   BOUNDARY|WH does|did DET ADJ? NOUN [VBZ|VBD&VERB&!VB|~be] WORD** ? -> $1:VB
   do|does|did not [VBG&VERB] -> $1:VB
+  BOUNDARY|WH does|did DET? ADJ? NOUN|NAME|this|that [VBZ&OFTEN_VERB&!~be] WORD&!VERB* ? -> $1:VB
 "After “to”, use the base form: “{phrase}”.": |
   @requires_to|able|how|order|going|~have|supposed&!~prefer|~agree|~tend|~start|~begin|~love to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|JJ|NNS] !NOUN -> $1:VB
   ~want|~need|~decide|~try|~like|~hope|~plan|~have|able|how|order&!NOUN to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|@auxiliary] -> $1:VB
@@ -28,6 +29,7 @@
   hobby|goal|dream|plan|aim|job is to [VBG|VBD|VBZ&!VB] -> $1:VB
   @takes_object_infinitive|~help @personal_object to [VBD|VBZ|VBG&VERB&!VB|@base_homograph] -> $1:VB
   can|will|should|must&FINITE VB WORD&!VERB|MODAL|SUB|WH|PRON* and [VBD&!VB|VBN|JJ|NN|@auxiliary|@base_homograph] -> $1:VB
+  nice|glad|happy|pleased to [VBG] -> $1:VB
 "After “have”, use the past participle: “{phrase}”.": |
   ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
   SUBJECT&START ~have ADV* [did|was] => $1:VBN
@@ -35,6 +37,7 @@
   have|has [live|work|study|stay|wait] WORD&!VERB* for|since NUM|many|a -> $1:VBN
   could|would|should|must|might not? have [VB&MOSTLY_VERB&!VBN|like|NN] -> $1:VBN
   BOUNDARY|WH|long have|has @subject_pronoun|you ADV? [VB|VBD&VERB&!VBN] -> $1:VBN
+  i [am finish] DET|BREAK|VBG -> have finished
 "This verb needs no “be”: “{phrase}”.": |
   [@finite_be&FINITE ADV&!not? agree|disagree|depend|depends|belong|belongs|exist|consist|consists|agrees] -> $2 $3:$1
   [@finite_be&FINITE not ADV? agree|disagree|depend|belong|exist|know|understand|want|need|have|think|believe|remember|care|matter] -> do:$1 $2 $3 $4
@@ -50,6 +53,10 @@
   [is|are&!CLITIC consisted|belonged|existed|depended] -> $2:$1
   have|has|had [been] happened|occurred|died|arrived|appeared|disappeared|existed|become|risen|fallen !at ->
   MODAL [be happened|occurred|died|disappeared|happen|occur|disappear|become|agree|depend] -> $2:VB
+  it|that|this [is not make] sense -> does $2 make
+  BOUNDARY WH [are|is] you|he|she|they come|live|work|like|want WORD* ? -> do:$1
+  [is|was|am|were&SUBJECT_PERSON graduated] from|in|last -> graduated
+  [was|were increased|decreased|dropped|declined|fluctuated] slowly|steadily|sharply|dramatically|rapidly -> $2
 "After “be”, use the -ing form for an action in progress: “{phrase}”.": |
   @finite_be&SUBJECT_PERSON ADV* [go|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have] !by|NOUN|to -> $1:VBG
   @finite_be&SUBJECT_PERSON ADV* [play|watch|study|learn|cook|eat|do|make|take|drink] NOUN|NAME -> $1:VBG
@@ -63,12 +70,13 @@
   is|are|was|were|be [call|name] NAME|the|a|"|“ => $1:VBN
   be|been ADV? [use|finish|do|see|take|give|make|find|pay|treat|control|cancel|answer|test|check|ban|need|blame|trust] BREAK|PREP|ADV|CONJ&!of -> $1:VBN
   ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
-  @subject_pronoun|people [use] to VB&VERB => used
+  BOUNDARY|CONJ|SUB|, @subject_pronoun|people [use] to VB&VERB => used
   ~be|~get ADV? [use] to|for -> used
   SUBJECT&NOUN|@language&!@person|goal|dream|plan|aim|way|thing|solution|reason|idea|job|hobby|purpose @finite_be ADV? [VB&MOSTLY_VERB&!VBN|JJ|JJR|like|@auxiliary|@intransitive|@motion|work|love|help|hope|change|play|wait|look|live|stay|rain|increase|grow] in|at|on|from|every|all|last|yesterday|to|for|with -> $1:VBN
   ~feel|~get ADV* [VB&!NN|JJ|JJR|RB|VBN|like|please|@auxiliary|@intransitive|@rejects_be|@basic_action] BREAK|PREP|CONJ ==> $1:VBN
   ~be ADV* [influence|affect|award|cause|design|force|support|damage|limit|interview|delay|schedule|reward|impact] by|to|for ==> $1:VBN
   ~have|~get @possessive hair|car|phone|computer|photo|eyes|teeth [repair|fix|take|check|wash|test] BREAK|yesterday|last -> $1:VBN
+  ~shop|~store|~bank|library|~office|~museum|~restaurant @finite_be [close] now|today|on|at -> closed
 "The -ing form needs “be” before it: “{phrase}”.": |
   [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
   [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is
@@ -78,6 +86,7 @@
   BOUNDARY @possessive [@person&NN] VBG&VERB WORD&!VERB|MODAL** . -> $1 is
   BOUNDARY @possessive|the [@person&NNS] VBG&VERB WORD&!VERB|MODAL** . -> $1 are
   @subject_pronoun&START always|usually|often|never|sometimes [VBG&VERB] -> $1:VB
+  @subject_pronoun|you [have|has] living|working|studying|waiting|learning|trying|playing|teaching here|there|for|since|in|at|to|@language -> $1 been
 "A past participle cannot stand alone: say “{phrase}”.": |
   i|we|they|you&START [never|already|always? been] -> have $1 $2
   he|she|it&START [never|already|always? been] -> has $1 $2
@@ -91,5 +100,16 @@
   BOUNDARY DET? @person&NNS [no|not] VB&MOSTLY_VERB|like -> do not
   BOUNDARY DET @person&NN [no|not VB|VBZ&MOSTLY_VERB|like&!~be] -> does not $2:VB
   @subject_pronoun|it|you&START [no|not MODAL|@finite_be] -> $2 not
+  [have|has&SUBJECT_PERSON not&!CLITIC] money|time|any|many|enough|much -> do:$1 not have
 "Before an adjective, use “be” instead of “do”: “{phrase}”.": |
   [do|does|did&FINITE] not very? sure|able|afraid|ready|happy|interested|aware|hungry|tired|necessary|important|possible !NOUN -> be:$1
+"A modal verb cannot follow another helping verb: “{phrase}”.": |
+  will|would|might|may|should|must&MODAL not? [can] VB -> be able to
+  will|would|might|may&MODAL not? [must] VB -> have to
+  ~want|~hope|~need|like to [can] VB -> be able to
+  [do|does not can] VB -> cannot
+  [did not can|could] VB -> could not
+  BOUNDARY [do|does PRON can] VB -> can $2
+"A modal verb never takes -s.": |
+  he|she|it [cans] VB -> can
+  he|she|it [musts] VB -> must

@@ -15,7 +15,7 @@
   ~be ADV? committed|dedicated|addicted|opposed|devoted to [VB&MOSTLY_VERB&!work|change|love|travel] -> $1:VBG
   ~give up [to VB&MOSTLY_VERB|smoke] -> $2:VBG
   ~stop [to smoke] last|BREAK|because|NUM -> smoking
-  ~be ADV* worth|busy [to VB] => $2:VBG
+  ~be ADV&!too* worth|busy [to VB] => $2:VBG
   ~be not? worth [to VB] -> $2:VBG
   can|could not stand [to VB] -> $2:VBG
   can|could not help [to laugh|cry|think|feel|smile|wonder] -> $2:VBG
@@ -27,12 +27,13 @@
   ~go [to|for] shopping|swimming|fishing|camping|hiking|skiing|jogging|sightseeing|dancing !NOUN ->
   hobby|hobbies is|are [VB&MOSTLY_VERB] -> $1:VBG
   ~spend|~waste a? lot|lots? of? too|so? DET|NUM|more* ADJ? time|hours [VB&MOSTLY_VERB&!like|@auxiliary|VBN] => $1:VBG
+  can|could not stop [to VB&VERB] -> $2:VBG
 "After a preposition, use the -ing form: “{phrase}”.": |
   before|after|without [go|leave|eat|say|take|make|get|finish|do|think|ask|pay|come|read|watch|graduate] PREP|DET|NOUN|PRON|home|BREAK => $1:VBG
   instead of [VB&MOSTLY_VERB] -> $1:VBG
   good|bad|interested at|in [play|cook|swim|sing|draw|read|write|speak|make|drive|study|work] NOUN|NAME|DET|abroad|with|BREAK => $1:VBG
   by [use|help|work|play|practice|study|watch|read|talk] DET|NOUN|hard|with|to|NAME|others => $1:VBG
-  ~thank you? for [VB&MOSTLY_VERB] DET|PRON|to|BREAK -> $1:VBG
+  ~thank you? for [VB&OFTEN_VERB] DET|PRON|to|BREAK -> $1:VBG
   sorry|responsible|~apologize|~apologise|famous for [VB&MOSTLY_VERB] DET|PRON|ADJ -> $1:VBG
   without|before|after [to VB&MOSTLY_VERB] => $2:VBG
   instead of [to VB] -> $2:VBG
@@ -48,7 +49,7 @@
   @prevents&VERB NP [to VB&VERB] -> from $2:VBG
   ~stop @personal_object [to VB&VERB] => from $2:VBG
   ~suggest [@personal_object to] VB -> that $1:subject_pronoun
-  ~recommend [me|him|us|them to] VB&VERB -> that $1:subject_pronoun
+  ~recommend [you|me|him|us|them to] VB&VERB -> that $1:subject_pronoun
   ~hope&VERB [@personal_object to] VB -> $1:subject_pronoun will
   ~want [that @subject_pronoun|you MODAL? VERB] -> $2:object_pronoun to $4:VB
   ~want [that @possessive NOUN MODAL? VERB] -> $2 $3 to $5:VB
@@ -64,14 +65,14 @@
   @requires_to&FINITE|VBG [go|be|buy|eat|see|meet|get|take|make|visit|learn|speak|come|stay|find|give|tell|say|ask|leave|know|swim|become|bring|lock|study&VB] !of|VERB -> to $1
   ~want|~decide|~like|~love&VERB [work|travel|play|talk|live|watch|read|listen|sleep|do|have|study|cook|dance|drink|move|go|be|eat|buy|visit|thank|know|see|learn|ask|say] PREP|DET|NOUN|NAME|ADV|PRON&!of => to $1
   would like [VB&MOSTLY_VERB&!help] -> to $1
-  ~be ADV? able|unable|supposed|willing [VB&MOSTLY_VERB] -> to $1
+  ~be ADV? able|unable|supposed|willing [VB&OFTEN_VERB] -> to $1
   ~be going [be|have|get|take|make|buy|see|visit|study|do|tell|talk] -> to $1
   in order [VB&MOSTLY_VERB] -> to $1
   ~know|~learn|@personal_object how [VB&MOSTLY_VERB&!@auxiliary|JJ|VBN|like] DET|NOUN|NAME|BREAK|@object_pronoun => to $1
-  @subject_pronoun|you ADV? ~have [go|do|be|take|make|get|study|wait|pay|wear|learn|leave|finish|buy&VB] => to $1
-  it is|was ADV* important|difficult|easy|necessary|hard|possible|impossible|better [VB&MOSTLY_VERB&!like|work|VBN] -> to $1
+  @subject_pronoun|you ADV? ~have [go|do|be|take|make|get|study|wait|pay|wear|learn|leave|finish|buy&VB] => to $1 / $1:VBN
+  it is|was ADV* important|difficult|easy|necessary|hard|possible|impossible|better [VB&OFTEN_VERB&!like|work|VBN] -> to $1
   ought [VB] -> to $1
-  @takes_object_infinitive&VERB @personal_object&!her|you [VB&MOSTLY_VERB&!like|VBN|JJ|please|@auxiliary] -> to $1
+  @takes_object_infinitive&VERB @personal_object&!her|you [VB&OFTEN_VERB&VERB&!like|VBN|JJ|please|@auxiliary] -> to $1
   ~want|~allow|~encourage|~advise|~force|~enable&VERB you|her|@person [VB&MOSTLY_VERB&!like|VBN|JJ|NN] -> to $1
   @takes_object_infinitive&VERB @personal_object [do not] VB -> not to
   ~allow|~encourage|~advise|~force|~enable|~persuade @personal_object|@person [for? VBG&VERB] DET|NOUN|PRON|PREP => to $2:VB
@@ -81,18 +82,26 @@
   ~have DET? ADJ? opportunity|chance|ability [VB&MOSTLY_VERB&!@auxiliary|like|VBN] => to $1
   ability [of|for VBG] -> to $2:VB
   ~be ADV? allowed|required|forced|expected [VB&MOSTLY_VERB&!@auxiliary|like|VBN] => to $1
-  ~learn|~like|~love|~start|~begin|~continue&VERB [VB&!NN|VBD|VBN|JJ|JJR|RB|like|@auxiliary|please] => to $1
+  ~learn|~like|~love|~hate|~start|~begin|~continue&VERB [VB&!NN|VBD|VBN|JJ|JJR|RB|like|@auxiliary|please] => to $1
   ~know|~decide|sure what|where [do|go|say] BREAK -> to $1
-  goal|dream|plan|aim|purpose|ambition|solution|way|step|intention|objective @finite_be [VB&MOSTLY_VERB&!VBN|JJ|like] -> to $1
+  job|goal|dream|plan|aim|purpose|ambition|solution|way|step|intention|objective @finite_be [VB&MOSTLY_VERB&!VBN|JJ|like] -> to $1
   ADJ&!NN|JJR|JJS|VBG|VBN [VB&MOSTLY_VERB&!VBN|JJ|like|@auxiliary|FINITE] DET|PRON ==> to $1
   going|used|trying|planning|wanting|hoping [VB&MOSTLY_VERB&!VBN|JJ|like] ==> to $1
   will|not have [VB&MOSTLY_VERB&!VBN|JJ|like] ==> to $1
+  ADJ for @personal_object&!her [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ] -> to $1
+  ADJ for @person&NNS [VB&MOSTLY_VERB&!like|@auxiliary|VBN|JJ|FINITE] => to $1
+  @requires_to|~remember&VERB&!~like [VB&OFTEN_VERB&!like|@auxiliary|VBN] @article|@possessive|@object_pronoun => to $1
+  SUBJECT ~plan|~hope|~decide|~promise|~refuse|~agree|~intend [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ] !VERB|MODAL|NOUN => to $1
+  SUBJECT ~love|~like|~hate [cook|swim|sing|read|write|draw|run|drive|wake|get|wait] BREAK|up|PREP|CONJ -> to $1
+  things|homework|work|something|nothing|anything [do|eat|say|drink] BREAK|today -> to $1
 "To give a purpose, use “to” and the base verb: “{replacement}”.": |
   [for to] VB&VERB => to
-  [for] VB&!NN|JJ|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
+  [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
   !~thank|you|thanks|sorry|responsible [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to
   [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
   ~go|~come WORD&!VERB* [for studying|buying|learning|seeing|meeting|visiting|improving|getting|watching|finding] -> to $2:VB
+  !~thank|you|thanks|sorry|responsible|famous [for] VB&OFTEN_VERB&!like|VBN|@auxiliary a|an|the|@possessive => to
+  time [for] relax|read|cook BREAK -> to
 "After this verb, use the base form without “to”: “{phrase}”.": |
   ~let NP [to] VB ->
   ~make&VERB @personal_object|@person [to] VB&VERB ->
@@ -112,3 +121,5 @@
   BOUNDARY|because|think [live|go|stay|learn|eat|swim|be|walk|sit|listen] PREP&!like NP is|helps|makes -> $1:VBG
   BOUNDARY|because|think [live|go|swim|drive|learn|cook|sing|eat] abroad|alone|outside|fast|out? is ADV|ADJ|DET -> $1:VBG
   BOUNDARY [smoke] is bad|harmful|not -> $1:VBG
+  BOUNDARY [travel|study|work|live|walk|eat] abroad|alone|hard|together is|can|helps|makes|has|gives -> $1:VBG
+  BOUNDARY [VB&!NN|JJ|VBD|@auxiliary|@reporting|let|like|imagine|assume|ensure|consider] NP&!PRON can|will|gives|takes|has|requires -> $1:VBG

@@ -7,7 +7,7 @@
 "An age needs “years old”, or the number alone.": |
   ~be&SUBJECT_PERSON NUM [years] BREAK -> years old
 "Use “{replacement}” when you name the listener.": |
-  [~say] me|him|us|them !BREAK|and|POS -> tell:$1
+  [~say] me|him|us|them !BREAK|and|POS|VBG -> tell:$1
   [~say] her|you that|to|about|the|a|what|how -> tell:$1
 "“Tell” needs a listener. Without one, use “{replacement}”.": |
   @subject_pronoun|@person [~tell&FINITE] that @subject_pronoun|it|the|there|you|@possessive -> say:$1
@@ -79,7 +79,6 @@
   ~be [too much] @predicate_adjective !NOUN|ADJ -> too
   ~be [very much] @predicate_adjective&!aware|afraid|interested|different|able|available !NOUN|ADJ -> very
   [no] only WORD** but -> not
-  not WORD* [too] BREAK&!, => either
   [as] me|him|her|them|us BREAK => like
   [such like] -> such as
   ~work [like] a|an NOUN? teacher|engineer|doctor|nurse|waiter|manager|driver|accountant|developer|assistant|designer|programmer|waitress -> as
@@ -88,3 +87,11 @@
   [every] of the|them|us|my|these -> each
   my|his|her [cousin brother|sister] -> cousin
   [specially] in|when|for|if|the|because|at|with|on => especially
+  ~be [so] @predicate_adjective&!happy|glad|sorry|proud|excited|lucky|nice|good|kind|easy|difficult|important|sad|afraid|ready|interested|interesting|convenient|helpful|useful|expensive|nervous|dangerous to VB => too
+  ~be [elder] than -> older
+  [~talk] @language BREAK|very|well|with|at|fluently -> speak:$1
+  [~steal] a|the bank&HEAD -> rob:$1
+  not VERB NP? [too] . -> either
+  [was dead] in YEAR -> died
+  BOUNDARY [how many years do you have] ? -> how old are you
+  i think [so that] @subject_pronoun|it|the -> that

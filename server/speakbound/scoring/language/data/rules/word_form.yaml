@@ -27,6 +27,8 @@
   a|an [@has_adverb_base&!well] NOUN&MOSTLY_NOUN|increase|decrease|rise|change|drop&!JJ|VBG|VBN -> $1:adverb_base
   it|that|this is ADV* [truth] BREAK|that -> true
   the [firstly|secondly] NOUN -> $1:adverb_base
+  a|an very|more|most [@has_adjective&NN] NOUN -> $1:adjective
+  a [really] problem|friend|challenge|pleasure|chance BREAK|PREP -> real
 "Use the noun here: “{phrase}”.": |
   the|@possessive&!her ADJ? [@has_noun&!NN|poor|strong|safe|true|live|beautiful|healthy|proud|able] of|between|BREAK|is|was&!,|-|"|“|(|/ -> $1:noun
   a|an ADJ? [@has_noun&VB&!NN|JJ] BREAK|PREP|SUB -> $1:noun
@@ -39,6 +41,7 @@
   ~tell|~speak|~know|is the [true] BREAK|PREP|CONJ -> truth
   for|about|of|on|improve|affect|affects @possessive&!her [healthy|safe|happy] BREAK|CONJ&!,|and -> $1:noun
   in @possessive&!her [live] -> life
+  the|our|their [economic] is|has|was|will|of|. -> economy
 "Use the verb here: “{phrase}”.": |
   PRON|NOUN MODAL not? ADV? [@has_verb&!weight|effect] !VERB|NOUN|MODAL -> $1:verb
   @requires_to|able|how|order|~have|going|hard|difficult|easy&!~tend|~agree to [@has_verb&!effect|weight|graduation] !NOUN -> $1:verb
@@ -56,6 +59,7 @@
   ~work|~study|~try|~rain|~train|~practice @degree_adverb? so? [hardly] BREAK|PREP|CONJ|every|SUB&!at -> hard
   [fastly] -> fast
   ~arrive|~come|~sleep|up|bed|home @degree_adverb [lately] -> late
+  SUBJECT ~do it|this|that @degree_adverb? [good|perfect|correct] BREAK -> $1:RB
 "Use an adverb before an adjective: “{phrase}”.": |
   ~be [@intensifying_adjective] @predicate_adjective|JJR|wrong|right|amazing !NOUN|ADJ -> $1:RB
   ~be [high] recommended|qualified|educated|skilled|motivated|developed -> highly

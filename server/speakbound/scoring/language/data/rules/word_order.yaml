@@ -8,6 +8,7 @@
   SUBJECT [always|never|usually|often @finite_be] ADJ|very|late|VBG|at|on|in -> $2 $1
   BOUNDARY [always @subject_pronoun @finite_be] -> $2 $3 $1
   @subject_pronoun [never|always have|has] VBN&VERB -> $2 $1
+  have|has|had [VBN&VERB&!been never|already] DET|PRON -> $2 $1
 "Keep the verb and its object together: “{replacement}”.": |
   ~like|~love|~enjoy|~miss|~appreciate&VERB [very much NP] BREAK|CONJ|SUB -> $3 $1 $2
   ~like|~love|~enjoy|~miss&VERB [very much DET? ADJ* NOUN|NAME|VBG NOUN?] BREAK|CONJ|SUB -> $3 $4 $5 $6 $1 $2
@@ -37,7 +38,8 @@
   ~be not? [enough ADJ] to|for|BREAK -> $2 $1
   ~have [money|time enough] to|for|BREAK => $2 $1
 "An adjective goes before its noun: “{replacement}”.": |
-  ~have|~buy|~be|~want|~wear|in a|an [@countable&NN very? @color_adjective|@opinion_adjective|@size_adjective|interesting|important|difficult|new&!long|tall] BREAK&!,|- -> $2 $3 $1
+  ~have|~buy|~be|~want|~wear|in a|an [@countable&NN very? @color_adjective|@opinion_adjective|@size_adjective|serious|interesting|important|difficult|new&!long|tall] BREAK&!,|- -> $2 $3 $1
+  ~have|~be|in a|an [@countable&NN very ADJ] BREAK -> $2 $3 $1
 "An adjective goes after “something” or “anything”: “{replacement}”.": |
   VERB [new|interesting|special|different|important something|anything|nothing] => $2 $1
 "Adjectives go in the order opinion, size, age, colour, material.": |
@@ -50,3 +52,5 @@
   the [two|three|four|five first|last|next] NNS => $2 $1
   @separable&VERB [up|off|out|away|back it|them|him|me] BREAK|at|from|before|tomorrow|please => $2 $1
   ~turn|~switch|~try&VERB [on it|them] BREAK -> $2 $1
+"A time expression goes at the start or the end of the clause.": |
+  BOUNDARY @subject_pronoun [yesterday VERB WORD&!CONJ|SUB|WH**] . -> $2 $3 $1

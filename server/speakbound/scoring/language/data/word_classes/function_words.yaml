@@ -1,5 +1,5 @@
 # Classes that match a word exactly as it is written.
-ambiguous_function_word: like that this these those her can will may might
+ambiguous_function_word: like that this these those her can will may might more most less
 article: a an the
 possessive: my your his her its our their
 subject_pronoun: i he she we they

@@ -35,14 +35,14 @@ countable: >-
   song station store story student suggestion suitcase supermarket table taxi teacher team test
   thing ticket tool topic tourist toy train tree trip umbrella university vegetable village visa
   waiter wallet website wife window woman worker writer accountant chef lecturer developer lot way
-  language course game option method festival gap reason skill benefit laboratory mall zoo stadium
-  hospital lecture tutor diploma bookstore cafe pool attempt bill bookshop boss candidate cellphone
-  clinic cottage deadline discount dormitory elevator entrance envelope expert farm fridge helmet
-  highway instrument invitation kid machine mirror motorcycle motorbike novelist officer painter
-  palace pharmacist photographer poem politician printer prize profession proposal psychologist
-  purse recipe refund scarf seat secretary sofa soldier statue stranger surgeon survey sweater
-  tablet technician temple tent textbook tower vacancy waitress analyst consultant entrepreneur
-  assistant intern beginner foreigner teenager
+  course game option method festival gap reason skill benefit laboratory mall zoo stadium hospital
+  lecture tutor diploma bookstore cafe pool attempt bill bookshop boss candidate cellphone clinic
+  cottage deadline discount dormitory elevator entrance envelope expert farm fridge helmet highway
+  instrument invitation kid machine mirror motorcycle motorbike novelist officer painter palace
+  pharmacist photographer poem politician printer prize profession proposal psychologist purse
+  recipe refund scarf seat secretary sofa soldier statue stranger surgeon survey sweater tablet
+  technician temple tent textbook tower vacancy waitress analyst consultant entrepreneur assistant
+  intern beginner foreigner teenager
 # Have a plural that a plural quantifier requires, although the singular can also stand alone.
 count_or_mass: >-
   school class college family group year month week day hour minute time room church hospital
@@ -54,7 +54,7 @@ count_or_mass: >-
   opinion relative uncle aunt visitor guest passenger applicant candidate category region nation
   vehicle item paper difficulty responsibility relationship century decade sibling instrument
   activity key subject night figure holiday weekend reason window star size goal cousin piece slice
-  glass kilo kilogram litre liter lesson case note
+  glass kilo kilogram litre liter lesson case note language
 person: >-
   person man woman child boy girl kid baby adult teenager student teacher professor friend parent
   mother father mom mum dad brother sister son daughter uncle aunt cousin wife husband grandmother
@@ -103,15 +103,15 @@ exam: exam test examination quiz
 # Countable nouns that also stand alone in fixed expressions: "take place", "for example".
 bare_in_idiom: >-
   place example course way person question account advantage chance reason flat office university
-  table language benefit opportunity mistake station shop game dress report answer plan challenge
-  topic company method solution accident appointment pencil pen loan store test egg pool career
-  program project bank exam essay letter journey mountain flower party country newspaper public
-  problem
+  table benefit opportunity mistake station shop game dress report answer plan challenge topic
+  company method solution accident appointment pencil pen loan store test egg pool career program
+  project bank exam essay letter journey mountain flower party country newspaper problem
 countable_when_modified: >-
   family day room impact effect increase decrease rise drop number amount future town area
   personality relationship result difference situation environment attitude voice view price subject
 # Things that cause a feeling and cannot have one.
 experience_noun: >-
-  movie film book story lesson lecture game match trip journey job subject topic news experience idea
-  place show result work activity course holiday speech
+  movie film book story lesson lecture game match trip journey job subject topic news experience
+  idea place show result work activity course holiday speech instruction explanation question exam
+  presentation meeting party concert video novel ending situation weather
 currency: dollar pound euro rupee yuan peso riyal dirham dinar lakh crore usd gbp rmb

@@ -50,12 +50,15 @@ basic_action: >-
   go come eat drink buy see meet take make get give play watch visit tell say ask find leave walk
   sleep cook talk wait sit run swim lose forget bring write speak spend stay start finish decide
   learn hear feel enjoy
-lasting_state: live work hope plan continue remain like love intend expect think feel hold
-introduces_object: be have become buy want need get find
+lasting_state: >-
+  live work hope plan continue remain like love intend expect think feel hold speak miss wish enjoy
+  study teach look use thank apologize apologise appreciate recommend try keep
+introduces_object: be have become buy want need get find give send
 often_passive: >-
   locate situate allow suppose base build invite accept require consider divide surround compose
   establish publish invent discover produce injure involve expect import export develop create
-  destroy select admit reject relate
+  destroy select admit reject relate organize organise educate motivate qualify employ force
+  influence affect
 # "On" or "at" after these belongs to the verb and does not introduce a time.
 takes_on: focus depend rely base concentrate decide agree count comment reflect report look aim settle
 ditransitive: >-
