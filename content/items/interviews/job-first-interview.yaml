@@ -1,0 +1,64 @@
+kind: tutorial
+format: level_check
+interviewType: job
+section: interview
+title: Your first job interview
+description: Four common questions that show how clearly you answer today.
+topic: Work
+tier: basic
+authoredOn: 2027-01-07
+lesson:
+  - heading: Before you start
+    text: Think of a real job that you would like, and answer from your own experience. Study projects and volunteering count. You will see which points you covered and how clearly you spoke.
+sections:
+  - section: interview
+    parts:
+      - questions:
+          - type: speaking
+            taskType: interview_question
+            prompt: Thanks for coming in. Could you give me a quick introduction?
+            respSec: 90
+            sampleAnswer: Of course. I recently graduated in graphic design, and I'm currently doing freelance work for three restaurants. I designed a new menu for one of them, and its dessert sales rose by a fifth.
+            rubricCriteria:
+              - label: Say what you do now
+                followUp: What are you doing at the moment?
+                cues: [currently, at the moment, I am a, studying, student, graduated, work as]
+              - label: Give one achievement
+                followUp: What work are you proud of?
+                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+          - type: speaking
+            taskType: interview_question
+            prompt: What made you apply for this job?
+            respSec: 90
+            sampleAnswer: I noticed your packaging in a shop and looked up who had made it. I have experience with food brands, and I'd like to bring it to a team that works on a larger scale.
+            rubricCriteria:
+              - label: Say something specific about the employer
+                followUp: What do you know about us?
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects]
+              - label: Say what you bring
+                followUp: What could you contribute?
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, bring]
+          - type: speaking
+            taskType: interview_question
+            prompt: Tell me about a piece of work that did not go to plan.
+            respSec: 90
+            sampleAnswer: Last spring, a printer delivered my posters in the wrong color two days before an event. I called three other shops, found one that could work overnight, and collected the posters myself. They were up on time.
+            rubricCriteria:
+              - label: Say what you did
+                followUp: What did you do about it?
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+              - label: Give the result
+                followUp: How did it end?
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+          - type: speaking
+            taskType: interview_question
+            prompt: Which skill would you most like to develop?
+            respSec: 90
+            sampleAnswer: I'd like to get better at presenting my ideas, because I get nervous in front of clients. I've joined a speaking club, and I practice there every second week.
+            rubricCriteria:
+              - label: Name the skill and why
+                followUp: Why that one?
+                cues: [because, since, reason, that is why, so that, due to, as it, which means]
+              - label: Say what you are doing
+                followUp: Have you taken any steps yet?
+                cues: [practise, joined, course, started, working on, reading]

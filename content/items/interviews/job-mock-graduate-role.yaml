@@ -1,0 +1,103 @@
+kind: tutorial
+format: mock
+interviewType: job
+section: interview
+title: Graduate job interview
+description: A full first-round interview with a hiring manager, with follow-up questions.
+topic: Work
+tier: full
+authoredOn: 2027-01-07
+lesson:
+  - heading: Before you start
+    text: Choose a real vacancy and keep it in mind throughout. Have three true stories ready, and use a different one for each question.
+sections:
+  - section: interview
+    parts:
+      - questions:
+          - type: speaking
+            taskType: interview_question
+            prompt: Welcome. To begin, how would you sum up your background?
+            respSec: 90
+            sampleAnswer: I'm a mechanical engineering student in my final year. I spent last summer at a pump factory, where I designed a tool that saved ten minutes on each assembly. That made me want to work in production, which is why I applied for this position.
+            rubricCriteria:
+              - label: Say what you do now
+                followUp: What is your situation at present?
+                cues: [currently, I am a, studying, student, graduated, work as]
+              - label: Give one achievement
+                followUp: What have you achieved so far?
+                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+              - label: Connect it to this job
+                followUp: How does that lead you to us?
+                cues: [this role, this job, this position, your team, your company]
+          - type: speaking
+            taskType: interview_question
+            prompt: There are many employers in this field. Why us?
+            respSec: 90
+            sampleAnswer: I read that your company repairs and resells its old machines instead of scrapping them. Designing for repair was the subject of my thesis, so I have some background in it, and I'd like to see it done for real.
+            rubricCriteria:
+              - label: Say something specific about the employer
+                followUp: What have you learned about us?
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects]
+              - label: Link it to yourself
+                followUp: Why does that suit you?
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me]
+          - type: speaking
+            taskType: interview_question
+            prompt: Which achievement are you proudest of?
+            respSec: 90
+            sampleAnswer: In my final year, our student racing car kept overheating. I tested three cooling layouts in the evenings and built the best one from spare parts. The temperature fell by fifteen degrees, and we finished the race for the first time.
+            rubricCriteria:
+              - label: Set the scene
+                followUp: When was this?
+                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year]
+              - label: Say what you did
+                followUp: What was your own part?
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+              - label: Give the result
+                followUp: What was the result?
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+          - type: speaking
+            taskType: interview_question
+            prompt: Tell me about working with someone who was not doing their share.
+            respSec: 90
+            sampleAnswer: During a lab project, my partner stopped answering messages. I spoke to her privately and learned that she was lost with the software. I offered to swap tasks, so she wrote the report while I ran the model. We handed it in on time.
+            rubricCriteria:
+              - label: Say what you did
+                followUp: How did you approach them?
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+              - label: Give the outcome
+                followUp: What happened after that?
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+          - type: speaking
+            taskType: interview_question
+            prompt: What would your last supervisor say you need to improve?
+            respSec: 90
+            sampleAnswer: He'd say that I tend to start building before I've finished planning, and he'd be right. Now I sketch two alternatives and show them to someone before I pick up a tool.
+            rubricCriteria:
+              - label: Name a real weakness
+                followUp: What is the weakness, specifically?
+                cues: [tend to, weakness, struggle, difficult, not good at, nervous, too much]
+              - label: Describe your remedy
+                followUp: How are you working on it?
+                cues: [now I, working on, practise, started, course, try to]
+          - type: speaking
+            taskType: interview_question
+            prompt: Suppose you found an error in work that had already gone to a customer. What would you do?
+            respSec: 90
+            sampleAnswer: I'd check how serious it was and tell my manager straight away. Then I'd prepare a correction, so that we could contact the customer with a solution. Afterwards, I'd look at how to prevent it next time.
+            rubricCriteria:
+              - label: Be open about it
+                followUp: Who would you inform?
+                cues: [tell, inform, report, contact, admit, explain]
+              - label: Fix it and prevent it
+                followUp: How would you stop it from happening again?
+                cues: [prevent, next time, checklist, process, avoid, in future]
+          - type: speaking
+            taskType: interview_question
+            prompt: We are nearly out of time. What would you like to ask me?
+            respSec: 90
+            sampleAnswer: How do new engineers divide their time between the office and the factory floor? And what would my first project be?
+            rubricCriteria:
+              - label: Ask about the work
+                followUp: Is there anything about the job you are curious about?
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are]
