@@ -26,7 +26,7 @@ export class NativeReminderScheduler implements ReminderScheduler {
         title: reminder.title,
         body: reminder.body,
         // Without `pressAction`, a tap does not open the app.
-        android: {channelId, pressAction: {id: 'default'}},
+        android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
       },
       {
         type: TriggerType.TIMESTAMP,
