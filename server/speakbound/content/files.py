@@ -1,7 +1,8 @@
 """Reads the YAML files of the content library. Every problem names its file and field."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, field, replace
+from functools import cache
 from pathlib import Path
 from typing import TypeVar
 
@@ -65,10 +66,12 @@ def load_item_files(paths: Iterable[Path], library_paths: Iterable[Path]) -> Loa
     """Load `paths`. A `source` names one of them, or else one of `library_paths`."""
     paths = list(paths)
     paths_by_slug = {path.stem: path for path in [*library_paths, *paths]}
+    # A source is parsed once, however many items copy from it.
+    read_document = cache(_read_item_document)
     loaded = LoadedItems()
     for path in paths:
         try:
-            loaded.files.append(_load_item_file(path, paths_by_slug))
+            loaded.files.append(_load_item_file(path, paths_by_slug, read_document))
         except InvalidContentError as error:
             loaded.problems.extend(error.problems)
     return loaded
@@ -100,8 +103,14 @@ def find_duplicate_slugs(paths: list[Path]) -> list[FileProblem]:
     ]
 
 
-def _load_item_file(path: Path, paths_by_slug: Mapping[str, Path]) -> ItemFile:
-    document = _load_document(ItemDocument, read_yaml(path), path)
+def _read_item_document(path: Path) -> ItemDocument:
+    return _load_document(ItemDocument, read_yaml(path), path)
+
+
+def _load_item_file(
+    path: Path, paths_by_slug: Mapping[str, Path], read_document: Callable[[Path], ItemDocument]
+) -> ItemFile:
+    document = read_document(path)
     sources: dict[str, ItemDocument] = {}
     for located in iterate_parts(document):
         if (slug := located.part.source) is None:
@@ -109,8 +118,7 @@ def _load_item_file(path: Path, paths_by_slug: Mapping[str, Path]) -> ItemFile:
         if slug not in paths_by_slug:
             error = FieldError(f"{located.path}.source", f"No item file is named {slug}.yaml.")
             raise InvalidContentError([FileProblem(path, error)])
-        source_path = paths_by_slug[slug]
-        sources[slug] = _load_document(ItemDocument, read_yaml(source_path), source_path)
+        sources[slug] = read_document(paths_by_slug[slug])
 
     document = map_parts(document, lambda part: _copy_source(part, sources))
     document = map_tracks(add_spoken_tracks(document), attach_built_audio)

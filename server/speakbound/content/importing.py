@@ -10,6 +10,7 @@ from uuid import UUID, uuid5
 from sqlalchemy import select
 
 from speakbound.config import get_config
+from speakbound.content.documents.item import ItemDocument
 from speakbound.content.documents.traversal import list_lexicon_keys
 from speakbound.content.enums import ItemStatus
 from speakbound.content.errors import FileProblem, InvalidContentError
@@ -24,8 +25,9 @@ from speakbound.content.files import (
 from speakbound.content.lexicon import load_lexicon, store_lexicon_entries
 from speakbound.content.models import ContentItem, ImportState
 from speakbound.content.revisions import (
+    Publication,
     lock_content,
-    publish_document,
+    publish_revisions,
     refresh_items_using,
     store_draft,
     withdraw_item,
@@ -85,13 +87,7 @@ def import_content() -> ImportReport:
         for slug, path in paths_by_slug.items()
         if slug not in edited_slugs and slug not in unchanged_slugs
     ]
-    items_by_slug = {item.slug: item for item in items}
-    for item_file in _load_valid_files(changed_paths, paths_by_slug.values()):
-        slug = item_file.slug
-        item = items_by_slug.get(slug) or ContentItem(id=get_item_id(slug), slug=slug)
-        item.source_slugs = item_file.source_slugs
-        item.file_hash = _hash_files(paths_by_slug[name] for name in [slug, *item.source_slugs])
-        _import_item(item, item_file, state.first_imported_at)
+    _import_items(changed_paths, paths_by_slug, items, state.first_imported_at)
 
     removed_items = [
         item
@@ -143,20 +139,33 @@ def _load_valid_files(paths: list[Path], library_paths: Iterable[Path]) -> list[
     return loaded.files
 
 
-def _import_item(item: ContentItem, item_file: ItemFile, first_imported_at: datetime) -> None:
-    document = item_file.document
-    now = datetime.now(UTC)
-    if document.authored_on:
-        release_at = min(datetime.combine(document.authored_on, time(), UTC), now)
-    else:
-        release_at = first_imported_at + timedelta(days=document.release_day or 0)
+def _import_items(
+    paths: list[Path],
+    paths_by_slug: Mapping[str, Path],
+    stored_items: Iterable[ContentItem],
+    first_imported_at: datetime,
+) -> None:
+    items_by_slug = {item.slug: item for item in stored_items}
+    publications = []
+    for item_file in _load_valid_files(paths, paths_by_slug.values()):
+        slug, document = item_file.slug, item_file.document
+        item = items_by_slug.get(slug) or ContentItem(id=get_item_id(slug), slug=slug)
+        item.source_slugs = item_file.source_slugs
+        item.file_hash = _hash_files(paths_by_slug[name] for name in [slug, *item.source_slugs])
+        release_at = _get_release_instant(document, first_imported_at)
+        if item.published_at or release_at <= datetime.now(UTC):
+            publications.append(Publication(item, document, release_at))
+        else:
+            item.status = ItemStatus.DRAFT
+            item.scheduled_at = release_at
+            store_draft(item, document)
+    publish_revisions(publications)
 
-    if item.published_at or release_at <= now:
-        publish_document(item, document, release_at)
-    else:
-        item.status = ItemStatus.DRAFT
-        item.scheduled_at = release_at
-        store_draft(item, document)
+
+def _get_release_instant(document: ItemDocument, first_imported_at: datetime) -> datetime:
+    if document.authored_on:
+        return min(datetime.combine(document.authored_on, time(), UTC), datetime.now(UTC))
+    return first_imported_at + timedelta(days=document.release_day or 0)
 
 
 def _is_unchanged(item: ContentItem, paths_by_slug: Mapping[str, Path]) -> bool:

@@ -11,7 +11,7 @@ from sqlalchemy import select
 from speakbound.content.documents.item import ItemDocument, PartDocument, SectionDocument
 from speakbound.content.enums import ItemKind
 from speakbound.content.models import ContentItem, ContentRevision, Question
-from speakbound.content.revisions import publish_document
+from speakbound.content.revisions import Publication, publish_revisions
 from speakbound.database import db
 from speakbound.serialization import load_dataclass
 
@@ -50,9 +50,8 @@ def create_practice_item(owner_id: UUID, title: str, questions: Sequence[Questio
         sections=sections,
     )
     item = ContentItem(id=uuid4(), owner_id=owner_id)
-    publish_document(
-        item, document, datetime.now(UTC), [question.origin_id for question in questions]
-    )
+    origin_ids = [question.origin_id for question in questions]
+    publish_revisions([Publication(item, document, datetime.now(UTC), origin_ids)])
     db.session.commit()
     return item
 

@@ -1,8 +1,8 @@
 """The changes to an item that the import and the editor share. The caller commits."""
 
 import json
-from collections.abc import Sequence
-from dataclasses import fields
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, fields
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -34,6 +34,17 @@ REQUEST_FIELDS = {"publishedAt", "isLocked", "thumbnailUrl", "cards", "media"}
 SUMMARY_FIELDS = {convert_to_camel_case(field.name) for field in fields(ItemSummary)}
 
 
+@dataclass(frozen=True)
+class Publication:
+    # May be a new object, with its id set.
+    item: ContentItem
+    document: ItemDocument
+    # Applies only the first time, so that an edit does not make an item look new.
+    published_at: datetime
+    # The origin of each question, if they are copies.
+    origin_ids: Sequence[UUID] = ()
+
+
 def lock_content() -> None:
     """Serialise changes to shared content until the transaction ends."""
     db.session.execute(select(func.pg_advisory_xact_lock(CONTENT_LOCK_ID)))
@@ -44,25 +55,20 @@ def increment_version(item: ContentItem) -> None:
     item.updated_at = datetime.now(UTC)
 
 
-def publish_document(
-    item: ContentItem,
-    document: ItemDocument,
-    published_at: datetime,
-    origin_ids: Sequence[UUID] = (),
-) -> None:
-    """Publish `document` as a new revision of `item`, which may be a new object.
+def publish_document(item: ContentItem, document: ItemDocument, published_at: datetime) -> None:
+    publish_revisions([Publication(item, document, published_at)])
 
-    `published_at` applies only the first time, so that an edit does not make an item look new.
-    `origin_ids` gives the origin of each question, if they are copies.
-    """
-    _copy_metadata(item, document)
-    increment_version(item)
-    item.status = ItemStatus.PUBLISHED
-    item.published_at = item.published_at or published_at
-    item.scheduled_at = item.retired_at = item.draft_json = None
-    db.session.add(item)
-    db.session.flush()
-    _replace_revision(item, document, origin_ids)
+
+def publish_revisions(publications: Sequence[Publication]) -> None:
+    """Publish each document as a new revision of its item, with batched inserts."""
+    for publication in publications:
+        item = publication.item
+        _copy_metadata(item, publication.document)
+        increment_version(item)
+        item.status = ItemStatus.PUBLISHED
+        item.published_at = item.published_at or publication.published_at
+        item.scheduled_at = item.retired_at = item.draft_json = None
+    _store_revisions(publications)
 
 
 def store_draft(item: ContentItem, document: ItemDocument) -> None:
@@ -82,8 +88,8 @@ def refresh_items_using(lexicon_keys: list[str]) -> None:
         .join(ContentItem.revision)
         .where(ContentItem.id.in_(item_ids))
     )
-    for item, revision in rows.all():
-        _replace_revision(item, revision.document)
+    now = datetime.now(UTC)
+    _store_revisions([Publication(item, revision.document, now) for item, revision in rows.all()])
 
 
 def withdraw_item(item: ContentItem) -> None:
@@ -92,7 +98,7 @@ def withdraw_item(item: ContentItem) -> None:
     item.retired_at = datetime.now(UTC)
     item.scheduled_at = None
     if item.revision_id:
-        _advance_catalogue_cursor(item)
+        _advance_catalogue_cursors([item])
         unindex_item_words(item.id)
 
 
@@ -109,39 +115,48 @@ def _copy_metadata(item: ContentItem, metadata: ItemMetadata) -> None:
     item.is_free_sample = metadata.is_free_sample
 
 
-def _replace_revision(
-    item: ContentItem, document: ItemDocument, origin_ids: Sequence[UUID] = ()
-) -> None:
-    """Give a published item a new revision, and leave its draft and version as they are."""
-    lexicon_keys = list_lexicon_keys(document)
-    lexicon = load_lexicon(lexicon_keys)
-    if item.revision_id:
-        unindex_item_words(item.id)
-    if item.owner_id is None:
-        _advance_catalogue_cursor(item)
-        index_item_words(item.id, document, lexicon)
-    revision = _build_revision(item.id, document, [lexicon[key] for key in lexicon_keys])
-    revision.questions = _build_questions(revision, document, origin_ids)
-    db.session.add(revision)
-    item.revision_id = revision.id
+def _store_revisions(publications: Sequence[Publication]) -> None:
+    """Give each item a new live revision, and leave its draft and version as they are."""
+    lexicon = load_lexicon(
+        {key for entry in publications for key in list_lexicon_keys(entry.document)}
+    )
+    shared = [entry for entry in publications if entry.item.owner_id is None]
+    for publication in shared:
+        if publication.item.revision_id:
+            unindex_item_words(publication.item.id)
+    _advance_catalogue_cursors([publication.item for publication in shared])
+    for publication in publications:
+        revision = _build_revision(publication.item.id, publication.document, lexicon)
+        revision.questions = _build_questions(
+            revision, publication.document, publication.origin_ids
+        )
+        publication.item.revision_id = revision.id
+        db.session.add_all([publication.item, revision])
     db.session.flush()
-    db.session.expire(item, ["revision"])
+    for publication in publications:
+        db.session.expire(publication.item, ["revision"])
+    for publication in shared:
+        index_item_words(publication.item.id, publication.document, lexicon)
 
 
-def _advance_catalogue_cursor(item: ContentItem) -> None:
+def _advance_catalogue_cursors(items: Sequence[ContentItem]) -> None:
     """Under the lock, cursors increase in commit order, so paging can never pass over an item."""
+    if not items:
+        return
     lock_content()
     now = datetime.now(UTC)
     now -= timedelta(microseconds=now.microsecond) % CURSOR_STEP
     latest = db.session.scalar(select(func.max(ContentItem.catalogued_at)))
-    item.catalogued_at = max(now, latest or now) + CURSOR_STEP
+    for step_count, item in enumerate(items, start=1):
+        item.catalogued_at = max(now, latest or now) + step_count * CURSOR_STEP
 
 
 def _build_revision(
-    item_id: UUID, document: ItemDocument, lexicon: list[LexiconEntryView]
+    item_id: UUID, document: ItemDocument, lexicon: Mapping[str, LexiconEntryView]
 ) -> ContentRevision:
     revision_id = uuid4()
-    detail = build_item_detail(item_id, revision_id, document, lexicon)
+    entries = [lexicon[key] for key in list_lexicon_keys(document)]
+    detail = build_item_detail(item_id, revision_id, document, entries)
     detail_json = {
         name: value for name, value in dump_dataclass(detail).items() if name not in REQUEST_FIELDS
     }

@@ -7,6 +7,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import array, insert
 
 from speakbound.content.documents.item import ItemDocument
+from speakbound.content.documents.traversal import list_lexicon_keys
 from speakbound.content.enums import ItemKind
 from speakbound.content.models import ContentItem, Flashcard, GlossEntry, ScriptLine
 from speakbound.content.schemas import LexiconEntryView
@@ -18,8 +19,10 @@ from speakbound.database import db
 def index_item_words(
     item_id: UUID, document: ItemDocument, lexicon: Mapping[str, LexiconEntryView]
 ) -> None:
-    """Index a published item. `lexicon` has exactly the entries that `document` names."""
-    db.session.add_all(GlossEntry(item_id=item_id, lexicon_key=key) for key in lexicon)
+    """Index a published item. `lexicon` has at least the entries that `document` names."""
+    db.session.add_all(
+        GlossEntry(item_id=item_id, lexicon_key=key) for key in list_lexicon_keys(document)
+    )
     if track := document.video or document.audio:
         db.session.add_all(
             ScriptLine(
