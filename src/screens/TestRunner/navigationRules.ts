@@ -4,7 +4,7 @@ import type {TestPage} from '../../utils/testPages';
 
 export interface RuleInput {
   session: Pick<RunnerSession, 'mode' | 'endedTrackIds'>;
-  section: Pick<Schemas['SectionView'], 'allowsBackNavigation'>;
+  section: Schemas['SectionView'];
 }
 
 export interface PageTrack {
@@ -16,7 +16,13 @@ export interface PageTrack {
 }
 
 export function canNavigateFreely({session, section}: RuleInput): boolean {
-  return session.mode === 'practice' || section.allowsBackNavigation;
+  // Returning to a question would restart its timer.
+  const hasQuestionTimers = section.parts.some(part => part.questions.some(hasOwnTimer));
+  return session.mode === 'practice' || (section.allowsBackNavigation && !hasQuestionTimers);
+}
+
+function hasOwnTimer({type, respSec}: Schemas['QuestionView']): boolean {
+  return type !== 'speaking' && respSec !== null;
 }
 
 export function hasTrackEnded({session}: RuleInput, trackId: string): boolean {
@@ -38,7 +44,7 @@ export function getActiveTrack(
   pages: TestPage[],
   page: TestPage,
 ): PageTrack | null {
-  if (input.session.mode === 'practice' || !input.section.allowsBackNavigation) {
+  if (input.session.mode === 'practice' || !canNavigateFreely(input)) {
     return getPageTrack(page);
   }
   const tracks = pages.map(getPageTrack).filter(track => track !== null);
@@ -65,7 +71,7 @@ export function isQuestionHidden(input: RuleInput, page: TestPage): boolean {
 
 /** Returns the length of the page's own timer, or null if it has none or cannot start yet. */
 export function getQuestionTimerSeconds(input: RuleInput, page: TestPage): number | null {
-  const isTimed = input.session.mode === 'mock' && page.question.type !== 'speaking';
+  const isTimed = input.session.mode === 'mock' && hasOwnTimer(page.question);
   return isTimed && !isAwaitingTrack(input, page) ? page.question.respSec : null;
 }
 

@@ -45,12 +45,12 @@ export const FigureCard = memo(function FigureCard({
       {(figure.title !== '' || isChart) && (
         <Row gap="sm">
           <Column flex={1}>
-            <Text variant="labelSmall">{figure.title}</Text>
-            {figure.unit !== '' && (
-              <Text variant="caption" color="textSecondary">
-                {figure.unit}
-              </Text>
-            )}
+            <Text variant="labelSmall">
+              {figure.title}
+              {figure.unit !== '' && (
+                <Text weight="regular" color="textSecondary">{` (${figure.unit})`}</Text>
+              )}
+            </Text>
           </Column>
           {isChart && (
             <IconButton

@@ -68,7 +68,7 @@ export const useBlankStyles = createStyles(({colors, opacities, radii, spacing})
     flexShrink: 1,
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
-    minWidth: 56,
+    minWidth: sizes.touchTarget,
     minHeight: 32,
     marginHorizontal: spacing.xxs,
     paddingHorizontal: spacing.sm + spacing.xxs,
@@ -76,7 +76,7 @@ export const useBlankStyles = createStyles(({colors, opacities, radii, spacing})
     borderRadius: radii.tile - spacing.xxs,
   },
   interactive: {minHeight: sizes.touchTarget},
-  empty: {borderColor: colors.borderStrong, backgroundColor: colors.background},
+  empty: {minWidth: 72, borderColor: colors.borderStrong, backgroundColor: colors.background},
   pressed: {opacity: opacities.pressed},
   text: {flexGrow: 1, flexShrink: 1},
 }));

@@ -14,8 +14,8 @@ import {getBlankTexts, replaceEntry} from './responses';
 const CHARACTER_WIDTH = 10;
 const MIN_WORD_LENGTH = 8;
 const WORD_FIELD_INSET = 44;
-const LETTER_WIDTH = 13;
-const LETTER_FIELD_INSET = 16;
+const LETTER_WIDTH = 12;
+const LETTER_FIELD_INSET = 8;
 
 /** Typed blanks: whole words, or the missing letters of Complete the Words. */
 export function ClozeQuestion({question, response, onChange, review}: QuestionProps): ReactElement {
@@ -87,12 +87,17 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
   return <QuestionBodyView body={question.body} renderBlank={renderBlank} />;
 }
 
-const useStyles = createStyles(({radii, sizes, spacing}) => ({
+const useStyles = createStyles(({sizes, spacing}) => ({
+  // The field touches the printed letters and keeps its distance from the next word.
   letterField: {
     minWidth: 0,
-    minHeight: sizes.chip,
+    minHeight: sizes.chip - spacing.xs,
+    marginLeft: sizes.border,
+    marginRight: spacing.xs,
     paddingHorizontal: 0,
-    borderRadius: radii.small,
+    borderWidth: 0,
+    borderBottomWidth: 2,
+    borderRadius: spacing.xxs,
   },
-  letters: {paddingLeft: spacing.xs + spacing.xxs, letterSpacing: 3},
+  letters: {paddingLeft: spacing.xxs, letterSpacing: 2},
 }));

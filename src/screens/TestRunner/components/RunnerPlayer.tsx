@@ -2,6 +2,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TextButton} from '../../../components/atoms/TextButton';
+import {Notice} from '../../../components/molecules/Notice';
 import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
 import {AudioPlayer} from '../../../components/organisms/AudioPlayer';
 import {TrackPlayer} from '../../../components/organisms/TrackPlayer';
@@ -9,7 +10,6 @@ import {useStoreValue} from '../../../hooks/useStoreValue';
 import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {useAppDispatch} from '../../../store/hooks';
 import {finishTrack, saveTrackPosition} from '../../../store/runnerSlice';
-import {Notice} from '../../../components/molecules/Notice';
 import {hasTrackEnded, type PageTrack} from '../navigationRules';
 import {useRunner} from '../RunnerContext';
 
@@ -20,10 +20,12 @@ export function RunnerPlayer({pageTrack}: {pageTrack: PageTrack}): ReactElement 
   const {t} = useTranslation('tests');
   const runner = useRunner();
   const {attemptId, item, session} = runner;
+  // A player that ends stays on the screen, so that the options do not move under a finger.
+  const [hadEndedAtMount] = useState(hasTrackEnded(runner, pageTrack.id));
   if (session.mode === 'practice') {
     return <TrackPlayer track={pageTrack.track} media={item.media} source={{attemptId}} />;
   }
-  return hasTrackEnded(runner, pageTrack.id) ? (
+  return hadEndedAtMount ? (
     <Notice tone="neutral" message={t('track.ended')} />
   ) : (
     <MockPlayer pageTrack={pageTrack} />
@@ -57,7 +59,7 @@ function MockPlayer({pageTrack: {id: trackId, track, previewSeconds}}: {pageTrac
   }, [attemptId, dispatch, positionMs, trackId]);
 
   if (hasFailed) {
-    return (
+    return session.endedTrackIds.includes(trackId) ? null : (
       <>
         <TrackErrorNotice onRetry={retry} />
         <TextButton label={t('track.skip')} onPress={endTrack} />

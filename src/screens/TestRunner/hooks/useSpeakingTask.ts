@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import type {Recorder} from '../../../audio/Recorder';
+import {getQuestionLimits} from '../../../audio/recordingLimits';
 import {useRecording} from '../../../hooks/useRecording';
 import {type TrackPlayback, useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {saveRecording, selectLatestRecording} from '../../../store/attemptsSlice';
@@ -10,8 +11,6 @@ import {finishTrack, markInterrupted} from '../../../store/runnerSlice';
 import type {TestPage} from '../../../utils/testPages';
 import {hasTrackEnded, isAwaitingTrack} from '../navigationRules';
 import {useRunner} from '../RunnerContext';
-
-const DEFAULT_RESPONSE_SECONDS = 45;
 
 /** TOEFL leaves this long between the sentence to repeat and the recording. */
 const REPEAT_DELAY_SECONDS = 2;
@@ -31,15 +30,14 @@ export function useSpeakingTask(page: TestPage): SpeakingTask {
   const runner = useRunner();
   const dispatch = useAppDispatch();
   const {attemptId, item, session} = runner;
-  const {id: questionId, audio, prepSec, respSec, taskType} = page.question;
+  const {id: questionId, audio, prepSec, taskType} = page.question;
   const response = useAppSelector(state => selectLatestRecording(state, attemptId, questionId));
   const isMock = session.mode === 'mock';
   const isRepeatTask = taskType === 'listen_and_repeat';
 
   const recorder = useRecording({
-    maxSeconds: respSec ?? DEFAULT_RESPONSE_SECONDS,
+    ...getQuestionLimits(page.question),
     prepSeconds: isRepeatTask ? REPEAT_DELAY_SECONDS : prepSec,
-    isWholeWindow: isRepeatTask,
     onRecorded(recording, {isInterrupted}) {
       dispatch(saveRecording({attemptId, questionId, recording}));
       if (isInterrupted) {

@@ -1,0 +1,181 @@
+import {expect, test} from '../harness/fixtures';
+import {SHORT_MOCK_TITLE, takeShortMock} from '../steps/shortMocks';
+import {
+  fillBlanks,
+  finishRecordingAfter,
+  finishSectionEarly,
+  getButton,
+  openItem,
+  showNextPage,
+  startSection,
+  startTest,
+} from '../steps/tests';
+
+/** The grid buttons of the reviewed questions to capture, by screenshot name. */
+const REVIEWED_QUESTIONS = {
+  ielts: {
+    form: /^Questions 1–3/,
+    'true-false': /^Question 3,/,
+    diagram: /^Questions 9–10/,
+    'cue-card': /^Question 2, Answered/,
+  },
+  toefl: {'complete-the-words': /^Questions 1–10/},
+  gre: {'three-blanks': /^Question 2, Incorrect/},
+};
+
+for (const exam of ['ielts', 'toefl', 'gre'] as const) {
+  test(`${exam} questions, results and review`, async ({page, signInLearner, captureScreen}) => {
+    await signInLearner({goal: exam, plan: 'FULL_1Y'});
+    await takeShortMock(page, exam, pageName => captureScreen(`question-${exam}-${pageName}`));
+
+    await captureScreen(`results-${exam}`);
+
+    await getButton(page, 'Review answers').click();
+    for (const [name, gridButton] of Object.entries(REVIEWED_QUESTIONS[exam])) {
+      await getButton(page, 'All questions').click();
+      await getButton(page, gridButton).click();
+      await captureScreen(`review-${exam}-${name}`);
+    }
+  });
+}
+
+test('test intro and its checks', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await openItem(page, SHORT_MOCK_TITLE);
+  await expect(getButton(page, 'Start mock')).toBeVisible();
+  await captureScreen('test-intro');
+
+  await getButton(page, 'Play sound').click();
+  await getButton(page, 'Test microphone').click();
+  await expect(page.getByText('Microphone works')).toBeVisible();
+  await page.getByText('Pause the clock').scrollIntoViewIfNeeded();
+  await captureScreen('test-intro-checks');
+});
+
+test('practice mode', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y', translationLang: 'ar'});
+  await openItem(page, SHORT_MOCK_TITLE);
+  await getButton(page, 'Practice mode').click();
+  await expect(getButton(page, 'Start section')).toBeVisible();
+  await captureScreen('runner-instructions');
+
+  await startSection(page);
+  await fillBlanks(page, 'Forest');
+  await getButton(page, 'Flag for review').click();
+  await getButton(page, 'Notes').click();
+  await page.getByRole('textbox', {name: 'Your notes'}).fill('14 July is full\nbring gloves');
+  await captureScreen('runner-notes');
+
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await showNextPage(page);
+  await getButton(page, 'All questions').click();
+  await captureScreen('runner-grid');
+
+  await getButton(page, /^Question 8/).click();
+  await getButton(page, 'Script').click();
+  await page.getByRole('radio', {name: 'Your poster said'}).click();
+  await getButton(page, 'Pause').click();
+  await captureScreen('runner-script');
+
+  await getButton(page, 'Finish').click();
+  await captureScreen('runner-unanswered');
+
+  await getButton(page, 'Finish section').click();
+  await startSection(page);
+  await page.getByText('In 1806').click();
+  await captureScreen('runner-passage');
+
+  await page.getByRole('link', {name: 'ridicule'}).click();
+  await captureScreen('runner-translation');
+
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await getButton(page, 'Close').click();
+  await captureScreen('runner-exit');
+
+  await getButton(page, 'Save and exit').click();
+  await getButton(page, 'Close search').click();
+  await captureScreen('practice-resume');
+});
+
+test('speaking and unsent results', async ({page, signInLearner, setOffline, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await startTest(page, SHORT_MOCK_TITLE, 'practice');
+  await fillBlanks(page, 'Forest', '14 July');
+  await skipSections(page, 3);
+  await getButton(page, 'Skip').click();
+  await captureScreen('speaking-ready');
+
+  await getButton(page, 'Start preparation').click();
+  await captureScreen('speaking-preparation');
+
+  await setOffline(true);
+  await getButton(page, 'Start speaking now').click();
+  await captureScreen('speaking-recording');
+
+  await finishRecordingAfter(page, 4);
+  await captureScreen('speaking-recorded');
+
+  await showNextPage(page);
+  await finishSectionEarly(page);
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await captureScreen('results-unsent');
+
+  await setOffline(false);
+  await getButton(page, 'Sample answer').nth(1).click();
+  await captureScreen('results-sample-answer');
+
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await page.getByText('Map labelling').scrollIntoViewIfNeeded();
+  await captureScreen('results-accuracy');
+
+  await getButton(page, 'Review answers').click();
+  await getButton(page, 'Play this line').nth(1).scrollIntoViewIfNeeded();
+  await captureScreen('review-evidence');
+
+  await getButton(page, 'All questions').click();
+  await captureScreen('review-grid');
+});
+
+test('listening before the questions', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({goal: 'toefl', plan: 'FULL_1Y'});
+  await startTest(page, SHORT_MOCK_TITLE, 'mock');
+  await skipSections(page, 1);
+  await showNextPage(page);
+  await getButton(page, 'Skip question').click();
+  await captureScreen('runner-listening');
+});
+
+test('calculator', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({goal: 'gre', plan: 'FULL_1Y'});
+  await startTest(page, SHORT_MOCK_TITLE, 'mock');
+  await skipSections(page, 2);
+  for (const key of ['Calculator', '2', 'Square root', 'Add to memory']) {
+    await getButton(page, key).click();
+  }
+  await captureScreen('runner-calculator');
+});
+
+test.describe('without the microphone permission', () => {
+  test.use({permissions: []});
+
+  test('microphone denied', async ({page, signInLearner, captureScreen}) => {
+    await signInLearner({plan: 'FULL_1Y'});
+    await openItem(page, SHORT_MOCK_TITLE);
+    await getButton(page, 'Test microphone').click();
+    await getButton(page, 'Open settings').scrollIntoViewIfNeeded();
+    await captureScreen('test-intro-microphone-denied');
+
+    await getButton(page, 'Start mock').click();
+    await startSection(page);
+    await skipSections(page, 3);
+    await expect(getButton(page, 'Open settings')).toBeVisible();
+    await captureScreen('speaking-microphone-denied');
+  });
+});
+
+async function skipSections(page, sectionCount: number) {
+  for (let index = 0; index < sectionCount; index += 1) {
+    await finishSectionEarly(page);
+    await startSection(page);
+  }
+}

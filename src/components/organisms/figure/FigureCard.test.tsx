@@ -1,0 +1,55 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {Text as SvgText} from 'react-native-svg';
+
+import {createFigure} from '../../../../test/factories/questions';
+import {renderWithProviders} from '../../../../test/render';
+import {getAxisTicks} from './chartGeometry';
+import {FigureCard} from './FigureCard';
+
+function listSvgLabels() {
+  return screen.UNSAFE_getAllByType(SvgText).map(label => label.props.children);
+}
+
+test.each([
+  [
+    [18, 42],
+    [0, 10, 20, 30, 40, 50],
+  ],
+  [[0.3], [0, 0.1, 0.2, 0.3]],
+  [
+    [-3, 6],
+    [-4, -2, 0, 2, 4, 6],
+  ],
+  [
+    [0, 0],
+    [0, 1],
+  ],
+])('the axis for %j has the ticks %j', (values, expected) => {
+  expect(getAxisTicks(values)).toEqual(expected);
+});
+
+test.each(['bar', 'line', 'pie'])('a %s chart shows its values', async type => {
+  await renderWithProviders(<FigureCard figure={createFigure({type})} />);
+
+  expect(listSvgLabels()).toEqual(expect.arrayContaining(['18', '33']));
+});
+
+test('a chart can be read as a table', async () => {
+  await renderWithProviders(<FigureCard figure={createFigure()} />);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Show as a table'}));
+
+  expect(screen.getByText('33')).toBeOnTheScreen();
+});
+
+test('a numbered marker shows the number of its question', async () => {
+  const shapes = [
+    {type: 'marker', coordinates: [10, 10], label: '2', fill: 'none', isDashed: false},
+  ];
+
+  await renderWithProviders(
+    <FigureCard figure={createFigure({type: 'drawing', shapes})} firstNumber={9} />,
+  );
+
+  expect(listSvgLabels()).toEqual(['10']);
+});
