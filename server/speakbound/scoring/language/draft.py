@@ -88,12 +88,13 @@ def _get_piece_indices(offsets: list[int], span: CharacterSpan) -> range:
 
 def _merge_pieces(pieces: list[_Piece], current: str, edit: Edit) -> _Piece:
     # A segment shows one reason, so grammar outranks mechanics and mechanics outranks style.
-    edits = [*(piece.edit for piece in pieces if piece.edit), edit]
+    edits = [edit, *(piece.edit for piece in pieces if piece.edit)]
     main_edit = min(
         edits, key=lambda item: (item.kind in STYLE_KINDS, item.kind in MECHANICS_KINDS)
     )
     original = "".join(piece.original for piece in pieces)
-    return _Piece(original, current, any(piece.is_protected for piece in pieces), main_edit)
+    is_protected = bool(current) and any(piece.is_protected for piece in pieces)
+    return _Piece(original, current, is_protected, main_edit)
 
 
 def _build_change(piece: _Piece) -> RevisionChange | None:

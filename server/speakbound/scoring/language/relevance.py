@@ -17,8 +17,8 @@ from speakbound.scoring.language.results import RelevanceLevel, TopicRelevance
 from speakbound.scoring.language.tables import load_inverted_table
 
 _STEM_COSINE_WEIGHT = 2.5
-_STEM_RECALL_WEIGHT = 0.6
-_FIELD_COSINE_WEIGHT = 0.5
+_STEM_RECALL_WEIGHT = 0.8
+_FIELD_COSINE_WEIGHT = 0.4
 # A sample is one of many possible answers, and two long texts share more by chance.
 _SAMPLE_ANSWER_WEIGHT = 0.55
 # A stem weighs this value minus its Zipf frequency, within _STEM_WEIGHT_RANGE.
@@ -26,13 +26,13 @@ _UNINFORMATIVE_ZIPF = 6.5
 _STEM_WEIGHT_RANGE = (0.3, 2.5)
 # The off-topic threshold by the answer's stem count. A short answer can be relevant without
 # sharing a word with its prompt, but a long one cannot.
-_OFF_TOPIC_SIMILARITY = ((12, 60), (0.04, 0.33))
+_OFF_TOPIC_SIMILARITY = ((12, 70), (0.03, 0.32))
 _MIN_ANSWER_STEM_COUNT = 6
 _MIN_PROMPT_STEM_COUNT = 4
 # The score by the ratio of the similarity to that threshold.
 _MIN_PARTLY_ON_TOPIC_SCORE = 30
 _MIN_ON_TOPIC_SCORE = 50
-_SCORE_BY_RATIO = ((0.0, 1.0, 1.4, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
+_SCORE_BY_RATIO = ((0.0, 1.0, 1.5, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
 _OPEN_PROMPT = re.compile(
     r"\b(describe|about) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
     r"(event|experience|decision|skill|goal|object|mistake|problem|achievement))\b",
@@ -49,6 +49,7 @@ class _TopicProfile:
 
 def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -> TopicRelevance:
     """The result is ON_TOPIC when `text` is too short or `prompt` too open for a verdict."""
+    validate_text_length(prompt)
     answer, topic = _build_profile(text), _build_profile(prompt)
     similarity = _compute_similarity(answer, topic)
     if sample_answer:
@@ -86,7 +87,6 @@ def _compute_similarity(answer: _TopicProfile, topic: _TopicProfile) -> float:
 
 
 def _build_profile(text: str) -> _TopicProfile:
-    validate_text_length(text)
     lemmas = [
         lemma
         for token in list_content_tokens(analyze_text(text))

@@ -86,9 +86,9 @@ _ERROR_STAGES_BY_MODE = {
         *_MECHANICS_STAGES,
     ],
 }
+# These run first, because a filler hides an error and a restart looks like one.
+_DISFLUENCY_STAGES: list[Stage] = [disfluencies.find_fillers, disfluencies.find_restarts]
 _STYLE_STAGES: list[Stage] = [
-    disfluencies.find_fillers,
-    disfluencies.find_restarts,
     _create_table_stage(ChangeKind.VOCABULARY),
     repeated_words.find_repeated_words,
     sentence_length.find_choppy_sentences,
@@ -102,18 +102,20 @@ def revise_text(
 ) -> TextRevision:
     """Return the revision of `text`. No correction changes or relies on `protected_spans`."""
     validate_text_length(text)
-    # A speaker's restart would otherwise be read as a grammar error.
-    restarts = disfluencies.find_restarts(text) if mode == TextMode.TRANSCRIPT else ()
-    draft = Draft(text, [*protected_spans, *map(_get_abandoned_span, restarts)])
-    for find_edits in _ERROR_STAGES_BY_MODE[mode]:
-        draft.apply_edits(list(find_edits(draft.text)))
-    corrected_text = draft.text
-    for find_edits in _STYLE_STAGES:
-        draft.apply_edits(list(find_edits(draft.text)))
+    draft = Draft(text, protected_spans)
+    _run_stages(draft, [*_DISFLUENCY_STAGES, *_ERROR_STAGES_BY_MODE[mode]])
+    corrected_text = "".join(
+        segment.change.replacement
+        if segment.change and segment.change.is_error
+        else segment.original
+        for segment in draft.build_segments()
+    )
+    _run_stages(draft, _STYLE_STAGES)
     segments = draft.build_segments()
     error_count = sum(segment.change.is_error for segment in segments if segment.change)
     return TextRevision(corrected_text, draft.text, segments, error_count)
 
 
-def _get_abandoned_span(restart: Edit) -> CharacterSpan:
-    return CharacterSpan(restart.span.start, restart.span.end - len(restart.replacement) - 1)
+def _run_stages(draft: Draft, stages: list[Stage]) -> None:
+    for find_edits in stages:
+        draft.apply_edits(list(find_edits(draft.text)))

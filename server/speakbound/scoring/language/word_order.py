@@ -11,8 +11,8 @@ from speakbound.scoring.language.analysis.ngram_model import (
 )
 from speakbound.scoring.language.analysis.tokenizer import split_sentences, split_words
 
-# The mean advantage of a text over its reversal is about 0 for shuffled words.
-_ORDER_ADVANTAGE_RANGE = (0.15, 0.4)
+# The mean context gain is about 0.6 for learner essays and -0.6 for their shuffled words.
+_MEAN_GAIN_RANGE = (-0.4, -0.1)
 _MIN_PLAUSIBILITY = 0.1
 _MIN_WORD_COUNT = 15
 
@@ -33,18 +33,9 @@ def split_sentence_words(text: str) -> list[list[str]]:
     return [split_words(text[span.start : span.end]) for span in split_sentences(text)]
 
 
-def measure_order_advantage(text: str) -> float | None:
-    """Return the mean log10 gain per word over the reversed text, or None for a short text."""
-    sentences = split_sentence_words(text)
-    gains = list_context_gains(sentences)
-    if len(gains) < _MIN_WORD_COUNT:
-        return None
-    return fmean(gains) - fmean(list_context_gains([words[::-1] for words in sentences]))
-
-
 def measure_order_plausibility(text: str) -> float:
     """Return a score multiplier: 1 for English, even with errors, and 0.1 for shuffled words."""
-    advantage = measure_order_advantage(text)
-    if advantage is None:
+    gains = list_context_gains(split_sentence_words(text))
+    if len(gains) < _MIN_WORD_COUNT:
         return 1.0
-    return float(np.interp(advantage, _ORDER_ADVANTAGE_RANGE, (_MIN_PLAUSIBILITY, 1.0)))
+    return float(np.interp(fmean(gains), _MEAN_GAIN_RANGE, (_MIN_PLAUSIBILITY, 1.0)))

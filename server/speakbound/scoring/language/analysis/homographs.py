@@ -13,7 +13,7 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
     is_homograph = verb.has_label("NN", "NNS", "JJ") and not verb.has_label("@auxiliary", "MODAL")
     if not is_homograph or previous.has_label("PRON", "@frequency_adverb", "also", "really"):
         return False
-    if _has_subjectless_verb_after(verb):
+    if _has_subjectless_verb_after(verb) or _is_competing_verb(following):
         return True
     if following.has_label("@article", "@possessive", "@object_pronoun", "many", "some"):
         return False
@@ -24,7 +24,16 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
     is_appositive = subject_start.previous.word == "," and not _is_after_introduction(subject_start)
     is_final_noun = following.has_label("BREAK", "CONJ") and not verb.has_label("MOSTLY_VERB")
     is_rare_verb = verb.entry.prior_by_tag.get("VERB", 1.0) < _MIN_VERB_PRIOR
-    return is_compound or is_appositive or is_final_noun or is_rare_verb
+    is_adjective = verb.has_label("JJ") and following.has_label("to", "in", "from")
+    return is_compound or is_appositive or is_final_noun or is_rare_verb or is_adjective
+
+
+def _is_competing_verb(token: Token) -> bool:
+    if token.has_label("VBD"):
+        return not token.has_label("JJ", "VBN")
+    return (
+        token.has_label("VB", "VBZ") and token.has_label("OFTEN_VERB") and token.next.word == "that"
+    )
 
 
 def _has_subjectless_verb_after(verb: Token) -> bool:

@@ -82,9 +82,14 @@ def get_number(phrase: NounPhrase) -> Number:
         return Number.UNKNOWN
     if head.has_label("NNS"):
         return Number.PLURAL
-    is_ambiguous = head.has_label("@collective", "@partitive") or (
-        head.has_label("JJ", "JJR", "JJS")
-        and not head.has_label("@countable", "@count_or_mass", "@person")
+    has_plural_ending = head.word.endswith("s") and not head.word.endswith(("ss", "us", "is"))
+    is_ambiguous = (
+        has_plural_ending
+        or head.has_label("@collective", "@partitive")
+        or (
+            head.has_label("JJ", "JJR", "JJS")
+            and not head.has_label("@countable", "@count_or_mass", "@person")
+        )
     )
     return Number.UNKNOWN if is_ambiguous else Number.SINGULAR
 

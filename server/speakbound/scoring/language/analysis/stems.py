@@ -1,19 +1,12 @@
 """Stems, which equate derived words such as "educate" and "education"."""
 
-import re
 from functools import cache, lru_cache
 
 import snowballstemmer
+from breame.spelling import get_american_spelling
 
 from speakbound.scoring.language.analysis.lexicon import get_lemmas
 from speakbound.scoring.language.tables import load_inverted_table
-
-_AMERICAN_BY_BRITISH_PATTERN = {
-    r"(?<=...[iy])s(?=e$|ation)": "z",
-    r"(?<=...)our": "or",
-    r"tre$": "ter",
-    r"mme$": "m",
-}
 
 
 @lru_cache(maxsize=8192)
@@ -21,10 +14,8 @@ def get_stem(word: str) -> str:
     """Return the stem of the lowercase `word`, which may be an irregular form."""
     lemma_by_tag = get_lemmas(word)
     lemma = lemma_by_tag.get("VERB") or lemma_by_tag.get("NOUN") or word
-    for british_pattern, american in _AMERICAN_BY_BRITISH_PATTERN.items():
-        lemma = re.sub(british_pattern, american, lemma)
     # A stemmer keeps state between calls, so threads cannot share one.
-    return str(snowballstemmer.stemmer("english").stemWord(lemma))
+    return str(snowballstemmer.stemmer("english").stemWord(get_american_spelling(lemma)))
 
 
 @cache

@@ -81,7 +81,9 @@ def _disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
             else "ADV"
         )
     if token.word == "that":
-        if previous.has_label("PREP", "BOUNDARY", "SUB") and _is_nominal(following):
+        if previous.has_label(
+            "PREP", "BOUNDARY", "SUB", "MODAL", "~do", "~make", "~let", "~help"
+        ) and _is_nominal(following):
             return "DET"
         is_pronoun = previous.has_label("BREAK", "PREP", "CONJ", "SUB") and previous.word != "so"
         return "PRON" if is_pronoun or following.has_label("BREAK") else "SUB"

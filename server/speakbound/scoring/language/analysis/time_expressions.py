@@ -15,6 +15,7 @@ def match_past_time(keyword: Token) -> list[Token]:
         return []
     first, last = bounds
     is_adverbial = not first.skip_backward("ADV").has_label(*_NON_ADVERBIAL_CONTEXT)
+    is_adverbial |= first.previous.word == "her" and keyword.word != "last"
     is_adverbial |= first.previous.tag == "CONJ" and first.previous.previous.has_label("BOUNDARY")
     return list_tokens(first, last) if is_adverbial and not last.next.has_label("POS", "is") else []
 

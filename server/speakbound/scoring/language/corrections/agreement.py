@@ -17,7 +17,8 @@ def find_agreement_errors(sentence: Sentence) -> Iterator[Edit]:
         if clause.number == Number.UNKNOWN or _may_be_subjunctive(clause):
             continue
         verbs = [clause.verb]
-        if not clause.verb.has_label("VBD", "MODAL", "@auxiliary"):
+        is_embedded = clause.first.previous.has_label("NOUN", "VERB", "that", "WH")
+        if not is_embedded and not clause.verb.has_label("VBD", "MODAL", "@auxiliary"):
             verbs += find_coordinated_verbs(clause.verb)
         for verb in verbs:
             expected_form = _get_agreeing_form(verb, clause.number)

@@ -1,7 +1,4 @@
 # Correct words that the bundled dictionaries lack.
-american: >-
-  favorite favorites neighbor neighbors neighborhood neighborhoods honor labor flavor humor theater
-  favor traveled traveling colorful colors behaviors
 technology: >-
   chatbot chatbots podcast podcasts podcaster vlog vlogs vlogger influencer influencers selfie
   selfies hashtag emoji emojis wifi ebook ebooks blockchain cryptocurrency cryptocurrencies dataset

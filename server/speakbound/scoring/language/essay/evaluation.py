@@ -32,6 +32,7 @@ _REPETITIVENESS_PENALTY = ((0.4, 0.8), (1.0, 0.3))
 _LENGTH_FRACTION_PENALTY = ((0.0, 0.5, 0.9), (0.2, 0.8, 1.0))
 _TASK_LENGTH_FRACTION_PENALTY = ((0.5, 1.0), (0.75, 1.0))
 _PARTIAL_RELEVANCE_MULTIPLIER = 0.8
+_FEW_PARAGRAPHS_MULTIPLIER = 0.85
 _MISORDER_MULTIPLIER = 0.6
 
 
@@ -137,6 +138,8 @@ def _convert_to_exam_scores(
         scores[Trait.OVERALL] *= _PARTIAL_RELEVANCE_MULTIPLIER
     if essay.relevance_level == RelevanceLevel.OFF_TOPIC:
         scores[Trait.OVERALL] = min(scores[Trait.OVERALL], scale.off_topic_score)
+    if essay.paragraph_count < essay.requirements.minimum_paragraphs:
+        scores[Trait.COHESION] *= _FEW_PARAGRAPHS_MULTIPLIER
     if essay.has_misordered_signposts:
         scores[Trait.COHESION] *= _MISORDER_MULTIPLIER
     return scores

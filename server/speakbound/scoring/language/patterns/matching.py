@@ -11,14 +11,24 @@ Groups = list[list[Token]]
 
 def find_matches(elements: Sequence[Element], sentence: Sentence) -> Iterator[Groups]:
     """Yield, for each match, the tokens that each element consumed."""
-    first = elements[0]
-    start_tokens = [sentence.tokens[0].previous, *sentence.tokens]
-    if first.min_count and not first.is_noun_phrase:
-        for labels in first.required:
-            start_tokens = [token for token in start_tokens if not labels.isdisjoint(token.labels)]
-    for token in start_tokens:
+    for token in _list_start_tokens(elements, sentence):
         if (groups := _match_elements(elements, token, sentence)) is not None:
             yield groups
+
+
+def _list_start_tokens(elements: Sequence[Element], sentence: Sentence) -> list[Token]:
+    """Filter by the leading single-token elements, which is much faster than backtracking."""
+    tokens = [sentence.tokens[0].previous, *sentence.tokens]
+    indices: Sequence[int] = range(len(tokens))
+    tokens += [tokens[-1].next] * len(elements)
+    for offset, element in enumerate(elements):
+        if element.is_noun_phrase or element.min_count != element.max_count:
+            break
+        for labels in element.required:
+            indices = [
+                index for index in indices if not labels.isdisjoint(tokens[index + offset].labels)
+            ]
+    return [tokens[index] for index in indices]
 
 
 def _match_elements(elements: Sequence[Element], token: Token, sentence: Sentence) -> Groups | None:

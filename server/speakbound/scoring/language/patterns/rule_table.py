@@ -10,12 +10,9 @@ from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
 from speakbound.scoring.language.edits import Edit, replace_tokens
 from speakbound.scoring.language.patterns.matching import Groups, find_matches
-from speakbound.scoring.language.patterns.syntax import Element, Rule, parse_rule
-from speakbound.scoring.language.patterns.templates import (
-    expand_template,
-    format_group,
-    join_phrases,
-)
+from speakbound.scoring.language.patterns.reasons import format_reason
+from speakbound.scoring.language.patterns.syntax import Rule, parse_rule
+from speakbound.scoring.language.patterns.templates import expand_template, format_group
 from speakbound.scoring.language.results import ChangeKind
 from speakbound.scoring.language.tables import load_table
 
@@ -56,11 +53,9 @@ class RuleTable:
         candidates = [expand_template(template, groups[rule.target]) for template in rule.templates]
         gains = {text: compute_fluency_gain(first, last, text) for text in candidates}
         replacement = max(candidates, key=gains.__getitem__)
-        original = format_group(target)
-        if replacement == original or gains[replacement] < rule.min_fluency_gain:
+        if replacement == format_group(target) or gains[replacement] < rule.min_fluency_gain:
             return None
-        phrase = _format_corrected_phrase(rule, groups, replacement)
-        reason = rule.reason.format(original=original, replacement=replacement, phrase=phrase)
+        reason = format_reason(rule, groups, replacement)
         edit = replace_tokens(first, last, replacement, self._kind, reason)
         return edit.add_evidence(*chain(*groups))
 
@@ -78,19 +73,3 @@ def _estimate_frequency(label: str) -> float:
     if label.isupper():
         return _TAG_FREQUENCY
     return _WORD_CLASS_FREQUENCY if label[0] == "@" else get_zipf_frequency(label.lstrip("~"))
-
-
-def _format_corrected_phrase(rule: Rule, groups: Groups, replacement: str) -> str:
-    """Return the corrected match, without the outer context that the rule does not name."""
-    named_indices = [index for index, element in enumerate(rule.elements) if _names_words(element)]
-    start = min([rule.target.start, *named_indices])
-    stop = max([rule.target.stop - 1, *named_indices]) + 1
-    before, after = (
-        format_group([token for token in chain(*context) if token.has_label("WORD")])
-        for context in (groups[start : rule.target.start], groups[rule.target.stop : stop])
-    )
-    return join_phrases(before, replacement, after)
-
-
-def _names_words(element: Element) -> bool:
-    return any(not any(map(str.isupper, labels)) for labels in element.required)

@@ -42,7 +42,10 @@ def find_comma_splices(sentence: Sentence) -> Iterator[Edit]:
             continue
         is_dependent = any(token.has_label(*_SUBORDINATORS) for token in comma.iterate_preceding())
         is_comment = previous.verb.has_label("@reporting") or clause.verb.has_label("@reporting")
-        is_series = any(token.has_label(",", "?") for token in clause.verb.iterate_following())
+        is_series = any(
+            token.word == "?" or (token.word == "," and not token.next.has_label("SUBJECT"))
+            for token in clause.verb.iterate_following()
+        )
         if not (is_dependent or is_comment or is_series):
             yield _split_before(clause, "A comma cannot join two complete sentences.")
 

@@ -1,4 +1,4 @@
-"“{phrase}” needs its article.": |
+"An article is needed here: “{phrase}”.": |
   VERB|PREP&!~do [best|worst] NOUN&!practice|practices|friends|wishes|interests|regards|results|VBG|VBN -> the $1
   ~be [JJS&ADJ&!best|worst] NOUN|ADJ|one -> the $1
   ~be [JJS&ADJ] in|of the|my|our|all class|world|family|country|city|school|team|BREAK -> the $1

@@ -26,8 +26,6 @@
   as [JJR&ADJ] as -> $1:JJ
   @absolute_comparative [than] -> to
   ~prefer NOUN|VBG NOUN? [than] NOUN|VBG -> to
-  [very] JJR&!NN than|BREAK|now|today -> much
-  [very] more|less ADJ -> much
 "To compare with all the others, use “{replacement}”.": |
   one of the [JJR&ADJ] NNS in the world -> $1:JJS
   ~be the [JJR&ADJ] NOUN in the|my world|class|country|city|family -> $1:JJS
@@ -38,3 +36,6 @@
 "To compare two things, use “{replacement}”.": |
   !the|at [JJS&!most|least] than -> $1:JJR
   ~be [most] ADJ than -> more
+"Use “much”, not “very”, before a comparative.": |
+  [very] JJR&!NN than|BREAK|now|today -> much
+  [very] more|less ADJ -> much

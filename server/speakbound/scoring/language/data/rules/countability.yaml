@@ -1,4 +1,4 @@
-"This noun is uncountable, so it has no plural and no “a”: “{phrase}”.": |
+"This noun is uncountable, so say “{phrase}”.": |
   how|too|so|as|not|very [many ADJ* @uncountable&HEAD] -> much $2 $3:NN
   not VERB [many ADJ* @uncountable&HEAD] -> much $2 $3:NN
   [many ADJ* @uncountable&HEAD] -> a lot of $2 $3:NN

@@ -4,9 +4,6 @@
   is|was|am|as|become not? a|an ADV? ADJ&!few* [@countable|@person&NNS&HEAD&!people] -> $1:NN
   is|was|am not? a|an ADV? ADJ&!few [people] -> person
   once|twice|times|hours a [@time_unit&NNS] -> $1:NN
-  one of the [peoples] -> people
-  many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people
-  BOUNDARY the? [peoples] are|were|in|think|like|have|can -> people
 "A number word takes no -s after another number: “{phrase}”.": |
   NUM|several|few&!YEAR [@large_number of] NOUN -> $1:NN
   NUM&!YEAR [@large_number] !of -> $1:NN
@@ -53,3 +50,7 @@
   lot|lots of [@count_or_mass&NN&HEAD&!@mass|@uncountable] ==> $1:NNS
   to|with|help|for|from|helping|about [other] BREAK|because|if|when&!,|-|"|“|( -> others
   BOUNDARY some|most|many [of @person&NN&HEAD] -> $2:NNS
+"“People” is already plural.": |
+  one of the [peoples] -> people
+  many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people
+  BOUNDARY the? [peoples] are|were|in|think|like|have|can -> people

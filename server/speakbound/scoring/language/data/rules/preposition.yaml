@@ -267,7 +267,7 @@
   ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~email|~advise|~obey|~inform&FINITE [to] @personal_object|@possessive ->
   ~ask|~tell|~help|~visit&FINITE [to] the @person ->
   ~visit&FINITE [to] NAME|DET ->
-  to|MODAL visit|answer|attend|join [to] NAME|the|a|this|that|all|many ->
+  to|MODAL visit|join [to] NAME|the|a|this|that|all|many ->
   ~answer&FINITE [to] DET ~question ->
   ~attend&VERB [to|in|at] DET? ADJ? ~class|school|~meeting|~conference|~lecture|university|college|~party|~wedding|~course|~seminar ->
   ~join&VERB&!VBN [to|in] a|the|our ADJ|NOUN? ~club|~team|~company|~university|~gym ->
@@ -302,3 +302,4 @@
   BOUNDARY [in] these days ,|people|many|@subject_pronoun ->
   about [of] DET|PRON ->
   from [in] @place_name ->
+  to|MODAL answer [to] DET DET? ~question ->

@@ -40,14 +40,14 @@
 "“Who” is for people. Use “that” for things.": |
   BOUNDARY|VERB DET? ADJ* ~book|~car|~thing|~movie|~film|~house|~phone|~place|~job|~city|~computer|~problem|~subject|~game|~machine|~building [who] -> that
 "After a noun or “everything”, the linking word is “that”.": |
-  everything|something|anything|nothing|all [what] @subject_pronoun|you|is|was|happened -> that
+  !above|after|of|at everything|something|anything|nothing|all [what] @subject_pronoun|you|is|was|happened -> that
   BOUNDARY|is|was|like the ADJ* NOUN&!@person|question|problem|time|way|reason [what] @subject_pronoun|you -> that
 "Use “whose” to show who something belongs to.": |
   @person [who is&CLITIC] @relative|name|car|house|parents|job @auxiliary|VBZ|VBD -> whose
   @person [who|that his|her|their] NOUN @auxiliary|VBZ => whose
 "The sentence already has a subject, so leave out “{original}”.": |
   BOUNDARY @possessive|the|this ADJ* @person&NN [he|she] VERB|MODAL|ADV&!VBG WORD&!VERB|MODAL** BREAK|CONJ|to|SUB ->
-  BOUNDARY @possessive ADJ* @person&NN [he|she] VERB|MODAL|ADV ->
+  BOUNDARY|SUB|but|so|, @possessive ADJ* @person&NN [he|she] VERB|MODAL|ADV ->
   BOUNDARY|SUB @possessive|some|many|most|these? ADJ* @person&NNS [they] VERB|MODAL|ADV ->
   BOUNDARY @possessive|this ADJ* NOUN&NN&!@time_unit|@calendar_period|@day_part|way|opinion [it] is|was|has ->
 "The noun before this clause is already its object, so leave out “{original}”.": |

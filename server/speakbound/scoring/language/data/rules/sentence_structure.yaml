@@ -10,7 +10,7 @@
 "Before a noun, use “{replacement}”.": |
   [because] the|@possessive? ADJ* NOUN&MOSTLY_NOUN . -> because of
   BOUNDARY [although] the|@possessive ADJ* NOUN , @subject_pronoun -> despite
-"This sentence needs the verb “be”: “{phrase}”.": |
+"This sentence needs the verb “be”: “{replacement}”.": |
   [i&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of -> $1 am
   [he|she|it&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of => $1 is
   [we|they|you&START] not|@degree_adverb|so|always* @predicate_adjective&!VB|VBD !VERB|NOUN|of -> $1 are
@@ -36,7 +36,7 @@
   BOUNDARY WH [you] VBG&VERB WORD&!VERB|MODAL** ? -> are you
   [i&START] very|so|not? afraid|proud|sure of -> $1 am
   BOUNDARY [there] a|an|no WORD&!VERB|MODAL|NNS** . -> $1 is
-"This clause needs a subject: “{phrase}”.": |
+"This clause needs a subject: “{replacement}”.": |
   BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear BREAK|PREP|SUB|WH|VERB|ADV&!?|- -> it $1
   because|if [is|was] a|an|the|my|not -> it $1
   BOUNDARY i think [is] not|@degree_adverb* ADJ|a|an -> it is
@@ -46,7 +46,7 @@
   because [is] ADV|ADJ -> it is
   BOUNDARY in DET? NOUN|NAME ,? [is] very|too|always hot|cold|difficult|easy|common|important -> it is
   BOUNDARY for me|us ,? [is] ADV|ADJ -> it is
-"To say that something exists, use “{phrase}”.": |
+"To say that something exists, use “there is” or “there are”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are
   there&START [have|has] a|an|no|much -> is
@@ -73,21 +73,12 @@
   can [be? able to] ->
   [and] etc ->
   BOUNDARY the reason why WORD&!SUB|CONJ|it|this** is|was [because] !of -> that
-"This word is written twice.": |
-  the [the] ->
-  a [a] ->
-  of [of] ->
-  and [and] ->
-  about [about] ->
-  your [your] ->
-  my [my] NOUN ->
-  with [with] ->
 "Link the second verb with “who”.": |
   there ~be DET|ADJ|NUM* [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who
   there ~be a lot of [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who
   there ~be many|some [people|students] like to|VBG|@sport -> $1 who
   BOUNDARY i|we have a ADJ? [@person&NN] VBZ&MOSTLY_VERB|lives|works|studies -> $1 who
-"These linking words come in a pair: “{phrase}”.": |
+"These linking words come in a pair, so use “{replacement}”.": |
   neither NP [or] -> nor
   VERB both NOUN [or] NOUN BREAK -> and
   BOUNDARY [even] @subject_pronoun|it FINITE WORD&!VERB|SUB|WH* , @subject_pronoun -> even though

@@ -11,7 +11,7 @@
   BOUNDARY if i [am] you -> were
   BOUNDARY if i [am] WORD&!VERB** ,? i would VB&!like|love|prefer|be -> were
   BOUNDARY if i|we [have] WORD&!VERB** ,? i|we would VB&!like|love|prefer -> had
-"An unreal condition has “would” in its result: “{replacement}”.": |
+"An unreal condition has “would” in its result.": |
   BOUNDARY if NP had ADV? VBN&VERB WORD** ,? NP [will] not? have -> would
   BOUNDARY if @subject_pronoun had ADV? VBN&VERB WORD** ,? @subject_pronoun [will VB&!have] -> would have $2:VBN
   BOUNDARY if i|we|he|she had|were|was|won|knew|could WORD&!VBN** ,? @subject_pronoun [will] !not -> would
@@ -49,14 +49,9 @@
   i|we|they [do not VB&finish|decide|receive|eat|see|start|find|arrive|visit] NP? yet -> have $2 $3:VBN
   i|we|they [am|are] never|already? been -> have
   i|we|they [did not finish|decide|receive|eat|see|start|find|arrive|visit] NP? yet -> have $2 $3:VBN
-  [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
-  [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN
-  BOUNDARY how long [are you] living|working|studying|waiting|learning|married -> have you been
-  BOUNDARY how long [do you know] -> have you known
   BOUNDARY i have [ever] VBN ->
-  BOUNDARY since YEAR|childhood|then ,? @subject_pronoun [live|work|study|lives|works|studies|am|is|are] -> have $1:VBN
 "A question about a finished time takes the past simple: “{phrase}”.": |
-  BOUNDARY when [have|has PRON VBN&!been] WORD&!ever** ? -> did $2 $3:VB
+  BOUNDARY when [have|has PRON arrived|come|graduated|finished|bought|started|left|moved] WORD&!ever** ? -> did $2 $3:VB
   BOUNDARY WH? [do|does] PRON VB&!@reporting WORD&!VERB|PREP* yesterday|ago -> did
   BOUNDARY WH? [do|does] PRON VB&!@reporting WORD&!VERB* last @calendar_period ? -> did
   BOUNDARY WH? [have|has PRON VBN&!been] WORD&!VERB|since* yesterday ? -> did $2 $3:VB
@@ -68,3 +63,9 @@
   BOUNDARY while @subject_pronoun was|were VBG WORD&!VERB* , NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   by the time NP VBD WORD* ,? NP [has|have] already? VBN -> had
   BOUNDARY while NP [am|is|are] VBG WORD&!VERB* , NP VBD&FINITE&!VB -> was
+"Use the present perfect for something that started in the past and is still true.": |
+  [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
+  [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN
+  BOUNDARY how long [are you] living|working|studying|waiting|learning|married -> have you been
+  BOUNDARY how long [do you know] -> have you known
+  BOUNDARY since YEAR|childhood|then ,? @subject_pronoun [live|work|study|lives|works|studies|am|is|are] -> have $1:VBN

@@ -2,7 +2,7 @@
   MODAL&!'d not? [VBN&VERB&!VB] by DET|NOUN|NAME -> be $1
   BOUNDARY DET? ADJ? NOUN|NAME|it [located|situated] in|on|near|at WORD&!VERB|MODAL** . -> is $1
   BOUNDARY the|this ADJ? NN&NOUN&!@person|company|government|team|city [built|written|founded|invented|established|published|discovered] in|by WORD&!VERB|MODAL** . -> was $1
-"After a modal verb, use the base form: “{phrase}”.": |
+"After “can”, “will”, “should” and similar verbs, use the base form: “{phrase}”.": |
   MODAL&!will|might|can|'d not? ADV? [to] VB =>
   SUBJECT MODAL&!can|could not? ADV? [to] VB ->
   BOUNDARY|CONJ|SUB NP can|could not? [to] VB ->
@@ -37,7 +37,6 @@
   have|has [live|work|study|stay|wait] WORD&!VERB* for|since NUM|many|a -> $1:VBN
   could|would|should|must|might not? have [VB&MOSTLY_VERB&!VBN|like|NN] -> $1:VBN
   BOUNDARY|WH|long have|has @subject_pronoun|you ADV? [VB|VBD&VERB&!VBN] -> $1:VBN
-  i [am finish] DET|BREAK|VBG -> have finished
 "This verb needs no “be”: “{phrase}”.": |
   [@finite_be&FINITE ADV&!not? agree|disagree|depend|depends|belong|belongs|exist|consist|consists|agrees] -> $2 $3:$1
   [@finite_be&FINITE not ADV? agree|disagree|depend|belong|exist|know|understand|want|need|have|think|believe|remember|care|matter] -> do:$1 $2 $3 $4
@@ -69,14 +68,10 @@
   ~be ADV* [make] of|in|from|by -> made
   is|are|was|were|be [call|name] NAME|the|a|"|“ => $1:VBN
   be|been ADV? [use|finish|do|see|take|give|make|find|pay|treat|control|cancel|answer|test|check|ban|need|blame|trust] BREAK|PREP|ADV|CONJ&!of -> $1:VBN
-  ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
-  BOUNDARY|CONJ|SUB|, @subject_pronoun|people [use] to VB&VERB => used
-  ~be|~get ADV? [use] to|for -> used
   SUBJECT&NOUN|@language&!@person|goal|dream|plan|aim|way|thing|solution|reason|idea|job|hobby|purpose @finite_be ADV? [VB&MOSTLY_VERB&!VBN|JJ|JJR|like|@auxiliary|@intransitive|@motion|work|love|help|hope|change|play|wait|look|live|stay|rain|increase|grow] in|at|on|from|every|all|last|yesterday|to|for|with -> $1:VBN
   ~feel|~get ADV* [VB&!NN|JJ|JJR|RB|VBN|like|please|@auxiliary|@intransitive|@rejects_be|@basic_action] BREAK|PREP|CONJ ==> $1:VBN
   ~be ADV* [influence|affect|award|cause|design|force|support|damage|limit|interview|delay|schedule|reward|impact] by|to|for ==> $1:VBN
   ~have|~get @possessive hair|car|phone|computer|photo|eyes|teeth [repair|fix|take|check|wash|test] BREAK|yesterday|last -> $1:VBN
-  ~shop|~store|~bank|library|~office|~museum|~restaurant @finite_be [close] now|today|on|at -> closed
 "The -ing form needs “be” before it: “{phrase}”.": |
   [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
   [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is
@@ -113,3 +108,11 @@
 "A modal verb never takes -s.": |
   he|she|it [cans] VB -> can
   he|she|it [musts] VB -> must
+"Use the -ed form for a state: “{phrase}”.": |
+  ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
+  ~be|~get ADV? [use] to|for -> used
+  ~shop|~store|~bank|library|~office|~museum|~restaurant @finite_be [close] now|today|on|at -> closed
+"A past habit takes “used to”.": |
+  BOUNDARY|CONJ|SUB|, @subject_pronoun|people [use] to VB&VERB => used
+"Use the present perfect for a finished action: “{replacement}”.": |
+  i [am finish] DET|BREAK|VBG -> have finished

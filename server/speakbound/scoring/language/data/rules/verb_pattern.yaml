@@ -94,7 +94,7 @@
   SUBJECT ~plan|~hope|~decide|~promise|~refuse|~agree|~intend [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ] !VERB|MODAL|NOUN => to $1
   SUBJECT ~love|~like|~hate [cook|swim|sing|read|write|draw|run|drive|wake|get|wait] BREAK|up|PREP|CONJ -> to $1
   things|homework|work|something|nothing|anything [do|eat|say|drink] BREAK|today -> to $1
-"To give a purpose, use “to” and the base verb: “{replacement}”.": |
+"To give a purpose, use “to” and the base verb.": |
   [for to] VB&VERB => to
   [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
   !~thank|you|thanks|sorry|responsible [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to

@@ -44,21 +44,41 @@
   [economical] growth|crisis|development|problems|situation|system|policy|problem -> economic
   a|the good|great|bad|excellent [cooker] BREAK|CONJ => cook
   ~be [boring] with|of -> bored
+  [during] @subject_pronoun FINITE -> while
+  [while] the|my|our ADJ? ~holiday|~vacation|summer|winter|~lesson|~meeting|~trip|~exam|night BREAK&!,|- -> during
+  VBD WORD** NUM|few @time_unit&NNS [back] BREAK -> ago
+  VBD&FINITE&!had WORD&!had|VERB** [before NUM&!YEAR @time_unit&NNS] BREAK -> $2 $3 ago
+  ~finish|~submit|~complete|~return|~send NP [until] @weekday|tomorrow|next => by
+  BOUNDARY [after] , @subject_pronoun -> afterwards
+  [almost] people|students|NNS&NOUN&!@large_number|@unit -> most
+  [almost] of -> most
+  ~be [too|very] @predicate_adjective&!important|sure|glad|happy|sorry|proud|aware|afraid|possible|lucky|sad|confident|good|bad|interesting|nice|excited|necessary|angry|nervous|helpful|useful|convenient|careful that @subject_pronoun -> so
+  ~be [too much] @predicate_adjective !NOUN|ADJ -> too
+  ~be [very much] @predicate_adjective&!aware|afraid|interested|different|able|available !NOUN|ADJ -> very
+  [no] only WORD** but -> not
+  [as] me|him|her|them|us BREAK => like
+  ~work [like] a|an NOUN? teacher|engineer|doctor|nurse|waiter|manager|driver|accountant|developer|assistant|designer|programmer|waitress -> as
+  [other] @countable|@person&NN&HEAD BREAK|PREP => another
+  [another] NNS&HEAD&!@either_number|@plural_modifier|@unit -> other
+  [every] of the|them|us|my|these -> each
+  [specially] in|when|for|if|the|because|at|with|on => especially
+  ~be [so] @predicate_adjective&!happy|glad|sorry|proud|excited|lucky|nice|good|kind|easy|difficult|important|sad|afraid|ready|interested|interesting|convenient|helpful|useful|expensive|nervous|dangerous to VB => too
+  ~be [elder] than -> older
+  [~talk] @language BREAK|very|well|with|at|fluently -> speak:$1
+  [~steal] a|the bank&HEAD -> rob:$1
+  not VERB NP? [too] . -> either
+  [was dead] in YEAR -> died
+"Use “for” with a length of time: “{phrase}”.": |
   [since] NUM&!YEAR @time_unit&NNS !ago|old|before|after|of|VERB -> for
   [since] a long time !ago -> for
   [since] a? many|several|few @time_unit !ago|VERB -> for
   [since] a|an|one @time_unit BREAK -> for
   [during] NUM&!YEAR @time_unit&NNS !of|in -> for
   [during] a long time -> for
-  [during] @subject_pronoun FINITE -> while
-  [while] the|my|our ADJ? ~holiday|~vacation|summer|winter|~lesson|~meeting|~trip|~exam|night BREAK&!,|- -> during
-  VBD WORD** NUM|few @time_unit&NNS [back] BREAK -> ago
-  VBD&FINITE&!had WORD&!had|VERB** [before NUM&!YEAR @time_unit&NNS] BREAK -> $2 $3 ago
-  ~finish|~submit|~complete|~return|~send NP [until] @weekday|tomorrow|next => by
+"The usual expression is “{phrase}”.": |
   [today] @day_part -> this
   [today night] -> tonight
   [yesterday] night -> last
-  BOUNDARY [after] , @subject_pronoun -> afterwards
   BOUNDARY [at last] , i would|want|will -> finally
   BOUNDARY [in the other hand] -> on the other hand
   BOUNDARY [on|in the other side] , -> on the other hand
@@ -67,31 +87,13 @@
   [according to] my opinion|view -> in
   [in] my point of view -> from
   [from|on|for|to] my opinion ,|@subject_pronoun|it|the|this -> in
-  [almost] people|students|NNS&NOUN&!@large_number|@unit -> most
-  [almost] of -> most
   [how] ~do|MODAL NP ~look like -> what
   [how] do you call -> what
   BOUNDARY [how] do you think about|of -> what
   [so] a|an ADJ NOUN BREAK|that => such
   ~be|~have [so] ADJ @countable&NN&HEAD -> such a
   ~be [such] @predicate_adjective that|BREAK -> so
-  ~be [too|very] @predicate_adjective&!important|sure|glad|happy|sorry|proud|aware|afraid|possible|lucky|sad|confident|good|bad|interesting|nice|excited|necessary|angry|nervous|helpful|useful|convenient|careful that @subject_pronoun -> so
-  ~be [too much] @predicate_adjective !NOUN|ADJ -> too
-  ~be [very much] @predicate_adjective&!aware|afraid|interested|different|able|available !NOUN|ADJ -> very
-  [no] only WORD** but -> not
-  [as] me|him|her|them|us BREAK => like
   [such like] -> such as
-  ~work [like] a|an NOUN? teacher|engineer|doctor|nurse|waiter|manager|driver|accountant|developer|assistant|designer|programmer|waitress -> as
-  [other] @countable|@person&NN&HEAD BREAK|PREP => another
-  [another] NNS&HEAD&!@either_number|@plural_modifier|@unit -> other
-  [every] of the|them|us|my|these -> each
   my|his|her [cousin brother|sister] -> cousin
-  [specially] in|when|for|if|the|because|at|with|on => especially
-  ~be [so] @predicate_adjective&!happy|glad|sorry|proud|excited|lucky|nice|good|kind|easy|difficult|important|sad|afraid|ready|interested|interesting|convenient|helpful|useful|expensive|nervous|dangerous to VB => too
-  ~be [elder] than -> older
-  [~talk] @language BREAK|very|well|with|at|fluently -> speak:$1
-  [~steal] a|the bank&HEAD -> rob:$1
-  not VERB NP? [too] . -> either
-  [was dead] in YEAR -> died
   BOUNDARY [how many years do you have] ? -> how old are you
   i think [so that] @subject_pronoun|it|the -> that

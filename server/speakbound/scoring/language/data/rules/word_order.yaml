@@ -26,12 +26,12 @@
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [do NP VB] -> $2 $3
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [does DET? ADJ? NOUN|PRON|NAME VB] -> $2 $3 $4 $5:VBZ
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [did DET? ADJ? NOUN|PRON|NAME VB] -> $2 $3 $4 $5:VBD
-"In a question, the helping verb comes before the subject: “{phrase}”.": |
+"In a question, the helping verb comes before the subject: “{replacement}”.": |
   BOUNDARY WH time|old|much|long|often|many? NNS? [@subject_pronoun|you|it @finite_be|MODAL not&CLITIC?] WORD&!FINITE|@finite_be** ? -> $2:word $3 $1
   BOUNDARY WH long|many? NNS? [@subject_pronoun|you have|has] VBN WORD&!FINITE|@finite_be** ? -> $2:word $1
   BOUNDARY where|what|who|how [@possessive|the NOUN @finite_be] ? -> $3 $1 $2
-"A question needs “do”, “does” or “did”: “{phrase}”.": |
   BOUNDARY WH [@subject_pronoun|you ~do not&CLITIC] WORD&!FINITE** ? -> $2 $3 $1
+"A question needs “do”, “does” or “did”: “{phrase}”.": |
   BOUNDARY WH time|much|long|often|many? NOUN? [@subject_pronoun|you|it ADV? VERB&FINITE&!~be] WORD&!FINITE|@finite_be|VBN|not** ? -> do:$3 $1 $2 $3:VB
   BOUNDARY what [means NP] ? -> does $2 mean
 "“Enough” goes after an adjective and before a noun: “{replacement}”.": |

@@ -33,7 +33,9 @@ month: january february march april may june july august september october novem
 season: spring summer autumn winter
 day_part: morning afternoon evening
 large_number: hundreds thousands millions billions dozens
-always_plural: people police cattle clothes scissors trousers jeans pants goods
+always_plural: >-
+  people police cattle clothes scissors trousers jeans pants goods savings earnings surroundings
+  belongings outskirts
 singular_in_s: news mathematics physics economics linguistics maths gymnastics diabetes
 either_number: >-
   data media series species means sheep fish deer aircraft offspring statistics politics ethics
@@ -78,3 +80,5 @@ currency: won lakh lakhs crore crores usd gbp rmb yuan riyals dirhams
 ends_adverbial: >-
   country hometown opinion example instance conclusion addition hand fact result day days year week
   month night morning weekend summer past
+repeatable: had that very really so no yes bye many much long far ha do is her in on you it blah
+nonfinal: a an the my our and because i'm it's

@@ -1,0 +1,150 @@
+import random
+from pathlib import Path
+
+import pytest
+
+from speakbound.scoring.language.essay.evaluation import evaluate_essay
+from speakbound.scoring.language.essay.exams import SCALE_BY_EXAM
+from speakbound.scoring.language.results import (
+    EssayCheckKind,
+    EssayExam,
+    EssayStatus,
+    EssayTask,
+    EssayTaskType,
+)
+
+ESSAY_DIRECTORY = Path(__file__).parent / "essays"
+STRONG_ESSAY = (ESSAY_DIRECTORY / "strong.txt").read_text(encoding="utf-8")
+WEAK_ESSAY = (ESSAY_DIRECTORY / "weak.txt").read_text(encoding="utf-8")
+PARAGRAPHS = STRONG_ESSAY.strip().split("\n\n")
+PROMPT = (
+    "Some people believe that public transport in cities should be free of charge in order to "
+    "reduce traffic. To what extent do you agree or disagree?"
+)
+TASK = EssayTask(prompt=PROMPT)
+
+
+def list_failed_checks(evaluation):
+    return [check.kind for check in evaluation.checks if not check.is_passed]
+
+
+def test_strong_essay_gets_a_high_band():
+    assert evaluate_essay(STRONG_ESSAY, TASK).band_or_score >= 7.5
+
+
+def test_strong_essay_passes_every_check():
+    assert list_failed_checks(evaluate_essay(STRONG_ESSAY, TASK)) == []
+
+
+def test_strong_essay_is_unchanged():
+    assert evaluate_essay(STRONG_ESSAY, TASK).revision.rephrase == STRONG_ESSAY
+
+
+def test_weak_essay_gets_a_low_band():
+    assert 3.5 <= evaluate_essay(WEAK_ESSAY, TASK).band_or_score <= 5
+
+
+def test_advice_quotes_the_essay():
+    advice = evaluate_essay(WEAK_ESSAY, TASK).advice
+
+    assert [item.quote in WEAK_ESSAY for item in advice] == [True, True, True]
+
+
+@pytest.mark.parametrize(
+    ("exam", "maximum_score"), [(EssayExam.IELTS, 9), (EssayExam.TOEFL, 5), (EssayExam.GRE, 6)]
+)
+def test_range_contains_the_score_within_the_scale(exam, maximum_score):
+    evaluation = evaluate_essay(STRONG_ESSAY, EssayTask(exam))
+
+    assert evaluation.maximum_score == maximum_score
+    assert (
+        evaluation.score_range.low
+        < evaluation.band_or_score
+        <= evaluation.score_range.high
+        <= maximum_score
+    )
+
+
+@pytest.mark.parametrize(("score", "expected"), [(6.24, 6.0), (6.25, 6.5), (6.75, 7.0), (9.6, 9.0)])
+def test_score_rounds_to_the_nearest_half(score, expected):
+    assert SCALE_BY_EXAM[EssayExam.IELTS].round_score(score) == expected
+
+
+def test_ielts_chart_description_has_the_task_achievement_criterion():
+    evaluation = evaluate_essay(STRONG_ESSAY, EssayTask(task_type=EssayTaskType.CHART_DESCRIPTION))
+
+    assert evaluation.criteria[0].name == "Task Achievement"
+
+
+def test_fluent_essay_on_another_topic_is_off_topic_with_a_low_band():
+    task = EssayTask(prompt="Should every child learn to play a musical instrument?")
+
+    evaluation = evaluate_essay(STRONG_ESSAY, task)
+
+    assert (evaluation.status, evaluation.band_or_score) == (EssayStatus.OFF_TOPIC, 3)
+
+
+def test_shuffled_words_get_a_low_band():
+    words = STRONG_ESSAY.split(" ")
+    random.Random(0).shuffle(words)
+
+    assert evaluate_essay(" ".join(words), TASK).band_or_score <= 3
+
+
+def test_reversed_paragraphs_lower_the_band():
+    evaluation = evaluate_essay("\n\n".join(reversed(PARAGRAPHS)), TASK)
+
+    assert evaluation.band_or_score <= evaluate_essay(STRONG_ESSAY, TASK).band_or_score - 1
+
+
+def test_repeated_paragraph_gets_a_low_band():
+    assert evaluate_essay("\n\n".join([PARAGRAPHS[1]] * 5), TASK).band_or_score <= 3
+
+
+def test_duplicating_an_essay_does_not_raise_its_language_score():
+    duplicated = evaluate_essay(WEAK_ESSAY * 2, TASK)
+
+    assert duplicated.language_score <= evaluate_essay(WEAK_ESSAY, TASK).language_score
+
+
+def test_copied_prompt_does_not_count_toward_the_length():
+    text = "\n\n".join([PROMPT, *PARAGRAPHS[:3]])
+    task = EssayTask(prompt=PROMPT, minimum_words=len(text.split()))
+
+    assert list_failed_checks(evaluate_essay(text, task)) == [
+        EssayCheckKind.LENGTH,
+        EssayCheckKind.COPIED_PROMPT,
+    ]
+
+
+def test_single_paragraph_fails_the_paragraphing_check():
+    evaluation = evaluate_essay(" ".join(PARAGRAPHS), TASK)
+
+    assert list_failed_checks(evaluation) == [EssayCheckKind.PARAGRAPHING]
+
+
+def test_length_is_judged_against_the_minimum_of_the_task():
+    text = "\n\n".join(PARAGRAPHS[:3])
+
+    short_task_band = evaluate_essay(text, EssayTask(minimum_words=150)).band_or_score
+
+    assert evaluate_essay(text, EssayTask(minimum_words=400)).band_or_score < short_task_band
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_status"),
+    [
+        ("", EssayStatus.TOO_SHORT),
+        ("I agree with this.", EssayStatus.TOO_SHORT),
+        (PROMPT, EssayStatus.TOO_SHORT),
+        (
+            "Creo que los autobuses deberían ser gratuitos porque muchas familias necesitan ahorrar.",
+            EssayStatus.NOT_ENGLISH,
+        ),
+    ],
+    ids=["empty", "short", "copied", "spanish"],
+)
+def test_unscorable_text_gets_no_score(text, expected_status):
+    evaluation = evaluate_essay(text, TASK)
+
+    assert (evaluation.status, evaluation.band_or_score) == (expected_status, None)
