@@ -1,3 +1,4 @@
+import {createFigure} from '../../test/factories/questions';
 import {expect, test} from '../harness/fixtures';
 import {SHORT_MOCK_TITLE, takeShortMock} from '../steps/shortMocks';
 import {
@@ -153,6 +154,39 @@ test('calculator', async ({page, signInLearner, captureScreen}) => {
     await getButton(page, key).click();
   }
   await captureScreen('runner-calculator');
+});
+
+test('figures that the short mocks do not use', async ({page, signInLearner, captureScreen}) => {
+  const series = [
+    {name: '2015', values: [4200, 2800, 1000, 2000]},
+    {name: '2025', values: [1800, 3300, 3000, 1900]},
+  ];
+  const figureTypes = ['bar', 'line', 'pie', 'table'];
+  await page.route('**/items/*', async route => {
+    const response = await route.fetch();
+    const item = await response.json();
+    const [part] = item.sections[0].parts;
+    part.questions = figureTypes.map((type, index) => ({
+      ...part.questions[0],
+      id: type,
+      firstNumber: index + 1,
+      prompt: 'Describe the main features.',
+      figure: createFigure({
+        type,
+        unit: 'students',
+        categories: ['Car', 'Bus', 'Bicycle', 'On foot'],
+        series,
+      }),
+    }));
+    await route.fulfill({response, json: item});
+  });
+  await signInLearner({goal: 'gre', plan: 'FULL_1Y'});
+  await startTest(page, SHORT_MOCK_TITLE, 'practice');
+
+  for (const type of figureTypes) {
+    await captureScreen(`figure-${type}`);
+    await getButton(page, /^(Next|Finish)$/).click();
+  }
 });
 
 test.describe('without the microphone permission', () => {

@@ -24,6 +24,7 @@ export interface RunnerSession {
   /** Whether the previous section ended because its timer expired. */
   hasTimedOut: boolean;
   flaggedQuestionIds: string[];
+  /** The learner's notes on the current section. */
   notes: string;
   highlightedSentenceIdsByPart: Record<string, string[]>;
   /** How much of each recording a mock has played, by track id. */
@@ -81,6 +82,7 @@ export function leaveSection(session: RunnerSession, endedAt: number): RunnerSes
     phase: 'instructions',
     deadline: getInstructionsDeadline(session.mode, endedAt),
     questionDeadline: null,
+    notes: '',
   };
 }
 

@@ -17,12 +17,13 @@ export function formatSectionSize(section: Schemas['SectionView']): string {
     : i18n.t('questionCount', {count});
 }
 
-/** "Question 3 of 6" or "Questions 3–5 of 6". */
+/** "Question 3 of 6" or "Questions 3–5 of 6"; for a narrow header, "3–5 of 6". */
 export function formatQuestionPosition(
   question: Schemas['QuestionView'],
   section: Schemas['SectionView'],
+  {isNarrow} = {isNarrow: false},
 ): string {
-  return i18n.t('question.position', {
+  return i18n.t(isNarrow ? 'question.shortPosition' : 'question.position', {
     ns: 'tests',
     count: countQuestionNumbers(question),
     numbers: formatQuestionNumbers(question),

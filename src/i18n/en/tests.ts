@@ -104,6 +104,7 @@ export const tests = {
     submittedOnTimeout: 'Time is up. Your test was submitted.',
     instructions: {
       position: 'Section {{number}} of {{total}}',
+      inExam: 'On exam day: {{instructions}}',
       start: 'Start section',
       startsIn: 'Starts by itself in {{time}}',
       timedOut: 'Time is up for {{section}}. Your answers are saved.',
@@ -140,16 +141,12 @@ export const tests = {
       message: 'The questions appear when the recording ends.',
       takeNotes: 'Take notes',
     },
-    grid: {
-      title: 'All questions',
-      answered: '{{answeredCount}} of {{total}} answered',
-      flagged: '{{flaggedCount}} flagged',
-    },
+    grid: {title: 'All questions'},
     notes: {
       title: 'Notes',
       label: 'Your notes',
       placeholder: 'Names, numbers, ideas…',
-      hint: 'Notes stay on this phone and aren’t marked.',
+      hint: 'Notes last until this section ends and aren’t marked.',
     },
     exit: {
       title: 'Leave this test?',
@@ -227,6 +224,7 @@ export const tests = {
     numbers_other: 'Questions {{numbers}}',
     position_one: 'Question {{numbers}} of {{total}}',
     position_other: 'Questions {{numbers}} of {{total}}',
+    shortPosition: '{{numbers}} of {{total}}',
     blank: 'blank',
     numberedBlank: 'Blank {{number}}',
     options: 'Options',

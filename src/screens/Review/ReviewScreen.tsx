@@ -2,10 +2,11 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAttemptItem, useAttemptResult} from '../../api/attempts';
-import {SectionTile} from '../../components/atoms/SectionTile';
+import {Badge} from '../../components/atoms/Badge';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
+import {useWindowClass} from '../../hooks/useWindowClass';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatQuestionPosition} from '../../utils/formatSection';
 import {ReviewFooter} from './components/ReviewFooter';
@@ -15,6 +16,7 @@ import {getReviewPages} from './reviewPages';
 export function ReviewScreen({navigation, route}: RootScreenProps<'Review'>): ReactElement {
   const {attemptId, sectionIndex} = route.params;
   const {t} = useTranslation(['tests', 'common']);
+  const windowClass = useWindowClass();
   const resultQuery = useAttemptResult(attemptId);
   const itemQuery = useAttemptItem(attemptId);
   const [result, item] = [resultQuery.data, itemQuery.data];
@@ -46,8 +48,10 @@ export function ReviewScreen({navigation, route}: RootScreenProps<'Review'>): Re
   }
   return (
     <StackScreen
-      title={formatQuestionPosition(page.question, page.section)}
-      actions={<SectionTile section={page.section.section} />}
+      title={formatQuestionPosition(page.question, page.section, windowClass)}
+      actions={
+        <Badge tone={page.section.section} label={t(`common:section.${page.section.section}`)} />
+      }
       progress={(index + 1) / pages.length}
       body="bare"
       footer={

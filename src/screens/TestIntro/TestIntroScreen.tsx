@@ -73,7 +73,7 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
       {(hasAudio || hasSpeaking) && (
         <>
           <SectionHeading title={t('intro.beforeYouStart')} />
-          <Card gap="sm">
+          <Card gap="md">
             {hasAudio && <SoundCheck />}
             {hasSpeaking && <MicrophoneCheck />}
           </Card>

@@ -55,6 +55,7 @@ export const PassageView = memo(function PassageView({
             <Text
               key={index}
               role="link"
+              weight="semibold"
               onPress={() => setSelection({entry, sentence: sentence.trim()})}
               style={styles.gloss}
             >

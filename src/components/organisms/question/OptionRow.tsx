@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {createStyles} from '../../../theme/createStyles';
-import {Column} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {getOptionStatus, useStatusStyles} from './answerStatus';
 import {AnswerStatusIcon} from './AnswerStatusIcon';
@@ -14,8 +13,8 @@ const MARKER_SIZE = 28;
 
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
-  /** The letter or number before the text. */
-  marker: string;
+  /** The letter or number before the text. Without one, the option is a tile for a wrapping row. */
+  marker?: string;
   text: string;
   isSelected: boolean;
   /** Undefined outside a review. */
@@ -44,20 +43,31 @@ export function OptionRow({
       aria-checked={isSelected}
       disabled={isCorrect !== undefined}
       onPress={onPress}
-      style={({pressed}) => [styles.row, statusStyles[status], pressed && styles.pressed]}
+      style={({pressed}) => [
+        styles.row,
+        marker === undefined && styles.tile,
+        statusStyles[status],
+        pressed && styles.pressed,
+      ]}
     >
-      <View style={[styles.marker, styles[role], isSelected && styles.selectedMarker]}>
-        <Text
-          variant="labelSmall"
-          color={isSelected ? 'onInverse' : 'text'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {marker}
-        </Text>
+      {marker !== undefined && (
+        <View style={[styles.marker, styles[role], isSelected && styles.selectedMarker]}>
+          <Text
+            variant="labelSmall"
+            color={isSelected ? 'onInverse' : 'text'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {marker}
+          </Text>
+        </View>
+      )}
+      <View style={styles.text}>
+        <RichText
+          text={text}
+          isCentered={marker === undefined}
+          weight={marker === undefined ? 'semibold' : undefined}
+        />
       </View>
-      <Column flex={1}>
-        <RichText text={text} />
-      </Column>
       <AnswerStatusIcon status={status} />
     </Pressable>
   );
@@ -73,6 +83,14 @@ const useStyles = createStyles(({colors, opacities, radii, sizes, spacing}) => (
     borderWidth: sizes.border,
     borderRadius: radii.card,
   },
+  tile: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  text: {flexGrow: 1, flexShrink: 1},
   pressed: {opacity: opacities.pressed},
   marker: {
     alignItems: 'center',

@@ -14,6 +14,8 @@ import {AnswerStatusIcon} from './AnswerStatusIcon';
 import type {Question} from './questionProps';
 import type {Completion} from './responses';
 
+const COMPLETIONS: Completion[] = ['answered', 'partial', 'unanswered'];
+
 export interface GridCell {
   question: Question;
   status: Completion | 'correct' | 'wrong';
@@ -29,6 +31,23 @@ export function QuestionGrid({cells}: {cells: GridCell[]}): ReactElement {
     <Row wrap gap="md" style={styles.grid}>
       {cells.map(cell => (
         <Cell key={cell.question.id} {...cell} />
+      ))}
+    </Row>
+  );
+}
+
+export function CompletionLegend(): ReactElement {
+  const {t} = useTranslation('tests');
+  const styles = useStyles();
+  return (
+    <Row aria-hidden wrap gap="md">
+      {COMPLETIONS.map(completion => (
+        <Row key={completion} gap="xs">
+          <View style={[styles.swatch, styles[completion]]} />
+          <Text variant="caption" color="textSecondary">
+            {t(`status.${completion}`)}
+          </Text>
+        </Row>
       ))}
     </Row>
   );
@@ -61,9 +80,13 @@ function Cell({question, status, isCurrent, isFlagged = false, onPress}: GridCel
       <Text variant="labelSmall" color={status === 'answered' ? 'onInverse' : 'text'}>
         {numbers}
       </Text>
-      {isScored && <AnswerStatusIcon status={status} size={sizes.iconSmall} />}
+      {isScored && (
+        <View style={styles.corner}>
+          <AnswerStatusIcon status={status} />
+        </View>
+      )}
       {isFlagged && (
-        <View style={styles.flag}>
+        <View style={[styles.corner, styles.flag]}>
           <Icon icon={Flag} tone="warning" size={12} isFilled />
         </View>
       )}
@@ -89,12 +112,18 @@ const useStyles = createStyles(({colors, opacities, radii, spacing, tones}) => (
   answered: {borderColor: colors.inverse, backgroundColor: colors.inverse},
   current: {boxShadow: `0 0 0 3px ${colors.accent}`},
   pressed: {opacity: opacities.pressed},
-  flag: {
+  corner: {
     position: 'absolute',
     top: -spacing.sm,
     right: -spacing.sm,
-    padding: spacing.xs,
     borderRadius: radii.capsule,
-    backgroundColor: tones.warning.background,
+    backgroundColor: colors.surface,
+  },
+  flag: {padding: spacing.xs, backgroundColor: tones.warning.background},
+  swatch: {
+    width: spacing.md,
+    height: spacing.md,
+    borderWidth: sizes.border,
+    borderRadius: spacing.xs,
   },
 }));

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {Column} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {getInstruction} from './instructions';
@@ -13,7 +14,8 @@ const MAX_HEADING_LENGTH = 90;
 export function QuestionPrompt({question}: {question: Question}): ReactElement {
   const {t} = useTranslation('tests');
   const instruction = getInstruction(question, t);
-  const variant = question.prompt.length > MAX_HEADING_LENGTH ? 'label' : 'heading';
+  const {isNarrow} = useWindowClass();
+  const variant = isNarrow || question.prompt.length > MAX_HEADING_LENGTH ? 'label' : 'heading';
   return (
     <Column gap="xs">
       {question.prompt.split(/\n+/).map((line, index) => (

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {formatLetter} from '../../../utils/formatLetter';
-import {Column} from '../../atoms/Layout';
+import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {getBlankStatus} from './answerStatus';
 import {BlankSlot} from './BlankSlot';
@@ -35,21 +34,23 @@ export function TextCompletionQuestion({
       {question.blanks.map(({options}, blankIndex) => {
         const label = t('question.numberedBlank', {number: formatNumeral(blankIndex)});
         return (
-          <Column key={blankIndex} role="radiogroup" aria-label={label} gap="sm">
+          <Column key={blankIndex} role="radiogroup" aria-label={label} gap="xs">
             <Text variant="labelSmall" color="textSecondary">
               {label}
             </Text>
-            {options.map((option, index) => (
-              <OptionRow
-                key={index}
-                role="radio"
-                marker={formatLetter(blankIndex * options.length + index)}
-                text={option}
-                isSelected={choices[blankIndex] === index}
-                isCorrect={answerKey && answerKey[blankIndex] === index}
-                onPress={() => onChange?.({choice: replaceEntry(choices, blankIndex, index)})}
-              />
-            ))}
+            <Row wrap gap="sm" align="stretch">
+              {options.map((option, index) => (
+                <OptionRow
+                  key={index}
+                  role="radio"
+
+                  text={option}
+                  isSelected={choices[blankIndex] === index}
+                  isCorrect={answerKey && answerKey[blankIndex] === index}
+                  onPress={() => onChange?.({choice: replaceEntry(choices, blankIndex, index)})}
+                />
+              ))}
+            </Row>
           </Column>
         );
       })}

@@ -86,24 +86,26 @@ function TaskCard({
       <Text variant="label" numberOfLines={3}>
         {question.referenceText ?? question.prompt}
       </Text>
-      <Row wrap gap="sm">
-        {responseId != null && (
-          <FeedbackButton
-            attemptId={attemptId}
-            question={question}
-            responseId={responseId}
-            size="small"
-          />
-        )}
-        {review?.sampleAnswer != null && (
-          <Button
-            size="small"
-            variant="secondary"
-            label={t('results.sampleAnswer')}
-            onPress={() => setIsSampleVisible(true)}
-          />
-        )}
-      </Row>
+      {(responseId ?? review?.sampleAnswer) != null && (
+        <Row wrap gap="sm">
+          {responseId != null && (
+            <FeedbackButton
+              attemptId={attemptId}
+              question={question}
+              responseId={responseId}
+              size="small"
+            />
+          )}
+          {review?.sampleAnswer != null && (
+            <Button
+              size="small"
+              variant="secondary"
+              label={t('results.sampleAnswer')}
+              onPress={() => setIsSampleVisible(true)}
+            />
+          )}
+        </Row>
+      )}
       {result && review && (
         <BottomSheet
           isVisible={isSampleVisible}

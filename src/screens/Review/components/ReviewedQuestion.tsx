@@ -30,13 +30,13 @@ export function ReviewedQuestion({
   getEvidenceAction,
 }: ReviewedQuestionProps): ReactElement {
   const {t} = useTranslation(['tests', 'taskTypes']);
-  const {part, question, response, review, section} = page;
+  const {part, question, response, review} = page;
   const comparisons = compareAnswers(question, response, review);
   const isObjective = review.solutions.length > 0;
   return (
     <ScreenBody bottomClearance={spacing.lg}>
       <Row wrap gap="sm" justify="space-between">
-        <Badge tone={section.section} label={t(`taskTypes:${question.taskType}`)} />
+        <Badge tone="neutral" label={t(`taskTypes:${question.taskType}`)} />
         {isObjective && <MarksBadge marks={review.marks} />}
       </Row>
       <QuestionForm

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {Icon, type IconComponent} from '../../../components/atoms/Icon';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import type {Tone} from '../../../theme/colors';
 import {sizes} from '../../../theme/metrics';
 
@@ -14,13 +14,15 @@ export interface CheckAppearance {
 
 type CheckRowProps = CheckAppearance & {title: string; hint: string; children: ReactNode};
 
-/** The status of a device check beside its buttons, which wrap below it on a narrow screen. */
+/** The status of a device check beside its buttons, which move below it on a narrow screen. */
 export function CheckRow({icon, tone, title, hint, children}: CheckRowProps): ReactElement {
+  const {isNarrow} = useWindowClass();
+  const actions = <Row gap="xs">{children}</Row>;
   return (
-    <Row wrap gap="xs" justify="flex-end">
-      <Row gap="md" style={styles.status}>
-        <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
-        <Column accessible aria-live="polite" flex={1}>
+    <Row gap="md" align={isNarrow ? 'flex-start' : 'center'}>
+      <Icon icon={icon} tone={tone} size={sizes.iconLarge} />
+      <Column flex={1} gap="xs">
+        <Column accessible aria-live="polite">
           <Text variant="label">{title}</Text>
           {hint !== '' && (
             <Text variant="caption" color="textSecondary">
@@ -28,10 +30,9 @@ export function CheckRow({icon, tone, title, hint, children}: CheckRowProps): Re
             </Text>
           )}
         </Column>
-      </Row>
-      <Row gap="xs">{children}</Row>
+        {isNarrow && actions}
+      </Column>
+      {!isNarrow && actions}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({status: {flexGrow: 1, flexBasis: 150}});

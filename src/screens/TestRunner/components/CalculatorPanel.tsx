@@ -119,6 +119,7 @@ function Key({calculatorKey: key, onPress}: {calculatorKey: CalculatorKey; onPre
   const {t} = useTranslation('tests', {keyPrefix: 'runner.calculator.keys'});
   const styles = useStyles();
   const isDigit = typeof key === 'number';
+  const symbol = isDigit ? String(key) : KEY_SYMBOLS[key];
   return (
     <Pressable
       role="button"
@@ -132,11 +133,12 @@ function Key({calculatorKey: key, onPress}: {calculatorKey: CalculatorKey; onPre
       ]}
     >
       <Text
-        variant="label"
+        variant={symbol.length === 1 ? 'heading' : 'label'}
+        weight="semibold"
         color={key === 'equals' ? 'onAccent' : 'text'}
         maxFontSizeMultiplier={1.3}
       >
-        {isDigit ? String(key) : KEY_SYMBOLS[key]}
+        {symbol}
       </Text>
     </Pressable>
   );

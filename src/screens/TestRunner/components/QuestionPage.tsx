@@ -1,7 +1,8 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, type ScrollView} from 'react-native';
 
 import {Badge} from '../../../components/atoms/Badge';
 import {IconButton} from '../../../components/atoms/IconButton';
@@ -22,22 +23,42 @@ export interface PageTools {
   onCalculatorPress?: () => void;
 }
 
-type QuestionPageProps = PageTools & {attemptId: string; section: Section; page: TestPage};
+type QuestionPageProps = PageTools & {
+  attemptId: string;
+  section: Section;
+  page: TestPage;
+  isCurrent: boolean;
+};
 
 /** Connects one question to its stored answer. */
 export const QuestionPage = memo(function QuestionPage({
   attemptId,
   section,
   page: {part, question},
+  isCurrent,
   onNotesPress,
   onCalculatorPress,
 }: QuestionPageProps): ReactElement {
   const {t} = useTranslation(['tests', 'taskTypes']);
   const dispatch = useAppDispatch();
   const response = useAppSelector(state => selectAnswer(state, attemptId, question.id));
+  const scrollRef = useRef<ScrollView>(null);
+  const isCurrentEssay = isCurrent && question.type === 'essay';
+
+  // iOS scrolls a focused single-line field above the keyboard, but not a multiline one.
+  useEffect(() => {
+    if (!isCurrentEssay) {
+      return undefined;
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, [isCurrentEssay]);
+
   return (
-    <ScreenBody bottomClearance={spacing.lg}>
-      <Column gap="xs">
+    <ScreenBody scrollRef={scrollRef} bottomClearance={spacing.lg}>
+      <Column gap="sm">
         <Row gap="sm">
           <Column flex={1}>
             <Badge label={t(`taskTypes:${question.taskType}`)} tone={section} />

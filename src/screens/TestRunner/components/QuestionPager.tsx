@@ -30,6 +30,7 @@ export function QuestionPager({
               attemptId={runner.attemptId}
               section={runner.section.section}
               page={other}
+              isCurrent={other === page}
               {...tools}
             />
           )}

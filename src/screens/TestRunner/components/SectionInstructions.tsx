@@ -68,7 +68,13 @@ export function SectionInstructions(): ReactElement {
               section.durationSeconds !== null && formatDuration(section.durationSeconds),
             )}
           </Text>
-          {section.instructions !== '' && <Text align="center">{section.instructions}</Text>}
+          {section.instructions !== '' && (
+            <Text align="center">
+              {session.mode === 'mock'
+                ? section.instructions
+                : t('inExam', {instructions: section.instructions})}
+            </Text>
+          )}
         </Column>
         <SectionRules />
       </Column>

@@ -1,5 +1,5 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/atoms/Button';
@@ -11,6 +11,7 @@ import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
 import {RecorderPanel} from '../../../components/organisms/RecorderPanel';
 import {StackScreen} from '../../../components/templates/StackScreen';
 import {useStoreValue} from '../../../hooks/useStoreValue';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {formatQuestionPosition} from '../../../utils/formatSection';
 import {type SpeakingTask, useSpeakingTask} from '../hooks/useSpeakingTask';
 import {canRecordAgain, getPageTrack} from '../navigationRules';
@@ -25,57 +26,59 @@ import {ListeningStatus, RecordedStatus} from './SpeakingStatus';
 /** A spoken answer. It is outside the pager, so that a swipe cannot end a recording. */
 export function SpeakingPage({page, pages, navigation}: PageProps): ReactElement {
   const {section} = useRunner();
+  const windowClass = useWindowClass();
   const task = useSpeakingTask(page);
-  const {recorder, prompt, response} = task;
-  const isIdle = useStoreValue(recorder, state => state.status === 'idle');
-  const isPromptPlaying = useStoreValue(prompt.playback, state => state.isPlaying);
-  const isListening =
-    isIdle && (task.isAwaitingAudio ? !prompt.hasFailed : isPromptPlaying && task.isRepeatTask);
-  const pageTrack = getPageTrack(page);
+  const {recorder, prompt, response, isListening} = task;
+  const status = useStoreValue(recorder, state => state.status);
+  const isIdle = status === 'idle';
 
-  function renderStatus() {
-    if (isListening) {
-      return <ListeningStatus />;
+  const pageTrack = getPageTrack(page);
+  const {setOverlay} = navigation;
+
+  // A recording can start by itself, and must not do so behind a sheet or dialog.
+  useEffect(() => {
+    if (status === 'recording') {
+      setOverlay(null);
     }
-    return isIdle && response ? (
-      <RecordedStatus recorder={recorder} response={response} />
-    ) : (
-      <RecorderPanel recorder={recorder} />
-    );
-  }
+  }, [setOverlay, status]);
+
+  const panel = <RecorderPanel recorder={recorder} />;
+  const idleStatus = response ? <RecordedStatus recorder={recorder} response={response} /> : panel;
+  // On a short screen the timer would be scrolled out of view, so it moves into the footer.
+  const activeFooter = (
+    <>
+      {windowClass.isShort && panel}
+      <RecorderButton recorder={recorder} />
+    </>
+  );
 
   return (
     <StackScreen
       surface="hero"
       backIcon="close"
-      title={formatQuestionPosition(page.question, section)}
+      title={formatQuestionPosition(page.question, section, windowClass)}
       actions={<RunnerTimer />}
       progress={(page.pageIndex + 1) / pages.length}
-      footer={
-        isIdle ? (
-          <IdleActions task={task} navigation={navigation} isListening={isListening} />
-        ) : (
-          <RecorderButton recorder={recorder} />
-        )
-      }
+      footer={isIdle ? <IdleActions task={task} navigation={navigation} /> : activeFooter}
     >
       {/* The source material gives way to the timer once the task starts. */}
       {isIdle && pageTrack && <RunnerPlayer pageTrack={pageTrack} />}
       {isIdle && <RunnerPassage page={page} />}
       <SpeakingPrompt page={page} navigation={navigation} task={task} isIdle={isIdle} />
       {prompt.hasFailed && isIdle && <TrackErrorNotice onRetry={prompt.retry} />}
-      {renderStatus()}
+      {isIdle && (isListening ? <ListeningStatus /> : idleStatus)}
+      {!isIdle && !windowClass.isShort && panel}
       <PlaybackView playback={prompt.playback} isLazy />
     </StackScreen>
   );
 }
 
-type IdleActionsProps = Pick<PageProps, 'navigation'> & {task: SpeakingTask; isListening: boolean};
+type IdleActionsProps = Pick<PageProps, 'navigation'> & {task: SpeakingTask};
 
-function IdleActions({task, navigation, isListening}: IdleActionsProps) {
+function IdleActions({task, navigation}: IdleActionsProps) {
   const {t} = useTranslation(['tests', 'common']);
   const {session} = useRunner();
-  const {recorder, prompt, response, isRepeatTask} = task;
+  const {recorder, prompt, response, isRepeatTask, isListening} = task;
   const startsWithPrompt = isRepeatTask && session.mode === 'practice';
   if (response) {
     return (

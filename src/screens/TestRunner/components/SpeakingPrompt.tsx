@@ -78,6 +78,11 @@ export function SpeakingPrompt({
       {question.referenceText !== null && !task.isRepeatTask && (
         <Text variant="passage">{question.referenceText}</Text>
       )}
+      {question.prepSec > 0 && runner.session.notes !== '' && (
+        <Card variant="muted" padding="md">
+          <Text>{runner.session.notes}</Text>
+        </Card>
+      )}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import {type PassageTab, PassageTabs} from '../../../components/organisms/passag
 import {ScreenBody} from '../../../components/templates/ScreenBody';
 import {StackScreen} from '../../../components/templates/StackScreen';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {spacing} from '../../../theme/metrics';
 import {formatQuestionPosition} from '../../../utils/formatSection';
 import {INITIAL_CALCULATOR_STATE, pressKey} from '../calculator';
@@ -28,6 +29,7 @@ export function WrittenPages(props: PageProps): ReactElement {
   const {setOverlay} = navigation;
   const {t} = useTranslation('tests');
   const runner = useRunner();
+  const windowClass = useWindowClass();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [tab, setTab] = usePassageTab(props);
   const [calculator, pressCalculatorKey] = useReducer(pressKey, INITIAL_CALCULATOR_STATE);
@@ -59,7 +61,7 @@ export function WrittenPages(props: PageProps): ReactElement {
   return (
     <StackScreen
       backIcon="close"
-      title={formatQuestionPosition(page.question, runner.section)}
+      title={formatQuestionPosition(page.question, runner.section, windowClass)}
       actions={<RunnerTimer />}
       progress={(page.pageIndex + 1) / pages.length}
       body="bare"

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import type {Recorder} from '../../../audio/Recorder';
 import {getQuestionLimits} from '../../../audio/recordingLimits';
 import {useRecording} from '../../../hooks/useRecording';
+import {useStoreValue} from '../../../hooks/useStoreValue';
 import {type TrackPlayback, useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {saveRecording, selectLatestRecording} from '../../../store/attemptsSlice';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
@@ -21,8 +22,8 @@ export interface SpeakingTask {
   prompt: TrackPlayback;
   response: LocalResponse | undefined;
   isRepeatTask: boolean;
-  /** Whether a mock still has audio to play before the learner can answer. */
-  isAwaitingAudio: boolean;
+  /** Whether audio has yet to finish before the learner can answer. */
+  isListening: boolean;
 }
 
 /** Runs a speaking question. A mock goes from its spoken prompt to the recording by itself. */
@@ -73,5 +74,7 @@ export function useSpeakingTask(page: TestPage): SpeakingTask {
     }
   }, [recorder, shouldStart]);
 
-  return {recorder, prompt, response, isRepeatTask, isAwaitingAudio};
+  const isPromptPlaying = useStoreValue(prompt.playback, state => state.isPlaying);
+  const isListening = isAwaitingAudio ? !prompt.hasFailed : isPromptPlaying && isRepeatTask;
+  return {recorder, prompt, response, isRepeatTask, isListening};
 }

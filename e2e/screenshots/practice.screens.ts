@@ -1,0 +1,62 @@
+import {expect, test} from '../harness/fixtures';
+import {getButton} from '../steps/tests';
+
+test('practice list and filters', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner();
+  await page.getByRole('tab', {name: 'Practice'}).click();
+  await expect(getButton(page, /^Listening library/)).toBeVisible();
+  await captureScreen('practice');
+
+  await getButton(page, 'Topic: All topics').click();
+  await captureScreen('practice-topics');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('astrophysics');
+  await captureScreen('practice-empty');
+});
+
+test('practice loading and error', async ({page, signInLearner, captureScreen}) => {
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  await page.route('**/content*', route =>
+    failure.then(() => route.fulfill({status: 500, json: {code: 'server_error'}})),
+  );
+  await signInLearner();
+  await page.getByRole('tab', {name: 'Practice'}).click();
+  await captureScreen('practice-loading');
+
+  failRequests();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('practice-error');
+});
+
+test('listening library', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await page.getByRole('tab', {name: 'Practice'}).click();
+  await getButton(page, /^Listening library/).click();
+  await captureScreen('library-listening');
+
+  await getButton(page, /Lecture ·/)
+    .first()
+    .click();
+  await page.getByRole('radio').filter({hasNotText: '×'}).nth(1).click();
+  await getButton(page, 'Pause').click();
+  await captureScreen('listening');
+});
+
+test('reading passages', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await page.getByRole('tab', {name: 'Practice'}).click();
+  await getButton(page, /^Reading passages/).click();
+  await captureScreen('library-passages');
+
+  await getButton(page, /Passage ·/)
+    .first()
+    .click();
+  await expect(page.getByRole('link').first()).toBeVisible();
+  await captureScreen('passage');
+
+  await page.getByRole('link').first().click();
+  await captureScreen('passage-translation');
+});
