@@ -78,7 +78,7 @@ class Response(Base):
     )
     version: Mapped[int]
     created_at: Mapped[datetime]
-    # The learner's date when the response first arrived.
+    # The `local_date` of the upload in which the response first arrived.
     local_date: Mapped[date]
     # False for a drill, a follow-up, or a recording added to a submitted mock.
     is_scorable: Mapped[bool] = mapped_column(default=True)

@@ -74,7 +74,7 @@ class AttemptUpload:
     sent_at: datetime
     local_date: date
     position: AttemptPosition | None = None
-    # Any subset of the attempt's responses; all of them once `submitted_at` is set.
+    # Any subset of the responses. With `submitted_at`, at least every one not yet acknowledged.
     responses: list[ResponseBody] = field(
         default_factory=list, metadata={"validate": Length(max=MAX_RESPONSE_COUNT)}
     )
