@@ -1,10 +1,11 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from flask_jwt_extended import get_jwt_identity, jwt_required
+from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 
 from speakbound.accounts.authentication import get_current_user
+from speakbound.accounts.rate_limits import get_user_key
 from speakbound.evaluations import service
 from speakbound.evaluations.schemas import EvaluationView, TranscriptCorrection
 from speakbound.extensions import limiter
@@ -13,7 +14,7 @@ from speakbound.serialization import get_schema
 blueprint = Blueprint("evaluations", __name__, url_prefix="/evals")
 
 # Each of these requests costs seconds of worker time.
-limit_rescoring = limiter.shared_limit("20/minute", scope="rescoring", key_func=get_jwt_identity)
+limit_rescoring = limiter.shared_limit("20/minute", scope="rescoring", key_func=get_user_key)
 
 
 @blueprint.get("/<uuid:response_id>")

@@ -16,7 +16,6 @@ from speakbound.scoring.speech.recognition import RecognizedSegment
 
 IntArray = NDArray[np.intp]
 
-CONTEXT_OFFSETS = (-1, 0, 1)
 # Bounds the effect of one misclassified frame on an alignment or a score.
 MIN_LOG_PROBABILITY = -10.0
 
@@ -50,25 +49,18 @@ class TokenEvidence(AlignedToken):
 def classify_frames(
     segments: Sequence[RecognizedSegment], classifier: DenseNetwork
 ) -> AcousticFrames:
-    logits = np.concatenate(
-        [classifier.predict(stack_context(segment.states)) for segment in segments]
-    )
+    states = np.concatenate([segment.states for segment in segments])
+    logits = classifier.predict(states)
     log_probabilities = logits - np.logaddexp.reduce(logits, axis=1, keepdims=True)
     frame_counts = [len(segment.states) for segment in segments]
     return AcousticFrames(
-        states=np.concatenate([segment.states for segment in segments]),
+        states=states,
         log_probabilities=np.maximum(log_probabilities, MIN_LOG_PROBABILITY),
         start_times_ms=np.concatenate(
             [segment.start_ms + FRAME_MS * np.arange(len(segment.states)) for segment in segments]
         ),
         segment_indexes=np.repeat(np.arange(len(segments)), frame_counts),
     )
-
-
-def stack_context(states: FloatArray) -> FloatArray:
-    """Concatenate each state with its neighbours at CONTEXT_OFFSETS."""
-    indexes = np.add.outer(np.arange(len(states)), CONTEXT_OFFSETS)
-    return states.take(indexes, axis=0, mode="clip").reshape(len(states), -1)
 
 
 def collect_evidence(tokens: Sequence[AlignedToken], frames: AcousticFrames) -> list[TokenEvidence]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from difflib import SequenceMatcher
 
 from rapidfuzz.distance import Levenshtein
 
@@ -26,7 +27,8 @@ def find_discrepancies(
     recognized_sounds, recognized_indexes = _list_word_sounds(recognized, expected)
     discrepancies = []
     expected_start = recognized_start = 0
-    for block in Levenshtein.editops(expected_sounds, recognized_sounds).as_matching_blocks():
+    matcher = SequenceMatcher(a=expected_sounds, b=recognized_sounds, autojunk=False)
+    for block in matcher.get_matching_blocks():
         expected_gap = "".join(expected_sounds[expected_start : block.a])
         recognized_gap = "".join(recognized_sounds[recognized_start : block.b])
         if expected_gap != recognized_gap:

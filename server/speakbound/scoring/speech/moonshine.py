@@ -14,6 +14,7 @@ import onnxruntime
 from moonshine_voice import get_model_path
 
 from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
+from speakbound.scoring.speech.beam_search import BeamSearch
 from speakbound.scoring.speech.vocabulary import (
     END_TOKEN_ID,
     START_TOKEN_ID,
@@ -21,12 +22,12 @@ from speakbound.scoring.speech.vocabulary import (
     TokenVocabulary,
 )
 
+STATE_SIZE = 288
 FRAME_SAMPLES = 384
 FRAME_MS = 1000 * FRAME_SAMPLES // SAMPLE_RATE
 TARGET_RMS = 0.07
 MAX_TOKENS_PER_SECOND = 8
-MAX_LOOP_TOKENS = 12
-MAX_LOOP_REPEATS = 4
+MIN_TOKEN_LIMIT = 4
 EMPTY_CACHE = np.zeros((1, 8, 0, 36), dtype=np.float32)
 MIN_PROBABILITY = 1e-7
 
@@ -52,19 +53,22 @@ class MoonshineModel:
         return np.asarray(self._encoder.run(None, inputs)[0][0])
 
     def decode_text(self, states: FloatArray) -> str:
-        """Decode greedily. The result is never empty, so the caller must reject non-speech."""
-        max_token_count = 4 + len(states) * FRAME_MS * MAX_TOKENS_PER_SECOND // 1000
+        """Return a transcript. It is never empty, so the caller must reject non-speech."""
         attention_cache: dict[str, FloatArray] = {}
-        logits = self._run_decoder([START_TOKEN_ID], states, attention_cache)[-1]
+        logits = self._run_decoder([[START_TOKEN_ID]], states, attention_cache)
         # The model often ends at once on accented speech that it can transcribe.
-        logits[self._non_word_ids] = -np.inf
-        token_ids: list[int] = []
-        while (token_id := int(logits.argmax())) != END_TOKEN_ID:
-            token_ids.append(token_id)
-            if len(token_ids) >= max_token_count or _ends_in_loop(token_ids):
+        logits[..., self._non_word_ids] = -np.inf
+        search = BeamSearch()
+        for _ in range(MIN_TOKEN_LIMIT + len(states) * FRAME_MS * MAX_TOKENS_PER_SECOND // 1000):
+            search.extend_hypotheses(logits[:, -1])
+            if not search.active:
                 break
-            logits = self._run_decoder([token_id], states, attention_cache)[-1]
-        return self._vocabulary.decode_tokens(token_ids)
+            parent_indexes = [hypothesis.parent_index for hypothesis in search.active]
+            for name in filter(_is_self_attention, attention_cache):
+                attention_cache[name] = attention_cache[name][parent_indexes]
+            last_token_ids = [hypothesis.token_ids[-1:] for hypothesis in search.active]
+            logits = self._run_decoder(last_token_ids, states, attention_cache)
+        return self._vocabulary.decode_tokens(search.get_best_token_ids())
 
     def score_words(self, states: FloatArray, words: Sequence[str]) -> list[float]:
         """Return the log probability of each word, given the audio and the preceding words.
@@ -73,24 +77,24 @@ class MoonshineModel:
         """
         ids_by_word = [self._vocabulary.encode_word(word) for word in words]
         token_ids = [token_id for word_ids in ids_by_word for token_id in word_ids]
-        logits = self._run_decoder([START_TOKEN_ID, *token_ids[:-1]], states, {})
+        logits = self._run_decoder([[START_TOKEN_ID, *token_ids[:-1]]], states, {})[0]
         logits[:, self._non_word_ids] = -np.inf
         weights = np.exp(logits - logits.max(axis=1, keepdims=True))
         probabilities = [
             row[self._vocabulary.get_case_variants(token_id)].sum() / row.sum()
-            for row, token_id in zip(weights, token_ids, strict=False)
+            for row, token_id in zip(weights, token_ids, strict=True)
         ]
         log_probabilities = np.log(np.maximum(probabilities, MIN_PROBABILITY))
         offsets = accumulate(map(len, ids_by_word), initial=0)
         return [float(log_probabilities[start:stop].sum()) for start, stop in pairwise(offsets)]
 
     def _run_decoder(
-        self, token_ids: list[int], states: FloatArray, attention_cache: dict[str, FloatArray]
+        self, token_ids: list[list[int]], states: FloatArray, attention_cache: dict[str, FloatArray]
     ) -> FloatArray:
-        """Return the logits that follow each of `token_ids`, and update `attention_cache`."""
+        """Return the logits that follow each token of a batch, and update `attention_cache`."""
         is_cached = bool(attention_cache)
         inputs = {
-            "input_ids": np.array([token_ids], dtype=np.int64),
+            "input_ids": np.array(token_ids, dtype=np.int64),
             "encoder_hidden_states": states[np.newaxis],
             # No frame is padding, so one value is broadcast over all of them.
             "encoder_attention_mask": np.ones((1, 1), dtype=np.int64),
@@ -100,9 +104,9 @@ class MoonshineModel:
         logits, *cache_values = self._decoder.run(None, inputs)
         for name, value in zip(self._cache_names, cache_values, strict=True):
             # Only the first step outputs the cross-attention entries.
-            if not is_cached or ".decoder." in name:
+            if not is_cached or _is_self_attention(name):
                 attention_cache[name] = value
-        return np.asarray(logits[0, :, :TEXT_TOKEN_COUNT])
+        return np.asarray(logits[..., :TEXT_TOKEN_COUNT])
 
 
 @cache
@@ -118,8 +122,5 @@ def _create_session(model_path: Path) -> onnxruntime.InferenceSession:
     return onnxruntime.InferenceSession(model_path, options, providers=["CPUExecutionProvider"])
 
 
-def _ends_in_loop(token_ids: list[int]) -> bool:
-    return any(
-        token_ids[-length * MAX_LOOP_REPEATS :] == token_ids[-length:] * MAX_LOOP_REPEATS
-        for length in range(2, MAX_LOOP_TOKENS + 1)
-    )
+def _is_self_attention(cache_name: str) -> bool:
+    return ".decoder." in cache_name

@@ -11,18 +11,18 @@ SILENCE_DBFS = -62.0
 DYNAMIC_RANGE_DB = 35.0
 NOISE_MARGIN_DB = 6.0
 # The recognizer drops and repeats text on longer input, and its memory grows quadratically.
-MAX_SEGMENT_WINDOWS = 12 * WINDOWS_PER_SECOND
-MIN_SPLIT_WINDOWS = 3 * WINDOWS_PER_SECOND
+MAX_SEGMENT_WINDOWS = 16 * WINDOWS_PER_SECOND
+MIN_SPLIT_WINDOWS = 4 * WINDOWS_PER_SECOND
 MAX_GAP_WINDOWS = round(1.5 * WINDOWS_PER_SECOND)
 MIN_ACTIVE_WINDOWS = round(0.12 * WINDOWS_PER_SECOND)
 PADDING_WINDOWS = round(0.24 * WINDOWS_PER_SECOND)
-SMOOTHING_WINDOWS = round(0.4 * WINDOWS_PER_SECOND)
+SMOOTHING_WINDOWS = round(0.7 * WINDOWS_PER_SECOND)
 
 
 def find_sound_segments(samples: FloatArray) -> list[slice]:
     """Return ordered, disjoint sample ranges that contain sound. Silence yields none."""
     levels = _measure_levels(samples)
-    if len(levels) < SMOOTHING_WINDOWS:
+    if len(levels) < MIN_ACTIVE_WINDOWS:
         return []
     active_indexes = np.flatnonzero(levels > _choose_threshold(levels))
     kernel = np.hanning(SMOOTHING_WINDOWS)

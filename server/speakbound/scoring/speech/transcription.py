@@ -48,14 +48,7 @@ class Transcription:
 def build_transcription(segments: Sequence[RecognizedSegment], networks: Networks) -> Transcription:
     """Align one or more segments, and keep the words of those that contain speech."""
     frames = classify_frames(segments, networks[NetworkName.PHONEME_CLASSIFIER])
-    detector = networks[NetworkName.SPEECH_DETECTOR]
-    speech_segments = [
-        segment
-        for segment in align_segments(segments, frames)
-        if detector.predict_probability(extract_speech_features(segment, frames))
-        >= MIN_SPEECH_PROBABILITY
-    ]
-    return join_segments(speech_segments, frames, networks)
+    return join_speech_segments(align_segments(segments, frames), frames, networks)
 
 
 def align_segments(
@@ -79,9 +72,16 @@ def align_segments(
     return aligned_segments
 
 
-def join_segments(
-    segments: Sequence[AlignedSegment], frames: AcousticFrames, networks: Networks
+def join_speech_segments(
+    candidates: Sequence[AlignedSegment], frames: AcousticFrames, networks: Networks
 ) -> Transcription:
+    detector = networks[NetworkName.SPEECH_DETECTOR]
+    segments = [
+        segment
+        for segment in candidates
+        if detector.predict_probability(extract_speech_features(segment, frames))
+        >= MIN_SPEECH_PROBABILITY
+    ]
     network = networks[NetworkName.RECOGNITION_CONFIDENCE]
     return Transcription(
         frames=frames,

@@ -1,0 +1,75 @@
+"""Combines the measures into an exam score. A level is an unrounded value on the IELTS scale."""
+
+from statistics import fmean
+
+from speakbound.scoring.language.results import LanguageAssessment, RelevanceLevel
+from speakbound.scoring.objective.scales import HALF_BAND, round_half_up
+from speakbound.scoring.speech.curves import Curve, interpolate_curve
+from speakbound.scoring.speech.results import BandEstimate, SpeakingExam, SpeakingTask
+
+MAX_LEVEL = 9.0
+MAX_TOEFL_SCORE = 4.0
+LEVEL_BY_MEASURE: Curve = {0: 1.5, 35: 3.5, 58: 5, 75: 6.5, 90: 8, 100: 9}
+# Follows the Listen and Repeat rubric, from "a few words" to "exact".
+LEVEL_BY_TEXT_ACCURACY: Curve = {0: 1, 30: 2.3, 55: 3.1, 75: 4.8, 90: 6.6, 100: 9}
+MAX_LEVEL_BY_LENGTH_SHARE: Curve = {0: 2, 0.25: 4, 0.5: 5.5, 0.75: 7, 1: MAX_LEVEL}
+MAX_LEVEL_BY_RELEVANCE = {RelevanceLevel.OFF_TOPIC: 3.0, RelevanceLevel.PARTLY_ON_TOPIC: 6.5}
+MAX_REPETITIVE_LEVEL = 3.5
+# The measures of the words mean little when the words are hard to make out.
+MAX_LEVELS_ABOVE_PRONUNCIATION = 1.5
+# The two exams are linked through their CEFR levels, and the two TOEFL scales by ETS's concordance.
+TOEFL_SCORE_BY_LEVEL: Curve = {1: 0, 2: 0.5, 3: 1.5, 4: 2.2, 5.5: 2.8, 7: 3.4, 8: 3.6, 9: 4}
+TOEFL_BAND_BY_SCORE = {0: 1, 0.5: 1, 1: 1.5, 1.5: 2, 2: 2.5, 2.5: 3.5, 3: 4.5, 3.5: 5, 4: 6}
+
+EXPECTED_WORDS_PER_SECOND = 1.2
+DEFAULT_RESPONSE_SECONDS = 30
+# A shorter answer gives less evidence, so its range is twice as wide.
+MIN_RELIABLE_WORD_COUNT = 40
+
+
+def get_expected_word_count(task: SpeakingTask) -> int:
+    return round(EXPECTED_WORDS_PER_SECOND * (task.response_seconds or DEFAULT_RESPONSE_SECONDS))
+
+
+def estimate_answer_level(
+    pronunciation: int, fluency: int, language: LanguageAssessment, task: SpeakingTask
+) -> float:
+    """Average the criteria equally, then cap a short, repetitive or off-topic answer."""
+    scores = [pronunciation, fluency, language.grammar_accuracy, language.vocabulary_range]
+    length_share = language.word_count / get_expected_word_count(task)
+    limits = [
+        interpolate_curve(MAX_LEVEL_BY_LENGTH_SHARE, length_share),
+        _get_intelligibility_limit(pronunciation),
+    ]
+    if language.relevance:
+        limits.append(MAX_LEVEL_BY_RELEVANCE.get(language.relevance.level, MAX_LEVEL))
+    if language.is_repetitive:
+        limits.append(MAX_REPETITIVE_LEVEL)
+    return min(fmean(interpolate_curve(LEVEL_BY_MEASURE, score) for score in scores), *limits)
+
+
+def estimate_reading_level(pronunciation: int, accuracy: int) -> float:
+    return min(
+        interpolate_curve(LEVEL_BY_TEXT_ACCURACY, accuracy),
+        _get_intelligibility_limit(pronunciation),
+    )
+
+
+def convert_level_to_band(level: float, task: SpeakingTask, word_count: int) -> BandEstimate | None:
+    if task.exam is None:
+        return None
+    margin = HALF_BAND
+    if task.exam is SpeakingExam.IELTS:
+        value, maximum, toefl_band = round_half_up(level, HALF_BAND), MAX_LEVEL, None
+        if word_count < MIN_RELIABLE_WORD_COUNT:
+            margin *= 2
+    else:
+        value = round_half_up(interpolate_curve(TOEFL_SCORE_BY_LEVEL, level), HALF_BAND)
+        maximum = MAX_TOEFL_SCORE
+        toefl_band = TOEFL_BAND_BY_SCORE[value]
+    low, high = max(value - margin, 0), min(value + margin, maximum)
+    return BandEstimate(task.exam, value, low, high, maximum, toefl_band)
+
+
+def _get_intelligibility_limit(pronunciation: int) -> float:
+    return interpolate_curve(LEVEL_BY_MEASURE, pronunciation) + MAX_LEVELS_ABOVE_PRONUNCIATION

@@ -1,0 +1,104 @@
+"""Builds the words that the feedback screen shows."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from speakbound.scoring.speech.acoustics import AcousticFrames, TokenEvidence
+from speakbound.scoring.speech.dictionary import get_pronunciations
+from speakbound.scoring.speech.phonemes import convert_to_ipa_symbols, format_ipa, strip_stress
+from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
+from speakbound.scoring.speech.results import PhonemeScore, SpokenWord, WeakestPhoneme, WordStatus
+from speakbound.scoring.speech.tips import TIP_BY_PHONEME
+from speakbound.scoring.speech.tokens import TextToken
+from speakbound.scoring.speech.transcription import Transcription
+from speakbound.scoring.speech.word_scores import ScoredWord
+
+MIN_CLEAR_CONFIDENCE = 0.3
+
+
+def describe_recognized_words(transcription: Transcription) -> list[SpokenWord]:
+    words = []
+    for evidence, confidence in zip(transcription.evidence, transcription.confidences, strict=True):
+        is_clear = confidence >= MIN_CLEAR_CONFIDENCE
+        status = WordStatus.CLEAR if is_clear else WordStatus.LOW_CONFIDENCE
+        word = _create_timed_word(evidence, status, transcription.frames)
+        words.append(replace(word, score=round(100 * confidence)))
+    return words
+
+
+def describe_reading(
+    reading: Sequence[ReadToken], scored_words: Sequence[ScoredWord], frames: AcousticFrames
+) -> list[SpokenWord]:
+    """`scored_words` has an entry for each token of `reading` that is neither missed nor added."""
+    remaining_scored_words = iter(scored_words)
+    words = []
+    for item in reading:
+        if item.evidence is None:
+            words.append(_create_word(item.token, WordStatus.MISSED))
+        elif item.outcome is TokenOutcome.ADDED:
+            words.append(_create_timed_word(item.evidence, WordStatus.ADDED, frames))
+        else:
+            words.append(_describe_scored_word(next(remaining_scored_words), frames))
+    return words
+
+
+def list_flagged_words(words: Sequence[SpokenWord]) -> list[SpokenWord]:
+    """Return each unclear or mispronounced word once, the lowest score first."""
+    flagged_statuses = {WordStatus.LOW_CONFIDENCE, WordStatus.MISPRONOUNCED}
+    word_by_spelling: dict[str, SpokenWord] = {}
+    for word in sorted(words, key=lambda word: word.score or 0):
+        if word.status in flagged_statuses:
+            word_by_spelling.setdefault(word.word.lower(), word)
+    return list(word_by_spelling.values())
+
+
+def _create_word(token: TextToken, status: WordStatus) -> SpokenWord:
+    return SpokenWord(
+        text=token.text,
+        word=token.word,
+        status=status,
+        start_ms=None,
+        end_ms=None,
+        score=None,
+        ipa=None,
+        phonemes=[],
+        weakest_phoneme=None,
+    )
+
+
+def _create_timed_word(
+    evidence: TokenEvidence, status: WordStatus, frames: AcousticFrames
+) -> SpokenWord:
+    word = _create_word(evidence.token, WordStatus.FILLER if evidence.token.is_filler else status)
+    start_ms, end_ms = frames.get_time_range_ms(evidence.frames)
+    form = evidence.form
+    ipa = " ".join(format_ipa(get_pronunciations(part)[0]) for part in form.reading.split())
+    return replace(
+        word, start_ms=start_ms, end_ms=end_ms, ipa=ipa if form.is_in_dictionary else None
+    )
+
+
+def _describe_scored_word(scored: ScoredWord, frames: AcousticFrames) -> SpokenWord:
+    status = WordStatus.MISPRONOUNCED if scored.is_mispronounced else WordStatus.CLEAR
+    word = _create_timed_word(scored.evidence, status, frames)
+    if not scored.evidence.form.is_in_dictionary:
+        return word
+    symbols = convert_to_ipa_symbols(scored.evidence.form.phonemes)
+    return replace(
+        word,
+        score=round(100 * (1 - scored.error_probability)),
+        ipa="".join(symbols),
+        phonemes=[
+            PhonemeScore(symbol, round(100 * score))
+            for symbol, score in zip(symbols, scored.phoneme_scores.tolist(), strict=True)
+        ],
+        weakest_phoneme=_find_weakest_phoneme(scored, symbols) if scored.is_mispronounced else None,
+    )
+
+
+def _find_weakest_phoneme(scored: ScoredWord, symbols: Sequence[str]) -> WeakestPhoneme:
+    index = int(scored.phoneme_scores.argmin())
+    ipa = symbols[index].lstrip("ˈˌ")
+    name = {len(symbols) - 1: "last", 0: "first"}.get(index, f"/{ipa}/")
+    tip = TIP_BY_PHONEME[strip_stress(scored.evidence.form.phonemes[index])]
+    return WeakestPhoneme(index, ipa, f"The {name} sound was unclear", tip)

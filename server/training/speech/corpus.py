@@ -1,0 +1,131 @@
+"""Loads speechocean762, derives altered clips from it and caches their recognition."""
+
+import json
+import pickle
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from pathlib import Path
+
+import numpy as np
+
+from speakbound.scoring.speech.audio import FloatArray, decode_audio
+from speakbound.scoring.speech.limits import MAX_RECORDING_SECONDS
+from speakbound.scoring.speech.recognition import RecognizedSegment, recognize_segments
+from training.speech.audio_effects import change_tempo, create_non_speech, simulate_room
+
+FOLD_COUNT = 5
+MAX_MISPRONOUNCED_ACCURACY = 6
+BABBLE_VOICE_COUNT = 8
+
+
+class Variant(StrEnum):
+    ORIGINAL = auto()
+    FASTER = auto()
+    ROOM = auto()
+    REVERSED = auto()
+    BABBLE = auto()
+    NON_SPEECH = auto()
+
+
+# One utterance in this many is used for each variant.
+STRIDE_BY_VARIANT = {
+    Variant.ORIGINAL: 1,
+    Variant.FASTER: 3,
+    Variant.ROOM: 7,
+    Variant.REVERSED: 9,
+    Variant.BABBLE: 61,
+    Variant.NON_SPEECH: 13,
+}
+SPEECH_VARIANTS = {Variant.ORIGINAL, Variant.FASTER, Variant.ROOM}
+
+
+@dataclass(frozen=True)
+class RatedWord:
+    """`accuracy` is in 0-10 and `phoneme_accuracies` in 0-2."""
+
+    accuracy: float
+    phonemes: list[str]
+    phoneme_accuracies: list[float]
+
+    @property
+    def is_mispronounced(self) -> bool:
+        return self.accuracy <= MAX_MISPRONOUNCED_ACCURACY
+
+
+@dataclass(frozen=True)
+class Utterance:
+    """All utterances of one speaker have the same `fold`. `total_score` is in 0-10."""
+
+    id: str
+    audio_path: Path
+    fold: int
+    is_adult: bool
+    text: str
+    total_score: float
+    words: list[RatedWord]
+
+
+@dataclass(frozen=True, eq=False)
+class Clip:
+    utterance: Utterance
+    variant: Variant
+    segments: list[RecognizedSegment]
+
+
+def load_utterances(corpus_directory: Path) -> list[Utterance]:
+    lines = (corpus_directory / "train.jsonl").read_text(encoding="utf-8").splitlines()
+    rows = [json.loads(line) for line in lines]
+    speakers = sorted({row["speaker"] for row in rows})
+    return [
+        Utterance(
+            id=row["id"],
+            audio_path=corpus_directory / row["audio"],
+            fold=speakers.index(row["speaker"]) % FOLD_COUNT,
+            is_adult=row["isAdult"],
+            text=" ".join(word["text"] for word in row["words"]).capitalize(),
+            total_score=row["scores"]["total"],
+            words=[
+                RatedWord(word["accuracy"], word["phones"], word["phones-accuracy"])
+                for word in row["words"]
+            ],
+        )
+        for row in rows
+    ]
+
+
+def load_clips(utterances: list[Utterance], variant: Variant, cache_directory: Path) -> list[Clip]:
+    clips = []
+    for utterance in utterances[:: STRIDE_BY_VARIANT[variant]]:
+        cache_path = cache_directory / f"{utterance.id}-{variant}.pickle"
+        if not cache_path.exists():
+            samples = _create_samples(utterance, variant, utterances)
+            cache_path.write_bytes(pickle.dumps(list(recognize_segments(samples))))
+        if segments := pickle.loads(cache_path.read_bytes()):
+            clips.append(Clip(utterance, variant, segments))
+    return clips
+
+
+def read_samples(utterance: Utterance) -> FloatArray:
+    return decode_audio(utterance.audio_path, MAX_RECORDING_SECONDS)
+
+
+def _create_samples(
+    utterance: Utterance, variant: Variant, utterances: list[Utterance]
+) -> FloatArray:
+    random = np.random.default_rng(int(utterance.id))
+    samples = read_samples(utterance)
+    match variant:
+        case Variant.ORIGINAL:
+            return samples
+        case Variant.FASTER:
+            return change_tempo(samples, random.uniform(1.15, 1.6))
+        case Variant.ROOM:
+            return simulate_room(samples, random)
+        case Variant.REVERSED:
+            return samples[::-1]
+        case Variant.BABBLE:
+            indexes = random.integers(len(utterances), size=BABBLE_VOICE_COUNT)
+            voices = [np.resize(read_samples(utterances[index]), len(samples)) for index in indexes]
+            return np.asarray(np.mean([voice / voice.std() for voice in voices], axis=0) / 10)
+        case Variant.NON_SPEECH:
+            return create_non_speech(random)

@@ -1,0 +1,125 @@
+"""Fits scikit-learn models, exports them as DenseNetworks and keeps one set for each fold."""
+
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import ArrayLike
+from sklearn.linear_model import LogisticRegression, Ridge
+from sklearn.neural_network import MLPClassifier, MLPRegressor
+
+from speakbound.scoring.speech.audio import FloatArray
+from speakbound.scoring.speech.moonshine import STATE_SIZE
+from speakbound.scoring.speech.networks import DenseNetwork, NetworkName, Networks
+from training.speech.corpus import FOLD_COUNT, Clip
+
+RANDOM_SEED = 0
+RIDGE_ALPHA = 20
+STATE_IMPORTANCE = 0.1
+
+FitFunction = Callable[[FloatArray, FloatArray], DenseNetwork]
+
+
+@dataclass(frozen=True)
+class Examples:
+    """The training rows that come from one clip."""
+
+    clip: Clip
+    features: ArrayLike
+    targets: ArrayLike
+
+
+class CrossValidatedNetworks:
+    """For each fold, networks fitted without its speakers; and `final`, fitted on all folds."""
+
+    def __init__(self) -> None:
+        self._by_fold: list[dict[NetworkName, DenseNetwork]] = [{} for _ in range(FOLD_COUNT)]
+        self.final: dict[NetworkName, DenseNetwork] = {}
+
+    def get_held_out(self, clip: Clip) -> Networks:
+        return self._by_fold[clip.utterance.fold]
+
+    def fit_network(
+        self, name: NetworkName, examples: Iterable[Examples], fit: FitFunction
+    ) -> None:
+        groups = [group for group in examples if np.size(group.targets)]
+        features, targets = stack_examples(groups)
+        folds = np.concatenate(
+            [np.full(np.size(group.targets), group.clip.utterance.fold) for group in groups]
+        )
+        for fold, networks in enumerate(self._by_fold):
+            networks[name] = fit(features[folds != fold], targets[folds != fold])
+        self.final[name] = fit(features, targets)
+
+
+def stack_examples(groups: Sequence[Examples]) -> tuple[FloatArray, FloatArray]:
+    return (
+        np.vstack([group.features for group in groups], dtype=np.float32),
+        np.hstack([group.targets for group in groups]).astype(np.float32),
+    )
+
+
+def fit_logistic(
+    features: FloatArray, targets: FloatArray, importances: ArrayLike = 1
+) -> DenseNetwork:
+    """A feature with an importance below 1 is regularized more strongly."""
+    scaler = Standardizer(features, importances)
+    model = LogisticRegression(max_iter=500).fit(scaler.transform(features), targets)
+    return scaler.export_network([model.coef_.T], [model.intercept_])
+
+
+def fit_state_logistic(features: FloatArray, targets: FloatArray) -> DenseNetwork:
+    return fit_logistic(features, targets, _get_state_importances(features))
+
+
+def fit_state_ridge(features: FloatArray, targets: FloatArray) -> DenseNetwork:
+    scaler = Standardizer(features, _get_state_importances(features))
+    model = Ridge(alpha=RIDGE_ALPHA).fit(scaler.transform(features), targets)
+    return scaler.export_network([model.coef_[:, np.newaxis]], [np.atleast_1d(model.intercept_)])
+
+
+def _get_state_importances(features: FloatArray) -> FloatArray:
+    """Discount the mean encoder state in the last columns, which also identifies the speaker."""
+    importances = np.ones(features.shape[1], dtype=np.float32)
+    importances[-STATE_SIZE:] = STATE_IMPORTANCE
+    return importances
+
+
+def fit_classifier(
+    features: FloatArray, targets: FloatArray, *, unit_count: int, epoch_count: int, alpha: float
+) -> DenseNetwork:
+    scaler = Standardizer(features)
+    model = MLPClassifier(
+        hidden_layer_sizes=[unit_count], alpha=alpha, max_iter=epoch_count, random_state=RANDOM_SEED
+    )
+    model.fit(scaler.transform(features), targets.astype(int))
+    return scaler.export_network(model.coefs_, model.intercepts_)
+
+
+def fit_regressor(
+    features: FloatArray, targets: FloatArray, *, unit_count: int, epoch_count: int, alpha: float
+) -> DenseNetwork:
+    scaler = Standardizer(features)
+    model = MLPRegressor(
+        hidden_layer_sizes=[unit_count], alpha=alpha, max_iter=epoch_count, random_state=RANDOM_SEED
+    )
+    model.fit(scaler.transform(features), targets)
+    return scaler.export_network(model.coefs_, model.intercepts_)
+
+
+class Standardizer:
+    def __init__(self, features: FloatArray, importances: ArrayLike = 1) -> None:
+        deviations = features.std(axis=0)
+        self._means = features.mean(axis=0)
+        self._scales = np.divide(np.where(deviations > 0, deviations, 1), importances)
+
+    def transform(self, features: FloatArray) -> FloatArray:
+        return np.asarray((features - self._means) / self._scales, dtype=np.float32)
+
+    def export_network(
+        self, weights: Sequence[FloatArray], biases: Sequence[FloatArray]
+    ) -> DenseNetwork:
+        """Fold the standardization into the first layer, so that it takes raw features."""
+        first_weights = (weights[0] / self._scales[:, np.newaxis]).astype(np.float32)
+        first_biases = (biases[0] - self._means @ first_weights).astype(np.float32)
+        return DenseNetwork([first_weights, *weights[1:]], [first_biases, *biases[1:]])

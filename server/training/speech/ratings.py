@@ -1,0 +1,119 @@
+"""Fits the networks that predict the experts' phoneme, word and sentence ratings."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from functools import partial
+
+from rapidfuzz.distance import Levenshtein
+
+from speakbound.scoring.speech.networks import NetworkName
+from speakbound.scoring.speech.phonemes import strip_stress
+from speakbound.scoring.speech.pronunciation import (
+    extract_known_text_features,
+    extract_recognized_text_features,
+)
+from speakbound.scoring.speech.reading import resolve_reading
+from speakbound.scoring.speech.text_matching import TextMatch
+from speakbound.scoring.speech.word_scores import (
+    AttemptedWord,
+    ScoredWord,
+    extract_phoneme_features,
+    extract_word_features,
+    list_attempted_words,
+    score_phonemes,
+    score_words,
+)
+from training.speech.corpus import Clip, RatedWord
+from training.speech.estimators import (
+    CrossValidatedNetworks,
+    Examples,
+    fit_logistic,
+    fit_regressor,
+    fit_state_ridge,
+)
+
+MAX_PHONEME_ACCURACY = 2
+
+fit_phoneme_regressor = partial(fit_regressor, unit_count=48, epoch_count=20, alpha=0.05)
+
+
+def list_words_by_clip(
+    matches: Mapping[Clip, TextMatch], networks: CrossValidatedNetworks
+) -> dict[Clip, list[AttemptedWord]]:
+    return {
+        clip: words
+        for clip, match in matches.items()
+        if (words := list_attempted_words(resolve_reading(match, networks.get_held_out(clip))))
+    }
+
+
+def train_word_scores(
+    words_by_clip: Mapping[Clip, list[AttemptedWord]],
+    matches: Mapping[Clip, TextMatch],
+    networks: CrossValidatedNetworks,
+) -> dict[Clip, list[ScoredWord]]:
+    """Fit the phoneme and word networks, and return held-out scores."""
+    phoneme_examples = [
+        examples
+        for clip, words in words_by_clip.items()
+        for examples in _create_phoneme_examples(clip, words, matches[clip])
+    ]
+    networks.fit_network(NetworkName.PHONEME_SCORE, phoneme_examples, fit_phoneme_regressor)
+    word_examples = []
+    for clip, words in words_by_clip.items():
+        scores = score_phonemes(words, matches[clip].transcription, networks.get_held_out(clip))
+        targets = [get_rated_word(clip, word).is_mispronounced for word in words]
+        word_examples.append(Examples(clip, extract_word_features(words, scores), targets))
+    networks.fit_network(NetworkName.WORD_ERROR, word_examples, fit_logistic)
+    return {
+        clip: score_words(words, matches[clip].transcription, networks.get_held_out(clip))
+        for clip, words in words_by_clip.items()
+    }
+
+
+def train_pronunciation(
+    words_by_clip: Mapping[Clip, list[ScoredWord]],
+    matches: Mapping[Clip, TextMatch],
+    networks: CrossValidatedNetworks,
+) -> None:
+    known_examples, recognized_examples = [], []
+    for clip, words in words_by_clip.items():
+        transcription, rating = matches[clip].transcription, clip.utterance.total_score
+        known_features = extract_known_text_features(words, transcription)
+        recognized_features = extract_recognized_text_features(transcription)
+        known_examples.append(Examples(clip, known_features, rating))
+        recognized_examples.append(Examples(clip, recognized_features, rating))
+    networks.fit_network(NetworkName.KNOWN_TEXT_PRONUNCIATION, known_examples, fit_state_ridge)
+    networks.fit_network(
+        NetworkName.RECOGNIZED_TEXT_PRONUNCIATION, recognized_examples, fit_state_ridge
+    )
+
+
+def get_rated_word(clip: Clip, word: AttemptedWord) -> RatedWord:
+    return clip.utterance.words[clip.utterance.text.count(" ", 0, word.evidence.token.offset)]
+
+
+def get_phoneme_ratings(clip: Clip, word: AttemptedWord) -> dict[int, float]:
+    """Return ratings in 0-1 by aligned phoneme index. The corpus has its own pronunciations."""
+    rated_word = get_rated_word(clip, word)
+    blocks = Levenshtein.opcodes(
+        [strip_stress(phoneme) for phoneme in word.evidence.form.phonemes],
+        [strip_stress(phoneme) for phoneme in rated_word.phonemes],
+    )
+    return {
+        index: accuracy / MAX_PHONEME_ACCURACY
+        for block in blocks
+        for index, accuracy in zip(
+            range(block.src_start, block.src_end),
+            rated_word.phoneme_accuracies[block.dest_start : block.dest_end],
+            strict=False,
+        )
+    }
+
+
+def _create_phoneme_examples(
+    clip: Clip, words: Sequence[AttemptedWord], match: TextMatch
+) -> Iterator[Examples]:
+    features_by_word = extract_phoneme_features(words, match.transcription)
+    for word, features in zip(words, features_by_word, strict=True):
+        ratings = get_phoneme_ratings(clip, word)
+        yield Examples(clip, features[list(ratings)], list(ratings.values()))

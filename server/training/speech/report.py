@@ -1,0 +1,123 @@
+"""Cross-validated figures: every clip is scored by networks fitted without its speaker."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from statistics import correlation, fmean
+
+from speakbound.scoring.speech.correction import MIN_UNSUPPORTED_PROBABILITY
+from speakbound.scoring.speech.networks import NetworkName
+from speakbound.scoring.speech.pronunciation import score_known_text, score_recognized_text
+from speakbound.scoring.speech.reading import MIN_DEVIATION_PROBABILITY
+from speakbound.scoring.speech.text_matching import TextMatch, is_same_text
+from speakbound.scoring.speech.transcription import Transcription
+from speakbound.scoring.speech.word_scores import ScoredWord
+from training.speech.corpus import Clip, Variant
+from training.speech.estimators import CrossValidatedNetworks, Examples
+from training.speech.ratings import get_phoneme_ratings, get_rated_word
+
+MAX_WEAK_TOTAL_SCORE = 5
+MAX_FAULTY_PHONEME_RATING = 0.7
+
+Figures = dict[str, float]
+
+
+@dataclass(frozen=True)
+class ValidationReport:
+    networks: CrossValidatedNetworks
+    transcriptions: Mapping[Clip, Transcription]
+    words_by_clip: Mapping[Clip, list[ScoredWord]]
+
+    def measure_pronunciation(self) -> Figures:
+        known, recognized = {}, {}
+        for clip, words in self.words_by_clip.items():
+            held_out = self.networks.get_held_out(clip)
+            known[clip] = score_known_text(words, self.transcriptions[clip], held_out)
+            recognized[clip] = score_recognized_text(self.transcriptions[clip], held_out)
+        return _measure_scores("known text", known) | _measure_scores("recognized text", recognized)
+
+    def measure_flagged_words(self) -> Figures:
+        clips = [clip for clip in self._list_clips(Variant.ORIGINAL) if clip.utterance.is_adult]
+        flagged = [
+            (clip, word)
+            for clip in clips
+            for word in self.words_by_clip.get(clip, [])
+            if word.is_mispronounced
+        ]
+        hits = [
+            (clip, word) for clip, word in flagged if get_rated_word(clip, word).is_mispronounced
+        ]
+        error_count = sum(word.is_mispronounced for clip in clips for word in clip.utterance.words)
+        weakest_ratings = [
+            get_phoneme_ratings(clip, word).get(int(word.phoneme_scores.argmin()), 1)
+            for clip, word in hits
+        ]
+        return {
+            "flagged words, adults: precision": len(hits) / len(flagged),
+            "flagged words, adults: recall": len(hits) / error_count,
+            "weakest phoneme is faulty": fmean(
+                rating <= MAX_FAULTY_PHONEME_RATING for rating in weakest_ratings
+            ),
+        }
+
+    def measure_acceptance(
+        self, matches: Mapping[Clip, TextMatch], wrong_matches: Mapping[Clip, TextMatch]
+    ) -> Figures:
+        figures = {}
+        for variant in Variant:
+            clips = self._list_clips(variant)
+            label = f"{variant} (n={len(clips)}) accepted"
+            figures[f"{label} as speech"] = fmean(clip in matches for clip in clips)
+            figures[f"{label} as a reading"] = self._measure_same_text_share(clips, matches)
+        figures[f"wrong text (n={len(wrong_matches)}) accepted"] = self._measure_same_text_share(
+            list(wrong_matches), wrong_matches
+        )
+        return figures
+
+    def measure_deviations(self, examples: Sequence[Examples]) -> Figures:
+        probabilities: dict[str, list[float]] = {"unspoken edits": [], "recognizer errors": []}
+        for example in examples:
+            detector = self.networks.get_held_out(example.clip)[NetworkName.DEVIATION_DETECTOR]
+            group = "unspoken edits" if example.targets is True else "recognizer errors"
+            probabilities[group].append(float(detector.predict_probability(example.features)))
+        thresholds = {"marked": MIN_DEVIATION_PROBABILITY, "refused": MIN_UNSUPPORTED_PROBABILITY}
+        return {
+            f"{group} {action}": fmean(value >= threshold for value in values)
+            for group, values in probabilities.items()
+            for action, threshold in thresholds.items()
+        }
+
+    def _list_clips(self, variant: Variant) -> list[Clip]:
+        return [clip for clip in self.transcriptions if clip.variant is variant]
+
+    def _measure_same_text_share(
+        self, clips: Sequence[Clip], matches: Mapping[Clip, TextMatch]
+    ) -> float:
+        return fmean(
+            clip in matches and is_same_text(matches[clip], self.networks.get_held_out(clip))
+            for clip in clips
+        )
+
+
+def _measure_scores(label: str, scores: Mapping[Clip, int]) -> Figures:
+    def correlate_with_experts(clips: Sequence[Clip]) -> float:
+        ratings = [clip.utterance.total_score for clip in clips]
+        return correlation([scores[clip] for clip in clips], ratings)
+
+    originals = [clip for clip in scores if clip.variant is Variant.ORIGINAL]
+    adults = [clip for clip in originals if clip.utterance.is_adult]
+    original_scores = {clip.utterance.id: scores[clip] for clip in originals}
+    tempo_gains = {
+        clip: score - original_scores[clip.utterance.id]
+        for clip, score in scores.items()
+        if clip.variant is Variant.FASTER and clip.utterance.id in original_scores
+    }
+    return {
+        f"{label}: r, all ages": correlate_with_experts(originals),
+        f"{label}: r, adults": correlate_with_experts(adults),
+        f"{label}: points gained by faster tempo": fmean(tempo_gains.values()),
+        f"{label}: points gained by faster tempo, weak speakers": fmean(
+            gain
+            for clip, gain in tempo_gains.items()
+            if clip.utterance.total_score <= MAX_WEAK_TOTAL_SCORE
+        ),
+    }
