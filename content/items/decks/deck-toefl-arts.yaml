@@ -1,0 +1,32 @@
+kind: deck
+exam: toefl
+section: vocabulary
+title: Art and literature
+description: Discuss paintings, buildings, music and books.
+topic: Arts
+tier: basic
+authoredOn: 2027-01-07
+words:
+  - depict-verb
+  - abstract-adjective
+  - portrait-noun
+  - sculpture-noun
+  - genre-noun
+  - narrative-noun
+  - contemporary-adjective
+  - aesthetic-adjective
+  - compose-verb
+  - exhibit-verb
+  - inspire-verb
+  - vivid-adjective
+  - symbolize-verb
+  - texture-noun
+  - elaborate-adjective
+  - authentic-adjective
+  - conventional-adjective
+  - convey-verb
+  - masterpiece-noun
+  - perspective-noun
+  - improvise-verb
+  - renowned-adjective
+  - subtle-adjective
