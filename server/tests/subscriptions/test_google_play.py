@@ -86,6 +86,13 @@ def test_api_error_distinguishes_a_bad_token_from_an_outage(client, store, statu
     assert verify_token(client).json["code"] == expected_code
 
 
+@pytest.mark.parametrize("identifiers", [{}, {"obfuscatedExternalAccountId": "not a UUID"}])
+def test_purchase_without_a_buyer_goes_to_its_first_claimant(create_client, store, identifiers):
+    store.set_purchase(TOKEN, externalAccountIdentifiers=identifiers)
+
+    assert [verify_token(create_client()).status_code for _ in range(2)] == [200, 409]
+
+
 def test_rejected_service_account_is_an_outage(client, store, http_mock):
     http_mock.replace("POST", OAUTH_URL, status=400, json={"error": "invalid_grant"})
 

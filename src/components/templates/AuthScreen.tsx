@@ -31,20 +31,11 @@ export function AuthScreen(props: AuthScreenProps): ReactElement {
   const styles = useStyles();
   const {isShort} = useWindowClass();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasTagline = !isShort && !isKeyboardVisible;
 
   return (
     <ScreenFrame surface="hero">
-      <View style={styles.artwork}>
-        <Svg aria-hidden width={ARTWORK_SIZE} height={ARTWORK_SIZE} viewBox="-125 -125 250 250">
-          <GlobeGrid />
-          {!isShort && (
-            <FlightPath
-              pathData="M-52 58Q10 30 24-44"
-              planeTransform="translate(28 -68) rotate(10)"
-            />
-          )}
-        </Svg>
-      </View>
+      {hasTagline && <Artwork />}
       <Row gap="md" style={styles.header}>
         <IconButton
           icon={ChevronLeft}
@@ -58,7 +49,7 @@ export function AuthScreen(props: AuthScreenProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {!isShort && !isKeyboardVisible && (
+        {hasTagline && (
           <Column gap="sm" style={styles.tagline}>
             <HeroHeadline first={t('tagline.first')} second={t('tagline.second')} />
             <Text color="textSecondary">{t('coverage')}</Text>
@@ -69,6 +60,18 @@ export function AuthScreen(props: AuthScreenProps): ReactElement {
         </SurfaceProvider>
       </ScrollView>
     </ScreenFrame>
+  );
+}
+
+function Artwork() {
+  const styles = useStyles();
+  return (
+    <View style={styles.artwork}>
+      <Svg aria-hidden width={ARTWORK_SIZE} height={ARTWORK_SIZE} viewBox="-125 -125 250 250">
+        <GlobeGrid />
+        <FlightPath pathData="M-44 72Q2 38 12-36" planeTransform="translate(15 -60) rotate(8)" />
+      </Svg>
+    </View>
   );
 }
 
@@ -91,12 +94,12 @@ const useStyles = createStyles(({colors, radii}) => ({
     position: 'absolute',
     top: 56,
     right: 0,
-    width: 0.75 * ARTWORK_SIZE,
+    width: 0.7 * ARTWORK_SIZE,
     overflow: 'hidden',
   },
   header: {paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md},
   content: {flexGrow: 1},
-  tagline: {paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.xl},
+  tagline: {paddingHorizontal: spacing.xl, paddingTop: spacing.lg, paddingBottom: spacing.xxl},
   sheet: {
     flexGrow: 1,
     paddingTop: spacing.xl,

@@ -41,12 +41,13 @@ export const account = {
     headline: {
       free: {first: 'Unlock every test', second: 'before the big day'},
       basic: {first: 'Add full mocks', second: 'with the Full Plan'},
+      grace: {first: 'Update your payment', second: 'to keep practising'},
       full: {first: 'You’re all set.', second: 'Everything is open.'},
     },
     benefits: {
       feedback: 'Feedback on speaking and writing',
       mocks: 'All full mock tests',
-      interviews: 'Mock interviews with follow-up questions',
+      interviews: 'Mock interviews with follow-ups',
     },
     benefitExcluded: 'Not included',
     fullDescription: 'Everything in the app',

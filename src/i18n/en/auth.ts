@@ -56,7 +56,7 @@ export const auth = {
     step: 'Step {{number}} of {{total}}',
     goalTitle: 'What are you preparing for?',
     goalMessage: 'You can change this later in Settings.',
-    languageTitle: 'Which language should we translate into?',
+    languageTitle: 'Choose a language for translations',
     languageMessage: 'You’ll see it on flashcards and when you tap a difficult word.',
     scheduleTitle: {exam: 'When is your exam?', interview: 'When is your interview?'},
     scheduleMessage: 'This is optional. A date helps us pace your practice.',

@@ -38,7 +38,9 @@ async function renderPlans({
   );
   const services = createFakeServices();
   await services.keyValueStore.setItem(BILLING_SCENARIO_KEY, scenario);
-  return renderScreen(ConnectedPlansScreen, {api, services, params: {itemId}});
+  const view = await renderScreen(ConnectedPlansScreen, {api, services, params: {itemId}});
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  return view;
 }
 
 test('a plan shows its store price and its monthly price', async () => {

@@ -10,6 +10,7 @@ import {
   useSubscription,
 } from '../../api/subscription';
 import {HeroHeadline} from '../../components/atoms/HeroHeadline';
+import {Column} from '../../components/atoms/Layout';
 import {Text} from '../../components/atoms/Text';
 import {TextButton} from '../../components/atoms/TextButton';
 import {LegalLinks} from '../../components/molecules/LegalLinks';
@@ -46,7 +47,8 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
   const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
   const activePlan = getActivePlan(subscription);
   const checkout = useCheckout(activePlan, itemId);
-  const offer = findSelectedOffer(usePlanOffers().data ?? [], selectedPlan, activePlan);
+  const offer = findSelectedOffer(usePlanOffers().data ?? [], selectedPlan, subscription);
+  const headlineKey = subscription.status === 'grace' ? 'grace' : subscription.accessLevel;
   const item = useCatalogue().data?.find(({id}) => id === itemId);
   const isItemExcluded = item?.tier === 'full' && offer !== undefined && !isFullPlan(offer.plan);
 
@@ -76,15 +78,16 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
         </>
       }
     >
-      <HeroHeadline {...t(`plans.headline.${subscription.accessLevel}`, {returnObjects: true})} />
+      <HeroHeadline {...t(`plans.headline.${headlineKey}`, {returnObjects: true})} />
       {activePlan !== null && <CurrentPlanCard subscription={subscription} />}
       <PlanBenefits plan={offer?.plan ?? 'FULL_1Y'} />
       <PlanList activePlan={activePlan} selectedPlan={offer?.plan} onSelect={setSelectedPlan} />
-      {activePlan === null && (
+      {activePlan === null && checkout.notice === null && !isItemExcluded && (
         <Text variant="caption" color="textSecondary" align="center">
           {describeSubscription(subscription).detail}
         </Text>
       )}
+      <Column flex={1} />
       <LegalLinks />
     </StackScreen>
   );

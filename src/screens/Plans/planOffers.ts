@@ -1,3 +1,4 @@
+import {getActivePlan, type Subscription} from '../../api/subscription';
 import type {Plan, PlanOffer} from '../../services/Billing';
 
 export const MONTH_COUNTS_BY_PLAN: Record<Plan, number> = {FULL_1Y: 12, FULL_6M: 6, BASIC_1Y: 12};
@@ -23,12 +24,13 @@ export function findBestValuePlan(offers: PlanOffer[]): Plan | null {
   return cheapest && next ? cheapest.plan : null;
 }
 
-/** Returns the offer of `selectedPlan`, or else of the learner's Full plan, or else the first. */
+/** Without a `selectedPlan`, offers an upgrade to Basic subscribers whose payment is not overdue. */
 export function findSelectedOffer(
   offers: PlanOffer[],
   selectedPlan: Plan | null,
-  activePlan: Plan | null,
+  subscription: Subscription,
 ): PlanOffer | undefined {
-  const plan = selectedPlan ?? (activePlan !== null && isFullPlan(activePlan) ? activePlan : null);
+  const canUpgrade = subscription.accessLevel === 'basic' && subscription.status === 'active';
+  const plan = selectedPlan ?? (canUpgrade ? null : getActivePlan(subscription));
   return offers.find(offer => offer.plan === plan) ?? offers[0];
 }

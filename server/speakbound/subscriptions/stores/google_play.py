@@ -116,7 +116,6 @@ def _parse_purchase(purchase_token: str, resource: JsonObject) -> StorePurchase:
         raise InvalidReceiptError(f"subscriptionState={state} is unpaid")
     # After a deferred plan change, the next plan is a second line item with no expiry yet.
     line_item = max(resource["lineItems"], key=lambda item: item.get("expiryTime", ""))
-    buyer_id = resource.get("externalAccountIdentifiers", {}).get("obfuscatedExternalAccountId")
     return StorePurchase(
         store_tx_id=purchase_token,
         is_sandbox="testPurchase" in resource,
@@ -125,7 +124,15 @@ def _parse_purchase(purchase_token: str, resource: JsonObject) -> StorePurchase:
         started_at=datetime.fromisoformat(resource["startTime"]),
         expires_at=datetime.fromisoformat(line_item["expiryTime"]),
         is_auto_renewing=line_item.get("autoRenewingPlan", {}).get("autoRenewEnabled", False),
-        buyer_id=UUID(buyer_id) if buyer_id else None,
+        buyer_id=_parse_buyer_id(resource),
         replaced_store_tx_id=resource.get("linkedPurchaseToken"),
         is_acknowledged=resource["acknowledgementState"] != "ACKNOWLEDGEMENT_STATE_PENDING",
     )
+
+
+def _parse_buyer_id(resource: JsonObject) -> UUID | None:
+    """Google accepts any text as the account id, and has none for a purchase outside the app."""
+    try:
+        return UUID(resource["externalAccountIdentifiers"]["obfuscatedExternalAccountId"])
+    except (KeyError, ValueError):
+        return None

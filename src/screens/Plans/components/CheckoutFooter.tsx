@@ -35,7 +35,7 @@ export function CheckoutFooter({
       <Button
         label={t(activePlan === null ? 'plans.purchase' : 'plans.switch', {price})}
         isLoading={checkout.isPurchasing}
-        isDisabled={checkout.isRestoring}
+        isDisabled={checkout.isRestoring || checkout.notice === 'pending'}
         onPress={() => checkout.purchasePlan(offer.plan)}
       />
       <Text variant="badge" weight="regular" color="textSecondary" align="center">

@@ -8,6 +8,7 @@ import {Card} from '../../../components/atoms/Card';
 import {Icon} from '../../../components/atoms/Icon';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import type {PlanOffer} from '../../../services/Billing';
 import {createStyles} from '../../../theme/createStyles';
 import {sizes} from '../../../theme/metrics';
@@ -18,15 +19,17 @@ type PlanCardProps = {offer: PlanOffer; badge?: string; isSelected: boolean; onP
 export function PlanCard({offer, badge, isSelected, onPress}: PlanCardProps): ReactElement {
   const {t} = useTranslation('account');
   const styles = useStyles();
+  const {isNarrow} = useWindowClass();
   return (
     <Card
       role="radio"
       aria-checked={isSelected}
       variant={isSelected ? 'default' : 'translucent'}
+      padding={isNarrow ? 'md' : 'lg'}
       style={isSelected && styles.selected}
       onPress={onPress}
     >
-      <Row gap="md">
+      <Row gap={isNarrow ? 'sm' : 'md'}>
         <Icon icon={isSelected ? CircleCheck : Circle} size={sizes.iconLarge} />
         <Column flex={1} gap="xxs">
           {badge !== undefined && <Badge label={badge} />}
@@ -36,12 +39,14 @@ export function PlanCard({offer, badge, isSelected, onPress}: PlanCardProps): Re
           </Text>
         </Column>
         <Column align="flex-end" style={styles.price}>
-          <Text variant="heading" align="right">
+          <Text variant={isNarrow ? 'label' : 'heading'} align="right">
             {offer.displayPrice}
           </Text>
-          <Text variant="badge" weight="regular" color="textSecondary" align="right">
-            {t('plans.monthlyPrice', {price: formatMonthlyPrice(offer)})}
-          </Text>
+          {!isNarrow && (
+            <Text variant="badge" weight="regular" color="textSecondary" align="right">
+              {t('plans.monthlyPrice', {price: formatMonthlyPrice(offer)})}
+            </Text>
+          )}
         </Column>
       </Row>
     </Card>
