@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Iterable, Iterator, Sequence
 
-from speakbound.scoring.language.analysis.sentences import Sentence, analyze_sentence
+from speakbound.scoring.language.analysis.sentences import Sentence, analyze_text
 from speakbound.scoring.language.analysis.tokenizer import split_sentences
 from speakbound.scoring.language.corrections import (
     agreement,
@@ -13,6 +13,7 @@ from speakbound.scoring.language.corrections import (
     past_tense,
     perfect_tense,
     plurals,
+    prepositions,
     spelling,
 )
 from speakbound.scoring.language.draft import Draft
@@ -27,8 +28,8 @@ Stage = Callable[[str], Iterable[Edit]]
 
 def _create_sentence_stage(find_edits: Callable[[Sentence], Iterable[Edit]]) -> Stage:
     def find_text_edits(text: str) -> Iterator[Edit]:
-        for span in split_sentences(text):
-            for edit in find_edits(analyze_sentence(text[span.start : span.end])):
+        for span, sentence in zip(split_sentences(text), analyze_text(text), strict=True):
+            for edit in find_edits(sentence):
                 yield edit.shift_offsets(span.start)
 
     return find_text_edits
@@ -64,6 +65,7 @@ _GRAMMAR_STAGES: list[Stage] = [
     _create_sentence_stage(past_tense.find_tense_shifts),
     _create_sentence_stage(perfect_tense.find_perfect_tense_errors),
     _create_table_stage(ChangeKind.PREPOSITION),
+    _create_sentence_stage(prepositions.find_improbable_prepositions),
     _create_table_stage(ChangeKind.AGREEMENT),
     _create_sentence_stage(agreement.find_agreement_errors),
     _create_table_stage(ChangeKind.ARTICLE),

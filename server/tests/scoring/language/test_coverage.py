@@ -71,6 +71,14 @@ def test_distant_words_do_not_cover_a_cue():
     assert not is_covered("parents pay", "My parents think that in the long run I should pay.")
 
 
+def test_function_word_keeps_its_position():
+    assert not is_covered("on time", "I spent time on it.")
+
+
+def test_possessive_must_match():
+    assert not is_covered("your company", "I am leaving my company.")
+
+
 def test_cue_does_not_match_across_sentences():
     assert not is_covered("parents pay", "I love my parents. I pay for myself.")
 

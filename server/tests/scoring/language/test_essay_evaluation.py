@@ -138,7 +138,7 @@ def test_length_is_judged_against_the_minimum_of_the_task():
         ("I agree with this.", EssayStatus.TOO_SHORT),
         (PROMPT, EssayStatus.TOO_SHORT),
         (
-            "Creo que los autobuses deberían ser gratuitos porque muchas familias necesitan ahorrar.",
+            "Creo que los autobuses deberían ser gratuitos porque necesitamos ahorrar.",
             EssayStatus.NOT_ENGLISH,
         ),
     ],

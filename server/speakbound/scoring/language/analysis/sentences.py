@@ -40,6 +40,7 @@ def analyze_sentence(text: str) -> Sentence:
     return Sentence(text, tokens, noun_phrases, clauses, labels)
 
 
+@lru_cache(maxsize=1)
 def analyze_text(text: str) -> list[Sentence]:
     return [analyze_sentence(text[span.start : span.end]) for span in split_sentences(text)]
 

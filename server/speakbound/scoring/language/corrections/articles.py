@@ -4,6 +4,7 @@ import math
 import re
 from collections.abc import Iterator
 
+from speakbound.scoring.language.analysis.countability import is_countable_singular
 from speakbound.scoring.language.analysis.fluency import compute_fluency_gain
 from speakbound.scoring.language.analysis.noun_phrases import NounPhrase
 from speakbound.scoring.language.analysis.sentences import Sentence
@@ -59,6 +60,11 @@ def _is_bare_singular(phrase: NounPhrase) -> bool:
     is_countable = head.has_label("@countable") or (
         head.has_label("@countable_when_modified") and head.previous.tag == "ADJ"
     )
+    is_countable |= (
+        _is_introduced(phrase)
+        and is_countable_singular(head)
+        and not head.has_label("@mass", "@abstract", "@meal")
+    )
     if not (is_countable and head.has_label("NN") and head.has_label("HEAD")):
         return False
     return not any(
@@ -100,7 +106,10 @@ def _get_min_fluency_gain(phrase: NounPhrase) -> float:
     is_described = phrase.head.previous.tag == "ADJ" and not phrase.first.has_label(
         "first", "second"
     )
-    if phrase.head.has_label("@bare_in_idiom") and not is_described:
+    is_listed = phrase.head.has_label("@countable") or (
+        phrase.head.has_label("@countable_when_modified") and is_described
+    )
+    if not is_listed or (phrase.head.has_label("@bare_in_idiom") and not is_described):
         return _MIN_IDIOM_FLUENCY_GAIN
     return -math.inf if _is_introduced(phrase) else _MIN_FLUENCY_GAIN
 

@@ -2,16 +2,13 @@
 
 from collections.abc import Iterator
 
+from speakbound.scoring.language.analysis.countability import is_countable_singular
 from speakbound.scoring.language.analysis.inflection import inflect_lemma
 from speakbound.scoring.language.analysis.noun_phrases import NounPhrase
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
-from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
 from speakbound.scoring.language.edits import Edit, replace_token
 from speakbound.scoring.language.results import ChangeKind
-
-# An unlisted noun is countable if its plural is at most this much rarer, in log10 units.
-_MAX_PLURAL_ZIPF_DEFICIT = 0.8
 
 
 def find_plural_errors(sentence: Sentence) -> Iterator[Edit]:
@@ -20,24 +17,11 @@ def find_plural_errors(sentence: Sentence) -> Iterator[Edit]:
         if not head.has_label("HEAD") or any(token.tag == "POS" for token in phrase.tokens):
             continue
         trigger = _get_plural_determiner(phrase) or _get_plural_partitive(phrase)
-        if trigger and _is_countable_singular(head):
+        if trigger and is_countable_singular(head):
             reason = f"Use a plural noun after “{trigger}”."
             plural = inflect_lemma(head.word, "NNS")
             edit = replace_token(head, plural, ChangeKind.PLURAL, reason)
             yield edit.add_evidence(phrase.first, phrase.first.previous)
-
-
-def _is_countable_singular(noun: Token) -> bool:
-    if not noun.has_label("NN") or noun.has_label(
-        "@either_number", "@always_plural", "@uncountable", "UNKNOWN", "dozen"
-    ):
-        return False
-    if noun.has_label("@countable", "@count_or_mass", "@person"):
-        return True
-    plural = inflect_lemma(noun.word, "NNS")
-    deficit = get_zipf_frequency(noun.word) - get_zipf_frequency(plural)
-    is_plain_noun = not noun.has_label("MOSTLY_VERB") and not noun.has_label("JJ", "VBG", "@mass")
-    return is_plain_noun and plural != noun.word and deficit <= _MAX_PLURAL_ZIPF_DEFICIT
 
 
 def _get_plural_determiner(phrase: NounPhrase) -> str | None:
@@ -61,7 +45,11 @@ def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
     if token.previous.has_label("NOUN", "NAME", "PUNCT") and token.previous.word != ",":
         return False
     if token.word.isdecimal():
-        return token is phrase.first and token.next is phrase.head
+        return (
+            token is phrase.first
+            and token.next is phrase.head
+            and not phrase.head.has_label("OFTEN_VERB")
+        )
     return not token.has_label("DIGITS") and (
         token.next is phrase.head or not token.next.has_label("@unit", "NOUN")
     )

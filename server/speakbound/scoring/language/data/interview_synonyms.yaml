@@ -71,3 +71,11 @@ visit: visit trip travel
 stay: stay remain
 feedback: feedback criticism
 because: because since
+my: my our
+example: example instance
+suggest: suggest propose recommend
+previous: previous last former
+practice: practice rehearse
+immediately: immediately right_away straight_away
+reliable: reliable dependable trustworthy
+finally: finally eventually ultimately

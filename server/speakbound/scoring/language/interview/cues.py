@@ -1,7 +1,9 @@
 """Matching of one cue against one sentence."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import pairwise
 
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
@@ -9,12 +11,13 @@ from speakbound.scoring.language.analysis.tokenizer import tokenize_sentence
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.interview.entities import PREDICATE_BY_ENTITY
 from speakbound.scoring.language.interview.negation import NEGATORS, find_negated_tokens
+from speakbound.scoring.language.tables import load_inverted_table
 
-_MAX_GAP_LENGTH = 5
+_MAX_CONTENT_WORD_GAP = 5
+_MAX_FUNCTION_WORD_GAP = 2
 _ENTITY = re.compile(f"({'|'.join(PREDICATE_BY_ENTITY)})")
 _OPTIONAL_WORDS = (
     "@article",
-    "@possessive",
     "@finite_be",
     "do",
     "does",
@@ -23,14 +26,22 @@ _OPTIONAL_WORDS = (
     "of",
     "'s",
     "any",
+    *NEGATORS,
 )
 
 
 @dataclass(frozen=True)
-class Cue:
-    """Each term is the set of keys, any of which matches it."""
+class CueTerm:
+    """Matches an answer word that shares one of `keys`."""
 
-    terms: list[set[str]]
+    keys: set[str]
+    is_function_word: bool = False
+    is_optional: bool = False
+
+
+@dataclass(frozen=True)
+class Cue:
+    terms: list[CueTerm]
     is_negative: bool
 
 
@@ -43,21 +54,24 @@ class AnswerWord:
 
 
 def parse_cue(text: str) -> Cue:
-    terms: list[set[str]] = []
-    optional_terms: list[set[str]] = []
-    is_negative = False
-    for part in _ENTITY.split(text):
-        if part in PREDICATE_BY_ENTITY:
-            terms.append({part})
-            continue
-        for token in tokenize_sentence(part.replace("-", " ")):
-            is_negative |= token.has_label(*NEGATORS)
-            if token.has_label(*NEGATORS, *_OPTIONAL_WORDS):
-                optional_terms.append({get_stem(token.word)})
-            elif token.word[0].isalnum() and not _get_phrase_groups(token.previous):
-                terms.append(_get_phrase_groups(token) or _get_word_keys(token.word))
-    # A cue such as "no" or "never" consists of optional words, which must then match literally.
-    return Cue(terms, is_negative) if terms else Cue(optional_terms, is_negative)
+    terms = [term for part in _ENTITY.split(text) for term in _parse_terms(part)]
+    is_negative = any(token.has_label(*NEGATORS) for token in tokenize_sentence(text))
+    # A cue such as "never" has only optional words, which must then match.
+    return Cue([term for term in terms if not term.is_optional] or terms, is_negative)
+
+
+def _parse_terms(part: str) -> Iterator[CueTerm]:
+    if part in PREDICATE_BY_ENTITY:
+        yield CueTerm({part})
+        return
+    for token in tokenize_sentence(part.replace("-", " ")):
+        if phrase_groups := _get_phrase_groups(token):
+            yield CueTerm(phrase_groups)
+        elif token.word[0].isalnum() and not _get_phrase_groups(token.previous):
+            is_function_word = token.word in load_inverted_table("closed_class_tags")
+            yield CueTerm(
+                _get_word_keys(token.word), is_function_word, token.has_label(*_OPTIONAL_WORDS)
+            )
 
 
 def list_answer_words(sentence: Sentence) -> list[AnswerWord]:
@@ -68,17 +82,19 @@ def list_answer_words(sentence: Sentence) -> list[AnswerWord]:
             keys = {entity for entity, is_entity in PREDICATE_BY_ENTITY.items() if is_entity(token)}
             keys |= _get_phrase_groups(token)
             is_negated = token in negated_tokens or token.has_label(*NEGATORS)
-            parts = token.word.split("-")
+            parts = ["would"] if token.word == "'d" else token.word.split("-")
             words += [AnswerWord(keys | _get_word_keys(part), is_negated) for part in parts]
     return words
 
 
 def matches_cue(cue: Cue, words: list[AnswerWord]) -> bool:
-    """Return whether every term occurs near the others, in any order, with the cue's polarity."""
+    """Return whether every term occurs near the others, with the polarity of `cue`."""
     if not cue.terms:
         return False
     for index, word in enumerate(words):
-        if not word.keys.isdisjoint(cue.terms[0]) and (indices := _match_terms(cue, words, index)):
+        if not word.keys.isdisjoint(cue.terms[0].keys) and (
+            indices := _match_terms(cue, words, index)
+        ):
             is_negated = any(words[matched].is_negated for matched in indices)
             if is_negated == cue.is_negative:
                 return True
@@ -86,14 +102,20 @@ def matches_cue(cue: Cue, words: list[AnswerWord]) -> bool:
 
 
 def _match_terms(cue: Cue, words: list[AnswerWord], first_index: int) -> list[int]:
+    """Content words match in any order, but a function word keeps its position."""
     indices = [first_index]
-    for term in cue.terms[1:]:
-        start = max(min(indices) - _MAX_GAP_LENGTH - 1, 0)
-        stop = min(max(indices) + _MAX_GAP_LENGTH + 2, len(words))
+    for previous_term, term in pairwise(cue.terms):
+        if previous_term.is_function_word or term.is_function_word:
+            start, last = indices[-1] + 1, indices[-1] + _MAX_FUNCTION_WORD_GAP + 1
+        else:
+            start, last = (
+                min(indices) - _MAX_CONTENT_WORD_GAP - 1,
+                max(indices) + _MAX_CONTENT_WORD_GAP + 1,
+            )
         candidates = [
             index
-            for index in range(start, stop)
-            if index not in indices and not words[index].keys.isdisjoint(term)
+            for index in range(max(start, 0), min(last + 1, len(words)))
+            if index not in indices and not words[index].keys.isdisjoint(term.keys)
         ]
         if not candidates:
             return []
@@ -108,6 +130,5 @@ def _get_word_keys(word: str) -> set[str]:
 
 def _get_phrase_groups(first: Token) -> set[str]:
     """Return the synonym groups of the two-word phrase that starts at `first`."""
-    return load_groups_by_stem("interview_synonyms").get(
-        f"{get_stem(first.word)}_{get_stem(first.next.word)}", set()
-    )
+    phrase = f"{get_stem(first.word)}_{get_stem(first.next.word)}"
+    return load_groups_by_stem("interview_synonyms").get(phrase, set())

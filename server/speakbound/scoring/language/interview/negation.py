@@ -20,7 +20,9 @@ _SCOPE_BOUNDARIES = (
 def find_negated_tokens(sentence: Sentence) -> set[Token]:
     """Return the tokens from each negator to the end of its clause, and that clause's subject."""
     clause_starts = {clause.first for clause in sentence.clauses}
-    subject_by_verb = {clause.verb: clause.subject for clause in sentence.clauses}
+    subject_by_verb = {
+        clause.verb: clause.subject for clause in sentence.clauses if clause.subject.tag != "PRON"
+    }
     negated_tokens = set()
     is_negated = False
     for token in sentence.tokens:

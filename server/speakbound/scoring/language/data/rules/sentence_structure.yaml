@@ -36,6 +36,12 @@
   BOUNDARY WH [you] VBG&VERB WORD&!VERB|MODAL** ? -> are you
   [i&START] very|so|not? afraid|proud|sure of -> $1 am
   BOUNDARY [there] a|an|no WORD&!VERB|MODAL|NNS** . -> $1 is
+  BOUNDARY [i] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 am
+  BOUNDARY [he|she|it] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
+  BOUNDARY [we|they] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
+  BOUNDARY the|this|@possessive ADJ? [NOUN&NN] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
+  BOUNDARY the|these|@possessive ADJ? [NOUN&NNS] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
+  BOUNDARY the|this|@possessive NN&NOUN PREP DET? [NOUN|NAME] very|too|so|really JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
 "This clause needs a subject: “{replacement}”.": |
   BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear BREAK|PREP|SUB|WH|VERB|ADV&!?|- -> it $1
   because|if [is|was] a|an|the|my|not -> it $1

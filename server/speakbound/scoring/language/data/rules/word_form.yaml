@@ -60,6 +60,8 @@
   [fastly] -> fast
   ~arrive|~come|~sleep|up|bed|home @degree_adverb [lately] -> late
   SUBJECT ~do it|this|that @degree_adverb? [good|perfect|correct] BREAK -> $1:RB
+  VERB&!~be|@linking|@takes_adjective|VBG @degree_adverb? [JJ&MOSTLY_ADJ&!RB|VBN|VBG] . ==> $1:RB
+  @manner&VERB&!@takes_adjective NP&!@indefinite_pronoun|SUBJECT very [@manner_adjective] . -> $1:RB
 "Use an adverb before an adjective: “{phrase}”.": |
   ~be [@intensifying_adjective] @predicate_adjective|JJR|wrong|right|amazing !NOUN|ADJ -> $1:RB
   ~be [high] recommended|qualified|educated|skilled|motivated|developed -> highly

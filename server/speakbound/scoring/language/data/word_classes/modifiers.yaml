@@ -25,7 +25,9 @@ manner_adjective: >-
   quick slow careful careless fluent clear easy bad beautiful perfect correct proper serious polite
   quiet regular successful efficient effective safe happy angry heavy patient confident frequent
   rapid sharp significant dramatic steady gradual slight considerable constant independent honest
-  accurate smooth soft rude calm nice good different complete immediate automatic active
+  accurate smooth soft rude calm nice good different complete immediate automatic active gentle
+  brave neat proud silent sudden wise strict poor comfortable creative logical natural normal
+  continuous
 intensifying_adjective: >-
   extreme absolute complete total real incredible terrible relative particular definite
   significant slight considerable
@@ -44,6 +46,7 @@ fixes_adjective: >-
   so
 short_adjective: >-
   good bad big small tall short long old young fast slow cheap easy hard happy busy early high low
-  large strong weak rich poor hot cold warm cool nice safe clean smart heavy light near quick healthy
-  funny pretty lazy lucky noisy dirty dark deep wide thin fat new great late tasty angry sad sweet
-  loud close
+  large strong weak rich poor hot cold warm cool nice safe clean smart heavy light near quick
+  healthy funny pretty lazy lucky noisy dirty dark deep wide thin fat new great late tasty angry sad
+  sweet loud close bright brave fresh mild neat rough rude sharp sick smooth soft thick tough ugly
+  wet wise tiny tidy hungry

@@ -7,7 +7,8 @@ uncountable: >-
   trash machinery coursework slang stuff clothing weather music money progress luck fun rice
   electricity happiness health patience courage transportation employment unemployment vocabulary
   grammar bread news leisure tourism poverty wildlife guidance laughter literature cash underwear
-  stationery violence safety teamwork paperwork sunshine honesty nonsense
+  stationery violence safety teamwork paperwork sunshine honesty nonsense cutlery chaos sightseeing
+  oxygen merchandise
 # Usually uncountable, so they take "much", although a plural or "a" is possible.
 mass: >-
   water time food work experience stress energy space sugar salt milk coffee tea oil air noise
@@ -63,7 +64,10 @@ person: >-
   advisor adviser officer citizen visitor passenger learner owner leader member artist writer lawyer
   farmer girlfriend boyfriend relative guest applicant candidate interviewer coach tutor expert
   businessman accountant architect designer dentist journalist musician pilot programmer singer
-  waiter chef lecturer developer actor athlete audience reader patient
+  waiter chef lecturer developer actor athlete audience reader patient consumer user resident
+  youngster graduate undergraduate foreigner stranger immigrant participant professional partner
+  landlord principal president director instructor examiner sibling nephew niece grandma grandpa guy
+  lady gentleman politician viewer shopper commuter consultant analyst
 relative: >-
   mother father mom mum dad brother sister son daughter uncle aunt cousin wife husband grandmother
   grandfather

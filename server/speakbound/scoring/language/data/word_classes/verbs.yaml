@@ -14,10 +14,10 @@ activity: >-
   spend wear find lose ride collect protect reduce understand solve raise
 takes_gerund: >-
   enjoy avoid finish mind suggest consider practice practise deny imagine quit dislike postpone risk
-  recommend keep miss appreciate resist delay involve discuss
+  recommend keep miss appreciate resist delay involve discuss mention tolerate anticipate
 takes_infinitive: >-
   want decide hope plan agree refuse promise afford manage expect offer wish intend fail choose
-  pretend aim tend hesitate attempt
+  pretend aim tend hesitate attempt arrange threaten volunteer
 requires_to: >-
   want need decide hope plan refuse promise afford manage expect intend fail try forget learn tend
   like love prefer agree choose begin start continue wish seem hate pretend
@@ -40,7 +40,9 @@ continuing: live work study learn wait know teach
 manner: >-
   speak drive walk run work write read talk sing dance play learn study listen explain answer
   communicate finish behave sleep cook swim understand increase decrease rise fall grow drop decline
-  change improve develop move eat exercise rain pronounce respond react think solve perform fluctuate
+  change improve develop move eat exercise rain pronounce respond react think solve perform
+  fluctuate smile laugh shout wait act dress treat close open breathe type paint draw plan prepare
+  check arrive recover progress expand climb practise practice teach reply ask complete pass travel
 trend: increase decrease rise fall drop grow decline
 takes_embedded_question: >-
   know wonder ask tell understand remember explain imagine decide forget learn show see
@@ -49,7 +51,8 @@ separable: pick turn put give take throw wake call try fill switch bring hand fi
 basic_action: >-
   go come eat drink buy see meet take make get give play watch visit tell say ask find leave walk
   sleep cook talk wait sit run swim lose forget bring write speak spend stay start finish decide
-  learn hear feel enjoy
+  learn hear feel enjoy arrive travel send receive win drive fly ride wake open close help call pay
+  sell throw catch fall break begin order join pass move return miss try wear sing dance listen
 lasting_state: >-
   live work hope plan continue remain like love intend expect think feel hold speak miss wish enjoy
   study teach look use thank apologize apologise appreciate recommend try keep
@@ -63,3 +66,6 @@ often_passive: >-
 takes_on: focus depend rely base concentrate decide agree count comment reflect report look aim settle
 ditransitive: >-
   give tell offer award ask call name consider teach show send pay grant allow deny elect
+takes_adjective: >-
+  have make keep find leave consider prove turn go come grow fall stand hold run think call end sit
+  lie act deem render want like need play eat
