@@ -9,6 +9,7 @@ from speakbound.scoring.language.corrections import (
     articles,
     irregular_forms,
     mechanics,
+    missing_articles,
     participles,
     past_tense,
     perfect_tense,
@@ -69,7 +70,7 @@ _GRAMMAR_STAGES: list[Stage] = [
     _create_table_stage(ChangeKind.AGREEMENT),
     _create_sentence_stage(agreement.find_agreement_errors),
     _create_table_stage(ChangeKind.ARTICLE),
-    _create_sentence_stage(articles.find_missing_articles),
+    _create_sentence_stage(missing_articles.find_missing_articles),
 ]
 _MECHANICS_STAGES: list[Stage] = [
     _create_table_stage(ChangeKind.PUNCTUATION),

@@ -86,30 +86,29 @@ def _get_finite_verb(subject_end: Token) -> Token | None:
 
 def _skip_relative_clause(antecedent: Token) -> Token | None:
     """Return the main verb after a simple relative clause: "the people who live here is"."""
-    inner_subject = antecedent.next
-    if inner_subject.has_label("who", "that", "which") and inner_subject.next.tag == "PRON":
-        inner_subject = inner_subject.next
-    if antecedent.tag != "NOUN" and not antecedent.has_label("@indefinite_pronoun", "those"):
-        return None
-    is_relative = inner_subject.has_label("who", "that", "which", "@subject_pronoun", "you")
-    inner_verb = _get_finite_verb(inner_subject) if is_relative else None
-    if inner_verb is None or inner_verb.has_label("@reporting", "~make", "~let", "~help", "~watch"):
+    inner_verb = _get_relative_clause_verb(antecedent)
+    if inner_verb is None or inner_verb.has_label("@reporting", "@causative", "~watch"):
         return None
     verb = inner_verb.skip_forward("DET", "ADJ", "NOUN", "NAME", "NUM", "PREP", "ADV", "me", "us")
+    context = verb.skip_backward("ADV")
+    is_participle = verb.has_label("VBN", "VBG") and not verb.has_label("VB")
+    if verb.tag != "VERB" or is_participle or context.has_label("MODAL", "~do", "to"):
+        return None
     is_certain = verb.has_label("@auxiliary") or (
-        verb.has_label("MOSTLY_VERB") and not verb.skip_backward("ADV").has_label("VERB", "MODAL")
+        verb.has_label("MOSTLY_VERB") and context.tag != "VERB"
     )
-    is_finite = verb.tag == "VERB" and not verb.has_label("VBG") and verb.previous.word != "to"
-    is_participle = verb.has_label("VBN") and not verb.has_label("VB")
-    return (
-        verb
-        if is_certain and is_finite and not is_participle and not _follows_auxiliary(verb)
-        else None
-    )
+    return verb if is_certain else None
 
 
-def _follows_auxiliary(verb: Token) -> bool:
-    return verb.skip_backward("ADV").has_label("MODAL", "~do", "to")
+def _get_relative_clause_verb(antecedent: Token) -> Token | None:
+    is_time = antecedent.has_label("@time_unit", "@calendar_period", "@day_part")
+    if is_time or not antecedent.has_label("NOUN", "@indefinite_pronoun", "those"):
+        return None
+    subject = antecedent.next
+    if subject.has_label("who", "that", "which") and subject.next.tag == "PRON":
+        subject = subject.next
+    is_relative = subject.has_label("who", "that", "which", "@subject_pronoun", "you")
+    return _get_finite_verb(subject) if is_relative else None
 
 
 def _parse_gerund_clause(gerund: Token, phrase_by_first: PhraseIndex) -> Clause | None:

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from speakbound.scoring.language.analysis.clauses import Clause, find_clauses
 from speakbound.scoring.language.analysis.noun_phrases import NounPhrase, find_noun_phrases
-from speakbound.scoring.language.analysis.tagger import tag_tokens
+from speakbound.scoring.language.analysis.tagging.tagger import tag_tokens
 from speakbound.scoring.language.analysis.tokenizer import split_sentences, tokenize_sentence
 from speakbound.scoring.language.analysis.tokens import Token
 

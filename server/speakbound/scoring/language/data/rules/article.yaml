@@ -68,6 +68,7 @@
   ~have|~ask [few] questions for|about -> a $1
   ~have [@countable&NN&!@bare_in_idiom|@person and @countable&NN] BREAK -> a $1 and a $3
   ~learn|~speak|~study|is [new|foreign|second|international|difficult] language&HEAD -> a $1
+  BOUNDARY [graph|chart|table|diagram|map] shows|illustrates|compares -> the $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->

@@ -20,7 +20,7 @@ predicate_adjective: >-
   excited nervous proud able unable available responsible different similar possible impossible
   delicious dangerous safe healthy useful helpful popular convenient comfortable hot cold strong weak
   lucky honest polite shy funny glad aware crowded noisy strict careful successful confident
-needs_definite_article: same only whole main
+needs_definite_article: same only whole main first
 manner_adjective: >-
   quick slow careful careless fluent clear easy bad beautiful perfect correct proper serious polite
   quiet regular successful efficient effective safe happy angry heavy patient confident frequent

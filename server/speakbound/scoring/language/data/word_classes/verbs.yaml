@@ -69,3 +69,5 @@ ditransitive: >-
 takes_adjective: >-
   have make keep find leave consider prove turn go come grow fall stand hold run think call end sit
   lie act deem render want like need play eat
+causative: make let help
+assigns_role: elect appoint name call turn
