@@ -1,6 +1,6 @@
 import {createQueryClient} from '../src/api/queryClient';
 import {createStore} from '../src/store/createStore';
-import {startSession} from '../src/store/sessionThunks';
+import {restoreSession, startSession} from '../src/store/sessionThunks';
 import {FakeApiClient} from './FakeApiClient';
 import {createFakeServices} from './fakeServices';
 
@@ -10,7 +10,7 @@ export function createSessionTokens(userId = USER_ID) {
   return {userId, accessToken: 'access-token', refreshToken: 'refresh-token'};
 }
 
-/** Creates the app's objects on fakes. Passing the `services` of another runtime is a restart. */
+/** Creates the app's objects on fakes. */
 export async function createTestRuntime({
   api = new FakeApiClient(),
   services = createFakeServices(),
@@ -29,4 +29,11 @@ export async function createTestRuntime({
     mutations: {...mutations, gcTime: Infinity},
   });
   return {api, queryClient, services, store};
+}
+
+/** Starts the app again on the same storage. Nothing that was only in memory survives. */
+export async function restartRuntime({api, services}) {
+  const runtime = await createTestRuntime({api, services, isSignedIn: false});
+  await runtime.store.dispatch(restoreSession());
+  return runtime;
 }

@@ -6,7 +6,8 @@ import {useAppStore} from '../store/hooks';
 import {readDownloadedItem} from '../sync/downloadFiles';
 import {type Catalogue, fetchCatalogue} from './catalogue';
 import {useApiClient} from './client';
-import {isRetryableError} from './errors';
+import {ApiError, isRetryableError} from './errors';
+import {useSubscription} from './subscription';
 import type {Schemas} from './types';
 
 export const contentKeys = {
@@ -19,13 +20,31 @@ function selectItems(catalogue: Catalogue): Schemas['ItemSummary'][] {
   return catalogue.items;
 }
 
+function selectLockedItems(catalogue: Catalogue): Schemas['ItemSummary'][] {
+  return catalogue.items.map(item => ({...item, isLocked: !item.isFreeSample}));
+}
+
+function requireFreeSample(item: Schemas['ItemDetail']): Schemas['ItemDetail'] {
+  if (!item.isFreeSample) {
+    throw new ApiError('plan_required', 403);
+  }
+  return item;
+}
+
+/** The cached `expiresAt` decides access only while the server cannot. */
+function useIsPlanExpiredOffline(): boolean {
+  const subscriptionQuery = useSubscription();
+  return subscriptionQuery.data?.status === 'expired' && subscriptionQuery.isError;
+}
+
 /** Every published item, newest first. */
 export function useCatalogue(): UseQueryResult<Schemas['ItemSummary'][]> {
   const api = useApiClient();
+  const isPlanExpired = useIsPlanExpiredOffline();
   return useQuery({
     queryKey: contentKeys.catalogue,
     queryFn: ({client, queryKey}) => fetchCatalogue(api, client.getQueryData<Catalogue>(queryKey)),
-    select: selectItems,
+    select: isPlanExpired ? selectLockedItems : selectItems,
   });
 }
 
@@ -34,6 +53,7 @@ export function useItem(itemId: string): UseQueryResult<Schemas['ItemDetail']> {
   const api = useApiClient();
   const store = useAppStore();
   const {fileStore} = useServices();
+  const isPlanExpired = useIsPlanExpiredOffline();
   return useQuery({
     queryKey: contentKeys.item(itemId),
     queryFn: async () => {
@@ -47,6 +67,7 @@ export function useItem(itemId: string): UseQueryResult<Schemas['ItemDetail']> {
         return readDownloadedItem(fileStore, download.directory);
       }
     },
+    select: isPlanExpired ? requireFreeSample : undefined,
   });
 }
 

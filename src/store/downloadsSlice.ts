@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Schemas} from '../api/types';
 
@@ -17,7 +17,9 @@ export function sumDownloadBytes(downloads: Download[]): number {
   return downloads.reduce((sum, download) => sum + download.byteCount, 0);
 }
 
-const initialState: Record<string, Download> = {};
+type DownloadsState = Record<string, Download>;
+
+const initialState: DownloadsState = {};
 
 /** Complete downloads by item id. An entry is added only after its last file is written. */
 export const downloadsSlice = createSlice({
@@ -32,7 +34,10 @@ export const downloadsSlice = createSlice({
     },
   },
   selectors: {
-    selectDownloads: downloads => downloads,
+    /** Largest first. */
+    selectDownloads: createSelector([(downloads: DownloadsState) => downloads], downloads =>
+      Object.values(downloads).sort((first, second) => second.byteCount - first.byteCount),
+    ),
     selectDownload: (downloads, itemId: string) => downloads[itemId],
     selectDownloadWithMedia: (downloads, mediaKey: string) =>
       Object.values(downloads).find(download => download.mediaKeys.includes(mediaKey)),

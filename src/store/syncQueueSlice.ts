@@ -91,8 +91,10 @@ export const syncQueueSlice = createSlice({
         Object.assign(entry, {failureCount: 0, refusalCode: null, isUrgent: true});
       }
     },
-    discardEntry(queue, {payload: entryId}: PayloadAction<string>) {
-      delete queue[entryId];
+    discardRefusedEntries(queue, {payload: groupId}: PayloadAction<string>) {
+      listGroupEntries(queue, groupId)
+        .filter(entry => entry.refusalCode !== null)
+        .forEach(entry => delete queue[entry.id]);
     },
   },
   extraReducers: builder => {
@@ -131,6 +133,6 @@ export const syncQueueSlice = createSlice({
   },
 });
 
-export const {enqueueEntry, completeEntry, failEntry, retryGroup, discardEntry} =
+export const {enqueueEntry, completeEntry, failEntry, retryGroup, discardRefusedEntries} =
   syncQueueSlice.actions;
 export const {selectSyncEntry, selectSyncEntries, selectGroupEntries} = syncQueueSlice.selectors;

@@ -2,13 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useToast} from '../../hooks/useToast';
-import {getErrorMessage} from '../../i18n/errorMessages';
-import {type Download, sumDownloadBytes} from '../../store/downloadsSlice';
-import {useAppDispatch} from '../../store/hooks';
-import {deleteDownload} from '../../sync/downloads';
-import {formatByteCount} from '../../utils/formatByteCount';
-import {Dialog} from './Dialog';
+import {Dialog} from '../../../components/organisms/Dialog';
+import {useToast} from '../../../hooks/useToast';
+import {getErrorMessage} from '../../../i18n/errorMessages';
+import {type Download, sumDownloadBytes} from '../../../store/downloadsSlice';
+import {useAppDispatch} from '../../../store/hooks';
+import {deleteDownload} from '../../../sync/downloads';
+import {formatByteCount} from '../../../utils/formatByteCount';
 
 type RemoveDownloadsDialogProps = {downloads: Download[]; onClose: () => void};
 
@@ -31,8 +31,8 @@ export function RemoveDownloadsDialog({
     <Dialog
       isVisible
       icon={Trash}
-      title={t('download.removeTitle', {count: downloads.length})}
-      message={t('download.removeMessage', {size: formatByteCount(sumDownloadBytes(downloads))})}
+      title={t('storage.removeTitle', {count: downloads.length})}
+      message={t('storage.removeMessage', {size: formatByteCount(sumDownloadBytes(downloads))})}
       confirmLabel={t('common:actions.remove')}
       isDestructive
       onConfirm={removeDownloads}

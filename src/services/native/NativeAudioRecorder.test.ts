@@ -1,0 +1,100 @@
+import Sound from 'react-native-nitro-sound';
+
+import {createFakeServices} from '../../../test/fakeServices';
+import {interceptHttp} from '../../../test/interceptHttp';
+import {createApiClient} from '../../api/createApiClient';
+import {NativeAudioRecorder} from './NativeAudioRecorder';
+import {NativeFileStore} from './NativeFileStore';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  mkdir: jest.fn(),
+}));
+jest.mock('react-native-nitro-sound', () => {
+  const sound = {
+    listener: null,
+    setSubscriptionDuration: jest.fn(),
+    addRecordBackListener: listener => (sound.listener = listener),
+    removeRecordBackListener: () => (sound.listener = null),
+    startRecorder: jest.fn(),
+    stopRecorder: jest.fn(),
+  };
+  return sound;
+});
+
+let recorder;
+
+beforeEach(() => {
+  recorder = new NativeAudioRecorder();
+});
+
+test('records to an absolute path and returns a relative one', async () => {
+  await recorder.startRecording(jest.fn());
+
+  const {path} = await recorder.stopRecording();
+
+  expect(path).toMatch(/^recordings\/[\w-]+\.m4a$/);
+  expect(Sound.startRecorder).toHaveBeenLastCalledWith(
+    `/documents/${path}`,
+    {AudioQuality: 'low'},
+    true,
+  );
+});
+
+test('reports progress and takes the duration from it', async () => {
+  const onProgress = jest.fn();
+  await recorder.startRecording(onProgress);
+
+  Sound.listener({currentPosition: 3100.4, currentMetering: -20});
+
+  expect(onProgress).toHaveBeenCalledWith({elapsedMs: 3100, levelDb: -20});
+  expect(await recorder.stopRecording()).toMatchObject({durationMs: 3100});
+});
+
+test('twenty recordings use twenty files and leave no listener', async () => {
+  const paths = new Set();
+  for (let index = 0; index < 20; index += 1) {
+    await recorder.startRecording(jest.fn());
+    paths.add((await recorder.stopRecording()).path);
+  }
+
+  expect(paths.size).toBe(20);
+  expect(Sound.listener).toBeNull();
+});
+
+test('can record after a failed start', async () => {
+  Sound.startRecorder.mockRejectedValueOnce(new Error('Audio session is busy'));
+  await expect(recorder.startRecording(jest.fn())).rejects.toThrow('busy');
+
+  await expect(recorder.startRecording(jest.fn())).resolves.toBeUndefined();
+});
+
+test('a second stop does not return the previous file', async () => {
+  await recorder.startRecording(jest.fn());
+  await recorder.stopRecording();
+
+  await expect(recorder.stopRecording()).rejects.toThrow('without a recording');
+});
+
+test('a recording is uploaded as a multipart file that React Native streams from disk', async () => {
+  const requests = interceptHttp(() => ({status: 204}));
+  await recorder.startRecording(jest.fn());
+  const {path} = await recorder.stopRecording();
+
+  await createApiClient(createFakeServices(), jest.fn()).upload('/responses/{response_id}/audio', {
+    path: {response_id: 'response-1'},
+    parts: {audio: await new NativeFileStore().createUploadPart(path)},
+  });
+
+  // The native side adds the header, with the boundary that it chooses.
+  expect(requests[0].headers).not.toHaveProperty('Content-Type');
+  expect(requests[0].body.getParts()).toMatchObject([
+    {
+      uri: `file:///documents/${path}`,
+      headers: {
+        'content-disposition': 'form-data; name="audio"; filename="recording.m4a"',
+        'content-type': 'audio/mp4',
+      },
+    },
+  ]);
+});

@@ -1,0 +1,23 @@
+import {saveAnswer, saveRecording, startAttempt} from '../src/store/attemptsSlice';
+import {createId} from '../src/utils/createId';
+import {createItem} from './factories/content';
+
+export const QUESTION_ID = 'question-1';
+
+/** Returns the id of a new practice attempt. */
+export function startTestAttempt(store, item = createItem()): string {
+  return store.dispatch(startAttempt({item, mode: 'practice'})).payload.attemptId;
+}
+
+export function typeAnswer(store, attemptId: string, text: string, questionId = QUESTION_ID) {
+  store.dispatch(saveAnswer({attemptId, questionId, answer: {text}}));
+}
+
+/** Creates an audio file and saves it as a response. */
+export function recordAnswer({store, services}, attemptId: string, overrides = {}) {
+  const path = `recordings/${createId()}.m4a`;
+  services.fileStore.files.set(path, 'audio');
+  const recording = {path, durationMs: 20_000};
+  const action = saveRecording({attemptId, questionId: QUESTION_ID, recording, ...overrides});
+  return {path, responseId: store.dispatch(action).payload.responseId};
+}
