@@ -42,10 +42,9 @@ class NounPhrase:
         if following.has_label("and", "or", ","):
             conjunct = following.skip_forward("ADJ")
             return not (conjunct.tag == "NOUN" and conjunct.next.has_label("NOUN", "and", "or"))
-        is_possible_head = following.has_label(
-            "NNS", "UNKNOWN", "MOSTLY_NOUN"
-        ) and not following.has_label(
-            "@auxiliary", "MODAL", "PREP", "SUB", "ADV", "@basic_action", "@habitual"
+        is_common_verb = following.has_label("@auxiliary", "@basic_action", "@habitual")
+        is_possible_head = (
+            following.has_label("NNS", "UNKNOWN", "MOSTLY_NOUN") and not is_common_verb
         )
         is_modifier = following.has_label("ADJ", "VBG") and following.next.tag == "NOUN"
         return not is_possible_head and not is_modifier

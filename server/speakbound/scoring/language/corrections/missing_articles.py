@@ -65,7 +65,10 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
         return False
     if previous.tag == "PREP":
         takes_bare_noun = previous.has_label("by", "per", "of", "via", "between", "than")
-        return not takes_bare_noun and previous.previous.word != head.word
+        is_title = previous.word == "as" and previous.previous.has_label(
+            "BOUNDARY", "~serve", "~act"
+        )
+        return not takes_bare_noun and not is_title and previous.previous.word != head.word
     if previous.has_label("BOUNDARY"):
         return head.has_label("SUBJECT") and following.has_label("@auxiliary", "VBD", "MODAL")
     verb = _get_governing_verb(phrase)

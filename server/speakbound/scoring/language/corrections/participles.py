@@ -34,15 +34,15 @@ def find_participle_errors(sentence: Sentence) -> Iterator[Edit]:
 
 
 def _is_base_form(token: Token) -> bool:
-    if not token.has_label("VB") or token.has_label("VBN", "JJR", "RB", "CAPITALIZED", "like"):
-        return False
-    if token.has_label("JJ") and not token.has_label("MOSTLY_VERB"):
-        return token.next.has_label("the", "@possessive", "by") and not token.has_label(
-            "MOSTLY_ADJ"
-        )
-    return not token.has_label("CLITIC", "FINITE") and not token.next.has_label(
-        "-", "of", "POS", "/"
+    has_other_reading = token.has_label(
+        "VBN", "JJR", "RB", "CAPITALIZED", "CLITIC", "FINITE", "like"
     )
+    if not token.has_label("VB") or has_other_reading:
+        return False
+    if token.has_label("JJ"):
+        has_verb_complement = token.next.has_label("the", "@possessive", "by")
+        return has_verb_complement and not token.has_label("MOSTLY_ADJ")
+    return not token.next.has_label("-", "of", "POS", "/")
 
 
 def _find_governor(verb: Token) -> Token:

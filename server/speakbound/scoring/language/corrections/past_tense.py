@@ -11,17 +11,6 @@ from speakbound.scoring.language.analysis.verb_forms import conjugate_past, get_
 from speakbound.scoring.language.edits import Edit, replace_tokens
 from speakbound.scoring.language.results import ChangeKind
 
-_PRESENT_TIME_CUES = (
-    "now",
-    "today",
-    "still",
-    "nowadays",
-    "currently",
-    "every",
-    "since",
-    "@frequency_adverb",
-)
-
 
 def find_past_tense_errors(sentence: Sentence) -> Iterator[Edit]:
     for token in sentence.tokens:
@@ -38,7 +27,7 @@ def find_tense_shifts(sentence: Sentence) -> Iterator[Edit]:
         if not clause.verb.has_label("VBD") or clause.verb.has_label("VB", "did"):
             continue
         verbs = [] if clause.verb.has_label("~be") else find_coordinated_verbs(clause.verb)
-        if sentence.labels.isdisjoint(_PRESENT_TIME_CUES):
+        if sentence.labels.isdisjoint({"@nonpast_time", "@frequency_adverb"}):
             verbs += [
                 later.verb
                 for later in sentence.clauses[1:2]
@@ -71,10 +60,16 @@ def _list_modified_clauses(marker: list[Token], clauses: list[Clause]) -> list[C
             break
         if token.has_label("FINITE"):
             is_commentary = token.has_label("@reporting") and not token.has_label("@basic_action")
-            return [clause for clause in clauses if clause.verb is token and not is_commentary]
-        if token.tag == "VERB" and not token.skip_backward("ADV", "been").has_label(
-            "@auxiliary", "to"
-        ):
+            # "The graph shows" and "the story takes place" stay in the present.
+            return [
+                clause
+                for clause in clauses
+                if clause.verb is token
+                and not is_commentary
+                and not clause.subject.has_label("@narrative")
+            ]
+        is_in_verb_group = token.skip_backward("ADV", "been").has_label("@auxiliary", "to")
+        if token.tag == "VERB" and not is_in_verb_group:
             break
     return []
 

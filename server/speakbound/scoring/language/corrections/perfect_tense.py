@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 
+from speakbound.scoring.language.analysis.clauses import Clause
 from speakbound.scoring.language.analysis.inflection import inflect_lemma
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
@@ -27,20 +28,27 @@ def find_perfect_tense_errors(sentence: Sentence) -> Iterator[Edit]:
     for clause in sentence.clauses:
         verb = clause.verb
         is_present = verb.has_label("VB", "VBP", "VBZ") and not verb.has_label("VBD", "MODAL")
-        if is_present and (marker := _find_duration(verb)) and (edit := _convert_to_perfect(verb)):
+        if (
+            is_present
+            and (marker := _find_duration(clause))
+            and (edit := _convert_to_perfect(verb))
+        ):
             yield edit.add_evidence(marker, marker.next)
 
 
-def _find_duration(verb: Token) -> Token | None:
+def _find_duration(clause: Clause) -> Token | None:
+    verb = clause.verb
     complement = verb.skip_forward("ADV")
     has_auxiliary = verb.has_label("~be", "~do") and complement.has_label("VERB", "married")
     main_verb = complement if has_auxiliary else verb
     if main_verb.has_label("~be") and not verb.has_label("SUBJECT_PERSON"):
         return None
+    # "Doctors study for six years" is a general statement.
+    is_generic = clause.subject.has_label("NNS") and not clause.first.has_label("@possessive")
     for token in main_verb.iterate_following():
         if token.word == "since" and _is_starting_point(token.next):
             return token
-        if token.word == "for" and _is_elapsed_duration(token, main_verb):
+        if token.word == "for" and not is_generic and _is_elapsed_duration(token, main_verb):
             return token
         if token.has_label(
             "VERB", "MODAL", "SUB", "WH", "PUNCT", "CONJ", "JJS", "JJR", "most", "first"

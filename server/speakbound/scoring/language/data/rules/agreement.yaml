@@ -30,3 +30,9 @@
   BOUNDARY|WH [have] not? he|she|it ADV? VBN -> has
   BOUNDARY|WH [has] not? i|you|we|they ADV? VBN -> have
   BOUNDARY [are] there a|an ADJ? NN&HEAD&!@partitive -> is
+"After “this”, “that” or “what”, the verb ends in -s: “{phrase}”.": |
+  BOUNDARY|CONJ|because|, that|this [mean|make|help|show|give|allow|cause] that|@object_pronoun|@subject_pronoun|people|students -> $1:VBZ
+  is what [make|help|give] @object_pronoun|people -> $1:VBZ
+  matter|know|see what [happen] -> happens
+  BOUNDARY what [happen] if|when -> happens
+  , which [mean] that|@subject_pronoun|you -> means

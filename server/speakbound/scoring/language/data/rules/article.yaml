@@ -65,17 +65,19 @@
   ~work in [office|bank|company|hospital|factory|restaurant|shop&HEAD] -> a $1
   in [north|south|east|west] . -> the $1
   BOUNDARY|please|you|to|, open|close|lock|shut [door|window] BREAK|please -> the $1
-  ~have|~ask [few] questions for|about -> a $1
+  ~have|~ask [few] questions for -> a $1
   ~have [@countable&NN&!@bare_in_idiom|@person and @countable&NN] BREAK -> a $1 and a $3
   ~learn|~speak|~study|is [new|foreign|second|international|difficult] language&HEAD -> a $1
   BOUNDARY [graph|chart|table|diagram|map] shows|illustrates|compares -> the $1
+  ~have [@degree_adverb? positive|negative|bad|good|big|huge|strong|serious|significant|harmful] effect|influence on -> a $1 $2
+  ~work|~study in [group|team] BREAK|CONJ|SUB|is|with -> a $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->
   ~play [the] @sport&HEAD ->
-  ~have|~eat [the|a] @meal&NN BREAK|at|with|together|every|in ->
+  ~have|~eat [the|a] @meal&NN BREAK|at|together|every|in ->
   ~go to [the] bed BREAK|at|early|late|before|after ->
-  by [the|a] bus|car|train|plane|taxi|subway BREAK|every|because|yesterday ->
+  @motion|~get|~commute WORD&!VBN** by [the|a] bus|car|train|plane|taxi|subway BREAK|every|because|yesterday ->
   at [the] night BREAK|@subject_pronoun ->
   ~watch [the|a] tv BREAK|every|for|in|at|all ->
   BOUNDARY|,|VERB|SUB&!~make [the] most of ->
@@ -84,7 +86,7 @@
   [the|a] this|these|those|each|every|another NOUN|ADJ ->
   [the] both NOUN|of ->
   BOUNDARY|think|that|because [the] life|love|nature|happiness|friendship|honesty|health is ADV* ADJ|the|a|an&!of ->
-  BOUNDARY|think [the] education|money is ADV* important|essential|necessary|everything ->
+  BOUNDARY|think [the] education|money is ADV* important|essential|necessary|everything !to ->
   in [the] nature|society BREAK ->
   in [the] today POS ->
   ~be|~stay at [the] home BREAK|ADV|all|with|and|because ->
@@ -102,6 +104,8 @@
   ~listen to [the] music every ->
   ~love|~like|~enjoy|~protect [the] nature BREAK|and|because|very ->
   ~go to [the] school|church every ->
+  ~have|~eat [the] @meal&NN with ->
+  important|success|successful|things|everything|goal|goals in [the] life BREAK|is|because ->
 "“A” and “an” go only with a singular noun.": |
   !such|many [a|an&!CAPITALIZED] ADV? ADJ&!few|little|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->

@@ -38,16 +38,15 @@
   [~lose] the|my|his|her|our|their|your ADJ? bus|train|flight|plane&HEAD !of -> miss:$1
   [~lose] the|this|an|a ADJ? class|lesson|lecture&HEAD -> miss:$1
   [~win|~gain] a|an? ADJ? salary|wage|wages|living&HEAD -> earn:$1
-  [~gain] more|much|enough|some? money -> earn:$1
   [~win|~earn|~learn] more|much|some|new? ~knowledge&HEAD -> gain:$1
   [~win|~earn&!VBG] more|much|some|new? experience&HEAD -> gain:$1
   [~learn|~study] a lot of ~knowledge -> gain:$1
   [~learn] many ~knowledge -> gain:$1
   [~win] the|their|our other? team|~opponent BREAK|ADV|PREP&!over -> beat:$1
   [~pass] @possessive|a|two|three ADJ? ~holiday|~vacation|~weekend with|in|at -> spend:$1
-  [~pass] more|much|some? time with -> spend:$1
+  [~pass] more|much|some? time with @possessive|@person|family -> spend:$1
   [~cost&SUBJECT_PERSON] a|NUM|much lot? of? time|hours|money on|VBG -> spend:$1
-  [~take] @meal&NN at|with|every|together|BREAK -> have:$1
+  [~take] @meal&NN at|every|together|BREAK -> have:$1
   [~take] a beer|coffee|drink with|together -> have:$1
   [~get] fun BREAK|PREP -> have:$1
   [~practice|~practise] sport|sports every|BREAK|regularly -> play:$1
@@ -55,7 +54,7 @@
   [~play|~make] swimming|skiing|jogging|hiking|fishing|camping|skating|bowling BREAK|PREP|every -> go:$1
   [~drive] a|my|his|her|the bike|bicycle|horse&HEAD -> ride:$1
   [~ride] a|my|his|her car&HEAD -> drive:$1
-  [~grow up?] @possessive|NUM children|kids -> raise:$1
+  [~grow up?] @possessive|NUM children|kids&HEAD -> raise:$1
   [~put] an|some ~example BREAK|of|to -> give:$1
   [~make|~do] a good|bad example for|to -> set:$1
   [~give|~make|~bring|~cause] a|an? ADJ* effect|influence|effects on -> have:$1

@@ -50,6 +50,7 @@
   lot|lots of [@count_or_mass&NN&HEAD&!@mass|@uncountable] ==> $1:NNS
   to|with|help|for|from|helping|about [other] BREAK|because|if|when&!,|-|"|“|( -> others
   BOUNDARY some|most|many [of @person&NN&HEAD] -> $2:NNS
+  BOUNDARY some|most [school|country|company|university|family] VB|are|were&!NN -> $1:NNS
 "“People” is already plural.": |
   one of the [peoples] -> people
   many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people

@@ -13,7 +13,7 @@
   ~have DET? ADV? ADJ* ~effect|~impact|~influence&NOUN [to] the -> on
   interested [on|about|for|at|with|of|to] DET|NOUN|VBG|NAME|@object_pronoun|ADJ&!all|first|a|VERB -> in
   interested [on|about|for|at|with|of|to] VBG -> in
-  ~participate|~specialize|~specialise|~believe|~major|~invest&VERB [on|to|at|about] DET|NOUN|NAME|VBG|@object_pronoun&!VB|all|a|an|school|work|first|college|@weekday => in
+  ~participate|~specialize|~specialise|~believe|~major|~invest&VERB [on|to|at|about] DET|NOUN|NAME|VBG|@object_pronoun&!VB|heart|all|a|an|school|work|first|college|@weekday => in
   ~participate [on|to|at] the|this|many|that -> in
   ~take part [on|at|to] -> in
   ~be ADV* involved [on|at|to] DET|NOUN => in
@@ -69,14 +69,14 @@
   the|a|no|main|one ~reason&NOUN [of] this|that|my|the|his|her|their|your|VBG|these -> for
   ~apply&SUBJECT_PERSON [to|on|at] a|an|the|this ADJ|NOUN? ~visa|~scholarship|~loan|~passport !NOUN -> for
   to apply [to|on|at] a|an|the|this ADJ|NOUN? ~visa|~scholarship|~loan|~passport !NOUN -> for
-  ~wait&VERB [to] @personal_object|@possessive|the -> for
+  ~wait&VERB [to] @personal_object|@possessive|the !end|last -> for
   ~apologize|~apologise [of|on|about] => for
   ~thank you? [of|about|by] DET|VBG -> for
   ~prepare|ready [to] the|my|his|her|their|an @exam|~interview -> for
   ~search [about] -> for
   ~arrive&VERB [to|at] @place_name !NOUN|NAME|POS -> in
   ~arrive&VERB [to] the|this @place_with_article|united|country|city !NOUN -> in
-  ~arrive&VERB late|early? [to] DET|@destination|NAME -> at
+  ~arrive&VERB late|early? [to] DET|@destination|NAME&!a|an -> at
   ~laugh|~smile|~stare&VERB [on|of|from] @personal_object|@possessive -> at
   ~look [on] the|this|that ~picture|~photo|~board|~graph|~chart|~map|~screen|~sky => at
   ~be ADV* angry [on|to|of|against] @personal_object|@possessive -> with
@@ -157,7 +157,7 @@
   [by] foot|feet !NOUN -> on
   ~go|~come|~travel WORD* [by walk|walking] BREAK|every -> on foot
   @motion WORD* [with|in|on] @vehicle&NN&HEAD -> by
-  [in] the? internet|tv|television|radio&HEAD => on
+  !~work|~invest|career|job [in] the? internet|tv|television|radio&HEAD => on
   VERB|NOUN|PRON&!~interest|interested|~work|~invest|~change|~career|~job [in] the internet|radio|website !NOUN|NAME|POS -> on
   ~watch|~see WORD* [in] tv|television|youtube !NOUN -> on
   time|photos|pictures|videos|it|hours [in] social media !NOUN -> on
@@ -196,7 +196,7 @@
   [at] the past|future BREAK|@subject_pronoun => in
   [on] the past|future ,|@subject_pronoun => in
 "This word needs the preposition: “{phrase}”.": |
-  ~listen&VERB [@article|@possessive|@object_pronoun|music|songs|podcasts|radio|what|others|people|some|this|@language] !@time_unit|whole|first|second|most|same|time|way|@day_part|test|section -> to $1
+  ~listen&VERB [@article|@possessive|@object_pronoun|music|songs|podcasts|radio|what|others|people|some|this|@language] !@time_unit|lot|little|bit|whole|first|second|most|same|time|way|@day_part|test|section -> to $1
   ~listen&VERB [ADJ|NOUN&!VBG] music|songs -> to $1
   ~wait&VERB [me|him|us|them|you] !out|FINITE|MODAL -> for $1
   ~wait&VERB [@possessive|the|a] @person|@vehicle|~answer|~reply|~result|~response|~call -> for $1
@@ -264,7 +264,7 @@
   ~contact&FINITE [with|to] DET|NAME|PRON ->
   please|to|MODAL contact [with|to] DET|NAME|PRON ->
   !DET|ADJ|NOUN|~be ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~teach|~email|~advise|~obey|~respect|~inform&VERB&!VBN [to] @personal_object|@possessive ->
-  ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~email|~advise|~obey|~inform&FINITE [to] @personal_object|@possessive ->
+  ~call|~phone|~ask|~tell|~thank|~help|~visit|~answer|~meet|~invite|~email|~advise|~obey|~inform&FINITE [to] @personal_object|@possessive !from|across ->
   ~ask|~tell|~help|~visit&FINITE [to] the @person ->
   ~visit&FINITE [to] NAME|DET ->
   to|MODAL visit|join [to] NAME|the|a|this|that|all|many ->

@@ -36,7 +36,8 @@
   ~feel [@reflexive] ADV? tired|relaxed|bored ->
   ~relax|~concentrate [@reflexive] ->
 "Use “who” for people.": |
-  BOUNDARY|VERB DET? ADJ* @person&NOUN [which] VERB|MODAL -> who
+  BOUNDARY|VERB&!@takes_embedded_question DET? ADJ* @person&NOUN [which] VERB|MODAL -> who
+  ~know|~see a ADJ* @person&NOUN [which] VERB|MODAL -> who
 "“Who” is for people. Use “that” for things.": |
   BOUNDARY|VERB DET? ADJ* ~book|~car|~thing|~movie|~film|~house|~phone|~place|~job|~city|~computer|~problem|~subject|~game|~machine|~building [who] -> that
 "After a noun or “everything”, the linking word is “that”.": |
@@ -48,7 +49,7 @@
 "The sentence already has a subject, so leave out “{original}”.": |
   BOUNDARY @possessive|the|this ADJ* @person&NN [he|she] VERB|MODAL|ADV&!VBG WORD&!VERB|MODAL** BREAK|CONJ|to|SUB ->
   BOUNDARY|SUB|but|so|, @possessive ADJ* @person&NN [he|she] VERB|MODAL|ADV ->
-  BOUNDARY|SUB @possessive|some|many|most|these? ADJ* @person&NNS [they] VERB|MODAL|ADV ->
+  BOUNDARY|SUB @possessive|some|many|most|these? ADJ* @person&NNS [they] @auxiliary|MODAL|ADV* VERB? WORD&!VERB|MODAL** BREAK|to|CONJ|SUB ->
   BOUNDARY @possessive|this ADJ* NOUN&NN&!@time_unit|@calendar_period|@day_part|way|opinion [it] is|was|has ->
 "The noun before this clause is already its object, so leave out “{original}”.": |
   the|a ADJ* ~book|~car|~movie|~film|~house|~phone|~place|~city|~gift|~song|food|~thing|~laptop|~dress|~bag|~restaurant that|which @subject_pronoun|you @auxiliary|ADV? VERB&!@reporting|~make [it|them] BREAK|@finite_be|yesterday|last|PREP ->

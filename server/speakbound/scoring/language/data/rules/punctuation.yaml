@@ -1,5 +1,5 @@
 "Put a comma after a linking phrase that opens a sentence.": |
-  BOUNDARY [however] @subject_pronoun|@article|@possessive|it|you|there|this|these|some|if|when|in|NOUN -> $1 ,
+  BOUNDARY [however] @subject_pronoun|@article|@possessive|it|there|this|these|some|if|when|in|NOUN -> $1 ,
   BOUNDARY [moreover|furthermore|firstly|secondly|thirdly|lastly|additionally] WORD -> $1 ,
   BOUNDARY for [example|instance] WORD -> $1 ,
   BOUNDARY in [conclusion|addition|summary] WORD&!to|of -> $1 ,

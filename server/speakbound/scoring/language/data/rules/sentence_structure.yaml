@@ -36,9 +36,9 @@
   BOUNDARY WH [you] VBG&VERB WORD&!VERB|MODAL** ? -> are you
   [i&START] very|so|not? afraid|proud|sure of -> $1 am
   BOUNDARY [there] a|an|no WORD&!VERB|MODAL|NNS** . -> $1 is
-  BOUNDARY [i] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 am
-  BOUNDARY [he|she|it] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
-  BOUNDARY [we|they] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
+  BOUNDARY [i] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|VBN|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 am
+  BOUNDARY [he|she|it] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|VBN|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
+  BOUNDARY [we|they] not|@degree_adverb|so|always* JJ&MOSTLY_ADJ&!VB|VBD|VBN|RB|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
   BOUNDARY the|this|@possessive ADJ? [NOUN&NN] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
   BOUNDARY the|these|@possessive ADJ? [NOUN&NNS] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
   BOUNDARY the|this|@possessive NN&NOUN PREP DET? [NOUN|NAME] very|too|so|really JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
@@ -52,6 +52,9 @@
   because [is] ADV|ADJ -> it is
   BOUNDARY in DET? NOUN|NAME ,? [is] very|too|always hot|cold|difficult|easy|common|important -> it is
   BOUNDARY for me|us ,? [is] ADV|ADJ -> it is
+  BOUNDARY also|sometimes|maybe|now|then|however ,? [is] not|@degree_adverb* ADJ|a|an WORD** . -> it is
+  because|if [is] @possessive|about|ADJ|so -> it is
+  when [is] very|too|not|time|raining -> it is
 "To say that something exists, use “there is” or “there are”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are

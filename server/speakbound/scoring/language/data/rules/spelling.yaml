@@ -7,11 +7,11 @@
   [their] MODAL be -> there
   [their] not|going|gonna|a|an|the !rate|concern -> they're
   [your] not|gonna|a|an|the -> you're
-  [your] going|trying|able to -> you're
+  [your] going|trying|able to VERB -> you're
   [your&START] right|wrong|welcome|late|ready BREAK -> you're
   [they are&CLITIC] own -> their
   [you are&CLITIC] own -> your
-  [its] a|an|the|not|because|been|going|so|too|just|like|okay|ok|about|my|your|our|always|also -> it's
+  [its] a|an|the|not|because|been|going|so|too|like|okay|ok|about|my|your|our|always|also -> it's
   [its&START] ADV* ADJ to|that|for|BREAK|because|if|when -> it's
   [its&START] time|raining to|for|BREAK|ADV -> it's
   [it is&CLITIC] own -> its
@@ -51,7 +51,7 @@
   to|in|for|at|from|after [collage] !of => college
   [collage] students|student|degree|life|education -> college
   my|your|their|our|wear|wearing|new [cloths] -> clothes
-  the|my|our|school [principle] said|asked|told|decided|wants|has -> principal
+  the|my|our|school [principle] said|asked|told|decided|wants -> principal
   last|next|every|per [weak] !NOUN|ADJ -> week
   a [peace] of !mind -> piece
   to|MODAL [by] a|an|some|new|food|clothes|things|it|them => buy
@@ -95,12 +95,13 @@
   [hole] day|life|time|world|year|class|family|week -> whole
   BOUNDARY|so|, [lets] VB&MOSTLY_VERB -> let's
   what|WH|to [no] to VB => not
+  ~be|~eat|~talk|~work|~cost|~worry|it ADV? [to] much BREAK|for -> too
 "Here “{replacement}” is written this way.": |
   [everyday] BREAK|PREP|CONJ|SUB|@subject_pronoun|@article|you|is -> every day
   [every day] life|activities|lives -> everyday
   [now a days] -> nowadays
   [now days] -> nowadays
-  [some times] !of|are|when -> sometimes
+  [some times] !of|are|when|that -> sometimes
   BOUNDARY [sometime] ,? @subject_pronoun|you|it|people -> sometimes
   [some thing] -> something
   [any thing] -> anything

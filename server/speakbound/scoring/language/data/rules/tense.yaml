@@ -1,5 +1,5 @@
 "After “if”, “when” and similar words, the present tense refers to the future.": |
-  BOUNDARY if|when|after|before|once|unless NP [will VB] WORD&!please** , -> $2:$1
+  BOUNDARY if|when|after|before|once|unless NP [will VB&!excuse|allow|forgive|pardon] WORD&!please** , -> $2:$1
   BOUNDARY if|when|unless NP [will not] VB -> do:$1 not
   BOUNDARY if|when PRON [will VB] WORD** PRON will -> $2:$1
   as soon as NP [will VB] -> $2:$1

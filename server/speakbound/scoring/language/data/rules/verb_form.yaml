@@ -30,6 +30,7 @@
   @takes_object_infinitive|~help @personal_object to [VBD|VBZ|VBG&VERB&!VB|@base_homograph] -> $1:VB
   can|will|should|must&FINITE VB WORD&!VERB|MODAL|SUB|WH|PRON* and [VBD&!VB|VBN|JJ|NN|@auxiliary|@base_homograph] -> $1:VB
   nice|glad|happy|pleased to [VBG] -> $1:VB
+  NOUN|ADJ|about to [VBD&!VB|JJ|NN|@base_homograph|@auxiliary] BREAK|DET|PREP|@object_pronoun => $1:VB
 "After “have”, use the past participle: “{phrase}”.": |
   ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
   SUBJECT&START ~have ADV* [did|was] => $1:VBN

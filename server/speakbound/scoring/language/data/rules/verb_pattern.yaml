@@ -1,5 +1,5 @@
 "This expression is followed by the -ing form: “{phrase}”.": |
-  !~be|DET|ADJ|ADV|PREP&!~get @takes_gerund&VERB&!VBN [to VB&VERB&!be] -> $2:VBG
+  !~be|DET|ADJ|ADV|PREP|BOUNDARY|~get @takes_gerund&VERB&!VBN [to VB&VERB&!be] -> $2:VBG
   @takes_gerund&FINITE&!~consider|recommended [to VB&VERB] -> $2:VBG
   SUBJECT ~consider&SUBJECT_PERSON [to VB&VERB&!be|have] -> $2:VBG
   ~be considering [to VB] -> $2:VBG
@@ -63,7 +63,7 @@
   PRON|NOUN|not|ADV|MODAL|to @requires_to&VERB&!VBG|~like|~love|~start|~begin|~continue|~hate|~learn [VB&MOSTLY_VERB&!NN|VBD|VBN|JJ|like|@auxiliary|please] -> to $1
   @requires_to&VERB&!VBN [@basic_action|be|study|work|travel|talk|live|use|know|read|do|have|help|change|pass|move|call|try|thank|apply|join&VB] DET|@object_pronoun|NAME|abroad|more|hard|something|how|home => to $1
   @requires_to&FINITE|VBG [go|be|buy|eat|see|meet|get|take|make|visit|learn|speak|come|stay|find|give|tell|say|ask|leave|know|swim|become|bring|lock|study&VB] !of|VERB -> to $1
-  ~want|~decide|~like|~love&VERB [work|travel|play|talk|live|watch|read|listen|sleep|do|have|study|cook|dance|drink|move|go|be|eat|buy|visit|thank|know|see|learn|ask|say] PREP|DET|NOUN|NAME|ADV|PRON&!of => to $1
+  ~want|~decide|~like|~love&VERB [work|travel|play|talk|live|watch|read|listen|sleep|do|have|study|cook|drink|move|go|be|eat|buy|visit|thank|know|see|learn|ask|say] PREP|DET|NOUN|NAME|ADV|PRON&!of => to $1
   would like [VB&MOSTLY_VERB&!help] -> to $1
   ~be ADV? able|unable|supposed|willing [VB&OFTEN_VERB] -> to $1
   ~be going [be|have|get|take|make|buy|see|visit|study|do|tell|talk] -> to $1
@@ -91,20 +91,20 @@
   ADJ for @personal_object&!her [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ] -> to $1
   ADJ for @person&NNS [VB&MOSTLY_VERB&!like|@auxiliary|VBN|JJ|FINITE] => to $1
   @requires_to|~remember&VERB&!~like [VB&OFTEN_VERB&!like|@auxiliary|VBN] @article|@possessive|@object_pronoun => to $1
-  SUBJECT ~plan|~hope|~decide|~promise|~refuse|~agree|~intend [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ] !VERB|MODAL|NOUN => to $1
+  SUBJECT ~plan|~hope|~decide|~promise|~refuse|~agree|~intend [VB&OFTEN_VERB&!like|work|@auxiliary|VBN|JJ] !VERB|MODAL|NOUN => to $1
   SUBJECT ~love|~like|~hate [cook|swim|sing|read|write|draw|run|drive|wake|get|wait] BREAK|up|PREP|CONJ -> to $1
   things|homework|work|something|nothing|anything [do|eat|say|drink] BREAK|today -> to $1
 "To give a purpose, use “to” and the base verb.": |
   [for to] VB&VERB => to
   [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
   !~thank|you|thanks|sorry|responsible [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to
-  [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
+  !~thank|you|thanks [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
   ~go|~come WORD&!VERB* [for studying|buying|learning|seeing|meeting|visiting|improving|getting|watching|finding] -> to $2:VB
   !~thank|you|thanks|sorry|responsible|famous [for] VB&OFTEN_VERB&!like|VBN|@auxiliary a|an|the|@possessive => to
   time [for] relax|read|cook BREAK -> to
 "After this verb, use the base form without “to”: “{phrase}”.": |
   ~let NP [to] VB ->
-  ~make&VERB @personal_object|@person [to] VB&VERB ->
+  ~make&VERB @personal_object|@person&!friends [to] VB&VERB ->
   ~make&VERB DET @person [to] VB&VERB ->
   ~let|~make&VERB me|him|us|them [VBZ|VBG&MOSTLY_VERB&!@participial_adjective|@auxiliary|JJ|NNS] -> $1:VB
   ~make&VERB @personal_object [felt|feels|feeling|laughed|cried|thought|laughing|crying|laughs] -> $1:VB
@@ -123,3 +123,4 @@
   BOUNDARY [smoke] is bad|harmful|not -> $1:VBG
   BOUNDARY [travel|study|work|live|walk|eat] abroad|alone|hard|together is|can|helps|makes|has|gives -> $1:VBG
   BOUNDARY [VB&!NN|JJ|VBD|@auxiliary|@reporting|let|like|imagine|assume|ensure|consider] NP&!PRON can|will|gives|takes|has|requires -> $1:VBG
+  ~think|~believe|~know that [be|have|take|go|get|learn|live|make|do] WORD&!VERB|MODAL|SUB|WH|PRON* is -> $1:VBG

@@ -1,6 +1,6 @@
 "English uses “be” here: “{phrase}”.": |
   [~have&FINITE] ADV? NUM years|year old !NOUN -> be:$1
-  [~have&SUBJECT_PERSON NUM years] BREAK|and -> be:$1 $2 years old
+  [~have&SUBJECT_PERSON NUM&!two|three|four|five|2|3|4|5 years] BREAK|and -> be:$1 $2 years old
   [~have&SUBJECT_PERSON much|very? hunger|luck] BREAK|because|and -> be:$1 $3:adjective
   [~have&SUBJECT_PERSON] very? afraid|hungry|thirsty|sleepy !NOUN -> be:$1
   [~have&SUBJECT_PERSON reason] BREAK|about -> be:$1 right
@@ -17,14 +17,15 @@
   can|could|may i [lend] your -> borrow
   [~learn] me|him|us how|to|NAME|NOUN|DET|about -> teach:$1
   [~learn] them|her|you how|english -> teach:$1
-  [~remember] me|him|us|them to|of -> remind:$1
+  [~remember] me|him|us|them of -> remind:$1
+  [~remember] me|him|us|them to VB -> remind:$1
   [~assist to|at] DET? ADJ? ~class|~meeting|~conference|~lecture|school|university|~concert|~party|~course|college|~wedding|~event -> attend:$1
   [~rise] DET ADJ? ~hand|~price|~tax|~child|~salary|~question|~voice -> raise:$1
   to|MODAL [rise] money|awareness|taxes|prices|children -> raise
   ~price|sun|~temperature|~number|~rate|~cost ~have? [~raise] sharply|steadily|dramatically|slightly|quickly|rapidly|significantly -> rise:$1
   [~wait] that @subject_pronoun|you|it|the -> hope:$1
   i|we [wish] that? you|he|she|they|it will -> hope
-  [~know] new people|friends -> meet:$1
+  [~know] new people|friends !VERB|MODAL -> meet:$1
   [knew] NP for the first time -> met
   [~wear] @possessive ~coat|~shoe|~jacket|clothes and go|went|left|leave -> put:$1 on
   [~use] glasses|jeans|uniforms|~uniform BREAK|at|every|in => wear:$1
@@ -49,7 +50,6 @@
   VBD WORD** NUM|few @time_unit&NNS [back] BREAK -> ago
   VBD&FINITE&!had WORD&!had|VERB** [before NUM&!YEAR @time_unit&NNS] BREAK -> $2 $3 ago
   ~finish|~submit|~complete|~return|~send NP [until] @weekday|tomorrow|next => by
-  BOUNDARY [after] , @subject_pronoun -> afterwards
   [almost] people|students|NNS&NOUN&!@large_number|@unit -> most
   [almost] of -> most
   ~be [too|very] @predicate_adjective&!important|sure|glad|happy|sorry|proud|aware|afraid|possible|lucky|sad|confident|good|bad|interesting|nice|excited|necessary|angry|nervous|helpful|useful|convenient|careful that @subject_pronoun -> so
@@ -62,11 +62,11 @@
   [another] NNS&HEAD&!@either_number|@plural_modifier|@unit -> other
   [every] of the|them|us|my|these -> each
   [specially] in|when|for|if|the|because|at|with|on => especially
-  ~be [so] @predicate_adjective&!happy|glad|sorry|proud|excited|lucky|nice|good|kind|easy|difficult|important|sad|afraid|ready|interested|interesting|convenient|helpful|useful|expensive|nervous|dangerous to VB => too
+  ~be [so] tired|young|old|busy|weak|sick|heavy|lazy|shy to VB&VERB -> too
   ~be [elder] than -> older
   [~talk] @language BREAK|very|well|with|at|fluently -> speak:$1
   [~steal] a|the bank&HEAD -> rob:$1
-  not VERB NP? [too] . -> either
+  SUBJECT ~do|MODAL not VERB NP? [too] . -> either
   [was dead] in YEAR -> died
 "Use “for” with a length of time: “{phrase}”.": |
   [since] NUM&!YEAR @time_unit&NNS !ago|old|before|after|of|VERB -> for
@@ -81,7 +81,7 @@
   [yesterday] night -> last
   BOUNDARY [at last] , i would|want|will -> finally
   BOUNDARY [in the other hand] -> on the other hand
-  BOUNDARY [on|in the other side] , -> on the other hand
+  BOUNDARY [in the other side] , -> on the other hand
   BOUNDARY [by the other hand] -> on the other hand
   [according to me] -> in my opinion
   [according to] my opinion|view -> in
@@ -97,3 +97,4 @@
   my|his|her [cousin brother|sister] -> cousin
   BOUNDARY [how many years do you have] ? -> how old are you
   i think [so that] @subject_pronoun|it|the -> that
+  BOUNDARY [other] example|reason|thing|problem|advantage|way|benefit|point is|that|of|, -> another

@@ -1,5 +1,6 @@
 "The -ed form says how someone feels. The -ing form describes the cause.": |
-  ~be|~get|~become&SUBJECT_PERSON ADV* so? [@emotion_cause] in|about|with|of|by|at|that|because|when&!amazing -> $1:feeling
+  ~be|~get|~become&SUBJECT_PERSON ADV* so? [@emotion_cause&!relaxing|worrying|amazing] in|about|with|of|by|that -> $1:feeling
+  i|we ~be|~get ADV* so? [@emotion_cause&!relaxing|worrying|amazing] at|because|when -> $1:feeling
   i|we ~be|~get ADV* so? [@emotion_cause&!relaxing|worrying|amazing] BREAK|to|CONJ|today|now|after|during -> $1:feeling
   ~feel&SUBJECT_PERSON ADV* so? [@emotion_cause&!amazing] !NOUN -> $1:feeling
   ~make @personal_object feel? ADV* [@emotion_cause&!amazing|interesting|fascinating|exciting] BREAK|CONJ|PREP -> $1:feeling
@@ -11,7 +12,7 @@
 "Use the adjective here: “{phrase}”.": |
   ~be|~feel|~become ADV* very|so|too|extremely|quite [@has_adjective&NN] !NOUN|ADJ|VBN|VBG|-|VERB|MODAL -> $1:adjective
   ~be|~feel|~become&SUBJECT_PERSON ADV* [success|confidence|patience|health|happiness|independence|intelligence|responsibility|honesty|luck|anger|hunger|pride|absence|safety] !NOUN|ADJ -> $1:adjective
-  be|become|feel|stay|being more? [success|confidence|patience|health|independence|responsibility|honesty|safety] BREAK|PREP|CONJ|SUB|WH -> $1:adjective
+  become|feel|stay|being more? [success|confidence|patience|health|independence|responsibility|honesty|safety] BREAK|PREP|CONJ|SUB|WH -> $1:adjective
   it|this|that is|was ADV* [importance|difference|difficulty|danger|convenience|benefit|harm] to|for|that|from|BREAK -> $1:adjective
   is|are ADV* [difference] from -> different
   a|an [success|beauty|danger|confidence|importance|difference|peace|noise|convenience|tradition|fame] person|man|woman|place|city|girl|thing|life|way|country|businessman|career|role|part -> $1:adjective
@@ -29,6 +30,7 @@
   the [firstly|secondly] NOUN -> $1:adverb_base
   a|an very|more|most [@has_adjective&NN] NOUN -> $1:adjective
   a [really] problem|friend|challenge|pleasure|chance BREAK|PREP -> real
+  !there to|MODAL be more? [success|confidence|patience|health|independence|honesty] BREAK|PREP|CONJ|SUB|WH -> $1:adjective
 "Use the noun here: “{phrase}”.": |
   the|@possessive&!her ADJ? [@has_noun&!NN|poor|strong|safe|true|live|beautiful|healthy|proud|able] of|between|BREAK|is|was&!,|-|"|“|(|/ -> $1:noun
   a|an ADJ? [@has_noun&VB&!NN|JJ] BREAK|PREP|SUB -> $1:noun

@@ -52,5 +52,9 @@
   the [two|three|four|five first|last|next] NNS => $2 $1
   @separable&VERB [up|off|out|away|back it|them|him|me] BREAK|at|from|before|tomorrow|please => $2 $1
   ~turn|~switch|~try&VERB [on it|them] BREAK -> $2 $1
+  [to do not] VB -> not to
+  [the all] NOUN&!time -> all the
+  NOUN|it|he|she [not|no is] ADJ|DET|very -> is not
+  ~give|~show|~send|~teach&VERB&!VBN [to me|him|us] a|an|some|many -> $2
 "A time expression goes at the start or the end of the clause.": |
   BOUNDARY @subject_pronoun [yesterday VERB WORD&!CONJ|SUB|WH**] . -> $2 $3 $1

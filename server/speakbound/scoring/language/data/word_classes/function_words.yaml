@@ -82,3 +82,4 @@ ends_adverbial: >-
   month night morning weekend summer past
 repeatable: had that very really so no yes bye many much long far ha do is her in on you it blah
 nonfinal: a an the my our and because i'm it's
+nonpast_time: now today tomorrow next still nowadays currently every since

@@ -14,6 +14,7 @@ mass: >-
   water time food work experience stress energy space sugar salt milk coffee tea oil air noise
   pressure attention help support freedom damage meat sleep rain snow effort trouble education
   confidence power paper interest love respect exercise practice waste plastic fuel land success
+  character
 abstract: >-
   life love nature society happiness education technology health money time pollution poverty
   friendship success freedom honesty science history music
@@ -102,20 +103,20 @@ destination: >-
 public_place: >-
   park library office beach cinema gym airport station supermarket store bank museum mall zoo kitchen
   bathroom dentist doctor countryside
-unique: internet world sun moon sky environment universe countryside equator
 exam: exam test examination quiz
 # Countable nouns that also stand alone in fixed expressions: "take place", "for example".
 bare_in_idiom: >-
   place example course way person question account advantage chance reason flat office university
   table benefit opportunity mistake station shop game dress report answer plan challenge topic
   company method solution accident appointment pencil pen loan store test egg pool career program
-  project bank exam essay letter journey mountain flower party country newspaper problem
+  project bank exam essay letter journey mountain flower party country newspaper problem hospital
 countable_when_modified: >-
-  family day room impact effect increase decrease rise drop number amount future town area
-  personality relationship result difference situation environment attitude voice view price subject
+  family day room impact increase decrease rise drop number amount future town area personality
+  relationship result difference situation environment attitude voice view price subject
 # Things that cause a feeling and cannot have one.
 experience_noun: >-
   movie film book story lesson lecture game match trip journey job subject topic news experience
   idea place show result work activity course holiday speech instruction explanation question exam
   presentation meeting party concert video novel ending situation weather
 currency: dollar pound euro rupee yuan peso riyal dirham dinar lakh crore usd gbp rmb
+narrative: story film movie novel book play report article chart graph table series

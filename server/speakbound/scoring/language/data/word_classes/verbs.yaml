@@ -43,7 +43,6 @@ manner: >-
   change improve develop move eat exercise rain pronounce respond react think solve perform
   fluctuate smile laugh shout wait act dress treat close open breathe type paint draw plan prepare
   check arrive recover progress expand climb practise practice teach reply ask complete pass travel
-trend: increase decrease rise fall drop grow decline
 takes_embedded_question: >-
   know wonder ask tell understand remember explain imagine decide forget learn show see
 no_indirect_object: explain suggest describe say recommend mention
