@@ -29,6 +29,7 @@ for (const exam of ['ielts', 'toefl', 'gre'] as const) {
     await signInLearner({goal: exam, plan: 'FULL_1Y'});
     await takeShortMock(page, exam, pageName => captureScreen(`question-${exam}-${pageName}`));
 
+    await expect(page.getByText('Feedback pending')).toHaveCount(0, {timeout: 120_000});
     await captureScreen(`results-${exam}`);
 
     await getButton(page, 'Review answers').click();

@@ -287,6 +287,7 @@ export const tests = {
     correctOf: 'of {{markCount}} correct',
     estimatedBand: 'Estimated band',
     estimatedScore: 'Estimated score',
+    provisionalScore: 'Estimate so far',
     estimate: 'Estimate',
     outOf: 'Out of {{maximum}}',
     band: 'Band {{band}}',

@@ -19,6 +19,9 @@ function renderLibrary(kind: string) {
   return renderScreen(LibraryScreen, {api, params: {kind}});
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('filters recordings by format', async () => {
   await renderLibrary('audio');
 

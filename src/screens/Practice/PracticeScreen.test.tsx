@@ -49,6 +49,9 @@ async function searchFor(query: string) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test("lists the tests of the learner's exam, locked ones last", async () => {
   await renderPractice();
 

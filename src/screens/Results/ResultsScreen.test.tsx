@@ -79,6 +79,12 @@ test('a TOEFL section shows its band beside its score', async () => {
   expect(await screen.findByRole('button', {name: /^Reading/})).toHaveTextContent(/23Band 4\.5/);
 });
 
+test('the overall score is provisional while an evaluation is pending', async () => {
+  await renderResults({sectionScores: [createSectionResult({pendingCount: 1})]});
+
+  expect(await screen.findByText('Estimate so far')).toBeOnTheScreen();
+});
+
 test('compares the score with the previous attempt', async () => {
   await renderResults({previousScore: 6.5});
 

@@ -64,6 +64,9 @@ async function renderReview(sectionIndex?: number) {
   await screen.findByText(/prompt$/);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test("shows the learner's answer, the correct one and the explanation", async () => {
   await renderReview();
 

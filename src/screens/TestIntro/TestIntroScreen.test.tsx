@@ -49,6 +49,9 @@ async function recordSample(services, levelDb?: number) {
   await pressButton('Stop');
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('lists the size and duration of each section', async () => {
   await renderIntro();
 

@@ -8,8 +8,9 @@ import {useSeriesStyles} from './useSeriesStyles';
 
 export function ChartLegend({figure}: {figure: Schemas['Figure']}): ReactElement | null {
   const getSeriesStyle = useSeriesStyles();
-  const labels = figure.type === 'pie' ? figure.categories : figure.series.map(({name}) => name);
-  if (labels.length < 2) {
+  const labels = figure.series.map(({name}) => name);
+  // A pie lists its own sectors.
+  if (labels.length < 2 || figure.type === 'pie') {
     return null;
   }
   return (
@@ -32,14 +33,21 @@ export function ChartLegend({figure}: {figure: Schemas['Figure']}): ReactElement
                 />
               </Svg>
             ) : (
-              <Svg width={12} height={12}>
-                <Rect width={12} height={12} rx={3} fill={color} />
-              </Svg>
+              <ColorSwatch index={index} />
             )}
             <Text variant="caption">{label}</Text>
           </Row>
         );
       })}
     </Row>
+  );
+}
+
+export function ColorSwatch({index}: {index: number}): ReactElement {
+  const getSeriesStyle = useSeriesStyles();
+  return (
+    <Svg width={12} height={12}>
+      <Rect width={12} height={12} rx={3} fill={getSeriesStyle(index).color} />
+    </Svg>
   );
 }

@@ -28,10 +28,16 @@ test.each([
   expect(getAxisTicks(values)).toEqual(expected);
 });
 
-test.each(['bar', 'line', 'pie'])('a %s chart shows its values', async type => {
+test.each(['bar', 'line'])('a %s chart shows its values', async type => {
   await renderWithProviders(<FigureCard figure={createFigure({type})} />);
 
   expect(listSvgLabels()).toEqual(expect.arrayContaining(['18', '33']));
+});
+
+test('a pie chart lists its values', async () => {
+  await renderWithProviders(<FigureCard figure={createFigure({type: 'pie'})} />);
+
+  expect(screen.getByRole('img')).toHaveTextContent('Car18Bus33');
 });
 
 test('a chart can be read as a table', async () => {

@@ -1,64 +1,63 @@
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import Svg, {Path} from 'react-native-svg';
 
 import {useTheme} from '../../../theme/useTheme';
 import {sumValues} from '../../../utils/sumValues';
-import {formatChartValue, getCirclePoint, getSectorPath} from './chartGeometry';
 import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
+import {formatChartValue, getSectorPath} from './chartGeometry';
+import {ColorSwatch} from './ChartLegend';
 import type {FigureProps} from './figureProps';
-import {FigureText} from './FigureText';
 import {useSeriesStyles} from './useSeriesStyles';
 
-const MAX_SIZE = 220;
-const MAX_PIES_PER_ROW = 2;
-const LABEL_MARGIN = 26;
+const PIE_WIDTH_RATIO = 0.42;
+const MAX_PIE_SIZE = 180;
 
-/** One pie for each series, with a sector for each category. */
+/** One pie for each series, beside a list of its sectors in clockwise order. */
 export function PieChart({figure, width}: FigureProps): ReactElement {
-  const size = Math.min(
-    Math.floor(width / Math.min(figure.series.length, MAX_PIES_PER_ROW)),
-    MAX_SIZE,
-  );
   return (
-    <Row wrap justify="center" align="flex-start">
-      {figure.series.map((series, index) => (
-        <Column key={index} style={{width: size}}>
-          <Pie values={series.values} size={size} />
-          {figure.series.length > 1 && (
-            <Text variant="labelSmall" align="center">
-              {series.name}
-            </Text>
-          )}
-        </Column>
+    <Column gap="lg" style={{width}}>
+      {figure.series.map((series, seriesIndex) => (
+        <Row key={seriesIndex} gap="lg">
+          <Pie values={series.values} size={Math.min(width * PIE_WIDTH_RATIO, MAX_PIE_SIZE)} />
+          <Column flex={1} gap="xs">
+            {figure.series.length > 1 && <Text variant="label">{series.name}</Text>}
+            {series.values.map((value, index) => (
+              <Row key={index} gap="xs">
+                <ColorSwatch index={index} />
+                <Column flex={1}>
+                  <Text variant="caption">{figure.categories[index]}</Text>
+                </Column>
+                <Text variant="caption" weight="semibold">
+                  {formatChartValue(value)}
+                </Text>
+              </Row>
+            ))}
+          </Column>
+        </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
 function Pie({values, size}: {values: number[]; size: number}) {
   const {colors} = useTheme();
   const getSeriesStyle = useSeriesStyles();
-  const radius = size / 2 - LABEL_MARGIN;
+  const radius = size / 2;
   const total = sumValues(values) || 1;
   return (
-    <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+    <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
       {values.map((value, index) => {
         const start = sumValues(values.slice(0, index)) / total;
-        const end = start + value / total;
         return (
-          <Fragment key={index}>
-            <Path
-              d={getSectorPath(radius, start, end)}
-              fill={getSeriesStyle(index).color}
-              stroke={colors.surface}
-              strokeWidth={2}
-              strokeLinejoin="round"
-            />
-            <FigureText {...getCirclePoint(radius + LABEL_MARGIN / 2, (start + end) / 2)}>
-              {formatChartValue(value)}
-            </FigureText>
-          </Fragment>
+          <Path
+            key={index}
+            d={getSectorPath(radius, start, start + value / total)}
+            fill={getSeriesStyle(index).color}
+            stroke={colors.surface}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
         );
       })}
     </Svg>

@@ -29,7 +29,7 @@ export interface Point {
 }
 
 /** `fraction` is the share of a full turn, clockwise from the top. The centre is the origin. */
-export function getCirclePoint(radius: number, fraction: number): Point {
+function getCirclePoint(radius: number, fraction: number): Point {
   const angle = 2 * Math.PI * fraction;
   return {x: radius * Math.sin(angle), y: -radius * Math.cos(angle)};
 }

@@ -16,7 +16,9 @@ export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): Reac
   const {t} = useTranslation('tests', {keyPrefix: 'results'});
   const {score, previousScore, correctCount, markCount} = result;
   const isRawPrimary = isRawScorePrimary(result, result.format);
-  const scaleLabel = t(result.goal === 'ielts' ? 'estimatedBand' : 'estimatedScore');
+  const isProvisional = result.sectionScores.some(section => section.pendingCount > 0);
+  const finalLabel = t(result.goal === 'ielts' ? 'estimatedBand' : 'estimatedScore');
+  const scaleLabel = isProvisional ? t(score ? 'provisionalScore' : 'scoring') : finalLabel;
   const details =
     score &&
     joinDetails(
@@ -48,7 +50,9 @@ export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): Reac
           {details}
         </Text>
       )}
-      {score && previousScore !== null && <ScoreChange change={score.value - previousScore} />}
+      {score && previousScore !== null && !isProvisional && (
+        <ScoreChange change={score.value - previousScore} />
+      )}
     </>
   );
 }

@@ -36,6 +36,7 @@ export function SectionScores({result, item}: SectionScoresProps): ReactElement 
           <SectionRow
             key={sectionResult.section}
             sectionResult={sectionResult}
+            hasBandColumn={result.sectionScores.some(({score}) => score?.band != null)}
             onPress={() => navigation.navigate('Review', {attemptId: result.id, sectionIndex})}
           />
         );
@@ -44,13 +45,14 @@ export function SectionScores({result, item}: SectionScoresProps): ReactElement 
   );
 }
 
-function SectionRow({
-  sectionResult,
-  onPress,
-}: {
+interface SectionRowProps {
   sectionResult: Schemas['SectionResult'];
+  /** Reserves the width of a TOEFL band, so that every row's bar has the same length. */
+  hasBandColumn: boolean;
   onPress: () => void;
-}) {
+}
+
+function SectionRow({sectionResult, hasBandColumn, onPress}: SectionRowProps) {
   const {t} = useTranslation(['tests', 'common']);
   const {isNarrow} = useWindowClass();
   const styles = useStyles();
@@ -86,8 +88,10 @@ function SectionRow({
           fraction={score ? (score.value - score.minimum) / (score.maximum - score.minimum) : 0}
         />
       </Column>
-      <Column align="center" style={styles.score}>
-        <Text variant="heading">{formatScaledScore(score)}</Text>
+      <Column align="center" style={hasBandColumn ? styles.scoreWithBand : styles.score}>
+        <Text variant="heading" color={pendingCount > 0 ? 'textSecondary' : 'text'}>
+          {formatScaledScore(score)}
+        </Text>
         {score?.band != null && (
           <Text variant="badge" color="textSecondary">
             {t('results.band', {band: formatBand(score.band)})}
@@ -109,4 +113,5 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
   },
   pressed: {backgroundColor: colors.surfacePressed},
   score: {minWidth: 36},
+  scoreWithBand: {minWidth: 52},
 }));
