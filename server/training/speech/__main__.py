@@ -10,9 +10,17 @@ from sklearn.exceptions import ConvergenceWarning
 from speakbound.scoring.speech.networks import COEFFICIENTS_DIRECTORY, Networks
 from speakbound.scoring.speech.text_matching import match_text
 from training.speech import ratings, verification
-from training.speech.corpus import SPEECH_VARIANTS, Clip, Variant, load_clips, load_utterances
+from training.speech.corpus import (
+    SENTENCE_VARIANTS,
+    SPEECH_VARIANTS,
+    Clip,
+    Variant,
+    load_clips,
+    load_utterances,
+)
 from training.speech.estimators import CrossValidatedNetworks
 from training.speech.phoneme_classifier import train_phoneme_classifier
+from training.speech.pronunciation import train_pronunciation
 from training.speech.report import Figures, ValidationReport
 
 DECIMAL_COUNT = 4
@@ -34,7 +42,9 @@ def train_speech_scorer(data_directory: Path, cache_directory: Path) -> None:
         clip for variant in Variant for clip in load_clips(utterances, variant, cache_directory)
     ]
     networks = CrossValidatedNetworks()
-    train_phoneme_classifier([clip for clip in clips if clip.variant in SPEECH_VARIANTS], networks)
+    train_phoneme_classifier(
+        [clip for clip in clips if clip.variant in SENTENCE_VARIANTS], networks
+    )
     figures = train_scoring_networks(clips, networks)
     write_coefficients(networks.final)
     for label, value in figures.items():
@@ -57,7 +67,7 @@ def train_scoring_networks(clips: list[Clip], networks: CrossValidatedNetworks) 
     deviation_examples = verification.train_deviation_detector(matches, networks)
     attempted_words = ratings.list_words_by_clip(matches, networks)
     scored_words = ratings.train_word_scores(attempted_words, matches, networks)
-    ratings.train_pronunciation(scored_words, matches, networks)
+    train_pronunciation(scored_words, matches, networks)
 
     report = ValidationReport(networks, transcriptions, scored_words)
     return (

@@ -2,26 +2,32 @@
 
 import json
 import pickle
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum, auto
+from itertools import cycle
 from pathlib import Path
+from statistics import fmean
 
 import numpy as np
 
 from speakbound.scoring.speech.audio import FloatArray, decode_audio
 from speakbound.scoring.speech.limits import MAX_RECORDING_SECONDS
 from speakbound.scoring.speech.recognition import RecognizedSegment, recognize_segments
+from speakbound.scoring.speech.segmentation import find_sound_segments
 from training.speech.audio_effects import change_tempo, create_non_speech, simulate_room
 
 FOLD_COUNT = 5
 MAX_MISPRONOUNCED_ACCURACY = 6
 BABBLE_VOICE_COUNT = 8
+JOINED_SENTENCE_COUNTS = [2, 3, 4, 5, 6]
 
 
 class Variant(StrEnum):
     ORIGINAL = auto()
     FASTER = auto()
     ROOM = auto()
+    # Several sentences of one speaker, which give segments as long as those of an exam answer.
+    JOINED = auto()
     REVERSED = auto()
     BABBLE = auto()
     NON_SPEECH = auto()
@@ -32,11 +38,13 @@ STRIDE_BY_VARIANT = {
     Variant.ORIGINAL: 1,
     Variant.FASTER: 3,
     Variant.ROOM: 7,
+    Variant.JOINED: 10,
     Variant.REVERSED: 9,
     Variant.BABBLE: 61,
     Variant.NON_SPEECH: 13,
 }
-SPEECH_VARIANTS = {Variant.ORIGINAL, Variant.FASTER, Variant.ROOM}
+SENTENCE_VARIANTS = {Variant.ORIGINAL, Variant.FASTER, Variant.ROOM}
+SPEECH_VARIANTS = {*SENTENCE_VARIANTS, Variant.JOINED}
 
 
 @dataclass(frozen=True)
@@ -57,7 +65,7 @@ class Utterance:
     """All utterances of one speaker have the same `fold`. `total_score` is in 0-10."""
 
     id: str
-    audio_path: Path
+    audio_paths: list[Path]
     fold: int
     is_adult: bool
     text: str
@@ -79,7 +87,7 @@ def load_utterances(corpus_directory: Path) -> list[Utterance]:
     return [
         Utterance(
             id=row["id"],
-            audio_path=corpus_directory / row["audio"],
+            audio_paths=[corpus_directory / row["audio"]],
             fold=speakers.index(row["speaker"]) % FOLD_COUNT,
             is_adult=row["isAdult"],
             text=" ".join(word["text"] for word in row["words"]).capitalize(),
@@ -95,7 +103,7 @@ def load_utterances(corpus_directory: Path) -> list[Utterance]:
 
 def load_clips(utterances: list[Utterance], variant: Variant, cache_directory: Path) -> list[Clip]:
     clips = []
-    for utterance in utterances[:: STRIDE_BY_VARIANT[variant]]:
+    for utterance in _select_utterances(utterances, variant):
         cache_path = cache_directory / f"{utterance.id}-{variant}.pickle"
         if not cache_path.exists():
             samples = _create_samples(utterance, variant, utterances)
@@ -106,7 +114,33 @@ def load_clips(utterances: list[Utterance], variant: Variant, cache_directory: P
 
 
 def read_samples(utterance: Utterance) -> FloatArray:
-    return decode_audio(utterance.audio_path, MAX_RECORDING_SECONDS)
+    recordings = [decode_audio(path, MAX_RECORDING_SECONDS) for path in utterance.audio_paths]
+    if len(recordings) == 1:
+        return recordings[0]
+    return np.concatenate(
+        [samples[segment] for samples in recordings for segment in find_sound_segments(samples)]
+    )
+
+
+def _select_utterances(utterances: list[Utterance], variant: Variant) -> list[Utterance]:
+    stride = STRIDE_BY_VARIANT[variant]
+    if variant is not Variant.JOINED:
+        return utterances[::stride]
+    # The corpus lists 20 consecutive sentences for each speaker.
+    groups = [
+        utterances[start : start + count]
+        for start, count in zip(range(0, len(utterances), stride), cycle(JOINED_SENTENCE_COUNTS))
+    ]
+    return [
+        replace(
+            group[0],
+            audio_paths=[path for utterance in group for path in utterance.audio_paths],
+            text=". ".join(utterance.text for utterance in group),
+            total_score=fmean(utterance.total_score for utterance in group),
+            words=[word for utterance in group for word in utterance.words],
+        )
+        for group in groups
+    ]
 
 
 def _create_samples(
@@ -115,7 +149,7 @@ def _create_samples(
     random = np.random.default_rng(int(utterance.id))
     samples = read_samples(utterance)
     match variant:
-        case Variant.ORIGINAL:
+        case Variant.ORIGINAL | Variant.JOINED:
             return samples
         case Variant.FASTER:
             return change_tempo(samples, random.uniform(1.15, 1.6))

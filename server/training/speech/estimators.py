@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import ArrayLike
-from sklearn.linear_model import LogisticRegression, Ridge
+from sklearn.linear_model import LogisticRegression
 from sklearn.neural_network import MLPClassifier, MLPRegressor
 
 from speakbound.scoring.speech.audio import FloatArray
@@ -14,7 +14,6 @@ from speakbound.scoring.speech.networks import DenseNetwork, NetworkName, Networ
 from training.speech.corpus import FOLD_COUNT, Clip
 
 RANDOM_SEED = 0
-RIDGE_ALPHA = 20
 STATE_IMPORTANCE = 0.1
 
 FitFunction = Callable[[FloatArray, FloatArray], DenseNetwork]
@@ -43,13 +42,17 @@ class CrossValidatedNetworks:
         self, name: NetworkName, examples: Iterable[Examples], fit: FitFunction
     ) -> None:
         groups = [group for group in examples if np.size(group.targets)]
-        features, targets = stack_examples(groups)
-        folds = np.concatenate(
-            [np.full(np.size(group.targets), group.clip.utterance.fold) for group in groups]
-        )
+        self.fit_grouped_network(name, groups, lambda subset: fit(*stack_examples(subset)))
+
+    def fit_grouped_network(
+        self,
+        name: NetworkName,
+        groups: list[Examples],
+        fit: Callable[[list[Examples]], DenseNetwork],
+    ) -> None:
         for fold, networks in enumerate(self._by_fold):
-            networks[name] = fit(features[folds != fold], targets[folds != fold])
-        self.final[name] = fit(features, targets)
+            networks[name] = fit([group for group in groups if group.clip.utterance.fold != fold])
+        self.final[name] = fit(groups)
 
 
 def stack_examples(groups: Sequence[Examples]) -> tuple[FloatArray, FloatArray]:
@@ -69,16 +72,10 @@ def fit_logistic(
 
 
 def fit_state_logistic(features: FloatArray, targets: FloatArray) -> DenseNetwork:
-    return fit_logistic(features, targets, _get_state_importances(features))
+    return fit_logistic(features, targets, get_state_importances(features))
 
 
-def fit_state_ridge(features: FloatArray, targets: FloatArray) -> DenseNetwork:
-    scaler = Standardizer(features, _get_state_importances(features))
-    model = Ridge(alpha=RIDGE_ALPHA).fit(scaler.transform(features), targets)
-    return scaler.export_network([model.coef_[:, np.newaxis]], [np.atleast_1d(model.intercept_)])
-
-
-def _get_state_importances(features: FloatArray) -> FloatArray:
+def get_state_importances(features: FloatArray) -> FloatArray:
     """Discount the mean encoder state in the last columns, which also identifies the speaker."""
     importances = np.ones(features.shape[1], dtype=np.float32)
     importances[-STATE_SIZE:] = STATE_IMPORTANCE

@@ -1,4 +1,4 @@
-"""Fits the networks that predict the experts' phoneme, word and sentence ratings."""
+"""Fits the networks that predict the experts' phoneme and word ratings."""
 
 from collections.abc import Iterator, Mapping, Sequence
 from functools import partial
@@ -7,10 +7,6 @@ from rapidfuzz.distance import Levenshtein
 
 from speakbound.scoring.speech.networks import NetworkName
 from speakbound.scoring.speech.phonemes import strip_stress
-from speakbound.scoring.speech.pronunciation import (
-    extract_known_text_features,
-    extract_recognized_text_features,
-)
 from speakbound.scoring.speech.reading import resolve_reading
 from speakbound.scoring.speech.text_matching import TextMatch
 from speakbound.scoring.speech.word_scores import (
@@ -28,7 +24,6 @@ from training.speech.estimators import (
     Examples,
     fit_logistic,
     fit_regressor,
-    fit_state_ridge,
 )
 
 MAX_PHONEME_ACCURACY = 2
@@ -68,24 +63,6 @@ def train_word_scores(
         clip: score_words(words, matches[clip].transcription, networks.get_held_out(clip))
         for clip, words in words_by_clip.items()
     }
-
-
-def train_pronunciation(
-    words_by_clip: Mapping[Clip, list[ScoredWord]],
-    matches: Mapping[Clip, TextMatch],
-    networks: CrossValidatedNetworks,
-) -> None:
-    known_examples, recognized_examples = [], []
-    for clip, words in words_by_clip.items():
-        transcription, rating = matches[clip].transcription, clip.utterance.total_score
-        known_features = extract_known_text_features(words, transcription)
-        recognized_features = extract_recognized_text_features(transcription)
-        known_examples.append(Examples(clip, known_features, rating))
-        recognized_examples.append(Examples(clip, recognized_features, rating))
-    networks.fit_network(NetworkName.KNOWN_TEXT_PRONUNCIATION, known_examples, fit_state_ridge)
-    networks.fit_network(
-        NetworkName.RECOGNIZED_TEXT_PRONUNCIATION, recognized_examples, fit_state_ridge
-    )
 
 
 def get_rated_word(clip: Clip, word: AttemptedWord) -> RatedWord:

@@ -13,9 +13,9 @@ from speakbound.scoring.speech.transcription import Transcription
 from speakbound.scoring.speech.word_scores import ScoredWord
 from training.speech.corpus import Clip, Variant
 from training.speech.estimators import CrossValidatedNetworks, Examples
+from training.speech.pronunciation import measure_variant_shifts
 from training.speech.ratings import get_phoneme_ratings, get_rated_word
 
-MAX_WEAK_TOTAL_SCORE = 5
 MAX_FAULTY_PHONEME_RATING = 0.7
 
 Figures = dict[str, float]
@@ -105,19 +105,12 @@ def _measure_scores(label: str, scores: Mapping[Clip, int]) -> Figures:
 
     originals = [clip for clip in scores if clip.variant is Variant.ORIGINAL]
     adults = [clip for clip in originals if clip.utterance.is_adult]
-    original_scores = {clip.utterance.id: scores[clip] for clip in originals}
-    tempo_gains = {
-        clip: score - original_scores[clip.utterance.id]
-        for clip, score in scores.items()
-        if clip.variant is Variant.FASTER and clip.utterance.id in original_scores
-    }
+    joined = [clip for clip in scores if clip.variant is Variant.JOINED and clip.utterance.is_adult]
     return {
         f"{label}: r, all ages": correlate_with_experts(originals),
         f"{label}: r, adults": correlate_with_experts(adults),
-        f"{label}: points gained by faster tempo": fmean(tempo_gains.values()),
-        f"{label}: points gained by faster tempo, weak speakers": fmean(
-            gain
-            for clip, gain in tempo_gains.items()
-            if clip.utterance.total_score <= MAX_WEAK_TOTAL_SCORE
-        ),
+        f"{label}: r, adults, joined sentences": correlate_with_experts(joined),
+    } | {
+        f"{label}: points gained, {group}": float(shift)
+        for group, shift in measure_variant_shifts(scores).items()
     }

@@ -23,15 +23,19 @@ def find_discrepancies(
     expected: Sequence[TextToken], recognized: Sequence[TextToken]
 ) -> list[Discrepancy]:
     """Ignore differences in homophones, contractions and the way a number is written or read."""
-    expected_sounds, expected_indexes = _list_word_sounds(expected, recognized)
-    recognized_sounds, recognized_indexes = _list_word_sounds(recognized, expected)
+    expected_words, expected_indexes = _list_words(expected, recognized)
+    recognized_words, recognized_indexes = _list_words(recognized, expected)
+    matcher = SequenceMatcher(
+        a=[_get_phonemes([word]) for word in expected_words],
+        b=[_get_phonemes([word]) for word in recognized_words],
+        autojunk=False,
+    )
     discrepancies = []
     expected_start = recognized_start = 0
-    matcher = SequenceMatcher(a=expected_sounds, b=recognized_sounds, autojunk=False)
     for block in matcher.get_matching_blocks():
-        expected_gap = "".join(expected_sounds[expected_start : block.a])
-        recognized_gap = "".join(recognized_sounds[recognized_start : block.b])
-        if expected_gap != recognized_gap:
+        expected_gap = expected_words[expected_start : block.a]
+        recognized_gap = recognized_words[recognized_start : block.b]
+        if not _differs_only_in_spacing(expected_gap, recognized_gap):
             discrepancies.append(
                 Discrepancy(
                     _get_token_range(expected_indexes, expected_start, block.a),
@@ -44,8 +48,8 @@ def find_discrepancies(
 
 def measure_sound_similarity(first: Sequence[TextToken], second: Sequence[TextToken]) -> float:
     """Return 1 minus the normalized edit distance between the phonemes of two texts."""
-    first_phonemes = "".join(_list_word_sounds(first, second)[0]).split()
-    second_phonemes = "".join(_list_word_sounds(second, first)[0]).split()
+    first_phonemes = _get_phonemes(_list_words(first, second)[0])
+    second_phonemes = _get_phonemes(_list_words(second, first)[0])
     return Levenshtein.normalized_similarity(first_phonemes, second_phonemes)
 
 
@@ -70,26 +74,41 @@ def merge_contracted_pairs(
     return merged
 
 
-def _list_word_sounds(
+def _get_phonemes(words: Sequence[str]) -> tuple[str, ...]:
+    return tuple(strip_stress(phoneme) for word in words for phoneme in get_pronunciations(word)[0])
+
+
+def _differs_only_in_spacing(first: Sequence[str], second: Sequence[str]) -> bool:
+    return "".join(first) == "".join(second) or _get_phonemes(first) == _get_phonemes(second)
+
+
+def _list_words(
     tokens: Sequence[TextToken], other_tokens: Sequence[TextToken]
 ) -> tuple[list[str], list[int]]:
-    """Return each word's phonemes and token index, in the readings closest to `other_tokens`."""
-    other_words = {word for token in other_tokens for word in " ".join(token.readings).split()}
-    sounds, token_indexes = [], []
+    """Return each word and its token index, in the readings that `other_tokens` also contain."""
+    other_phrases = [
+        " ".join(_list_full_readings(token)[0] for token in other_tokens),
+        *(reading for token in other_tokens for reading in token.readings[1:]),
+    ]
+    other_text = f" {' | '.join(other_phrases)} "
+    words: list[str] = []
+    token_indexes = []
     for token_index, token in enumerate(tokens):
-        for word in _choose_reading(token, other_words).split():
-            phonemes = get_pronunciations(word)[0]
-            sounds.append("".join(f"{strip_stress(phoneme)} " for phoneme in phonemes))
-            token_indexes.append(token_index)
-    return sounds, [*token_indexes, len(tokens)]
+        readings = _list_full_readings(token)
+        shared_readings = [
+            reading
+            for reading in readings
+            # In "the 21st", the article is not also part of the number.
+            if f" {reading} " in other_text and reading.split()[:1] != words[-1:]
+        ]
+        token_words = max(map(str.split, shared_readings or readings[:1]), key=len)
+        words += token_words
+        token_indexes += [token_index] * len(token_words)
+    return words, [*token_indexes, len(tokens)]
 
 
-def _choose_reading(token: TextToken, other_words: set[str]) -> str:
-    readings = expand_contraction(token.readings[0]) or token.readings
-    return max(
-        readings,
-        key=lambda reading: sum(1 if word in other_words else -2 for word in reading.split()),
-    )
+def _list_full_readings(token: TextToken) -> list[str]:
+    return expand_contraction(token.readings[0]) or token.readings
 
 
 def _get_token_range(token_indexes: list[int], word_start: int, word_stop: int) -> range:

@@ -6,9 +6,11 @@ from num2words import num2words
 
 MAX_CARDINAL_DIGITS = 12
 UNITS_BY_CURRENCY = {"$": ("dollar", "cents"), "£": ("pound", "pence"), "€": ("euro", "cents")}
+SCALE_PATTERN = r" (?:thousand|million|billion|trillion)\b"
 NUMERAL_PATTERN = re.compile(
     r"(?P<currency>[$£€])?(?P<whole>[0-9]+(?:,[0-9]{3})*)(?:(?P<separator>[.:])(?P<part>[0-9]+))?"
     r"(?P<suffix>%|(?:st|nd|rd|th|'?s)\b)?"
+    rf"(?(currency)(?P<scale>{SCALE_PATTERN})?)"
 )
 
 
@@ -17,12 +19,15 @@ def read_numeral(numeral: re.Match[str]) -> list[str]:
     whole, part, suffix = numeral["whole"].replace(",", ""), numeral["part"], numeral["suffix"]
     if len(whole) > MAX_CARDINAL_DIGITS:
         return _read_digits(whole + (part or ""))
+    readings = _read_decimal(whole, part) if part else _read_integer(whole)
     if numeral["currency"]:
-        return _read_amount(whole, part, *UNITS_BY_CURRENCY[numeral["currency"]])
+        unit, subunit = UNITS_BY_CURRENCY[numeral["currency"]]
+        if scale := numeral["scale"]:
+            return [f"{reading}{scale} {unit}s" for reading in readings]
+        return _read_amount(whole, part, unit, subunit)
     if suffix in {"st", "nd", "rd", "th"}:
         ordinal = num2words(whole, to="ordinal")
         return [ordinal, f"the {ordinal}", f"the {ordinal} of"]
-    readings = _read_decimal(whole, part) if part else _read_integer(whole)
     if suffix == "%":
         return [f"{reading} percent" for reading in readings]
     if suffix:

@@ -1,6 +1,7 @@
 """The ARPAbet phoneme inventory and its conversion to IPA."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 # fmt: off
 IPA_BY_VOWEL = {
@@ -39,7 +40,12 @@ def is_vowel(phoneme: str) -> bool:
 
 
 def count_syllables(phonemes: Sequence[str]) -> int:
-    return sum(map(is_vowel, phonemes))
+    """A schwa after a short vowel is a glide, as in the British "hair", not a syllable."""
+    glide_count = sum(
+        strip_stress(first) in {"EH", "IH", "UH"} and second == "AH0"
+        for first, second in pairwise(phonemes)
+    )
+    return sum(map(is_vowel, phonemes)) - glide_count
 
 
 def format_ipa(phonemes: Sequence[str]) -> str:

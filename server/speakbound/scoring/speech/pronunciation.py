@@ -13,7 +13,7 @@ from speakbound.scoring.speech.transcription import Transcription, summarize_evi
 from speakbound.scoring.speech.word_scores import ScoredWord
 
 # The experts seldom rated below 3 or above 9, so their 0-10 scale is stretched.
-SCORE_BY_EXPERT_RATING: Curve = {1.0: 0, 9.3: 100}
+SCORE_BY_EXPERT_RATING: Curve = {1.5: 0, 9: 100}
 
 
 def score_known_text(

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from speakbound.scoring.speech.acoustics import AcousticFrames, TokenEvidence
-from speakbound.scoring.speech.dictionary import get_pronunciations
 from speakbound.scoring.speech.phonemes import convert_to_ipa_symbols, format_ipa, strip_stress
 from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
 from speakbound.scoring.speech.results import PhonemeScore, SpokenWord, WeakestPhoneme, WordStatus
@@ -71,11 +70,8 @@ def _create_timed_word(
 ) -> SpokenWord:
     word = _create_word(evidence.token, WordStatus.FILLER if evidence.token.is_filler else status)
     start_ms, end_ms = frames.get_time_range_ms(evidence.frames)
-    form = evidence.form
-    ipa = " ".join(format_ipa(get_pronunciations(part)[0]) for part in form.reading.split())
-    return replace(
-        word, start_ms=start_ms, end_ms=end_ms, ipa=ipa if form.is_in_dictionary else None
-    )
+    ipa = format_ipa(evidence.form.phonemes) if evidence.form.is_in_dictionary else None
+    return replace(word, start_ms=start_ms, end_ms=end_ms, ipa=ipa)
 
 
 def _describe_scored_word(scored: ScoredWord, frames: AcousticFrames) -> SpokenWord:
@@ -87,7 +83,6 @@ def _describe_scored_word(scored: ScoredWord, frames: AcousticFrames) -> SpokenW
     return replace(
         word,
         score=round(100 * (1 - scored.error_probability)),
-        ipa="".join(symbols),
         phonemes=[
             PhonemeScore(symbol, round(100 * score))
             for symbol, score in zip(symbols, scored.phoneme_scores.tolist(), strict=True)

@@ -32,7 +32,7 @@ from speakbound.scoring.speech.tokens import TextToken, tokenize_text
 from speakbound.scoring.speech.transcription import Transcription, summarize_evidence
 
 UNRECOGNIZED_SKIP_COST = 18.0
-MIN_SAME_TEXT_PROBABILITY = 0.5
+MIN_SAME_TEXT_PROBABILITY = 0.75
 CONTEXT_TOKEN_COUNT = 6
 EMPTY_SUMMARY = [0.0] * 4
 

@@ -7,13 +7,13 @@ from itertools import islice, product
 
 from speakbound.scoring.speech.accents import get_accepted_pronunciations
 from speakbound.scoring.speech.dictionary import Pronunciation, look_up_pronunciations
-from speakbound.scoring.speech.numerals import NUMERAL_PATTERN, read_numeral
+from speakbound.scoring.speech.numerals import NUMERAL_PATTERN, SCALE_PATTERN, read_numeral
 
 MAX_READING_COUNT = 10
 MAX_PRONUNCIATIONS_PER_READING = 6
 MAX_TOKEN_LENGTH = 40
 FILLER_WORDS = frozenset({"ah", "eh", "er", "erm", "hm", "hmm", "mm", "uh", "uhm", "um", "umm"})
-TOKEN_PATTERN = re.compile(r"[^\s—–…]+[—–…]*")
+TOKEN_PATTERN = re.compile(rf"(?:[$£€][0-9.,]+{SCALE_PATTERN}|[^\s—–…])+[—–…]*")
 PART_PATTERN = re.compile(NUMERAL_PATTERN.pattern + r"|(?P<word>[A-Za-z]+(?:'[A-Za-z]+)*|&)")
 # fmt: off
 EXPANSIONS_BY_WORD = {
@@ -113,6 +113,4 @@ def _read_word(spelling: str) -> list[str]:
         return READINGS_BY_ABBREVIATION[word]
     if spelling.isupper() and spelling.isalpha() and not look_up_pronunciations(word):
         return [word, " ".join(word)]
-    if word == "am":
-        return [word, "a m"]
     return [word, *expand_contraction(word)]

@@ -14,7 +14,7 @@ from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
 from speakbound.scoring.speech.transcription import Transcription, summarize_evidence
 
 CONTEXT_WORD_COUNT = 6
-MIN_FLAGGED_ERROR_PROBABILITY = 0.55
+MIN_FLAGGED_ERROR_PROBABILITY = 0.45
 
 
 @dataclass(frozen=True)
