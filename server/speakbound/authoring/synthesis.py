@@ -1,5 +1,6 @@
 """Text to speech with the flite and Festival programs. Samples are mono, at SAMPLE_RATE."""
 
+import re
 import shutil
 import subprocess
 from collections.abc import Iterable
@@ -14,6 +15,8 @@ from speakbound.content.enums import Voice
 from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray, decode_audio
 
 FESTIVAL_VOICE_COMMAND = "(voice_cmu_us_slt_arctic_hts)"
+# This voice says "watcher" for "water".
+FESTIVAL_RESPELLINGS = {"water": "wawder", "waters": "wawders"}
 # Festival speaks the remaining voice, FEMALE_1.
 FLITE_ARGUMENTS_BY_VOICE = {
     Voice.MALE_1: ["-voice", "rms"],
@@ -68,6 +71,7 @@ def synthesize_utterances(utterances: Iterable[Utterance]) -> dict[Utterance, Fl
             if arguments := FLITE_ARGUMENTS_BY_VOICE.get(utterance.voice):
                 _run_program(["flite", *arguments, "-t", text, "-o", path.name], directory)
             else:
+                text = re.sub("[A-Za-z]+", _respell_for_festival, text)
                 festival_commands.append(
                     f'(utt.save.wave (SynthText "{text}") "{path.name}" \'riff)'
                 )
@@ -79,6 +83,10 @@ def synthesize_utterances(utterances: Iterable[Utterance]) -> dict[Utterance, Fl
             utterance: _trim_and_level(decode_audio(path, MAX_LINE_SECONDS))
             for utterance, path in paths.items()
         }
+
+
+def _respell_for_festival(word: re.Match[str]) -> str:
+    return FESTIVAL_RESPELLINGS.get(word[0].lower(), word[0])
 
 
 def _run_program(command: list[str], directory: str) -> None:
