@@ -35,7 +35,8 @@ _MIN_ON_TOPIC_SCORE = 50
 _SCORE_BY_RATIO = ((0.0, 1.0, 1.5, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
 _OPEN_PROMPT = re.compile(
     r"\b(describe|about) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
-    r"(event|experience|decision|skill|goal|object|mistake|problem|achievement))\b",
+    r"(event|experience|decision|skill|goal|object|mistake|problem|achievement))\b"
+    r"|\byour (research|thesis)\b|\b(of|take|start|in) that (work|project)\b",
     re.IGNORECASE,
 )
 

@@ -14,7 +14,6 @@ from speakbound.scoring.language.corrections import (
     past_tense,
     perfect_tense,
     plurals,
-    prepositions,
     spelling,
 )
 from speakbound.scoring.language.draft import Draft
@@ -66,7 +65,6 @@ _GRAMMAR_STAGES: list[Stage] = [
     _create_sentence_stage(past_tense.find_tense_shifts),
     _create_sentence_stage(perfect_tense.find_perfect_tense_errors),
     _create_table_stage(ChangeKind.PREPOSITION),
-    _create_sentence_stage(prepositions.find_improbable_prepositions),
     _create_table_stage(ChangeKind.AGREEMENT),
     _create_sentence_stage(agreement.find_agreement_errors),
     _create_table_stage(ChangeKind.ARTICLE),

@@ -114,7 +114,7 @@ def _get_relative_clause_verb(antecedent: Token) -> Token | None:
 def _parse_gerund_clause(gerund: Token, phrase_by_first: PhraseIndex) -> Clause | None:
     if gerund.previous.word == "," and not gerund.previous.previous.has_label("ADV", "opinion"):
         return None
-    end = gerund.next if gerund.next.tag == "PREP" else gerund
+    end = gerund.next if gerund.next.has_label("PREP", "too", "so") else gerund
     phrases = []
     if complement := phrase_by_first.get(end.next):
         phrases = _extend_phrase(complement, phrase_by_first)

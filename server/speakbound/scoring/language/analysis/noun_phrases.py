@@ -117,7 +117,8 @@ def _continues_phrase(token: Token) -> bool:
         )
         return token.tag == "POS" or (token.tag in ("NOUN", "NAME") and not is_complete)
     if token.tag == "DET":
-        return previous.tag in ("DET", "NUM") and not token.has_label("every", "each", "this")
+        is_stacked = previous.tag == "DET" or (previous.tag == "NUM" and token.word == "more")
+        return is_stacked and not token.has_label("every", "each", "this")
     if token.tag == "ADV":
         return previous.tag in ("DET", "POS", "ADV") and token.skip_forward("ADV").tag == "ADJ"
     if token.has_label("and", "or", "but", ","):

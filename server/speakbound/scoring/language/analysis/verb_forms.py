@@ -24,7 +24,10 @@ def get_verb_number(verb: Token) -> Number:
     for number in (Number.FIRST_SINGULAR, Number.SINGULAR, Number.PLURAL):
         if verb.has_label(number):
             return number
-    return Number.SINGULAR if verb.has_label("VBZ", "was") else Number.PLURAL
+    is_after_singular_noun = verb.tag == "MODAL" and verb.previous.has_label("NN")
+    return (
+        Number.SINGULAR if is_after_singular_noun or verb.has_label("VBZ", "was") else Number.PLURAL
+    )
 
 
 def conjugate_like(lemma: str, model: Token) -> str:

@@ -32,6 +32,8 @@ _RARE_CANDIDATE_EXTRA_LENGTH = 2
 _LETTER_EDIT_COST = 2.0
 _CONSONANT_EDIT_COST = 1.5
 _SPLIT_COST = 3.5
+_ENGLISH_SUFFIXES = ("ly", "tion", "ogy", "ment", "ents", "times", "more", "ever", "thing", "ness")
+_MIN_SUFFIXED_LENGTH = 7
 _CONFUSABLE_INITIALS = ("aeiouh", "cksq", "fp", "gj", "rw")
 _CONSONANT_BY_LETTER = str.maketrans("czkq", "ssss", "aeiouyh")
 
@@ -54,13 +56,21 @@ def _choose_spelling(token: Token) -> str | None:
         word
     ):
         return None
-    if token.has_label("CAPITALIZED") or token.previous.has_label("called", "named", '"', "“", "‘"):
+    if _may_be_name(token) or token.previous.has_label("called", "named", '"', "“", "‘"):
         return None
     scores = {
         candidate: compute_fluency_gain(token, token, candidate) - cost
         for candidate, cost in _list_candidates(word).items()
     }
     return max(scores, key=scores.__getitem__, default=None)
+
+
+def _may_be_name(token: Token) -> bool:
+    is_initial = token.previous.has_label("BOUNDARY")
+    has_english_suffix = len(token.word) >= _MIN_SUFFIXED_LENGTH and token.word.endswith(
+        _ENGLISH_SUFFIXES
+    )
+    return token.has_label("CAPITALIZED") and not (is_initial and has_english_suffix)
 
 
 @lru_cache(maxsize=4096)
@@ -72,6 +82,9 @@ def _list_candidates(word: str) -> dict[str, float]:
         word, choices, scorer=OSA.distance, score_cutoff=3, limit=30
     ):
         consonant_distance = OSA.distance(consonants, _reduce_to_consonants(candidate))
+        if distance == 1 and sorted(candidate) == sorted(word):
+            # Two swapped letters are a typing slip, whatever they do to the sound.
+            consonant_distance = 0
         min_length = _MIN_LENGTH_BY_DISTANCES.get((int(distance), consonant_distance), math.inf)
         if get_spoken_zipf_frequency(candidate) < _MIN_COMMON_WORD_ZIPF:
             min_length += _RARE_CANDIDATE_EXTRA_LENGTH

@@ -20,7 +20,7 @@ NUM: >-
   zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
   sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred
   thousand million billion
-ADJ: other same own next
+ADJ: other same next
 ADV: >-
   not very too also just only even still already always never often sometimes usually ever again now
   then here there yesterday today tomorrow tonight ago soon almost quite rather really however

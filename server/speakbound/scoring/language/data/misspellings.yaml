@@ -8,10 +8,13 @@ alot: a lot
 althought: although
 altough: although
 alway: always
+amd: and
+anyones: anyone's
 arent: aren't
 arguement: argument
 aswell: as well
 atleast: at least
+aways: always
 basicly: basically
 beacuse: because
 becasue: because
@@ -42,8 +45,10 @@ doesnt: doesn't
 dont: don't
 dosent: doesn't
 eachother: each other
+elses: else's
 enviroment: environment
 eventhough: even though
+everyones: everyone's
 everytime: every time
 exemple: example
 familly: family
@@ -58,6 +63,7 @@ futhermore: furthermore
 geting: getting
 goverment: government
 grammer: grammar
+hade: had
 hadnt: hadn't
 happend: happened
 hasnt: hasn't
@@ -104,6 +110,7 @@ shes: she's
 shool: school
 shoping: shopping
 shouldnt: shouldn't
+someones: someone's
 somtimes: sometimes
 stoped: stopped
 storys: stories
@@ -131,6 +138,7 @@ theyve: they've
 thier: their
 tho: though
 thru: through
+todays: today's
 tommorow: tomorrow
 tomorow: tomorrow
 truely: truly
@@ -157,8 +165,3 @@ youll: you'll
 youre: you're
 yourselfs: yourselves
 youve: you've
-anyones: anyone's
-everyones: everyone's
-someones: someone's
-elses: else's
-todays: today's

@@ -15,8 +15,8 @@ money: >-
   poor poverty economy economic cash earn spend profit deposit stipend grant subsidy
 family: >-
   family parent mother father mom mum dad brother sister child son daughter grandmother grandfather
-  grandparent uncle aunt cousin relative husband wife marry sibling baby childhood kid wedding elderly
-  generation household upbringing
+  grandparent uncle aunt cousin relative husband wife marry sibling baby childhood kid wedding
+  elderly generation household upbringing tie
 friendship: >-
   friend friendship relationship neighbor neighbour classmate roommate trust social lonely companion
   conversation chat peer together stranger

@@ -55,7 +55,6 @@
   on [left|right] BREAK|side|of => the $1
   on [first|second|third|fourth|fifth|ground|top] floor&HEAD -> the $1
   in [north|south|east|west] of -> the $1
-  ~have|~be [ADJ] sense of humor|humour => a $1
   ~make|~do|~take [mistake|decision|plan|test|exam|trip|photo|picture|appointment|effort&HEAD] !NOUN|VBG -> a $1
   as [example] ,|of -> an $1
   as [matter] of fact -> a $1
@@ -71,6 +70,8 @@
   BOUNDARY [graph|chart|table|diagram|map] shows|illustrates|compares -> the $1
   ~have [@degree_adverb? positive|negative|bad|good|big|huge|strong|serious|significant|harmful] effect|influence on -> a $1 $2
   ~work|~study in [group|team] BREAK|CONJ|SUB|is|with -> a $1
+  ~have [good|great|poor|strong|bad] sense of -> a $1
+  BOUNDARY [first|second|third|last|final] reason|example|point|advantage|problem is|why|that|i -> the $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->

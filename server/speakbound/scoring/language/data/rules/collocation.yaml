@@ -102,3 +102,4 @@
   [hard|heavy] headache|pain&HEAD -> bad
   population ~be ADV* [many|much] BREAK -> large
   [~do|~make] part in -> take:$1
+  [~make] more|some|regular exercise|sport|research&HEAD -> do:$1

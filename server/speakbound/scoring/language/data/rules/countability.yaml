@@ -19,6 +19,7 @@
   ~have [many works] to do -> a lot of work
   my|her|his [hairs] are|were -> hair
   ~have a lot of [experiences] in VBG -> experience
+  ~learn|~memorize|~memorise|~remember|~know new|more|english? [vocabularies] -> vocabulary
 "With an uncountable noun, use “{replacement}”.": |
   how|too|so [many] @mass&NN&HEAD&!time -> much
   ~spend|~have|~take|~waste|~need too|so [many] time -> much
@@ -33,5 +34,6 @@
   !thank|you [much] ADJ&!JJR|VBN|different? NNS&HEAD&!@uncountable|@either_number|@singular_in_s !MODAL|VERB -> many
   so|too [much] NNS&HEAD&!@either_number|@singular_in_s @auxiliary => many
   how [much] NNS&HEAD&!@either_number|@singular_in_s @auxiliary PRON|there -> many
-  VERB|PREP [less] @countable|@person&NNS&HEAD -> fewer
+  !or|more|no [less] NNS&HEAD&MOSTLY_NOUN&!@unit|@either_number|@singular_in_s|@always_plural -> fewer
   the|a|large|small|huge [amount] of @countable|@person&NNS&HEAD -> number
+  VERB|PREP [less] people -> fewer

@@ -21,7 +21,7 @@
   [news|goods] things|friends|ideas|grades|people|places|skills|experiences => $1:adjective_without_s
   [favorites|favourites|specials|olds|youngs|beautifuls|bigs|smalls|publics|socials|positives|negatives] NNS&NOUN -> $1:adjective_without_s
 "The word before a noun matches its number: “{phrase}”.": |
-  [this] ADJ|NUM* NNS&HEAD&!@either_number|@singular_in_s|VBZ|@unit -> these
+  !@clause_preposition [this] ADJ|NUM* NNS&HEAD&!@either_number|@singular_in_s|VBZ|@unit -> these
   [this] ADJ|NUM* NNS&!@either_number|@singular_in_s are|were|have|do|MODAL -> these
   PREP|VERB&!@reporting|~do|~make|@clause_preposition [this] @countable|@count_or_mass&NNS&MOSTLY_NOUN&!@unit|@either_number BREAK|PREP|CONJ -> these
   [this] days BREAK|@subject_pronoun|people|many -> these

@@ -133,6 +133,10 @@
   ~study|student [in] the university of -> at
   ~arrive [in] the airport|station|hotel|party&HEAD -> at
   ~ask @personal_object [about] help|advice|permission BREAK -> for
+  ~congratulate @personal_object [for] @possessive -> on
+  ~apply&VERB [for|in] NUM|many|several|this|that ADJ? ~university|~college&HEAD -> to
+  in comparison [in|of|than] -> with
+  ~be&SUBJECT_PERSON ADV* familiar|satisfied [about|to|in] DET|NOUN&!VERB -> with
 "Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
   [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
   [in|at] @weekday @day_part|night|mornings|evenings -> on
@@ -250,7 +254,7 @@
   ~be ADV* famous [its|their] -> for $1
   ~search&VERB [@possessive] ~key|~phone|glasses|~passport everywhere|BREAK -> for $1
 "No preposition is needed here: “{phrase}”.": |
-  ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|it|him|her|them|as ->
+  ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|PRON|as ->
   ~discuss [about] a|it|them ->
   ~explain&VERB [about] the|my|this =>
   ~discuss|~emphasize|~emphasise|~stress&VERB&!VBN [on] DET|NOUN&!@weekday ->

@@ -65,6 +65,7 @@
   BOUNDARY in DET? NOUN|NAME ,? [have|has] a lot of ADJ? NNS -> there are
   BOUNDARY [is|are] many|several NNS WORD** . -> there are
   BOUNDARY [it has] many|a lot? of? people in|at|on|here|there -> there are
+  BOUNDARY [they are] many|some|several NNS who|that|why|in -> there are
 "English uses one negative in a clause: “{phrase}”.": |
   ~do|MODAL|~have not VERB&!~say|~be|~mean|~take @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
   ~do not have|need|want|see|know|get|make [no] NOUN -> any
@@ -92,3 +93,5 @@
   VERB both NOUN [or] NOUN BREAK -> and
   BOUNDARY [even] @subject_pronoun|it FINITE WORD&!VERB|SUB|WH* , @subject_pronoun -> even though
   ~be not [@short_adjective] as @object_pronoun|mine|yours|before BREAK -> as $1
+"“Rather” needs “would” before it.": |
+  @subject_pronoun&START [rather] VB&MOSTLY_VERB&!like|think|enjoy|doubt|hope|suspect -> would rather

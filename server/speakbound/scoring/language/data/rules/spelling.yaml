@@ -62,7 +62,7 @@
   it|he|she|that [dose] not -> does
   [sow|sou] that -> so
   @subject_pronoun|you [will not&CLITIC] to VB -> want
-  PREP|VERB|SUB|WH|CONJ [u&!CAPITALIZED] WORD&!is -> you
+  WORD [u&!CAPITALIZED] WORD&!is -> you
   [the] MODAL|are|were|have|do|need|want|know|get|think&!will|can|might ==> they
   [the] will|can not|be|have|get|do => they
   PREP|VERB [you] NOUN&MOSTLY_NOUN&!guys|people|kids|folks ==> your
@@ -93,16 +93,19 @@
   [us] VBN|a|well ==> as
   [had|has] a result|well ==> as
   [hole] day|life|time|world|year|class|family|week -> whole
-  BOUNDARY|so|, [lets] VB&MOSTLY_VERB -> let's
+  BOUNDARY|so|, [lets] all|not|just? VB&MOSTLY_VERB -> let's
   what|WH|to [no] to VB => not
   ~be|~eat|~talk|~work|~cost|~worry|it ADV? [to] much BREAK|for -> too
+  ~be|VBD [do] to DET|NOUN ==> due
+  [its] something|nothing|what|how|called|time|like|up|all !NOUN => it's
+  MODAL [effect] !a|change|changes => affect
 "Here “{replacement}” is written this way.": |
   [everyday] BREAK|PREP|CONJ|SUB|@subject_pronoun|@article|you|is -> every day
   [every day] life|activities|lives -> everyday
   [now a days] -> nowadays
   [now days] -> nowadays
   [some times] !of|are|when|that -> sometimes
-  BOUNDARY [sometime] ,? @subject_pronoun|you|it|people -> sometimes
+  BOUNDARY [sometime] ,? in? life? ,? @subject_pronoun|you|it|people -> sometimes
   [some thing] -> something
   [any thing] -> anything
   [every thing] -> everything
@@ -123,6 +126,9 @@
   each [others] !POS|NOUN -> other
   [may be] BREAK|@subject_pronoun ==> maybe
   [a other] -> another
+  BOUNDARY|PREP|VERB|CONJ [what ever] !happened -> whatever
+  [when ever] -> whenever
+  [how ever] , -> however
 "A plural or a verb ending needs no apostrophe.": |
   [NN&MOSTLY_NOUN&!CAPITALIZED 's] are|were|have|should|would|do|who|that|to|in => $1:NNS
   [want|need|make|get|say|help|come|take|give|think|know 's] -> $1:VBZ

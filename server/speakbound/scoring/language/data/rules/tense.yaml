@@ -63,6 +63,7 @@
   BOUNDARY while @subject_pronoun was|were VBG WORD&!VERB* , NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   by the time NP VBD WORD* ,? NP [has|have] already? VBN -> had
   BOUNDARY while NP [am|is|are] VBG WORD&!VERB* , NP VBD&FINITE&!VB -> was
+  BOUNDARY @subject_pronoun was|were late|absent|sad|angry|upset|tired because @subject_pronoun [miss|lose|forget|fail|oversleep|break] -> $1:VBD
 "Use the present perfect for something that started in the past and is still true.": |
   [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
   [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN

@@ -34,7 +34,7 @@
   good|bad|interested at|in [play|cook|swim|sing|draw|read|write|speak|make|drive|study|work] NOUN|NAME|DET|abroad|with|BREAK => $1:VBG
   by [use|help|work|play|practice|study|watch|read|talk] DET|NOUN|hard|with|to|NAME|others => $1:VBG
   ~thank you? for [VB&OFTEN_VERB] DET|PRON|to|BREAK -> $1:VBG
-  sorry|responsible|~apologize|~apologise|famous for [VB&MOSTLY_VERB] DET|PRON|ADJ -> $1:VBG
+  @takes_for_gerund for [VB&MOSTLY_VERB] DET|PRON|ADJ -> $1:VBG
   without|before|after [to VB&MOSTLY_VERB] => $2:VBG
   instead of [to VB] -> $2:VBG
   instead [to VB] => of $2:VBG
@@ -96,12 +96,13 @@
   things|homework|work|something|nothing|anything [do|eat|say|drink] BREAK|today -> to $1
 "To give a purpose, use “to” and the base verb.": |
   [for to] VB&VERB => to
-  [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
-  !~thank|you|thanks|sorry|responsible [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to
-  !~thank|you|thanks [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
+  !@takes_for_gerund [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
+  !@takes_for_gerund [for] buy|get|make|take|go|do|have|see|meet|find|give|visit|pay|keep|know|say DET|PRON|NOUN|NAME|ADJ|to|more -> to
+  !@takes_for_gerund [for] study|help|work|play|watch|practice|use|talk|change|start|finish|pass @article|@possessive|@language|me|them|him|us|others|people => to
   ~go|~come WORD&!VERB* [for studying|buying|learning|seeing|meeting|visiting|improving|getting|watching|finding] -> to $2:VB
-  !~thank|you|thanks|sorry|responsible|famous [for] VB&OFTEN_VERB&!like|VBN|@auxiliary a|an|the|@possessive => to
+  !@takes_for_gerund [for] VB&OFTEN_VERB&!like|VBN|@auxiliary a|an|the|@possessive => to
   time [for] relax|read|cook BREAK -> to
+  [for VBD&!VB|JJ|NN|@auxiliary|granted] BREAK|from|@article -> to $2:VB
 "After this verb, use the base form without “to”: “{phrase}”.": |
   ~let NP [to] VB ->
   ~make&VERB @personal_object|@person&!friends [to] VB&VERB ->

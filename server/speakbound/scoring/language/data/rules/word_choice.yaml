@@ -97,4 +97,4 @@
   my|his|her [cousin brother|sister] -> cousin
   BOUNDARY [how many years do you have] ? -> how old are you
   i think [so that] @subject_pronoun|it|the -> that
-  BOUNDARY [other] example|reason|thing|problem|advantage|way|benefit|point is|that|of|, -> another
+  BOUNDARY [other] example|reason|thing|problem|advantage|way|benefit|point is|that|why|of|, -> another

@@ -34,6 +34,7 @@
 "A question needs “do”, “does” or “did”: “{phrase}”.": |
   BOUNDARY WH time|much|long|often|many? NOUN? [@subject_pronoun|you|it ADV? VERB&FINITE&!~be] WORD&!FINITE|@finite_be|VBN|not** ? -> do:$3 $1 $2 $3:VB
   BOUNDARY what [means NP] ? -> does $2 mean
+  BOUNDARY how many NNS [you VB] WORD&!VERB* ? -> do $1 $2
 "“Enough” goes after an adjective and before a noun: “{replacement}”.": |
   ~be not? [enough ADJ] to|for|BREAK -> $2 $1
   ~have [money|time enough] to|for|BREAK => $2 $1

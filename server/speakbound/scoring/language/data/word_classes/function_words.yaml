@@ -83,3 +83,6 @@ ends_adverbial: >-
 repeatable: had that very really so no yes bye many much long far ha do is her in on you it blah
 nonfinal: a an the my our and because i'm it's
 nonpast_time: now today tomorrow next still nowadays currently every since
+takes_for_gerund: >-
+  thank thanks you sorry responsible famous known reason reasons excuse apologize apologized
+  apologise apologised blamed punished praised arrested

@@ -112,7 +112,7 @@ bare_in_idiom: >-
   project bank exam essay letter journey mountain flower party country newspaper problem hospital
 countable_when_modified: >-
   family day room impact increase decrease rise drop number amount future town area personality
-  relationship result difference situation environment attitude voice view price subject
+  relationship result difference situation environment attitude voice view price subject business
 # Things that cause a feeling and cannot have one.
 experience_noun: >-
   movie film book story lesson lecture game match trip journey job subject topic news experience

@@ -55,7 +55,7 @@ basic_action: >-
 lasting_state: >-
   live work hope plan continue remain like love intend expect think feel hold speak miss wish enjoy
   study teach look use thank apologize apologise appreciate recommend try keep
-introduces_object: be have become buy want need get find give send
+introduces_object: be have become buy want need get find give send start
 often_passive: >-
   locate situate allow suppose base build invite accept require consider divide surround compose
   establish publish invent discover produce injure involve expect import export develop create
