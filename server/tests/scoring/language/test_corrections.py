@@ -69,6 +69,8 @@ CORRECT_SENTENCES = [
     "All we did was ask a question.",
     "The graph shows how prices changed in 2012.",
     "The film that I saw yesterday is still on.",
+    "I am writing to thank you for your help last week.",
+    "I miss the days when we lived by the sea.",
     "This key is used to open the gate.",
     "We need more clean water.",
     "She is one of the world's richest women.",

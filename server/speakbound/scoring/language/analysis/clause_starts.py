@@ -11,6 +11,8 @@ def can_start_clause(token: Token, has_earlier_verb: bool) -> bool:
     if token.has_label("@subject_pronoun"):
         return not _is_inverted_auxiliary(token.skip_backward("not"))
     if previous.has_label("and", "or"):
+        if token.tag == previous.previous.tag == "ADJ":
+            return False
         is_new_subject = token.has_label(
             "PRON", "@possessive", "there"
         ) or previous.previous.has_label("ADJ", "ADV", "VERB")

@@ -82,14 +82,10 @@ def get_number(phrase: NounPhrase) -> Number:
     if head.has_label("NNS"):
         return Number.PLURAL
     has_plural_ending = head.word.endswith("s") and not head.word.endswith(("ss", "us", "is"))
-    is_ambiguous = (
-        has_plural_ending
-        or head.has_label("@collective", "@partitive")
-        or (
-            head.has_label("JJ", "JJR", "JJS")
-            and not head.has_label("@countable", "@count_or_mass", "@person")
-        )
-    )
+    is_listed_noun = head.has_label("@countable", "@count_or_mass", "@person")
+    # An adjective as the head can be plural: "the rich are".
+    is_adjective = head.has_label("JJ", "JJR", "JJS") and not is_listed_noun
+    is_ambiguous = has_plural_ending or is_adjective or head.has_label("@collective", "@partitive")
     return Number.UNKNOWN if is_ambiguous else Number.SINGULAR
 
 
@@ -102,20 +98,7 @@ def _continues_phrase(token: Token) -> bool:
     if previous.tag == "PRON":
         return token.tag == "POS"
     if previous.tag in ("NOUN", "NAME"):
-        if token.tag == "ADJ":
-            is_in_compound = previous.tag == "NAME" or token.has_label("UNKNOWN")
-            return (
-                is_in_compound and token.next.tag == "NOUN" and not token.has_label("last", "next")
-            )
-        is_complete = previous.tag == "NOUN" and previous.has_label("NNS")
-        is_complete &= not previous.has_label("@plural_modifier")
-        # "In my country people eat late" has two phrases.
-        is_complete |= (
-            previous.has_label("@ends_adverbial")
-            and token.has_label("@person", "NAME")
-            and previous.previous.has_label("DET", "PREP", "last", "next", "other")
-        )
-        return token.tag == "POS" or (token.tag in ("NOUN", "NAME") and not is_complete)
+        return _continues_noun(token)
     if token.tag == "DET":
         is_stacked = previous.tag == "DET" or (previous.tag == "NUM" and token.word == "more")
         return is_stacked and not token.has_label("every", "each", "this")
@@ -124,3 +107,19 @@ def _continues_phrase(token: Token) -> bool:
     if token.has_label("and", "or", "but", ","):
         return previous.tag == token.next.tag == "ADJ" and previous.previous.tag != "VERB"
     return token.tag in ("NUM", "ADJ", "NOUN", "NAME")
+
+
+def _continues_noun(token: Token) -> bool:
+    noun = token.previous
+    if token.tag == "ADJ":
+        is_in_compound = noun.tag == "NAME" or token.has_label("UNKNOWN")
+        return is_in_compound and token.next.tag == "NOUN" and not token.has_label("last", "next")
+    if token.tag not in ("NOUN", "NAME"):
+        return token.tag == "POS"
+    if noun.tag == "NOUN" and noun.has_label("NNS"):
+        return noun.has_label("@plural_modifier")
+    # "In my country people eat late" has two phrases.
+    may_start_subject = noun.has_label("@ends_adverbial") and token.has_label("@person", "NAME")
+    return not (
+        may_start_subject and noun.previous.has_label("DET", "PREP", "last", "next", "other")
+    )

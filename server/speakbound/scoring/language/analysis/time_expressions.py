@@ -50,7 +50,9 @@ def _find_bounds(keyword: Token) -> tuple[Token, Token] | None:
         return keyword, following.next.next
     if keyword.word == "when" and following.has_label("@subject_pronoun"):
         verb = following.next
-        return (keyword, verb) if verb.has_label("VBD") and not verb.has_label("VB") else None
+        is_past = verb.has_label("VBD") and not verb.has_label("VB")
+        is_relative_clause = previous.has_label("@time_unit", "@calendar_period", "moment")
+        return (keyword, verb) if is_past and not is_relative_clause else None
     return (keyword, keyword) if keyword.word == "yesterday" else None
 
 

@@ -66,7 +66,7 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
     if previous.tag == "PREP":
         takes_bare_noun = previous.has_label("by", "per", "of", "via", "between", "than")
         is_title = previous.word == "as" and previous.previous.has_label(
-            "BOUNDARY", "~serve", "~act"
+            "BOUNDARY", "~serve", "~act", "~resign"
         )
         return not takes_bare_noun and not is_title and previous.previous.word != head.word
     if previous.has_label("BOUNDARY"):

@@ -22,29 +22,34 @@ def find_past_tense_errors(sentence: Sentence) -> Iterator[Edit]:
 
 
 def find_tense_shifts(sentence: Sentence) -> Iterator[Edit]:
-    # In a later clause, "and" may continue the main verb instead of that clause's verb.
-    for clause in sentence.clauses[:1]:
-        if not clause.verb.has_label("VBD") or clause.verb.has_label("VB", "did"):
-            continue
-        verbs = [] if clause.verb.has_label("~be") else find_coordinated_verbs(clause.verb)
-        if sentence.labels.isdisjoint({"@nonpast_time", "@frequency_adverb"}):
-            verbs += [
-                later.verb
-                for later in sentence.clauses[1:2]
-                if later.first.has_label("@subject_pronoun")
-                and later.first.previous.has_label("and", "so", "then")
-            ]
-        for verb in filter(_is_uninflected_action, verbs):
-            if edit := _convert_to_past(verb, "Keep the past tense for actions in the same story."):
-                yield edit.add_evidence(clause.verb)
+    # Only the first clause is checked, because after it "and" may continue either of two verbs.
+    if not sentence.clauses:
+        return
+    past_verb = sentence.clauses[0].verb
+    if not past_verb.has_label("VBD") or past_verb.has_label("VB", "did"):
+        return
+    verbs = [] if past_verb.has_label("~be") else find_coordinated_verbs(past_verb)
+    if sentence.labels.isdisjoint({"@nonpast_time", "@frequency_adverb"}):
+        verbs += [clause.verb for clause in sentence.clauses[1:2] if _continues_story(clause)]
+    for verb in filter(_is_uninflected_action, verbs):
+        if edit := _convert_to_past(verb, "Keep the past tense for actions in the same story."):
+            yield edit.add_evidence(past_verb)
+
+
+def _continues_story(clause: Clause) -> bool:
+    is_joined = clause.first.previous.has_label("and", "so", "then")
+    return is_joined and clause.first.has_label("@subject_pronoun")
+
+
+def _is_commentary(verb: Token) -> bool:
+    """Return whether `verb` describes the past from the present, like "shows" or "remember"."""
+    return verb.has_label("@reporting") and not verb.has_label("@basic_action")
 
 
 def _is_uninflected_action(verb: Token) -> bool:
     if verb.has_label("have", "do"):
         return not verb.has_label("FINITE") and verb.next.has_label("DET", "NOUN")
-    is_state = verb.has_label("@stative", "@lasting_state") or (
-        verb.has_label("@reporting") and not verb.has_label("@basic_action")
-    )
+    is_state = verb.has_label("@stative", "@lasting_state") or _is_commentary(verb)
     return verb.has_label("VB") and not is_state
 
 
@@ -52,26 +57,24 @@ def _list_modified_clauses(marker: list[Token], clauses: list[Clause]) -> list[C
     preceding = list(marker[0].iterate_preceding())
     if not any(token.has_label("VERB", "MODAL", "NOUN", "NAME", "PRON") for token in preceding):
         return _list_narrative_clauses(marker[-1], clauses)
+    clause_by_verb = {clause.verb: clause for clause in clauses}
     for token in preceding:
-        if (
-            token.has_label("SUB", "WH", "PUNCT", "than", "since", "~plan", "~hope", "~expect")
-            and token.word != "that"
-        ):
+        if _may_govern_time_expression(token):
             break
-        if token.has_label("FINITE"):
-            is_commentary = token.has_label("@reporting") and not token.has_label("@basic_action")
-            # "The graph shows" and "the story takes place" stay in the present.
-            return [
-                clause
-                for clause in clauses
-                if clause.verb is token
-                and not is_commentary
-                and not clause.subject.has_label("@narrative")
-            ]
-        is_in_verb_group = token.skip_backward("ADV", "been").has_label("@auxiliary", "to")
-        if token.tag == "VERB" and not is_in_verb_group:
-            break
+        if clause := clause_by_verb.get(token):
+            is_timeless = _is_commentary(token) or clause.subject.has_label("@narrative")
+            return [] if is_timeless else [clause]
     return []
+
+
+def _may_govern_time_expression(token: Token) -> bool:
+    """Return whether a later time may belong to `token`: "thanks for your help last week"."""
+    if token.has_label("SUB", "WH", "PUNCT", "than", "since", "@refers_across_time"):
+        return token.word != "that"
+    if token.has_label("for", "about", "from", "regarding"):
+        return token.next.has_label("the", "@possessive")
+    is_in_verb_group = token.skip_backward("ADV", "been").has_label("@auxiliary", "to")
+    return token.tag == "VERB" and not token.has_label("FINITE") and not is_in_verb_group
 
 
 def _list_narrative_clauses(marker_end: Token, clauses: list[Clause]) -> list[Clause]:
@@ -81,7 +84,8 @@ def _list_narrative_clauses(marker_end: Token, clauses: list[Clause]) -> list[Cl
     for token in marker_end.iterate_following():
         if token.has_label("now", "today", "still", "WH", "that", "if", ";", ":", '"', "“"):
             break
-        if token.tag == "VERB" and token.has_label("VBD") and not token.has_label("VBN"):
+        is_participle = token.skip_backward("ADV").has_label("@auxiliary", "been")
+        if token.tag == "VERB" and token.has_label("VBD") and not is_participle:
             break
         if clause := clause_by_verb.get(token):
             if token.has_label("VBD", "MODAL") and token.word != "can":

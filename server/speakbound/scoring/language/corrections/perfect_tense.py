@@ -11,16 +11,7 @@ from speakbound.scoring.language.edits import Edit, replace_tokens
 from speakbound.scoring.language.results import ChangeKind
 
 _REASON = "Use the present perfect for something that started in the past and is still true."
-_STARTING_POINTS = (
-    "NUM",
-    "last",
-    "yesterday",
-    "childhood",
-    "@month",
-    "@weekday",
-    "@day_part",
-    "long",
-)
+_STARTING_POINTS = ("NUM", "last", "yesterday", "childhood", "@month", "@weekday", "@day_part")
 _QUANTITIES = ("NUM", "@duration_modifier", "the")
 
 

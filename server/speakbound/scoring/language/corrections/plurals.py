@@ -37,8 +37,8 @@ def _get_plural_determiner(phrase: NounPhrase) -> str | None:
 
 
 def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
-    if token.tag != "NUM" or token.has_label("YEAR", "zero", "0") or phrase.head.word == "time":
-        return token.word.isalpha() and token.tag == "NUM" and token.next is phrase.head
+    if token.tag != "NUM" or token.has_label("YEAR", "zero", "0"):
+        return False
     if token.has_label("million", "billion") and not phrase.head.has_label("@person", "@unit"):
         return False
     # A number after a noun is an identifier: "type 2 error", "June 5 meeting".

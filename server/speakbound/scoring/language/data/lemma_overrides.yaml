@@ -56,7 +56,7 @@ busy: ADJ=busy
 ready: ADJ=ready
 main: ADJ=main
 first: ADJ=first ADV=first
-last: ADJ=last VERB=last
+last: ADJ=last VERB=last ADV=last
 online: ADJ=online ADV=online
 everyday: ADJ=everyday
 app: NOUN=app

@@ -41,7 +41,9 @@ def find_comma_splices(sentence: Sentence) -> Iterator[Edit]:
         if comma.word != "," or not clause.first.has_label(*_PRONOUN_SUBJECTS):
             continue
         is_dependent = any(token.has_label(*_SUBORDINATORS) for token in comma.iterate_preceding())
-        is_comment = previous.verb.has_label("@reporting") or clause.verb.has_label("@reporting")
+        is_comment = previous.verb.has_label("@reporting", "@speech") or clause.verb.has_label(
+            "@reporting"
+        )
         is_series = any(
             token.word == "?" or (token.word == "," and not token.next.has_label("SUBJECT"))
             for token in clause.verb.iterate_following()

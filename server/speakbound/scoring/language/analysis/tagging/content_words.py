@@ -77,7 +77,8 @@ def _weigh_verb_by_context(token: Token, context: Token, has_clause_verb: bool) 
 
 def _weigh_verb_after_nominal(token: Token, has_clause_verb: bool) -> float:
     following = token.next
-    if following.has_label("@auxiliary", "MODAL", "of", "POS"):
+    is_adverb = token.has_label("RB") and following.has_label("VBD")
+    if is_adverb or following.has_label("@auxiliary", "MODAL", "of", "POS"):
         return _UNLIKELY * _UNLIKELY
     if token.previous.has_label("PRON", "ADV", "which") or token.has_label("VBD"):
         return _PLAUSIBLE if has_clause_verb else _LIKELY

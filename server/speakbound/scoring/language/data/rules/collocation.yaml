@@ -1,5 +1,5 @@
 "The usual combination is “{phrase}”.": |
-  [~make] DET? ADJ* ~homework|~housework|~research|~exercise|~sport|~chore|laundry|shopping|yoga|business|~dish|~experiment|~survey|~internship|damage|harm&HEAD&!dish|dishes !ADJ|more|less|much|a|an|VERB|so|very|fun|JJR|ADV -> do:$1
+  [~make] DET? ADJ* ~homework|~housework|~research|~exercise|~sport|~chore|laundry|shopping|yoga|business|~dish|~experiment|~internship|damage|harm&HEAD&!dish|dishes !ADJ|more|less|much|a|an|VERB|so|very|fun|JJR|ADV -> do:$1
   [~make] DET? ADJ* ~homework|~housework|~research|~exercise|~sport every|first|alone|yesterday|today|together|regularly|now|last|yet|daily -> do:$1
   [~make] a lot of ~homework|~housework|~research|~exercise|~sport -> do:$1
   [~make] @possessive best BREAK|to|in|for -> do:$1

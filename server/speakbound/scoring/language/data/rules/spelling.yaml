@@ -84,7 +84,7 @@
   [of] BREAK ==> off
   PREP|VERB [are] NOUN&MOSTLY_NOUN ==> our
   [an] @subject_pronoun|you|it|the|that|then|if => and
-  [form] the|home|my|your|their|a|other|each ==> from
+  VERB|ADJ|away&!@auxiliary|~help [form] the|home|my|your|their|a|other|each ==> from
   [trough] ==> through
   [were] ADJ? NOUN ==> wear
   [well] be|have|help|get|not|make ==> will

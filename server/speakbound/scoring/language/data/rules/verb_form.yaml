@@ -9,7 +9,7 @@
   BOUNDARY|WH MODAL PRON [to] VB ->
   WORD&!WH|NN MODAL&!'d not? ADV? [VERB&VBZ|VBD|VBN|VBG|am|are&!VB|@base_homograph|is|was|including] -> $1:VB
   MODAL&FINITE&!'d not? ADV? [VERB&VBZ|VBD|VBN|VBG|am|are&!VB|@base_homograph|is|was|including] -> $1:VB
-  should|would|could|must not? ADV? [VERB&VBZ|VBD|VBN&!VB|@base_homograph|~be] -> $1:VB
+  !WH|BOUNDARY should|would|could|must not? ADV? [VERB&VBZ|VBD|VBN&!VB|@base_homograph|~be] -> $1:VB
   MODAL&!'d not? ADV? [found|saw|fell] !a -> $1:VB
   BOUNDARY|WH MODAL not? @subject_pronoun|you [VERB&VBZ|VBD|VBG&!VB|@base_homograph] -> $1:VB
 "After “do”, “does” or “did”, use the base form: “{phrase}”.": |

@@ -37,7 +37,7 @@
   @takes_for_gerund for [VB&MOSTLY_VERB] DET|PRON|ADJ -> $1:VBG
   without|before|after [to VB&MOSTLY_VERB] => $2:VBG
   instead of [to VB] -> $2:VBG
-  instead [to VB] => of $2:VBG
+  BOUNDARY|NOUN instead [to VB] => of $2:VBG
 "The pattern is “{phrase}”.": |
   ~succeed [to VB&VERB] -> in $2:VBG
   ~insist [to VB] -> on $2:VBG

@@ -70,3 +70,5 @@ takes_adjective: >-
   lie act deem render want like need play eat
 causative: make let help
 assigns_role: elect appoint name call turn
+refers_across_time: plan hope expect thank apologize apologise appreciate regret
+speech: write add reply note insist warn conclude
