@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 
 import type {Schemas} from '../api/types';
 import {getErrorMessage} from '../i18n/errorMessages';
@@ -24,13 +24,22 @@ export interface DownloadState {
   deleteDownload: () => void;
 }
 
-export function useDownload(item: Schemas['ItemDetail']): DownloadState {
+/** A download outlives its screen, so a failure becomes a toast unless `isErrorVisible`. */
+export function useDownload(item: Schemas['ItemDetail'], isErrorVisible: boolean): DownloadState {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const download = useAppSelector(state => selectDownload(state, item.id));
   const fraction = useAppSelector(state => selectDownloadProgress(state, item.id));
   const byteCount = useMemo(() => estimateDownloadBytes(item), [item]);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isErrorVisibleRef = useRef(false);
+
+  useEffect(() => {
+    isErrorVisibleRef.current = isErrorVisible;
+    return () => {
+      isErrorVisibleRef.current = false;
+    };
+  }, [isErrorVisible]);
 
   function getStatus(): DownloadState['status'] {
     if (fraction !== undefined) {
@@ -46,8 +55,9 @@ export function useDownload(item: Schemas['ItemDetail']): DownloadState {
     setErrorMessage(null);
     operation.catch(error => {
       setErrorMessage(getErrorMessage(error));
-      // A download continues after its screen closes, and then only the toast is visible.
-      showToast(getErrorMessage(error), 'error');
+      if (!isErrorVisibleRef.current) {
+        showToast(getErrorMessage(error), 'error');
+      }
     });
   }
 

@@ -67,6 +67,15 @@ test('an upload omits responses that the server has confirmed', () => {
   expect(getUpload().responses.map(response => response.text)).toEqual(['new']);
 });
 
+test('a submission carries confirmed responses too', () => {
+  typeAnswer(store, attemptId, 'confirmed');
+  mergeServerState({responses: getUpload().responses});
+
+  store.dispatch(submitAttempt({attemptId}));
+
+  expect(getUpload().responses).toHaveLength(1);
+});
+
 test('an edit made during a request stays unconfirmed', () => {
   typeAnswer(store, attemptId, 'sent');
   const {responses} = getUpload();

@@ -103,6 +103,7 @@ export const attemptsSlice = createSlice({
           ...createLocalResponse(payload.responseId, payload.questionId),
           version: (previous?.version ?? 0) + 1,
           hasRecording: true,
+          isAfterSubmission: attempt.submittedAt !== null,
           recording: payload.recording,
           referenceText: payload.referenceText ?? null,
           followUpIndex: payload.followUpIndex ?? null,

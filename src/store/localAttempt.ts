@@ -9,6 +9,7 @@ type ResponseBody = Schemas['ResponseBody'];
 export interface LocalResponse extends ResponseBody {
   /** The audio file, if this phone recorded it. */
   recording?: Recording;
+  isAfterSubmission?: boolean;
   /** Whether the server has acknowledged this version of the response. */
   isConfirmed: boolean;
 }
@@ -27,6 +28,7 @@ export interface LocalAttempt {
   /** When the server last stored a change. */
   updatedAt: string;
   submittedAt: string | null;
+  isSubmissionConfirmed: boolean;
   /** The calendar date of the start, and later of the submission, in the phone's time zone. */
   localDate: string;
   /** Lets another phone resume the attempt. */
@@ -58,6 +60,7 @@ export function createLocalAttempt(identity: AttemptIdentity): LocalAttempt {
     startedAt,
     updatedAt: startedAt,
     submittedAt: null,
+    isSubmissionConfirmed: false,
     localDate: formatLocalDate(startedAt),
     position: null,
     answers: {},
@@ -80,7 +83,22 @@ export function createLocalResponse(id: string, questionId: string): LocalRespon
   };
 }
 
-/** Builds the body of `PUT /attempts/:id`, with only the responses that the server lacks. */
+export function isSubmissionUnsent(attempt: LocalAttempt): boolean {
+  return attempt.submittedAt !== null && !attempt.isSubmissionConfirmed;
+}
+
+/**
+ * A submission carries exactly the responses that the learner submitted, so that a later recording
+ * cannot count in a mock's score. Any other request carries those that the server lacks.
+ */
+function listResponsesToSend(attempt: LocalAttempt): LocalResponse[] {
+  const responses = [...Object.values(attempt.answers), ...attempt.recordings];
+  return isSubmissionUnsent(attempt)
+    ? responses.filter(response => !response.isAfterSubmission)
+    : responses.filter(response => !response.isConfirmed);
+}
+
+/** Builds the body of `PUT /attempts/:id`. */
 export function createAttemptUpload(attempt: LocalAttempt, now: Date): Schemas['AttemptUpload'] {
   const {itemId, revisionId, mode, version, startedAt, submittedAt, localDate, position} = attempt;
   return {
@@ -93,9 +111,9 @@ export function createAttemptUpload(attempt: LocalAttempt, now: Date): Schemas['
     localDate,
     sentAt: now.toISOString(),
     position,
-    responses: [...Object.values(attempt.answers), ...attempt.recordings]
-      .filter(response => !response.isConfirmed)
-      .map(({recording, isConfirmed, ...body}) => body),
+    responses: listResponsesToSend(attempt).map(
+      ({recording, isAfterSubmission, isConfirmed, ...body}) => body,
+    ),
   };
 }
 
@@ -128,5 +146,6 @@ export function mergeResult(attempt: LocalAttempt, result: ServerAttempt): void 
     attempt.updatedAt = result.updatedAt;
   }
   attempt.submittedAt ??= result.submittedAt;
+  attempt.isSubmissionConfirmed ||= result.submittedAt !== null;
   attempt.isOnServer = true;
 }

@@ -86,6 +86,21 @@ test('uploads audio only after the attempt that names its response', async () =>
   expect(getAudioRequests()).toMatchObject([{path: {response_id: responseId}}]);
 });
 
+test('a recording made after an offline submission is sent after it', async () => {
+  services.networkMonitor.setOnline(false);
+  const submittedRecording = recordAnswer(runtime, attemptId);
+  store.dispatch(submitAttempt({attemptId}));
+  const laterRecording = recordAnswer(runtime, attemptId);
+
+  services.networkMonitor.setOnline(true);
+  await advanceTime();
+
+  expect(getUploads()).toMatchObject([
+    {responses: [{id: submittedRecording.responseId}]},
+    {responses: [{id: laterRecording.responseId}]},
+  ]);
+});
+
 test('waits offline and sends on reconnection', async () => {
   services.networkMonitor.setOnline(false);
   store.dispatch(submitAttempt({attemptId}));

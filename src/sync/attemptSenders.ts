@@ -2,7 +2,8 @@ import {invalidateAttempts} from '../api/attempts';
 import {DeviceError} from '../api/errors';
 import {mergeAttempt, selectAttempt} from '../store/attemptsSlice';
 import {flushState} from '../store/createStore';
-import {createAttemptUpload} from '../store/localAttempt';
+import {createAttemptUpload, isSubmissionUnsent} from '../store/localAttempt';
+import {enqueueEntry} from '../store/syncQueueSlice';
 import type {Sender} from './SyncContext';
 
 export const sendAttempt: Sender = async (entry, {api, queryClient, store}, signal) => {
@@ -15,7 +16,16 @@ export const sendAttempt: Sender = async (entry, {api, queryClient, store}, sign
   const body = createAttemptUpload(attempt, new Date());
   const path = {attempt_id: attempt.id};
   const summary = await api.put('/attempts/{attempt_id}', {path, body, signal});
+  if (signal.aborted) {
+    return;
+  }
   store.dispatch(mergeAttempt({...summary, responses: body.responses}));
+  if (
+    isSubmissionUnsent(attempt) &&
+    attempt.recordings.some(response => response.isAfterSubmission)
+  ) {
+    store.dispatch(enqueueEntry(entry));
+  }
   if (summary.submittedAt !== null) {
     void invalidateAttempts(queryClient);
   }

@@ -19,8 +19,8 @@ export function DownloadButton({itemId}: {itemId: string}): ReactElement | null 
 
 function ItemDownloadButton({item}: {item: Schemas['ItemDetail']}) {
   const {t} = useTranslation('offline');
-  const download = useDownload(item);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const download = useDownload(item, isSheetVisible);
   const openSheet = () => setIsSheetVisible(true);
   const isReady = download.status === 'ready';
   return (

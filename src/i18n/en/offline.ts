@@ -52,7 +52,7 @@ export const offline = {
     discardMessage: 'What wasn’t accepted will never be sent or scored. This can’t be undone.',
     discardConfirm: 'Discard work',
     empty: {
-      title: 'Everything is sent',
+      title: 'Nothing left to send',
       message: 'Answers and recordings that you make offline wait here until you reconnect.',
     },
   },

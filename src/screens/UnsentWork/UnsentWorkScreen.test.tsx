@@ -42,7 +42,7 @@ test('empties after reconnection without any action', async () => {
 
   act(() => services.networkMonitor.setOnline(true));
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
 });
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
 
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
 });
 
 test('discards refused work after confirmation', async () => {
@@ -66,5 +66,5 @@ test('discards refused work after confirmation', async () => {
   await pressButton('Discard');
   await pressButton('Discard work');
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
 });

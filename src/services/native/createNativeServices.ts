@@ -1,7 +1,6 @@
 // Installs `crypto.getRandomValues`, which Hermes lacks and `createId` needs.
 import 'react-native-get-random-values';
 
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 
 import type {Services} from '../ServicesContext';
@@ -12,6 +11,7 @@ import {NativeDatePickerView} from './NativeDatePickerView';
 import {NativeFilePicker} from './NativeFilePicker';
 import {NativeFileStore} from './NativeFileStore';
 import {NativeGradientView} from './NativeGradientView';
+import {NativeKeyValueStore} from './NativeKeyValueStore';
 import {NativeMicrophonePermission} from './NativeMicrophonePermission';
 import {NativeNetworkMonitor} from './NativeNetworkMonitor';
 import {NativePagerView} from './NativePagerView';
@@ -31,7 +31,7 @@ export function createNativeServices(apiBaseUrl: string): Services {
     billing: new NativeBilling(),
     filePicker: new NativeFilePicker(),
     fileStore: new NativeFileStore(),
-    keyValueStore: createAsyncStorage('speakbound'),
+    keyValueStore: new NativeKeyValueStore(),
     microphonePermission: new NativeMicrophonePermission(),
     networkMonitor: new NativeNetworkMonitor(apiBaseUrl),
     platformSignIn: new NativePlatformSignIn(),
