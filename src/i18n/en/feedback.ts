@@ -18,6 +18,7 @@ export const feedback = {
     relevance: 'Relevance to the question',
   },
   status: {
+    leave: 'Check later',
     sending: {
       title: 'Sending your answer',
       message: 'It’s already saved on this phone.',
@@ -154,7 +155,7 @@ export const feedback = {
       vocabulary: 'Vocabulary',
     },
   },
-  advice: {title: 'What would raise your score most', quote: '“{{quote}}”', suggestion: 'Try'},
+  advice: {title: 'What would raise your score most', quote: '“{{quote}}”', suggestion: 'Try:'},
   coverage: {title: 'Points to cover'},
   checklist: {passed: 'Done', failed: 'Needs work'},
   content: {title: 'Words and ideas'},

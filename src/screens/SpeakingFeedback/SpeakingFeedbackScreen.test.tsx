@@ -283,13 +283,14 @@ describe('an answer without feedback', () => {
     expect(screen.queryByText('Pronunciation')).toBeNull();
   });
 
-  test('is pending while offline', async () => {
+  test('is pending and playable while offline', async () => {
     const services = createFakeServices();
     services.networkMonitor.setOnline(false);
 
     await renderLocalRecording(new FakeApiClient(), services);
 
     expect(await screen.findByText('Feedback pending')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: 'Play your answer'})).toBeEnabled();
   });
 
   test('offers to re-record a recording that the server cannot read', async () => {

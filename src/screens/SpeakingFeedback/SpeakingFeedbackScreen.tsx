@@ -22,7 +22,8 @@ function ResponseFeedback(response: RootParamList['SpeakingFeedback']) {
   const {evaluation, phase} = state;
   const recording = useRecordingUri(response, evaluation?.recording);
   const feedback = evaluation?.speaking;
-  const isSettled = Boolean(feedback) || phase === 'finished' || phase === 'refused';
+  const hasPlayButton =
+    !feedback && recording.uri !== null && state.errorCode !== 'recording_unreadable';
 
   function renderContent() {
     if (evaluation && feedback) {
@@ -50,11 +51,8 @@ function ResponseFeedback(response: RootParamList['SpeakingFeedback']) {
   return (
     <StackScreen
       title={t('title.speaking')}
-      actions={
-        !feedback &&
-        recording.uri !== null && <PlayButton {...recording} label={t('transcript.play')} />
-      }
-      footer={isSettled && <FeedbackActions {...response} evaluation={evaluation} />}
+      actions={hasPlayButton && <PlayButton {...recording} label={t('transcript.play')} />}
+      footer={<FeedbackActions {...response} state={state} />}
     >
       {renderContent()}
     </StackScreen>

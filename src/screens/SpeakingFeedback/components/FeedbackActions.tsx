@@ -2,7 +2,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Schemas} from '../../../api/types';
+import type {EvaluationState} from '../../../api/evaluations';
 import {Button} from '../../../components/atoms/Button';
 import {ButtonRow} from '../../../components/molecules/ButtonRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -12,13 +12,13 @@ import {useAppSelector} from '../../../store/hooks';
 type FeedbackActionsProps = {
   attemptId: string;
   responseId: string;
-  evaluation: Schemas['EvaluationView'] | undefined;
+  state: EvaluationState;
 };
 
 export function FeedbackActions({
   attemptId,
   responseId,
-  evaluation,
+  state: {evaluation, phase},
 }: FeedbackActionsProps): ReactElement {
   const {t} = useTranslation(['feedback', 'common']);
   const navigation = useAppNavigation();
@@ -28,8 +28,12 @@ export function FeedbackActions({
   );
   const response = evaluation ?? localResponse;
   const feedback = evaluation?.speaking;
+  const isSettled = Boolean(feedback) || phase === 'finished' || phase === 'refused';
   const drillCount = feedback?.drills.length ?? 0;
   const hasOtherPrimaryAction = Boolean(feedback) || evaluation?.status === 'failed';
+  if (!isSettled) {
+    return <Button variant="secondary" label={t('status.leave')} onPress={navigation.goBack} />;
+  }
   return (
     <ButtonRow>
       {response && (

@@ -47,6 +47,7 @@ export function SpeakingReport({
       )}
       <TranscriptCard evaluation={evaluation} feedback={feedback} recording={recording} />
       <FlaggedWordsCard feedback={feedback} recording={recording} />
+      <AdviceCard advice={feedback.advice} />
       {revision && (
         <RevisionCard
           title={t('revision.title.speaking')}
@@ -55,7 +56,6 @@ export function SpeakingReport({
         />
       )}
       <ChecklistCard title={t('coverage.title')} entries={coverage} />
-      <AdviceCard advice={feedback.advice} />
       <PaceCard
         measures={feedback.measures}
         durationMs={feedback.durationMs}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {useCorrectTranscript} from '../../../api/evaluationMutations';
 import {Button} from '../../../components/atoms/Button';
@@ -13,11 +14,14 @@ import {PlaybackToggle} from '../../../components/molecules/PlaybackToggle';
 import {PlaybackView} from '../../../components/molecules/PlaybackView';
 import {PlaybackWaveform} from '../../../components/molecules/PlaybackWaveform';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import type {MediaUri} from '../../../hooks/useMediaUri';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 
 const MAX_TRANSCRIPT_LENGTH = 4000;
+const READING_HEIGHT_FRACTION = 0.26;
+const EDITING_HEIGHT_FRACTION = 0.18;
 
 type TranscriptEditorProps = {
   isVisible: boolean;
@@ -38,6 +42,8 @@ export function TranscriptEditor({
   onClose,
 }: TranscriptEditorProps): ReactElement {
   const {t} = useTranslation('feedback');
+  const {height} = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const correction = useCorrectTranscript(responseId);
   const {control, handleSubmit} = useForm({defaultValues: {transcript: initialTranscript}});
   const submitTranscript = handleSubmit(({transcript}) =>
@@ -60,7 +66,7 @@ export function TranscriptEditor({
       footer={footer}
       onClose={onClose}
     >
-      <Text color="textSecondary">{t('correction.instructions')}</Text>
+      {!isKeyboardVisible && <Text color="textSecondary">{t('correction.instructions')}</Text>}
       <RecordingPlayer recording={recording} durationMs={durationMs} />
       <FormTextField
         control={control}
@@ -68,6 +74,11 @@ export function TranscriptEditor({
         rules={{validate: text => /[a-z0-9]/i.test(text) || t('correction.empty')}}
         label={t('correction.field')}
         multiline
+        // A bounded field scrolls itself, which keeps the caret above the keyboard.
+        style={{
+          minHeight: 0,
+          height: height * (isKeyboardVisible ? EDITING_HEIGHT_FRACTION : READING_HEIGHT_FRACTION),
+        }}
         autoCorrect={false}
         spellCheck={false}
         maxLength={MAX_TRANSCRIPT_LENGTH}
