@@ -172,8 +172,8 @@ export const tests = {
         message: 'You can’t change your answers afterwards.',
         confirm: 'Submit test',
       },
-      unanswered: 'Some questions still need an answer',
-      flagged: 'You flagged these for review',
+      unanswered: 'Some questions still need an answer.',
+      flagged: 'You flagged these for review.',
       cancel: 'Keep working',
     },
     calculator: {

@@ -14,21 +14,18 @@ import {QueryView} from '../../components/organisms/QueryView';
 import {ResumeCard} from '../../components/organisms/ResumeCard';
 import {TabScreen} from '../../components/templates/TabScreen';
 import type {TabScreenProps} from '../../navigation/types';
-import {type Exam, EXAMS, filterItems, sortItems} from '../../utils/itemFilters';
+import {EXAMS, filterItems, sortItems} from '../../utils/itemFilters';
 import {LibraryLinks} from './components/LibraryLinks';
 import {SectionFilter} from './components/SectionFilter';
 import {TaskTypeFilter} from './components/TaskTypeFilter';
-import {useExamFilter} from './useExamFilter';
+import {usePracticeFilters} from './usePracticeFilters';
 
-export function PracticeScreen({navigation, route}: TabScreenProps<'Practice'>): ReactElement {
+export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement {
   const {t} = useTranslation(['tests', 'common']);
   const queryClient = useQueryClient();
   const catalogue = useCatalogue();
-  const [exam, setExam] = useExamFilter();
-  // Undefined while the search field is closed.
-  const [query, setQuery] = useState<string>();
-  // Other screens link here with these two filters, so the route holds them.
-  const {section, taskType} = route.params ?? {};
+  const {exam, section, taskType, query, setExam, setSection, setQuery, clearFilters} =
+    usePracticeFilters(props);
   const isSearching = query !== undefined;
 
   const examItems = useMemo(
@@ -37,19 +34,9 @@ export function PracticeScreen({navigation, route}: TabScreenProps<'Practice'>):
   );
   const matchingItems = filterItems(examItems, {section, taskType, query});
 
-  function clearFilters() {
-    navigation.setParams({section: undefined, taskType: undefined});
-    setQuery(undefined);
-  }
-
-  function changeExam(nextExam: Exam | undefined) {
-    navigation.setParams({section: undefined, taskType: undefined});
-    setExam(nextExam);
-  }
-
   const actions = (
     <>
-      <ExamSelect exams={EXAMS} value={exam} onChange={changeExam} />
+      <ExamSelect exams={EXAMS} value={exam} onChange={setExam} />
       <IconButton
         icon={isSearching ? X : Search}
         label={t(isSearching ? 'practice.closeSearch' : 'common:actions.search')}
@@ -71,15 +58,8 @@ export function PracticeScreen({navigation, route}: TabScreenProps<'Practice'>):
       <QueryView query={catalogue}>
         {() => (
           <>
-            <SectionFilter
-              items={examItems}
-              value={section}
-              onChange={value => navigation.setParams({section: value, taskType: undefined})}
-            />
-            <TaskTypeFilter
-              taskType={taskType}
-              onRemove={() => navigation.setParams({taskType: undefined})}
-            />
+            <SectionFilter items={examItems} value={section} onChange={setSection} />
+            <TaskTypeFilter taskType={taskType} onRemove={() => setSection(section)} />
             <CatalogueList
               items={isSearching ? matchingItems : filterItems(matchingItems, {kinds: ['test']})}
               formatCount={count =>

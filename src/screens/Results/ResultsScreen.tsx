@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAttemptItem, useAttemptResult} from '../../api/attempts';
+import type {Schemas} from '../../api/types';
 import {Button} from '../../components/atoms/Button';
 import {Skeleton} from '../../components/atoms/Skeleton';
 import {Text} from '../../components/atoms/Text';
@@ -9,6 +10,8 @@ import {EmptyState} from '../../components/molecules/EmptyState';
 import {SkeletonList} from '../../components/molecules/SkeletonList';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {RefreshHandler} from '../../hooks/useRefreshControl';
 import type {RootScreenProps} from '../../navigation/types';
 import {selectAttempt} from '../../store/attemptsSlice';
 import {useAppSelector} from '../../store/hooks';
@@ -39,30 +42,7 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
   const result = resultQuery.data?.submittedAt ? resultQuery.data : undefined;
 
   if (item && result) {
-    const reviewButton = (
-      <Button
-        label={t('results.review')}
-        isDisabled={result.reviews.length === 0}
-        onPress={() => navigation.navigate('Review', {attemptId})}
-      />
-    );
-    return (
-      <ResultsLayout
-        title={item.title}
-        summary={<ScoreSummary result={result} />}
-        footer={reviewButton}
-        onRefresh={resultQuery.refetch}
-      >
-        <ResultNotice attemptId={attemptId} result={result} />
-        <SectionScores result={result} item={item} />
-        <NextScoreCard result={result} />
-        <TaskList attemptId={attemptId} item={item} result={result} />
-        <TaskTypeAccuracy taskTypes={result.taskTypes} />
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('results.disclaimer')}
-        </Text>
-      </ResultsLayout>
-    );
+    return <ScoredResults item={item} result={result} onRefresh={resultQuery.refetch} />;
   }
   if (item && localAttempt?.submittedAt) {
     const doneButton = (
@@ -100,5 +80,41 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
         <QueryFallback query={item ? resultQuery : itemQuery} skeleton={SKELETON} />
       )}
     </StackScreen>
+  );
+}
+
+interface ScoredResultsProps {
+  item: Schemas['ItemDetail'];
+  result: Schemas['AttemptResult'];
+  onRefresh: RefreshHandler;
+}
+
+function ScoredResults({item, result, onRefresh}: ScoredResultsProps) {
+  const {t} = useTranslation('tests');
+  const navigation = useAppNavigation();
+  const attemptId = result.id;
+  const reviewButton = (
+    <Button
+      label={t('results.review')}
+      isDisabled={result.reviews.length === 0}
+      onPress={() => navigation.navigate('Review', {attemptId})}
+    />
+  );
+  return (
+    <ResultsLayout
+      title={item.title}
+      summary={<ScoreSummary result={result} />}
+      footer={reviewButton}
+      onRefresh={onRefresh}
+    >
+      <ResultNotice attemptId={attemptId} result={result} />
+      <SectionScores result={result} item={item} />
+      <NextScoreCard result={result} />
+      <TaskList attemptId={attemptId} item={item} result={result} />
+      <TaskTypeAccuracy taskTypes={result.taskTypes} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('results.disclaimer')}
+      </Text>
+    </ResultsLayout>
   );
 }

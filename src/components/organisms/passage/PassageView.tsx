@@ -7,7 +7,7 @@ import {formatLetter} from '../../../utils/formatLetter';
 import {Card} from '../../atoms/Card';
 import {Text} from '../../atoms/Text';
 import {TranslationPanel, type WordSelection} from '../TranslationPanel';
-import {createGlossSplitter, getSentenceId, splitSentences} from './passageText';
+import {createGlossSplitter, getSentenceId, splitSentences, type TextRun} from './passageText';
 
 export interface PassageViewProps {
   passage: Schemas['Passage'];
@@ -40,35 +40,6 @@ export const PassageView = memo(function PassageView({
     glosses.length > 0 && t('passage.translateHint'),
   ].filter(Boolean);
 
-  function renderSentence(sentence: string, sentenceId: string) {
-    return (
-      <Text
-        key={sentenceId}
-        // A pressable Text defaults to the link role, which would make each sentence a link.
-        role="none"
-        suppressHighlighting
-        onPress={onSentencePress && (() => onSentencePress(sentenceId))}
-        style={highlightedSentenceIds?.includes(sentenceId) && styles.highlighted}
-      >
-        {splitGlosses(sentence).map(({text, entry}, index) =>
-          entry ? (
-            <Text
-              key={index}
-              role="link"
-              weight="semibold"
-              onPress={() => setSelection({entry, sentence: sentence.trim()})}
-              style={styles.gloss}
-            >
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
-      </Text>
-    );
-  }
-
   return (
     <Card gap="md" style={styles.card}>
       {passage.title !== '' && (
@@ -83,9 +54,18 @@ export const PassageView = memo(function PassageView({
           onLayout={({nativeEvent}) => onParagraphLayout?.(paragraphIndex, nativeEvent.layout.y)}
         >
           {passage.isLettered && <Text weight="bold">{`${formatLetter(paragraphIndex)}  `}</Text>}
-          {splitSentences(paragraph).map((sentence, index) =>
-            renderSentence(sentence, getSentenceId(paragraphIndex, index)),
-          )}
+          {splitSentences(paragraph).map((sentence, index) => {
+            const id = getSentenceId(paragraphIndex, index);
+            return (
+              <Sentence
+                key={id}
+                runs={splitGlosses(sentence)}
+                isHighlighted={highlightedSentenceIds?.includes(id)}
+                onPress={onSentencePress && (() => onSentencePress(id))}
+                onWordPress={entry => setSelection({entry, sentence: sentence.trim()})}
+              />
+            );
+          })}
         </Text>
       ))}
       {hints.length > 0 && (
@@ -97,6 +77,42 @@ export const PassageView = memo(function PassageView({
     </Card>
   );
 });
+
+interface SentenceProps {
+  runs: TextRun[];
+  isHighlighted?: boolean;
+  onPress?: () => void;
+  onWordPress: (entry: Schemas['LexiconEntryView']) => void;
+}
+
+function Sentence({runs, isHighlighted, onPress, onWordPress}: SentenceProps) {
+  const styles = useStyles();
+  return (
+    // Without `role`, a pressable Text is announced as a link.
+    <Text
+      role="none"
+      suppressHighlighting
+      onPress={onPress}
+      style={isHighlighted && styles.highlighted}
+    >
+      {runs.map(({text, entry}, index) =>
+        entry ? (
+          <Text
+            key={index}
+            role="link"
+            weight="semibold"
+            onPress={() => onWordPress(entry)}
+            style={styles.gloss}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
 
 const useStyles = createStyles(({colors, spacing}) => ({
   card: {padding: spacing.lg + spacing.xs},

@@ -56,16 +56,6 @@ function TaskCard({
   const review = result?.reviews.find(({questionId}) => questionId === question.id);
   const responseId = review ? review.responseId : localResponseId;
 
-  function getStatus() {
-    if (!responseId) {
-      return 'unanswered';
-    }
-    if (!result) {
-      return 'unsent';
-    }
-    return result.state === 'scored' ? 'unscored' : 'pending';
-  }
-
   return (
     <Card gap="sm">
       <Row gap="sm">
@@ -79,7 +69,7 @@ function TaskCard({
           <Text variant="heading">{formatBand(review.bandOrScore)}</Text>
         ) : (
           <Text variant="caption" color="textSecondary">
-            {t(`results.taskStatus.${getStatus()}`)}
+            {t(`results.taskStatus.${getTaskStatus(responseId, result)}`)}
           </Text>
         )}
       </Row>
@@ -117,4 +107,14 @@ function TaskCard({
       )}
     </Card>
   );
+}
+
+function getTaskStatus(responseId: string | null | undefined, result: TaskListProps['result']) {
+  if (!responseId) {
+    return 'unanswered';
+  }
+  if (!result) {
+    return 'unsent';
+  }
+  return result.state === 'scored' ? 'unscored' : 'pending';
 }

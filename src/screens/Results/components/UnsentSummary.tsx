@@ -11,7 +11,7 @@ import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import type {LocalAttempt} from '../../../store/localAttempt';
 import {joinDetails} from '../../../utils/joinDetails';
 
-/** Takes the score's place until the server has marked the attempt. */
+/** Takes the score's place until the server has scored the attempt. */
 export function UnsentSummary({attempt}: {attempt: LocalAttempt}): ReactElement {
   const {t} = useTranslation('tests', {keyPrefix: 'results.unsent'});
   const {unsentRecordingCount, refusalCode} = useSyncStatus(attempt.id);

@@ -5,7 +5,6 @@ import {Dialog} from '../../../components/organisms/Dialog';
 import {getSectionPages} from '../../../utils/testPages';
 import {usePageNavigation} from '../hooks/usePageNavigation';
 import {useRunner} from '../RunnerContext';
-import {FinishDialog} from './FinishDialog';
 import {NotesSheet} from './NotesSheet';
 import {QuestionGridSheet} from './QuestionGridSheet';
 import {SpeakingPage} from './SpeakingPage';
@@ -31,8 +30,7 @@ export function SectionQuestions(): ReactElement {
       ) : (
         <WrittenPages {...pageProps} />
       )}
-      {overlay === 'grid' && <QuestionGridSheet {...pageProps} />}
-      {overlay === 'finishWarning' && <FinishDialog {...pageProps} />}
+      {(overlay === 'grid' || overlay === 'finishWarning') && <QuestionGridSheet {...pageProps} />}
       {overlay === 'notes' && <NotesSheet onClose={closeOverlay} />}
       <Dialog
         isVisible={overlay === 'skipWarning'}
