@@ -41,7 +41,7 @@ export const account = {
     headline: {
       free: {first: 'Unlock every test', second: 'before the big day'},
       basic: {first: 'Add full mocks', second: 'with the Full Plan'},
-      grace: {first: 'Update your payment', second: 'to keep practising'},
+      grace: {first: 'Update payment', second: 'to keep practising'},
       full: {first: 'You’re all set.', second: 'Everything is open.'},
     },
     benefits: {

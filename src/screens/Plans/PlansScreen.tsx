@@ -51,6 +51,10 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
   const headlineKey = subscription.status === 'grace' ? 'grace' : subscription.accessLevel;
   const item = useCatalogue().data?.find(({id}) => id === itemId);
   const isItemExcluded = item?.tier === 'full' && offer !== undefined && !isFullPlan(offer.plan);
+  const hasFooter =
+    checkout.notice !== null ||
+    isItemExcluded ||
+    (offer !== undefined && offer.plan !== activePlan);
 
   return (
     <StackScreen
@@ -63,19 +67,21 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
         />
       }
       footer={
-        <>
-          {checkout.notice !== null && <CheckoutNotice name={checkout.notice} />}
-          {checkout.notice === null && isItemExcluded && (
-            <Notice
-              tone="warning"
-              icon={Lock}
-              message={t('plans.needsFullPlan', {title: item.title})}
-            />
-          )}
-          {offer && (
-            <CheckoutFooter checkout={checkout} offer={offer} subscription={subscription} />
-          )}
-        </>
+        hasFooter && (
+          <>
+            {checkout.notice !== null && <CheckoutNotice name={checkout.notice} />}
+            {checkout.notice === null && isItemExcluded && (
+              <Notice
+                tone="warning"
+                icon={Lock}
+                message={t('plans.needsFullPlan', {title: item.title})}
+              />
+            )}
+            {offer && (
+              <CheckoutFooter checkout={checkout} offer={offer} subscription={subscription} />
+            )}
+          </>
+        )
       }
     >
       <HeroHeadline {...t(`plans.headline.${headlineKey}`, {returnObjects: true})} />
