@@ -22,8 +22,9 @@ def correct_device_times(upload: AttemptUpload, earliest_start: datetime) -> Att
         min(max(upload.submitted_at + offset, started_at), now) if upload.submitted_at else now
     )
     local_date = upload.local_date + round(offset / ONE_DAY) * ONE_DAY
-    # No time zone is more than a day from UTC.
-    local_date = min(max(local_date, started_at.date() - ONE_DAY), ended_at.date() + ONE_DAY)
+    # No time zone is more than a day from UTC. A drill can be recorded long after the submission.
+    last_change_at = now if any(body.has_recording for body in upload.responses) else ended_at
+    local_date = min(max(local_date, started_at.date() - ONE_DAY), last_change_at.date() + ONE_DAY)
     return replace(
         upload,
         started_at=started_at,

@@ -21,6 +21,7 @@ from speakbound.errors import NotFoundError
 from speakbound.evaluations.service import create_evaluation, enqueue_evaluation
 from speakbound.media.storage import get_recordings_prefix, save_media
 from speakbound.media.uploads import detect_audio_extension
+from speakbound.progress.tracking import track_recording
 from speakbound.scoring.speech.audio import (
     AudioTooLongError,
     UnreadableAudioError,
@@ -57,6 +58,7 @@ def store_recording(user: User, response_id: UUID, audio_file: BinaryIO) -> None
     response.audio_key = f"{get_recordings_prefix(user.id)}{response.id}.{extension}"
     response.refusal_code = None
     save_media(response.audio_key, audio_file)
+    track_recording(attempt, response)
     recompute_scores(attempt)
     db.session.commit()
     if not attempt.is_awaiting_plan:

@@ -21,6 +21,7 @@ from speakbound.database import db
 from speakbound.enums import Exam, Section
 from speakbound.evaluations.enums import EvaluationStatus
 from speakbound.evaluations.models import Evaluation
+from speakbound.progress.tracking import track_section_scores
 from speakbound.scoring.objective.scales import (
     SectionScale,
     TaskScore,
@@ -75,6 +76,7 @@ def recompute_scores(attempt: Attempt) -> None:
     attempt.section_scores = {entry.section: dump_dataclass(entry) for entry in sections}
     attempt.score = overall.value if overall else None
     attempt.scaled_score = dump_dataclass(overall) if overall else None
+    track_section_scores(attempt, sections, results_by_section)
     if not any(outcome.is_pending for outcome in outcomes.values()):
         attempt.state = AttemptState.SCORED
 

@@ -12,6 +12,7 @@ from speakbound.database import db
 from speakbound.enums import QuestionType
 from speakbound.evaluations.models import Evaluation
 from speakbound.evaluations.service import create_evaluation
+from speakbound.progress.tracking import track_submission
 from speakbound.scoring.objective.responses import score_response
 
 
@@ -36,6 +37,7 @@ def score_submission(attempt: Attempt) -> list[UUID]:
         create_evaluation(response)
     attempt.correct_count = sum(result.correct_count for result in results)
     attempt.is_awaiting_plan = False
+    track_submission(attempt, results)
     recompute_scores(attempt)
     return [response.id for response in responses_to_evaluate]
 

@@ -66,7 +66,11 @@ def score_section(
     if possible_points == 0:
         return None
 
-    share = earned_points / possible_points
+    return scale_share(scale, earned_points / possible_points)
+
+
+def scale_share(scale: SectionScale, share: float) -> ScaledScore:
+    """Convert the `share` of points earned, from 0 to 1."""
     if scale.score_table:
         value = _look_up_score(scale.score_table, share)
     else:
