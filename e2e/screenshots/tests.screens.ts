@@ -16,7 +16,7 @@ import {
 const REVIEWED_QUESTIONS = {
   ielts: {
     form: /^Questions 1–3/,
-    'true-false': /^Question 3,/,
+    'true-false': /^Question 3, Incorrect/,
     diagram: /^Questions 9–10/,
     'cue-card': /^Question 2, Answered/,
   },

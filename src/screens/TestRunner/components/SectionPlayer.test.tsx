@@ -1,6 +1,11 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {createSections, createTwoPartSections, TRACK} from '../../../../test/factories/sections';
+import {
+  createQuestions,
+  createSections,
+  createTwoPartSections,
+  TRACK,
+} from '../../../../test/factories/sections';
 import {
   advanceSeconds,
   finishPlayback,
