@@ -647,10 +647,6 @@ sections:
                 - 'International developments:'
                 - North American zones were created by railway companies
                 - Greenwich was selected because it was the basis of most sailors' {{7}}
-                - China has a single zone to promote {{8}}
-                - Samoa changed its date in order to help {{9}}
-                - 'Effect on values:'
-                - people began to regard {{10}} as a virtue
             solutions:
               - acceptedText: sundial
                 explanation: “Checked against” paraphrases “corrected with the help of”.
@@ -673,6 +669,17 @@ sections:
               - acceptedText: charts
                 explanation: “Sailors” stands for “the world's ships”.
                 evidence: most of the world's ships already used charts that were based on it
+          - type: cloze
+            taskType: sentence_completion
+            prompt: Complete the sentences.
+            wordLimit: 1
+            body:
+              style: text
+              lines:
+                - China has a single time zone in order to promote {{1}}.
+                - Samoa changed its date because it wanted to help {{2}}.
+                - Shared time led people to regard {{3}} as a virtue.
+            solutions:
               - acceptedText: unity
                 explanation: “Promote” paraphrases “encourage a sense of”.
                 evidence: in order to encourage a sense of unity
