@@ -10,6 +10,31 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "alignment_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "done",
+                "mismatch",
+                "failed",
+                name="alignmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "track_json", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alignment_jobs")),
+    )
+    op.create_index(
+        op.f("ix_alignment_jobs_created_at"), "alignment_jobs", ["created_at"], unique=False
+    )
+    op.create_table(
         "import_state",
         sa.Column("first_imported_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lexicon_hash", sa.Text(), nullable=False),
@@ -76,6 +101,24 @@ def upgrade() -> None:
         ["deleted_at"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_table(
+        "activity_days",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("streak_length", sa.Integer(), nullable=False),
+        sa.Column("kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("completed_item_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_days_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "local_date", name=op.f("pk_activity_days")),
+    )
+    op.create_index(
+        op.f("ix_activity_days_user_id_streak_length"),
+        "activity_days",
+        ["user_id", "streak_length"],
+        unique=False,
     )
     op.create_table(
         "auth_sessions",
@@ -219,6 +262,37 @@ def upgrade() -> None:
         "content_items",
         ["status", "published_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_content_items_status_updated_at_id"),
+        "content_items",
+        ["status", "updated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_content_items_title_topic"),
+        "content_items",
+        ["title", "topic"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
+    op.create_table(
+        "daily_plans",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("settings_key", sa.Text(), nullable=False),
+        sa.Column(
+            "selection_json",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "local_date", name=op.f("pk_daily_plans")),
     )
     op.create_table(
         "identities",
@@ -720,6 +794,47 @@ def upgrade() -> None:
         sa.UniqueConstraint("revision_id", "index", name=op.f("uq_questions_revision_id_index")),
     )
     op.create_table(
+        "question_outcomes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "goal",
+            sa.Enum(
+                "toefl",
+                "ielts",
+                "gre",
+                "visa",
+                "job",
+                "phd",
+                name="goal",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_correct", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["question_id"],
+            ["questions.id"],
+            name=op.f("fk_question_outcomes_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_question_outcomes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "question_id", name=op.f("pk_question_outcomes")),
+    )
+    op.create_index(
+        op.f("ix_question_outcomes_question_id"), "question_outcomes", ["question_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_question_outcomes_user_id_goal_is_correct_submitted_at"),
+        "question_outcomes",
+        ["user_id", "goal", "is_correct", "submitted_at"],
+        unique=False,
+    )
+    op.create_table(
         "responses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("attempt_id", sa.Uuid(), nullable=False),
@@ -752,6 +867,63 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_responses_attempt_id"), "responses", ["attempt_id"], unique=False)
     op.create_index(op.f("ix_responses_question_id"), "responses", ["question_id"], unique=False)
+    op.create_table(
+        "section_scores",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "section",
+            sa.Enum(
+                "listening",
+                "reading",
+                "speaking",
+                "writing",
+                "verbal",
+                "quant",
+                "interview",
+                "vocabulary",
+                name="section",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "goal",
+            sa.Enum(
+                "toefl",
+                "ielts",
+                "gre",
+                "visa",
+                "job",
+                "phd",
+                name="goal",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("share", sa.Double(), nullable=False),
+        sa.Column("weight", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_section_scores_attempt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_section_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", "section", name=op.f("pk_section_scores")),
+    )
+    op.create_index(
+        op.f("ix_section_scores_user_id_goal_section_submitted_at"),
+        "section_scores",
+        ["user_id", "goal", "section", "submitted_at"],
+        unique=False,
+    )
     op.create_table(
         "evaluations",
         sa.Column("response_id", sa.Uuid(), nullable=False),
@@ -961,9 +1133,71 @@ def upgrade() -> None:
         ["user_id", "origin_id", "submitted_at"],
         unique=False,
     )
+    op.create_table(
+        "spoken_answers",
+        sa.Column("response_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "goal",
+            sa.Enum(
+                "toefl",
+                "ielts",
+                "gre",
+                "visa",
+                "job",
+                "phd",
+                name="goal",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("is_read_aloud", sa.Boolean(), nullable=False),
+        sa.Column("pronunciation", sa.Integer(), nullable=False),
+        sa.Column("fluency", sa.Integer(), nullable=False),
+        sa.Column("accuracy", sa.Integer(), nullable=False),
+        sa.Column("coverage", sa.Double(), nullable=True),
+        sa.Column("words_per_minute", sa.Integer(), nullable=False),
+        sa.Column("has_drills", sa.Boolean(), nullable=False),
+        sa.Column(
+            "flagged_phonemes",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["response_id"],
+            ["responses.id"],
+            name=op.f("fk_spoken_answers_response_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_spoken_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("response_id", name=op.f("pk_spoken_answers")),
+    )
+    op.create_index(
+        op.f("ix_spoken_answers_user_id_goal_is_read_aloud_recorded_at"),
+        "spoken_answers",
+        ["user_id", "goal", "is_read_aloud", "recorded_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_spoken_answers_user_id_recorded_at"),
+        "spoken_answers",
+        ["user_id", "recorded_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_spoken_answers_user_id_recorded_at"), table_name="spoken_answers")
+    op.drop_index(
+        op.f("ix_spoken_answers_user_id_goal_is_read_aloud_recorded_at"),
+        table_name="spoken_answers",
+    )
+    op.drop_table("spoken_answers")
     op.drop_index(
         op.f("ix_question_results_user_id_origin_id_submitted_at"), table_name="question_results"
     )
@@ -979,9 +1213,19 @@ def downgrade() -> None:
         postgresql_where=sa.text("job_deadline IS NOT NULL"),
     )
     op.drop_table("evaluations")
+    op.drop_index(
+        op.f("ix_section_scores_user_id_goal_section_submitted_at"), table_name="section_scores"
+    )
+    op.drop_table("section_scores")
     op.drop_index(op.f("ix_responses_question_id"), table_name="responses")
     op.drop_index(op.f("ix_responses_attempt_id"), table_name="responses")
     op.drop_table("responses")
+    op.drop_index(
+        op.f("ix_question_outcomes_user_id_goal_is_correct_submitted_at"),
+        table_name="question_outcomes",
+    )
+    op.drop_index(op.f("ix_question_outcomes_question_id"), table_name="question_outcomes")
+    op.drop_table("question_outcomes")
     op.drop_table("questions")
     op.drop_index(op.f("ix_attempts_user_id_started_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_item_id"), table_name="attempts")
@@ -1010,6 +1254,19 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_table("identities")
+    op.drop_table("daily_plans")
+    op.drop_index(
+        op.f("ix_content_items_title_topic"),
+        table_name="content_items",
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_content_items_status_updated_at_id"),
+        table_name="content_items",
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
     op.drop_index(op.f("ix_content_items_status_published_at"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_status_goal_kind"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
@@ -1018,6 +1275,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_activity_days_user_id_streak_length"), table_name="activity_days")
+    op.drop_table("activity_days")
     op.drop_index(
         op.f("ix_users_deleted_at"),
         table_name="users",
@@ -1035,3 +1294,5 @@ def downgrade() -> None:
     )
     op.drop_table("lexicon_entries")
     op.drop_table("import_state")
+    op.drop_index(op.f("ix_alignment_jobs_created_at"), table_name="alignment_jobs")
+    op.drop_table("alignment_jobs")
