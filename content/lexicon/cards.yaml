@@ -458,6 +458,16 @@
       They pollinate his apple trees.
     - Some cactus flowers are pollinated by bats.
   translations: {zh: 授粉, hi: परागण करना, es: polinizar, ar: يلقّح, ko: 수분하다}
+- key: nocturnal-adjective
+  word: nocturnal
+  partOfSpeech: adjective
+  definition: Active at night.
+  examples:
+    - |-
+      Your hamster sleeps all day.
+      That's because it's nocturnal.
+    - Nocturnal animals often have large eyes.
+  translations: {zh: 夜行的, hi: निशाचर, es: nocturno, ar: ليلي, ko: 야행성의}
 - key: aquatic-adjective
   word: aquatic
   partOfSpeech: adjective
@@ -478,6 +488,16 @@
       No, let them decay and feed the soil.
     - Wood decays quickly in a wet climate.
   translations: {zh: 腐烂, hi: सड़ना, es: descomponerse, ar: يتحلّل, ko: 부패하다}
+- key: resilient-adjective
+  word: resilient
+  partOfSpeech: adjective
+  definition: Able to recover quickly after something difficult.
+  examples:
+    - |-
+      Will the grass survive the drought?
+      Yes, it's very resilient.
+    - A varied forest is more resilient to disease.
+  translations: {zh: 恢复力强的, hi: जल्दी उबरने वाला, es: resiliente, ar: قادر على التعافي, ko: 회복력 있는}
 - key: erosion-noun
   word: erosion
   partOfSpeech: noun
@@ -488,6 +508,16 @@
       Erosion has made it unsafe.
     - Tree roots slow the erosion of soil.
   translations: {zh: 侵蚀, hi: अपरदन, es: erosión, ar: تعرية, ko: 침식}
+- key: sediment-noun
+  word: sediment
+  partOfSpeech: noun
+  definition: Sand and mud that settle at the bottom of water.
+  examples:
+    - |-
+      Why is the river brown?
+      It's carrying sediment from the hills.
+    - Layers of sediment slowly turn into rock.
+  translations: {zh: 沉积物, hi: तलछट, es: sedimento, ar: رواسب, ko: 퇴적물}
 - key: glacier-noun
   word: glacier
   partOfSpeech: noun
@@ -558,6 +588,26 @@
       The terrain was very rough.
     - The robot can cross rocky terrain.
   translations: {zh: 地形, hi: भूभाग, es: terreno, ar: تضاريس, ko: 지형}
+- key: plateau-noun
+  word: plateau
+  partOfSpeech: noun
+  definition: A large, high, flat area of land.
+  examples:
+    - |-
+      Is it uphill all the way?
+      No, we reach a plateau after an hour.
+    - Rivers have cut deep canyons into the plateau.
+  translations: {zh: 高原, hi: पठार, es: meseta, ar: هضبة, ko: 고원}
+- key: arid-adjective
+  word: arid
+  partOfSpeech: adjective
+  definition: Very dry, with little rain.
+  examples:
+    - |-
+      Can anything grow there?
+      Not much. It's an arid region.
+    - Arid air preserved the ancient cloth.
+  translations: {zh: 干旱的, hi: शुष्क, es: árido, ar: قاحل, ko: 건조한}
 - key: molten-adjective
   word: molten
   partOfSpeech: adjective
@@ -1438,6 +1488,16 @@
       In chronological order.
     - The museum gives a chronological account of the war.
   translations: {zh: 按时间顺序的, hi: कालानुक्रमिक, es: cronológico, ar: مرتّب زمنيًا, ko: 연대순의}
+- key: remnant-noun
+  word: remnant
+  partOfSpeech: noun
+  definition: A small part that is left after the rest has gone.
+  examples:
+    - |-
+      Is that part of a castle?
+      Yes, it's the last remnant of it.
+    - These trees are a remnant of a great forest.
+  translations: {zh: 残余, hi: अवशेष, es: vestigio, ar: بقية, ko: 잔재}
 - key: revenue-noun
   word: revenue
   partOfSpeech: noun
@@ -1518,6 +1578,16 @@
       Commodities such as coffee and copper.
     - Salt was once a valuable commodity.
   translations: {zh: 商品, hi: जिंस, es: materia prima, ar: سلعة, ko: 상품}
+- key: monopoly-noun
+  word: monopoly
+  partOfSpeech: noun
+  definition: Complete control of a market by one seller.
+  examples:
+    - |-
+      Why is the ferry so expensive?
+      The company has a monopoly.
+    - The new law ended the state's monopoly on mail.
+  translations: {zh: 垄断, hi: एकाधिकार, es: monopolio, ar: احتكار, ko: 독점}
 - key: entrepreneur-noun
   word: entrepreneur
   partOfSpeech: noun
@@ -1828,6 +1898,16 @@
       I have a tendency to worry about traffic.
     - People have a tendency to trust familiar faces.
   translations: {zh: 倾向, hi: प्रवृत्ति, es: tendencia, ar: ميل, ko: 경향}
+- key: innate-adjective
+  word: innate
+  partOfSpeech: adjective
+  definition: Present from birth.
+  examples:
+    - |-
+      Is a fear of snakes learned?
+      Some think it's partly innate.
+    - Babies have an innate liking for sweet tastes.
+  translations: {zh: 天生的, hi: जन्मजात, es: innato, ar: فطري, ko: 타고난}
 - key: acquire-verb
   word: acquire
   partOfSpeech: verb
@@ -2048,6 +2128,16 @@
       It symbolizes peace.
     - In the play, the storm symbolizes anger.
   translations: {zh: 象征, hi: प्रतीक होना, es: simbolizar, ar: يرمز إلى, ko: 상징하다}
+- key: patron-noun
+  word: patron
+  partOfSpeech: noun
+  definition: A person who supports artists with money.
+  examples:
+    - |-
+      How did painters earn a living then?
+      They needed a rich patron.
+    - Her patron paid for the marble.
+  translations: {zh: 赞助人, hi: संरक्षक, es: mecenas, ar: راعٍ, ko: 후원자}
 - key: texture-noun
   word: texture
   partOfSpeech: noun
@@ -2108,6 +2198,16 @@
       The last one is her masterpiece.
     - The temple is a masterpiece of design.
   translations: {zh: 杰作, hi: उत्कृष्ट कृति, es: obra maestra, ar: تحفة, ko: 걸작}
+- key: pigment-noun
+  word: pigment
+  partOfSpeech: noun
+  definition: A substance that gives color.
+  examples:
+    - |-
+      Why was blue paint so costly?
+      The pigment came from a rare stone.
+    - Cave artists made pigments from clay.
+  translations: {zh: 颜料, hi: रंगद्रव्य, es: pigmento, ar: صبغة, ko: 안료}
 - key: perspective-noun
   word: perspective
   partOfSpeech: noun
@@ -2668,6 +2768,16 @@
       A device that counts my steps.
     - The device shuts off when it gets too hot.
   translations: {zh: 装置, hi: उपकरण, es: dispositivo, ar: جهاز, ko: 장치}
+- key: prototype-noun
+  word: prototype
+  partOfSpeech: noun
+  definition: The first model of a new product.
+  examples:
+    - |-
+      Can I buy one yet?
+      No, this is only a prototype.
+    - They built the prototype from cardboard.
+  translations: {zh: 原型, hi: प्रारूप, es: prototipo, ar: نموذج أولي, ko: 시제품}
 - key: component-noun
   word: component
   partOfSpeech: noun
@@ -2718,6 +2828,16 @@
       Yes, they modified the car.
     - We modified the design to save weight.
   translations: {zh: 修改, hi: संशोधित करना, es: modificar, ar: يعدّل, ko: 수정하다}
+- key: feasible-adjective
+  word: feasible
+  partOfSpeech: adjective
+  definition: Possible to do in practice.
+  examples:
+    - |-
+      Could we finish by June?
+      It's feasible if we start now.
+    - A tunnel was not feasible in such soft ground.
+  translations: {zh: 可行的, hi: व्यवहार्य, es: factible, ar: قابل للتنفيذ, ko: 실현 가능한}
 - key: mechanism-noun
   word: mechanism
   partOfSpeech: noun
@@ -3648,6 +3768,16 @@
       It became apparent on day two.
     - The bird left for no apparent reason.
   translations: {zh: 明显的, hi: प्रत्यक्ष, es: evidente, ar: ظاهر, ko: 명백한}
+- key: arbitrary-adjective
+  word: arbitrary
+  partOfSpeech: adjective
+  definition: Chosen without a reason.
+  examples:
+    - |-
+      Why is the limit twelve pages?
+      It's fairly arbitrary.
+    - The border follows an arbitrary line.
+  translations: {zh: 任意的, hi: मनमाना, es: arbitrario, ar: اعتباطي, ko: 임의의}
 - key: comprehensive-adjective
   word: comprehensive
   partOfSpeech: adjective
@@ -3778,6 +3908,16 @@
       Through a mutual friend.
     - The agreement is to their mutual benefit.
   translations: {zh: 相互的, hi: पारस्परिक, es: mutuo, ar: متبادل, ko: 상호 간의}
+- key: negligible-adjective
+  word: negligible
+  partOfSpeech: adjective
+  definition: Too small to matter.
+  examples:
+    - |-
+      Will the lamp raise my bill?
+      The cost is negligible.
+    - The drug had a negligible effect.
+  translations: {zh: 微不足道的, hi: नगण्य, es: insignificante, ar: ضئيل, ko: 무시해도 될 정도의}
 - key: permanent-adjective
   word: permanent
   partOfSpeech: adjective
@@ -3958,6 +4098,16 @@
       How magnanimous!
     - The general was magnanimous in victory.
   translations: {zh: 宽宏大量的, hi: उदारहृदय, es: magnánimo, ar: شهم, ko: 도량이 넓은}
+- key: meticulous-adjective
+  word: meticulous
+  partOfSpeech: adjective
+  definition: Very careful about details.
+  examples:
+    - |-
+      Did the auditor find any errors?
+      None. Our bookkeeper is meticulous.
+    - He kept meticulous notes.
+  translations: {zh: 一丝不苟的, hi: अति सावधान, es: meticuloso, ar: شديد الدقة, ko: 꼼꼼한}
 - key: obsequious-adjective
   word: obsequious
   partOfSpeech: adjective
@@ -3988,6 +4138,16 @@
       No, but let's be pragmatic.
     - The mayor took a pragmatic approach.
   translations: {zh: 务实的, hi: व्यावहारिक, es: pragmático, ar: عملي, ko: 실용적인}
+- key: prudent-adjective
+  word: prudent
+  partOfSpeech: adjective
+  definition: Careful to avoid risks.
+  examples:
+    - |-
+      Should we buy insurance?
+      That would be prudent.
+    - A prudent traveler carries spare cash.
+  translations: {zh: 审慎的, hi: विवेकी, es: prudente, ar: حصيف, ko: 신중한}
 - key: sanguine-adjective
   word: sanguine
   partOfSpeech: adjective
@@ -3998,6 +4158,16 @@
       No, she's quite sanguine.
     - Economists are less sanguine about next year.
   translations: {zh: 乐观的, hi: आशावादी, es: optimista, ar: متفائل, ko: 낙관적인}
+- key: scrupulous-adjective
+  word: scrupulous
+  partOfSpeech: adjective
+  definition: Very careful to be honest and exact.
+  examples:
+    - |-
+      She returned the extra ten cents?
+      She's scrupulous about money.
+    - The judge was scrupulous in hearing both sides.
+  translations: {zh: 严谨正直的, hi: कर्तव्यनिष्ठ, es: escrupuloso, ar: نزيه, ko: 양심적인}
 - key: stoic-adjective
   word: stoic
   partOfSpeech: adjective
@@ -4048,6 +4218,16 @@
       That's callous.
     - The owners showed a callous disregard for safety.
   translations: {zh: 冷酷的, hi: निर्दय, es: insensible, ar: قاسي القلب, ko: 냉담한}
+- key: complacent-adjective
+  word: complacent
+  partOfSpeech: adjective
+  definition: So satisfied that you stop trying.
+  examples:
+    - |-
+      We're three goals ahead.
+      Don't get complacent.
+    - Years of profit made the firm complacent.
+  translations: {zh: 自满的, hi: आत्मसंतुष्ट, es: autocomplaciente, ar: راضٍ عن نفسه, ko: 현실에 안주하는}
 - key: credulous-adjective
   word: credulous
   partOfSpeech: adjective
@@ -4138,6 +4318,16 @@
       No, he equivocated.
     - The witness equivocated when asked about the money.
   translations: {zh: 含糊其辞, hi: गोलमोल बात करना, es: usar evasivas, ar: يراوغ, ko: 얼버무리다}
+- key: candid-adjective
+  word: candid
+  partOfSpeech: adjective
+  definition: Honest, even when the truth is unwelcome.
+  examples:
+    - |-
+      Can I be candid?
+      Please do.
+    - The memoir gives a candid account of failure.
+  translations: {zh: 坦率的, hi: स्पष्टवादी, es: franco, ar: صريح, ko: 솔직한}
 - key: bombastic-adjective
   word: bombastic
   partOfSpeech: adjective
@@ -4568,6 +4758,16 @@
       Yes, but it's specious.
     - The ad rests on a specious comparison.
   translations: {zh: 似是而非的, hi: ऊपर से सही लगने वाला, es: engañoso, ar: خادع المظهر, ko: 허울만 그럴듯한}
+- key: spurious-adjective
+  word: spurious
+  partOfSpeech: adjective
+  definition: False, although it claims to be real.
+  examples:
+    - |-
+      Did Lincoln really say that?
+      No, the quotation is spurious.
+    - The link between the two proved spurious.
+  translations: {zh: 虚假的, hi: नकली, es: espurio, ar: زائف, ko: 거짓된}
 - key: corroborate-verb
   word: corroborate
   partOfSpeech: verb
@@ -4708,6 +4908,16 @@
       On a clandestine press.
     - The rivals held clandestine meetings.
   translations: {zh: 秘密的, hi: गुप्त, es: clandestino, ar: سرّي, ko: 은밀한}
+- key: conjecture-noun
+  word: conjecture
+  partOfSpeech: noun
+  definition: An opinion that is formed without enough facts.
+  examples:
+    - |-
+      Do we know why the city fell?
+      No, it's all conjecture.
+    - Her conjecture was proved years later.
+  translations: {zh: 猜测, hi: अटकल, es: conjetura, ar: تخمين, ko: 추측}
 - key: dubious-adjective
   word: dubious
   partOfSpeech: adjective
@@ -4998,6 +5208,16 @@
       Rarely. My interest has waned.
     - The empire's power began to wane.
   translations: {zh: 衰落, hi: क्षीण होना, es: menguar, ar: يضمحل, ko: 시들해지다}
+- key: eradicate-verb
+  word: eradicate
+  partOfSpeech: verb
+  definition: To destroy something completely.
+  examples:
+    - |-
+      Does smallpox still occur?
+      No, it has been eradicated.
+    - Rats were eradicated from the island.
+  translations: {zh: 根除, hi: उन्मूलन करना, es: erradicar, ar: يستأصل, ko: 근절하다}
 - key: engender-verb
   word: engender
   partOfSpeech: verb
@@ -5528,6 +5748,16 @@
       That's exorbitant.
     - Lenders charged exorbitant interest.
   translations: {zh: （价格）过高的, hi: बेहिसाब, es: exorbitante, ar: باهظ, ko: 터무니없이 비싼}
+- key: ephemeral-adjective
+  word: ephemeral
+  partOfSpeech: adjective
+  definition: Lasting a very short time.
+  examples:
+    - |-
+      The blossoms have gone already.
+      They're so ephemeral.
+    - Online fame is often ephemeral.
+  translations: {zh: 短暂的, hi: क्षणभंगुर, es: efímero, ar: سريع الزوال, ko: 덧없는}
 - key: perennial-adjective
   word: perennial
   partOfSpeech: adjective
@@ -5588,6 +5818,16 @@
       No, it was a protracted business.
     - The strike ended after protracted talks.
   translations: {zh: 旷日持久的, hi: लंबा खिंचा, es: prolongado, ar: مطوّل, ko: 오래 끄는}
+- key: volatile-adjective
+  word: volatile
+  partOfSpeech: adjective
+  definition: Likely to change suddenly.
+  examples:
+    - |-
+      Should I buy these shares?
+      Careful. The market is volatile.
+    - The border remains volatile.
+  translations: {zh: 不稳定的, hi: अस्थिर, es: volátil, ar: سريع التقلّب, ko: 변동이 심한}
 - key: placid-adjective
   word: placid
   partOfSpeech: adjective

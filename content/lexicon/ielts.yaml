@@ -18,16 +18,6 @@
   partOfSpeech: noun
   definition: A medicine that stops the effect of a poison.
   translations: {zh: 解毒剂, hi: विषनाशक, es: antídoto, ar: ترياق, ko: 해독제}
-- key: arbitrary-adjective
-  word: arbitrary
-  partOfSpeech: adjective
-  definition: Chosen without any reason or system.
-  translations: {zh: 任意的, hi: मनमाना, es: arbitrario, ar: اعتباطي, ko: 임의적인}
-- key: arid-adjective
-  word: arid
-  partOfSpeech: adjective
-  definition: Very dry because little rain falls.
-  translations: {zh: 干旱的, hi: शुष्क, es: árido, ar: قاحل, ko: 건조한}
 - key: aroma-noun
   word: aroma
   partOfSpeech: noun
@@ -53,11 +43,6 @@
   partOfSpeech: noun
   definition: The ability to float.
   translations: {zh: 浮力, hi: उत्प्लावकता, es: flotabilidad, ar: الطفو, ko: 부력}
-- key: candid-adjective
-  word: candid
-  partOfSpeech: adjective
-  definition: Honest, even about unpleasant things.
-  translations: {zh: 坦率的, hi: बेबाक, es: franco, ar: صريح, ko: 솔직한}
 - key: chasm-noun
   word: chasm
   partOfSpeech: noun
@@ -83,16 +68,6 @@
   partOfSpeech: verb
   definition: To make a book or list by collecting information.
   translations: {zh: 编纂, hi: संकलन करना, es: compilar, ar: يجمع ويصنّف, ko: 편찬하다}
-- key: complacent-adjective
-  word: complacent
-  partOfSpeech: adjective
-  definition: So satisfied that you stop trying to improve.
-  translations: {zh: 自满的, hi: आत्मतुष्ट, es: autocomplaciente, ar: راضٍ عن نفسه, ko: 현실에 안주하는}
-- key: conjecture-noun
-  word: conjecture
-  partOfSpeech: noun
-  definition: Guessing without enough evidence.
-  translations: {zh: 推测, hi: अटकल, es: conjetura, ar: تخمين, ko: 추측}
 - key: conscientious-adjective
   word: conscientious
   partOfSpeech: adjective
@@ -223,16 +198,6 @@
   partOfSpeech: adjective
   definition: Famous and respected in a profession.
   translations: {zh: 杰出的, hi: प्रख्यात, es: eminente, ar: مرموق, ko: 저명한}
-- key: ephemeral-adjective
-  word: ephemeral
-  partOfSpeech: adjective
-  definition: Lasting for only a short time.
-  translations: {zh: 短暂的, hi: क्षणभंगुर, es: efímero, ar: سريع الزوال, ko: 덧없는}
-- key: eradicate-verb
-  word: eradicate
-  partOfSpeech: verb
-  definition: To get rid of something completely.
-  translations: {zh: 根除, hi: उन्मूलन करना, es: erradicar, ar: يستأصل, ko: 근절하다}
 - key: erode-verb
   word: erode
   partOfSpeech: verb
@@ -253,11 +218,6 @@
   partOfSpeech: noun
   definition: A small group that competes with others inside a larger one.
   translations: {zh: 派系, hi: गुट, es: facción, ar: فصيل, ko: 파벌}
-- key: feasible-adjective
-  word: feasible
-  partOfSpeech: adjective
-  definition: Possible to do.
-  translations: {zh: 可行的, hi: व्यवहार्य, es: factible, ar: ممكن التنفيذ, ko: 실행 가능한}
 - key: forgery-noun
   word: forgery
   partOfSpeech: noun
@@ -328,11 +288,6 @@
   partOfSpeech: noun
   definition: Willingness to excuse bad behaviour.
   translations: {zh: 纵容, hi: नरमी, es: indulgencia, ar: تساهل, ko: 관용}
-- key: innate-adjective
-  word: innate
-  partOfSpeech: adjective
-  definition: Present from birth, not learned.
-  translations: {zh: 天生的, hi: जन्मजात, es: innato, ar: فطريّ, ko: 타고난}
 - key: knead-verb
   word: knead
   partOfSpeech: verb
@@ -373,31 +328,11 @@
   partOfSpeech: noun
   definition: A complete change in an animal's form.
   translations: {zh: 变态发育, hi: कायांतरण, es: metamorfosis, ar: تحوّل, ko: 변태}
-- key: meticulous-adjective
-  word: meticulous
-  partOfSpeech: adjective
-  definition: Very careful about every detail.
-  translations: {zh: 一丝不苟的, hi: अति सावधान, es: meticuloso, ar: شديد الدقة, ko: 꼼꼼한}
-- key: monopoly-noun
-  word: monopoly
-  partOfSpeech: noun
-  definition: Complete control of the supply of something.
-  translations: {zh: 垄断, hi: एकाधिकार, es: monopolio, ar: احتكار, ko: 독점}
 - key: mortar-noun
   word: mortar
   partOfSpeech: noun
   definition: A mixture that holds stones or bricks together.
   translations: {zh: 砂浆, hi: गारा, es: argamasa, ar: مِلاط, ko: 모르타르}
-- key: negligible-adjective
-  word: negligible
-  partOfSpeech: adjective
-  definition: Too small to matter.
-  translations: {zh: 微不足道的, hi: नगण्य, es: insignificante, ar: لا يُذكر, ko: 미미한}
-- key: nocturnal-adjective
-  word: nocturnal
-  partOfSpeech: adjective
-  definition: Active at night.
-  translations: {zh: 夜行性的, hi: निशाचर, es: nocturno, ar: ليليّ النشاط, ko: 야행성의}
 - key: nostalgia-noun
   word: nostalgia
   partOfSpeech: noun
@@ -418,11 +353,6 @@
   partOfSpeech: adjective
   definition: Covered with a lot of decoration.
   translations: {zh: 装饰华丽的, hi: अलंकृत, es: ornamentado, ar: مزخرف, ko: 화려하게 장식된}
-- key: patron-noun
-  word: patron
-  partOfSpeech: noun
-  definition: A person who pays for an artist's work.
-  translations: {zh: 赞助人, hi: संरक्षक, es: mecenas, ar: راعي الفنون, ko: 후원자}
 - key: perilous-adjective
   word: perilous
   partOfSpeech: adjective
@@ -448,16 +378,6 @@
   partOfSpeech: noun
   definition: A formal written request to someone in power.
   translations: {zh: 请愿书, hi: याचिका, es: petición, ar: عريضة, ko: 청원서}
-- key: pigment-noun
-  word: pigment
-  partOfSpeech: noun
-  definition: A substance that gives something its colour.
-  translations: {zh: 颜料, hi: वर्णक, es: pigmento, ar: صِباغ, ko: 안료}
-- key: plateau-noun
-  word: plateau
-  partOfSpeech: noun
-  definition: A large area of high, flat land.
-  translations: {zh: 高原, hi: पठार, es: meseta, ar: هضبة, ko: 고원}
 - key: pliable-adjective
   word: pliable
   partOfSpeech: adjective
@@ -488,21 +408,11 @@
   partOfSpeech: noun
   definition: The respect that comes from high status.
   translations: {zh: 声望, hi: प्रतिष्ठा, es: prestigio, ar: مكانة رفيعة, ko: 위신}
-- key: prototype-noun
-  word: prototype
-  partOfSpeech: noun
-  definition: The first example, from which later ones are developed.
-  translations: {zh: 原型, hi: आदिरूप, es: prototipo, ar: نموذج أولي, ko: 원형}
 - key: proxy-noun-measure
   word: proxy
   partOfSpeech: noun
   definition: Something measured in place of what you really want to know.
   translations: {zh: 替代指标, hi: परोक्ष संकेतक, es: indicador indirecto, ar: مؤشر بديل, ko: 대리 지표}
-- key: prudent-adjective
-  word: prudent
-  partOfSpeech: adjective
-  definition: Sensible and careful to avoid risk.
-  translations: {zh: 审慎的, hi: विवेकपूर्ण, es: prudente, ar: حصيف, ko: 신중한}
 - key: quaint-adjective
   word: quaint
   partOfSpeech: adjective
@@ -523,11 +433,6 @@
   partOfSpeech: verb
   definition: To tell the story of something.
   translations: {zh: 叙述, hi: वर्णन करना, es: relatar, ar: يروي, ko: 이야기하다}
-- key: remnant-noun
-  word: remnant
-  partOfSpeech: noun
-  definition: A small part that is left after the rest has gone.
-  translations: {zh: 残余部分, hi: अवशेष, es: vestigio, ar: بقيّة, ko: 잔해}
 - key: rendition-noun
   word: rendition
   partOfSpeech: noun
@@ -538,11 +443,6 @@
   partOfSpeech: verb
   definition: To fill something up again.
   translations: {zh: 补充, hi: फिर से भरना, es: reponer, ar: يعيد ملء, ko: 보충하다}
-- key: resilient-adjective
-  word: resilient
-  partOfSpeech: adjective
-  definition: Able to recover from difficult conditions.
-  translations: {zh: 适应力强的, hi: जल्दी उबरने वाला, es: resiliente, ar: قادر على الصمود, ko: 회복력 있는}
 - key: rogue-noun
   word: rogue
   partOfSpeech: noun
@@ -558,16 +458,6 @@
   partOfSpeech: adjective
   definition: Holding as much water as possible.
   translations: {zh: 浸透的, hi: संतृप्त, es: saturado, ar: مشبع, ko: 포화된}
-- key: scrupulous-adjective
-  word: scrupulous
-  partOfSpeech: adjective
-  definition: Very careful to be honest and do what is right.
-  translations: {zh: 正直审慎的, hi: ईमानदार, es: escrupuloso, ar: نزيه, ko: 양심적인}
-- key: sediment-noun
-  word: sediment
-  partOfSpeech: noun
-  definition: Sand and mud that sink to the bottom of water.
-  translations: {zh: 沉积物, hi: तलछट, es: sedimento, ar: رواسب, ko: 퇴적물}
 - key: shipwright-noun
   word: shipwright
   partOfSpeech: noun
@@ -603,11 +493,6 @@
   partOfSpeech: adverb
   definition: By itself, without an outside cause.
   translations: {zh: 自发地, hi: अपने आप, es: espontáneamente, ar: تلقائيًا, ko: 저절로}
-- key: spurious-adjective
-  word: spurious
-  partOfSpeech: adjective
-  definition: False, although it seems real.
-  translations: {zh: 伪造的, hi: नकली, es: espurio, ar: زائف, ko: 가짜의}
 - key: stipulate-verb
   word: stipulate
   partOfSpeech: verb
@@ -678,11 +563,6 @@
   partOfSpeech: noun
   definition: A fashion that lasts for a time.
   translations: {zh: 风尚, hi: चलन, es: moda, ar: رواج, ko: 유행}
-- key: volatile-adjective
-  word: volatile
-  partOfSpeech: adjective
-  definition: Likely to change suddenly.
-  translations: {zh: 不稳定的, hi: अस्थिर, es: volátil, ar: متقلّب, ko: 변동이 심한}
 - key: wither-verb
   word: wither
   partOfSpeech: verb

@@ -17,14 +17,18 @@ words:
   - indolent-adjective
   - irascible-adjective
   - magnanimous-adjective
+  - meticulous-adjective
   - obsequious-adjective
   - obstinate-adjective
   - pragmatic-adjective
+  - prudent-adjective
   - sanguine-adjective
+  - scrupulous-adjective
   - stoic-adjective
   - tenacious-adjective
   - timorous-adjective
   - audacious-adjective
   - callous-adjective
+  - complacent-adjective
   - credulous-adjective
   - astute-adjective

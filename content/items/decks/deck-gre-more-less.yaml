@@ -28,6 +28,7 @@ words:
   - stymie-verb
   - supplant-verb
   - wane-verb
+  - eradicate-verb
   - engender-verb
   - obviate-verb
   - preclude-verb

@@ -14,6 +14,7 @@ words:
   - eloquent-adjective
   - lucid-adjective
   - equivocate-verb
+  - candid-adjective
   - bombastic-adjective
   - cogent-adjective
   - digress-verb

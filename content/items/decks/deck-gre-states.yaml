@@ -7,12 +7,14 @@ topic: Vocabulary
 tier: basic
 authoredOn: 2027-01-07
 words:
+  - ephemeral-adjective
   - perennial-adjective
   - immutable-adjective
   - nascent-adjective
   - moribund-adjective
   - sporadic-adjective
   - protracted-adjective
+  - volatile-adjective
   - placid-adjective
   - morose-adjective
   - ebullient-adjective

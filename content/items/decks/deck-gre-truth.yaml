@@ -8,6 +8,7 @@ tier: basic
 authoredOn: 2027-01-07
 words:
   - specious-adjective
+  - spurious-adjective
   - corroborate-verb
   - veracity-noun
   - mendacious-adjective
@@ -22,6 +23,7 @@ words:
   - belie-verb
   - ostensible-adjective
   - clandestine-adjective
+  - conjecture-noun
   - dubious-adjective
   - incontrovertible-adjective
   - obfuscate-verb

@@ -20,12 +20,14 @@ words:
   - inspire-verb
   - vivid-adjective
   - symbolize-verb
+  - patron-noun
   - texture-noun
   - elaborate-adjective
   - authentic-adjective
   - conventional-adjective
   - convey-verb
   - masterpiece-noun
+  - pigment-noun
   - perspective-noun
   - improvise-verb
   - renowned-adjective

@@ -8,6 +8,7 @@ tier: basic
 authoredOn: 2027-01-07
 words:
   - erosion-noun
+  - sediment-noun
   - glacier-noun
   - fossil-noun
   - erupt-verb
@@ -15,6 +16,8 @@ words:
   - mineral-noun
   - layer-noun
   - terrain-noun
+  - plateau-noun
+  - arid-adjective
   - molten-adjective
   - accumulate-verb
   - dissolve-verb

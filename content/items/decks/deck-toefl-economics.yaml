@@ -15,6 +15,7 @@ words:
   - inflation-noun
   - incentive-noun
   - commodity-noun
+  - monopoly-noun
   - entrepreneur-noun
   - manufacture-verb
   - distribute-verb

@@ -31,3 +31,4 @@ words:
   - revolt-noun
   - treaty-noun
   - chronological-adjective
+  - remnant-noun

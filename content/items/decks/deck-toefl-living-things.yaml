@@ -28,5 +28,7 @@ words:
   - thrive-verb
   - forage-verb
   - pollinate-verb
+  - nocturnal-adjective
   - aquatic-adjective
   - decay-verb
+  - resilient-adjective

@@ -22,6 +22,7 @@ words:
   - impulse-noun
   - attitude-noun
   - tendency-noun
+  - innate-adjective
   - acquire-verb
   - conform-verb
   - rational-adjective

@@ -9,6 +9,7 @@ authoredOn: 2027-01-07
 words:
   - adequate-adjective
   - apparent-adjective
+  - arbitrary-adjective
   - comprehensive-adjective
   - consistent-adjective
   - crucial-adjective
@@ -22,6 +23,7 @@ words:
   - isolated-adjective
   - moderate-adjective
   - mutual-adjective
+  - negligible-adjective
   - permanent-adjective
   - potential-adjective
   - profound-adjective

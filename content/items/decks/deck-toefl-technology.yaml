@@ -9,11 +9,13 @@ authoredOn: 2027-01-07
 words:
   - innovation-noun
   - device-noun
+  - prototype-noun
   - component-noun
   - automate-verb
   - durable-adjective
   - assemble-verb
   - modify-verb
+  - feasible-adjective
   - mechanism-noun
   - precise-adjective
   - portable-adjective
