@@ -12,7 +12,12 @@ from speakbound.authoring.selection import exit_on_problems, paths_argument, req
 from speakbound.content.errors import InvalidContentError
 from speakbound.content.importing import import_content
 from speakbound.content.publishing import publish_due_items
+from speakbound.editor.errors import InvalidFileError
+from speakbound.editor.imports.decks import parse_deck
+from speakbound.editor.imports.subtitles import parse_subtitles
 from speakbound.serialization import dump_dataclass
+
+SUBTITLE_SUFFIXES = {".srt", ".vtt", ".webvtt"}
 
 content_commands = AppGroup("content", help="Check and import the content library.")
 
@@ -47,6 +52,19 @@ def count_content(paths: tuple[Path, ...]) -> None:
     """Print the size of the library, or of the items under PATHS."""
     documents = [item_file.document for item_file in require_selected_items(paths)]
     click.echo(json.dumps(dump_dataclass(count_library(documents))))
+
+
+@content_commands.command("parse")
+@click.argument("input_path", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+def parse_import_file(input_path: Path) -> None:
+    """Print the cards of a CSV, TSV or XLSX deck, or the lines of an SRT or WebVTT file."""
+    is_subtitle_file = input_path.suffix.lower() in SUBTITLE_SUFFIXES
+    try:
+        with input_path.open("rb") as file:
+            result = parse_subtitles(file) if is_subtitle_file else parse_deck(file)
+    except InvalidFileError as error:
+        raise click.ClickException(str(error)) from error
+    click.echo(json.dumps(dump_dataclass(result), ensure_ascii=False))
 
 
 @content_commands.command("print-questions")

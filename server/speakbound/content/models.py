@@ -3,7 +3,7 @@ from functools import cached_property
 from uuid import UUID, uuid4
 
 from marshmallow import EXCLUDE
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -22,6 +22,16 @@ class ContentItem(Base):
     __table_args__ = (
         Index(None, "status", "published_at"),
         Index(None, "status", "goal", "kind"),
+        # The editor's list and its search.
+        Index(None, "status", "updated_at", "id", postgresql_where=text("owner_id IS NULL")),
+        Index(
+            None,
+            "title",
+            "topic",
+            postgresql_using="gin",
+            postgresql_ops={"title": "gin_trgm_ops", "topic": "gin_trgm_ops"},
+            postgresql_where=text("owner_id IS NULL"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -14,6 +14,8 @@ from speakbound.scoring.objective.typed_answers import (
 )
 
 BLANK_MARKER_PATTERN = re.compile(r"\{\{(\d{1,3})\}\}")
+# In a draft's answer key, a blank whose correct option is not chosen yet.
+NO_CHOICE = -1
 MIN_RESPONSE_SECONDS = 5
 MAX_RESPONSE_SECONDS = 180
 KNOWN_TEXT_TASK_TYPES = {TaskType.LISTEN_AND_REPEAT, TaskType.READ_ALOUD}
@@ -85,7 +87,7 @@ def _validate_blank_choice(question: QuestionDocument) -> Iterator[FieldError]:
 def _validate_cloze(question: QuestionDocument) -> Iterator[FieldError]:
     blank_count = len(list_blank_numbers(question))
     if not blank_count:
-        yield FieldError("body", "Mark at least one blank with {{1}}.")
+        yield FieldError("body", "Add at least one blank to the text.")
         return
     yield from _validate_solution_count(question, blank_count)
     for index, solution in enumerate(question.solutions):
@@ -167,8 +169,14 @@ def _validate_indexes(
     pairs = zip(question.solutions, option_counts_by_solution, strict=False)
     for solution_index, (solution, option_counts) in enumerate(pairs):
         path = f"solutions.{solution_index}.answerKey"
-        if len(solution.answer_key) != len(option_counts):
-            yield FieldError(path, f"Choose {len(option_counts)} correct option(s).")
+        expected_count = len(option_counts)
+        if len(solution.answer_key) != expected_count or NO_CHOICE in solution.answer_key:
+            answers = (
+                "the correct answer"
+                if expected_count == 1
+                else f"all {expected_count} correct answers"
+            )
+            yield FieldError(path, f"Choose {answers}.")
             continue
         for index, option_count in zip(solution.answer_key, option_counts, strict=True):
             if not 0 <= index < option_count:

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Iterator
 
 from speakbound.content.documents.lexicon import LexiconEntryDocument
 from speakbound.enums import Language
@@ -12,6 +13,15 @@ SCRIPT_PATTERNS_BY_LANGUAGE = {
     Language.AR: re.compile("[\u0620-\u06ff]"),
     Language.KO: re.compile("[\uac00-\ud7a3]"),
 }
+LANGUAGE_NAMES = {
+    Language.ZH: "Chinese",
+    Language.HI: "Hindi",
+    Language.ES: "Spanish",
+    Language.AR: "Arabic",
+    Language.KO: "Korean",
+}
+MAX_WORD_LENGTH = 80
+MAX_TEXT_LENGTH = 1000
 
 
 def validate_lexicon_entry(entry: LexiconEntryDocument) -> list[FieldError]:
@@ -25,9 +35,23 @@ def validate_lexicon_entry(entry: LexiconEntryDocument) -> list[FieldError]:
     for language in Language:
         translation = getattr(entry.translations, language)
         if translation and not _uses_script(translation, language):
-            message = f"“{translation}” is not in the script of language {language}."
+            message = f"“{translation}” is not written in {LANGUAGE_NAMES[language]}."
             errors.append(FieldError(f"translations.{language}", message))
-    return errors
+    return [*errors, *_validate_lengths(entry)]
+
+
+def _validate_lengths(entry: LexiconEntryDocument) -> Iterator[FieldError]:
+    if len(entry.word) > MAX_WORD_LENGTH:
+        yield FieldError("word", f"A word has at most {MAX_WORD_LENGTH} characters.")
+    texts_by_path = {
+        "definition": entry.definition,
+        "ipa": entry.ipa or "",
+        **{f"examples.{index}": text for index, text in enumerate(entry.examples)},
+        **{f"translations.{code}": text for code, text in vars(entry.translations).items()},
+    }
+    for path, text in texts_by_path.items():
+        if len(text) > MAX_TEXT_LENGTH:
+            yield FieldError(path, f"A text has at most {MAX_TEXT_LENGTH} characters.")
 
 
 def _uses_script(translation: str, language: Language) -> bool:

@@ -49,13 +49,18 @@ def list_source_texts(question: QuestionDocument, part: PartDocument) -> list[st
 
 def _validate_body(body: QuestionBody) -> Iterator[FieldError]:
     if body.style not in ROW_STYLES:
-        if not body.lines or body.rows:
+        if not body.lines and not body.rows:
+            yield FieldError("lines", "Add at least one line.")
+        elif body.rows:
             yield FieldError("lines", f"The {body.style} style takes lines and no rows.")
         elif body.style is BodyStyle.COMPARISON and len(body.lines) != 2:
             yield FieldError("lines", "Give exactly two quantities.")
         return
-    if not body.rows or body.lines:
+    if body.lines:
         yield FieldError("rows", f"The {body.style} style takes rows and no lines.")
+        return
+    if not body.rows:
+        yield FieldError("rows", "Add at least one row.")
         return
     column_count = len(body.rows[0]) if body.style is BodyStyle.TABLE else 2
     if column_count > MAX_TABLE_COLUMN_COUNT:

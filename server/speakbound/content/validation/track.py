@@ -4,12 +4,15 @@ from speakbound.content.documents.track import Track
 from speakbound.errors import FieldError
 from speakbound.media.storage import is_publishable_media
 
+MAX_LINE_COUNT = 1000
 MAX_PAUSE_SECONDS = 120
 
 
 def validate_script(track: Track) -> Iterator[FieldError]:
     if not track.lines and not track.media_key:
         yield FieldError("lines", "Add a script or a media file.")
+    if len(track.lines) > MAX_LINE_COUNT:
+        yield FieldError("lines", f"Use at most {MAX_LINE_COUNT} lines.")
     for index, line in enumerate(track.lines):
         if not line.text.strip():
             yield FieldError(f"lines.{index}.text", "Enter the line's text.")
@@ -35,4 +38,6 @@ def validate_track_media(track: Track) -> Iterator[FieldError]:
             yield FieldError(f"lines.{index}.startMs", "The line starts before the previous one.")
         if line.end_ms <= line.start_ms:
             yield FieldError(f"lines.{index}.endMs", "The line must end after it starts.")
+        if track.duration_ms and line.start_ms >= track.duration_ms:
+            yield FieldError(f"lines.{index}.startMs", "The line starts after the file ends.")
         previous_start_ms = line.start_ms

@@ -1,0 +1,32 @@
+import re
+import unicodedata
+from typing import IO
+
+from charset_normalizer import from_bytes
+
+from speakbound.editor.errors import InvalidFileError
+
+MAX_IMPORT_BYTES = 1_000_000
+# What Excel and Notepad write. Among all code pages, a short file is often detected wrongly.
+ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
+# The zero-width joiner and non-joiner are absent because Hindi and Arabic spelling uses them.
+INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\xad\u200b\ufeff]")
+
+
+def read_import_file(file: IO[bytes]) -> bytes:
+    data = file.read(MAX_IMPORT_BYTES + 1)
+    if len(data) > MAX_IMPORT_BYTES:
+        raise InvalidFileError(f"The file is larger than {MAX_IMPORT_BYTES // 10**6} MB.")
+    return data
+
+
+def decode_text(data: bytes, format_names: str) -> str:
+    """Return the text of `data` with LF line ends."""
+    match = from_bytes(data, cp_isolation=ENCODINGS).best()
+    if match is None or "\0" in str(match):
+        raise InvalidFileError(f"This file can’t be read. Save it as {format_names}, in UTF-8.")
+    return re.sub(r"\r{1,2}\n|\r", "\n", str(match))
+
+
+def clean_line(text: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text)).split())

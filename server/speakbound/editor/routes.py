@@ -1,3 +1,0 @@
-from flask_smorest import Blueprint
-
-blueprint = Blueprint("editor", __name__)
