@@ -48,7 +48,7 @@ test('listening library', async ({page, signInLearner, captureScreen}) => {
 test('reading passages', async ({page, signInLearner, captureScreen}) => {
   await signInLearner({plan: 'FULL_1Y'});
   await page.getByRole('tab', {name: 'Practice'}).click();
-  await getButton(page, /^Reading passages/).click();
+  await getButton(page, /^Reading library/).click();
   await captureScreen('library-passages');
 
   await getButton(page, /Passage ·/)

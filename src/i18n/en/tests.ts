@@ -28,7 +28,7 @@ export const tests = {
       count_other: '{{count}} recordings',
     },
     passage: {
-      title: 'Reading passages',
+      title: 'Reading library',
       count_one: '{{count}} passage',
       count_other: '{{count}} passages',
     },

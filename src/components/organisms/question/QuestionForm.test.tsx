@@ -150,7 +150,7 @@ describe('numeric entry', () => {
     ['the comma of a Spanish keypad', '2,5', '2.5'],
     ['the decimal separator of an Arabic keypad', '2٫5', '2.5'],
     ['a second separator', '2.5,', '2.5'],
-  ])('%s shows as %s → %s', async (_, typedText, expected) => {
+  ])('with %s, %s shows as %s', async (_, typedText, expected) => {
     await renderForm({type: 'numeric'});
 
     fireEvent.changeText(screen.getByLabelText('Your answer'), typedText);

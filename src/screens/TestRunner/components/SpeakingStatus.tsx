@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 
 import type {Recorder} from '../../../audio/Recorder';
 import {Icon, type IconComponent} from '../../../components/atoms/Icon';
-import {Column} from '../../../components/atoms/Layout';
+import {Column, Row} from '../../../components/atoms/Layout';
 import {ProgressRing} from '../../../components/atoms/ProgressRing';
 import {Text} from '../../../components/atoms/Text';
 import {PlayButton} from '../../../components/molecules/PlayButton';
@@ -67,20 +67,22 @@ interface StatusProps {
 }
 
 function Status({icon, fraction, title, children}: StatusProps) {
-  const size = useWindowClass().isShort ? COMPACT_RING_SIZE : RING_SIZE;
+  const {isShort} = useWindowClass();
+  const size = isShort ? COMPACT_RING_SIZE : RING_SIZE;
+  const Layout = isShort ? Row : Column;
   return (
-    <Column gap="md" align="center" justify="center" style={styles.status}>
+    <Layout gap="md" align="center" justify="center" style={styles.status}>
       <ProgressRing fraction={fraction} size={size} strokeWidth={size / 16}>
         <Icon icon={icon} size={size * 0.4} color="accentText" />
       </ProgressRing>
-      <Column gap="xs" align="center">
+      <Column gap="xs" align="center" style={styles.text}>
         <Text aria-live="polite" variant="heading" align="center">
           {title}
         </Text>
         {children}
       </Column>
-    </Column>
+    </Layout>
   );
 }
 
-const styles = StyleSheet.create({status: {flexGrow: 1}});
+const styles = StyleSheet.create({status: {flexGrow: 1}, text: {flexShrink: 1}});
