@@ -58,6 +58,16 @@ test('the latest recording is the newest one that is not read aloud', () => {
   expect(selectLatestRecording(store.getState(), attemptId, QUESTION_ID).id).toBe(responseId);
 });
 
+test('a recording on an old attempt is dated today', () => {
+  const result = createAttemptResult({startedAt: '2020-01-05T09:00:00Z'});
+  store.dispatch(importAttempt({result, item: createItem()}));
+  jest.useFakeTimers({now: new Date('2026-03-10T12:00:00')});
+
+  recordAnswer(runtime, result.id);
+
+  expect(selectAttempt(store.getState(), result.id).localDate).toBe('2026-03-10');
+});
+
 test('an upload omits responses that the server has confirmed', () => {
   typeAnswer(store, attemptId, 'confirmed');
   mergeServerState({responses: getUpload().responses});

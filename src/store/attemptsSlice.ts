@@ -7,6 +7,7 @@ import {
   createLocalAttempt,
   createLocalResponse,
   formatLocalDate,
+  isSubmissionUnsent,
   type LocalAttempt,
   type LocalResponse,
   mergeResult,
@@ -90,7 +91,9 @@ export const attemptsSlice = createSlice({
 
     /** Adds a response, also after submission. The attempt now owns the recording's file. */
     saveRecording: create.preparedReducer(
-      (input: RecordingInput) => ({payload: {...input, responseId: createId()}}),
+      (input: RecordingInput) => ({
+        payload: {...input, responseId: createId(), recordedAt: new Date().toISOString()},
+      }),
       (attempts, {payload}) => {
         const attempt = attempts[payload.attemptId];
         if (attempt === undefined) {
@@ -108,6 +111,9 @@ export const attemptsSlice = createSlice({
           referenceText: payload.referenceText ?? null,
           followUpIndex: payload.followUpIndex ?? null,
         });
+        if (!isSubmissionUnsent(attempt)) {
+          attempt.localDate = formatLocalDate(payload.recordedAt);
+        }
         attempt.version += 1;
       },
     ),

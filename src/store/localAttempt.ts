@@ -29,7 +29,7 @@ export interface LocalAttempt {
   updatedAt: string;
   submittedAt: string | null;
   isSubmissionConfirmed: boolean;
-  /** The calendar date of the start, and later of the submission, in the phone's time zone. */
+  /** The date of the latest start, submission or recording, in the phone's time zone. */
   localDate: string;
   /** Lets another phone resume the attempt. */
   position: Schemas['AttemptPosition'] | null;
