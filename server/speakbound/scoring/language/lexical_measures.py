@@ -6,7 +6,7 @@ from statistics import fmean
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
 from speakbound.scoring.language.analysis.word_frequency import get_spoken_zipf_frequency
 
-MIN_REPETITIVE_FRACTION = 0.45
+MIN_REPETITIVE_FRACTION = 0.4
 _REPEATED_PHRASE_LENGTH = 4
 _DIVERSITY_WINDOW_LENGTH = 40
 _MAX_ADVANCED_WORD_ZIPF = 4.5

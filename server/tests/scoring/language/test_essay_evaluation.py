@@ -5,6 +5,7 @@ import pytest
 
 from speakbound.scoring.language.essay.evaluation import evaluate_essay
 from speakbound.scoring.language.essay.exams import SCALE_BY_EXAM
+from speakbound.scoring.language.limits import MAX_TEXT_LENGTH
 from speakbound.scoring.language.results import (
     EssayCheckKind,
     EssayExam,
@@ -101,6 +102,14 @@ def test_repeated_paragraph_gets_a_low_band():
     assert evaluate_essay("\n\n".join([PARAGRAPHS[1]] * 5), TASK).band_or_score <= 3
 
 
+def test_padding_does_not_raise_the_band():
+    text = "\n\n".join(PARAGRAPHS[:3])
+
+    padded = evaluate_essay(text + " very" * 150, TASK)
+
+    assert padded.band_or_score <= evaluate_essay(text, TASK).band_or_score
+
+
 def test_duplicating_an_essay_does_not_raise_its_language_score():
     duplicated = evaluate_essay(WEAK_ESSAY * 2, TASK)
 
@@ -115,6 +124,12 @@ def test_copied_prompt_does_not_count_toward_the_length():
         EssayCheckKind.LENGTH,
         EssayCheckKind.COPIED_PROMPT,
     ]
+
+
+def test_corrections_may_lengthen_an_essay_past_the_input_limit():
+    text = f"{STRONG_ESSAY} I dont drive.".ljust(MAX_TEXT_LENGTH)
+
+    assert evaluate_essay(text, TASK).status == EssayStatus.SCORED
 
 
 def test_single_paragraph_fails_the_paragraphing_check():

@@ -31,7 +31,7 @@ _TRAINING_MINIMUM_PARAGRAPHS = 3
 _REPETITIVENESS_PENALTY = ((0.4, 0.8), (1.0, 0.3))
 _LENGTH_FRACTION_PENALTY = ((0.0, 0.5, 0.9), (0.2, 0.8, 1.0))
 _TASK_LENGTH_FRACTION_PENALTY = ((0.5, 1.0), (0.75, 1.0))
-_PARTIAL_RELEVANCE_MULTIPLIER = 0.8
+_PARTIAL_RELEVANCE_MULTIPLIER = 0.85
 _FEW_PARAGRAPHS_MULTIPLIER = 0.85
 _MISORDER_MULTIPLIER = 0.6
 
@@ -128,14 +128,13 @@ def _convert_to_exam_scores(
     language_scores: dict[Trait, float], essay: EssayInspection, scale: ExamScale
 ) -> dict[Trait, float]:
     length_fraction = essay.own_word_count / essay.requirements.minimum_words
-    length_multiplier = float(np.interp(length_fraction, *_LENGTH_FRACTION_PENALTY))
+    multiplier = float(np.interp(length_fraction, *_LENGTH_FRACTION_PENALTY))
+    if essay.relevance_level == RelevanceLevel.PARTLY_ON_TOPIC:
+        multiplier *= _PARTIAL_RELEVANCE_MULTIPLIER
     scores = {
-        trait: scale.convert_score(score) * length_multiplier
-        for trait, score in language_scores.items()
+        trait: scale.convert_score(score) * multiplier for trait, score in language_scores.items()
     }
     scores[Trait.OVERALL] *= float(np.interp(length_fraction, *_TASK_LENGTH_FRACTION_PENALTY))
-    if essay.relevance_level == RelevanceLevel.PARTLY_ON_TOPIC:
-        scores[Trait.OVERALL] *= _PARTIAL_RELEVANCE_MULTIPLIER
     if essay.relevance_level == RelevanceLevel.OFF_TOPIC:
         scores[Trait.OVERALL] = min(scores[Trait.OVERALL], scale.off_topic_score)
     if essay.paragraph_count < essay.requirements.minimum_paragraphs:

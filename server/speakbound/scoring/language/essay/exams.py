@@ -8,7 +8,7 @@ import numpy as np
 from speakbound.scoring.language.essay.model import Trait
 from speakbound.scoring.language.results import EssayExam, EssayTask, EssayTaskType
 
-_LANGUAGE_SCORE_ANCHORS = (1.0, 2.0, 3.0, 4.0, 4.8)
+_LANGUAGE_SCORE_ANCHORS = (1.0, 2.0, 3.0, 4.0, 4.5)
 
 
 @dataclass(frozen=True)
@@ -39,8 +39,8 @@ class TaskRequirements:
 
 SCALE_BY_EXAM = {
     EssayExam.IELTS: ExamScale((2.0, 4.0, 5.5, 7.5, 9.0), off_topic_score=3.0, margin=0.7),
-    EssayExam.TOEFL: ExamScale((0.5, 1.8, 3.0, 4.3, 5.0), off_topic_score=1.0, margin=0.5),
-    EssayExam.GRE: ExamScale((0.5, 1.5, 2.7, 4.3, 6.0), off_topic_score=0.0, margin=0.6),
+    EssayExam.TOEFL: ExamScale((0.5, 1.8, 3.0, 4.5, 5.0), off_topic_score=1.0, margin=0.5),
+    EssayExam.GRE: ExamScale((0.5, 1.5, 2.7, 4.5, 6.0), off_topic_score=0.0, margin=0.6),
 }
 _REQUIREMENTS_BY_TASK_TYPE = {
     EssayTaskType.CHART_DESCRIPTION: TaskRequirements(150, 2),

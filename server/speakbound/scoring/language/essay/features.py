@@ -14,6 +14,7 @@ from speakbound.scoring.language.analysis.sentences import (
 from speakbound.scoring.language.analysis.tokenizer import split_words
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
+from speakbound.scoring.language.analysis.word_frequency import get_spoken_zipf_frequency
 from speakbound.scoring.language.edits import MECHANICS_KINDS
 from speakbound.scoring.language.essay.structure import count_paragraphs
 from speakbound.scoring.language.results import ChangeKind, TextRevision
@@ -24,6 +25,8 @@ Features = dict[str, float]
 
 _MAX_COUNTED_PARAGRAPHS = 5
 _MIN_RUN_ON_WORD_COUNT = 45
+# Heaps' law: the number of distinct words grows with this power of the word count.
+_HEAPS_EXPONENT = 0.65
 _MAX_SURPRISING_GAIN = -0.5
 _MIN_IDIOMATIC_GAIN = 2.0
 _SPACE_BEFORE_PUNCTUATION = re.compile(r"\w [,.]")
@@ -95,12 +98,14 @@ def _extract_error_features(revision: TextRevision, word_count: int) -> Features
 
 
 def _extract_vocabulary_features(words: list[str]) -> Features:
-    known_words = {word for word in words if is_known_word(word)}
+    known_words = {word for word in words if is_known_word(word)} or set(words)
     return {
         "diversity": lexical_measures.measure_diversity(words),
         "sophistication": math.sqrt(lexical_measures.measure_sophistication(words)),
         "repetitiveness": lexical_measures.measure_repetitiveness(words),
-        "mean_word_length": fmean(map(len, known_words or words)),
+        "mean_word_length": fmean(map(len, known_words)),
+        "mean_word_frequency": fmean(map(get_spoken_zipf_frequency, known_words)),
+        "vocabulary_size": math.log(len(known_words) / len(words) ** _HEAPS_EXPONENT),
     }
 
 

@@ -5,7 +5,10 @@ from dataclasses import dataclass
 from speakbound.scoring.language.analysis.tokenizer import split_words
 from speakbound.scoring.language.essay import structure
 from speakbound.scoring.language.essay.exams import TaskRequirements, get_requirements
-from speakbound.scoring.language.lexical_measures import measure_repetitiveness
+from speakbound.scoring.language.lexical_measures import (
+    MIN_REPETITIVE_FRACTION,
+    measure_repetitiveness,
+)
 from speakbound.scoring.language.relevance import assess_relevance
 from speakbound.scoring.language.results import EssayTask, RelevanceLevel, TextRevision
 from speakbound.scoring.language.revision import revise_text
@@ -46,7 +49,7 @@ def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
         revision=revision,
         own_text=own_text,
         own_revision=own_revision,
-        own_word_count=len(split_words(own_text)) - structure.count_copied_words(own_text, prompt),
+        own_word_count=_count_own_words(own_text, prompt),
         copied_word_count=structure.count_copied_words(text, prompt),
         paragraph_count=structure.count_paragraphs(text),
         has_misordered_signposts=structure.has_misordered_signposts(text),
@@ -54,3 +57,12 @@ def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
         relevance_level=relevance.level if relevance else None,
         requirements=get_requirements(task),
     )
+
+
+def _count_own_words(own_text: str, prompt: str) -> int:
+    words = split_words(own_text)
+    word_count = len(words) - structure.count_copied_words(own_text, prompt)
+    repetitiveness = measure_repetitiveness(words)
+    if repetitiveness >= MIN_REPETITIVE_FRACTION:
+        return round(word_count * (1 - repetitiveness))
+    return word_count
