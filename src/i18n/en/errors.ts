@@ -11,6 +11,7 @@ export const errors = {
   recording_missing: 'This recording is no longer on your phone.',
   invalid_input: 'Some of that doesn’t look right. Check it and try again.',
   not_found: 'This is no longer available.',
+  no_mistakes: 'You have no mistakes left to review.',
   forbidden: 'Your account can’t do this.',
   too_many_requests: 'Too many tries. Wait a few minutes and try again.',
   request_entity_too_large: 'That file is too large.',

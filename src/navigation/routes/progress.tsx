@@ -1,5 +1,9 @@
+import {ProgressScreen} from '../../screens/Progress/ProgressScreen';
+import type {Skill} from '../../utils/formatEstimate';
+import {Stack} from '../Stack';
+
 export type ProgressParamList = {
-  Progress: undefined;
+  Progress: {skill?: Skill} | undefined;
 };
 
-export const progressScreens = <></>;
+export const progressScreens = <Stack.Screen name="Progress" component={ProgressScreen} />;

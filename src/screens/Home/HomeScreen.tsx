@@ -4,35 +4,65 @@ import {useTranslation} from 'react-i18next';
 
 import {useRecentAttempts} from '../../api/attemptHistory';
 import {useProfile} from '../../api/profile';
+import {useDashboard} from '../../api/progress';
 import {IconButton} from '../../components/atoms/IconButton';
-import {LevelCheckPrompt} from '../../components/organisms/LevelCheckPrompt';
+import {QueryView} from '../../components/organisms/QueryView';
 import {ResumeCard} from '../../components/organisms/ResumeCard';
 import {TabScreen} from '../../components/templates/TabScreen';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useNow} from '../../hooks/useNow';
-import type {TabScreenProps} from '../../navigation/types';
+import {useWindowClass} from '../../hooks/useWindowClass';
 import {formatWeekdayDate} from '../../utils/formatDate';
+import type {Goal} from '../../utils/profileOptions';
+import {DashboardSkeleton} from './components/DashboardSkeleton';
+import {DashboardView} from './components/DashboardView';
 import {NewItems} from './components/NewItems';
+import {StreakButton} from './components/StreakButton';
+import {getDayPeriod} from './dayPeriod';
+import {useHomeRefresh} from './useHomeRefresh';
 
-export function HomeScreen({navigation}: TabScreenProps<'Home'>): ReactElement {
-  const {t} = useTranslation(['progress', 'account']);
-  const now = useNow();
+export function HomeScreen(): ReactElement | null {
+  // The tabs mount only once the profile has a goal.
   const goal = useProfile().data?.goal;
-  const attempts = useRecentAttempts().data;
+  return goal ? <GoalHome goal={goal} /> : null;
+}
+
+function GoalHome({goal}: {goal: Goal}) {
+  const {t} = useTranslation(['progress', 'account']);
+  const navigation = useAppNavigation();
+  const {isNarrow} = useWindowClass();
+  const now = useNow();
+  const refreshHome = useHomeRefresh(now);
+  const dashboardQuery = useDashboard(goal);
+  const dashboard = dashboardQuery.data;
+  const {data: attempts = []} = useRecentAttempts();
+  const isNewLearner =
+    dashboard?.plan === null && dashboard.streakLength === 0 && attempts.length === 0;
+  const greeting = isNarrow ? 'short' : getDayPeriod(now);
+
+  const actions = (
+    <>
+      {dashboard && !isNewLearner && <StreakButton streakLength={dashboard.streakLength} />}
+      <IconButton
+        icon={Settings}
+        label={t('account:settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
   return (
     <TabScreen
       overline={formatWeekdayDate(now)}
-      title={t('greeting.welcome')}
-      actions={
-        <IconButton
-          icon={Settings}
-          label={t('account:settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      title={t(isNewLearner ? 'greeting.welcome' : `greeting.${greeting}`)}
+      actions={actions}
+      onRefresh={refreshHome}
     >
       <ResumeCard />
-      {goal && attempts?.length === 0 && <LevelCheckPrompt goal={goal} title={t('noAttempts')} />}
-      {goal && <NewItems goal={goal} now={now} />}
+      <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+        {data => <DashboardView dashboard={data} now={now} />}
+      </QueryView>
+      {/* One error state is enough when nothing loads. */}
+      {!dashboardQuery.isLoadingError && <NewItems goal={goal} now={now} />}
     </TabScreen>
   );
 }

@@ -1,4 +1,5 @@
-import {isAfter, subHours} from 'date-fns';
+import {isAfter} from 'date-fns/isAfter';
+import {subHours} from 'date-fns/subHours';
 
 import type {Schemas} from '../../api/types';
 import type {Goal} from '../../utils/profileOptions';

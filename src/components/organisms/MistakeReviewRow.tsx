@@ -1,0 +1,33 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useMistakeReview} from '../../hooks/useMistakeReview';
+import {formatCappedCount} from '../../utils/formatEstimate';
+import type {Goal} from '../../utils/profileOptions';
+import {Spinner} from '../atoms/Spinner';
+import {ListRow, type ListRowProps} from '../molecules/ListRow';
+
+type MistakeReviewRowProps = Pick<ListRowProps, 'trailing'> & {goal: Goal; mistakeCount: number};
+
+export function MistakeReviewRow({
+  goal,
+  mistakeCount,
+  trailing,
+}: MistakeReviewRowProps): ReactElement {
+  const {t} = useTranslation('progress');
+  const {openReview, isOpening} = useMistakeReview(goal);
+  return (
+    <ListRow
+      icon={RotateCcw}
+      tone="error"
+      title={t('mistakes.title')}
+      subtitle={t('mistakes.count', {
+        count: mistakeCount,
+        countText: formatCappedCount(mistakeCount),
+      })}
+      trailing={isOpening ? <Spinner /> : trailing}
+      onPress={mistakeCount > 0 ? openReview : undefined}
+    />
+  );
+}

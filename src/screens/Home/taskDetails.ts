@@ -1,0 +1,16 @@
+import type {Schemas} from '../../api/types';
+import {i18n} from '../../i18n';
+import {formatDuration} from '../../utils/formatDuration';
+import {joinDetails} from '../../utils/joinDetails';
+
+/** "4 min · Speaking is furthest from your target" */
+export function formatTaskDetails({item, reason, skill, taskType}: Schemas['PlanTask']): string {
+  return joinDetails(
+    item !== null && item.kind !== 'deck' && formatDuration(item.durationSeconds),
+    i18n.t(`plan.reason.${reason}`, {
+      ns: 'progress',
+      skill: skill ? i18n.t(`skill.${skill}`, {ns: 'progress'}) : '',
+      taskType: taskType ? i18n.t(taskType, {ns: 'taskTypes'}) : '',
+    }),
+  );
+}
