@@ -35,6 +35,59 @@ def upgrade() -> None:
         op.f("ix_alignment_jobs_created_at"), "alignment_jobs", ["created_at"], unique=False
     )
     op.create_table(
+        "dictionary_entries",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("headword", sa.Text(), nullable=False),
+        sa.Column(
+            "part_of_speech",
+            sa.Enum(
+                "noun",
+                "verb",
+                "adjective",
+                "adverb",
+                "phrase",
+                name="partofspeech",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("ipa", sa.Text(), nullable=True),
+        sa.Column("frequency", sa.Double(), nullable=False),
+        sa.Column("usage_count", sa.Integer(), nullable=False),
+        sa.Column("inflections", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("spelling_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("senses", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("word", "rank", name=op.f("pk_dictionary_entries")),
+    )
+    op.create_index(
+        op.f("ix_dictionary_entries_inflections"),
+        "dictionary_entries",
+        ["inflections"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_dictionary_entries_spelling_keys"),
+        "dictionary_entries",
+        ["spelling_keys"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_dictionary_entries_word_frequency"),
+        "dictionary_entries",
+        ["word", "frequency"],
+        unique=False,
+        postgresql_where="rank = 0",
+    )
+    op.create_table(
+        "dictionary_imports",
+        sa.Column("source_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("source_hash", name=op.f("pk_dictionary_imports")),
+    )
+    op.create_table(
         "import_state",
         sa.Column("first_imported_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lexicon_hash", sa.Text(), nullable=False),
@@ -134,6 +187,34 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "card_progress",
+        sa.Column("deck_id", sa.Uuid(), nullable=True),
+        sa.Column("box", sa.Integer(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("replaced_change_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_card_progress_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_card_progress")),
+    )
+    op.create_index(
+        op.f("ix_card_progress_user_id_due_at"),
+        "card_progress",
+        ["user_id", "due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_card_progress_user_id_sequence"),
+        "card_progress",
+        ["user_id", "sequence"],
+        unique=False,
+    )
     op.create_table(
         "content_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -341,6 +422,31 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_table(
+        "saved_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.Column("sentence", sa.Text(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "entry_json", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("replaced_change_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_words_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "card_id", name=op.f("pk_saved_words")),
+    )
+    op.create_index(
+        op.f("ix_saved_words_user_id_sequence"),
+        "saved_words",
+        ["user_id", "sequence"],
+        unique=False,
     )
     op.create_table(
         "subscriptions",
@@ -1251,6 +1357,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_status_expires_at"), table_name="subscriptions")
     op.drop_index(op.f("ix_subscriptions_replaced_store_tx_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_saved_words_user_id_sequence"), table_name="saved_words")
+    op.drop_table("saved_words")
     op.drop_table("profiles")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_table("identities")
@@ -1272,6 +1380,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_owner_id"), table_name="content_items")
     op.drop_table("content_items")
+    op.drop_index(op.f("ix_card_progress_user_id_sequence"), table_name="card_progress")
+    op.drop_index(op.f("ix_card_progress_user_id_due_at"), table_name="card_progress")
+    op.drop_table("card_progress")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
@@ -1294,5 +1405,22 @@ def downgrade() -> None:
     )
     op.drop_table("lexicon_entries")
     op.drop_table("import_state")
+    op.drop_table("dictionary_imports")
+    op.drop_index(
+        op.f("ix_dictionary_entries_word_frequency"),
+        table_name="dictionary_entries",
+        postgresql_where="rank = 0",
+    )
+    op.drop_index(
+        op.f("ix_dictionary_entries_spelling_keys"),
+        table_name="dictionary_entries",
+        postgresql_using="gin",
+    )
+    op.drop_index(
+        op.f("ix_dictionary_entries_inflections"),
+        table_name="dictionary_entries",
+        postgresql_using="gin",
+    )
+    op.drop_table("dictionary_entries")
     op.drop_index(op.f("ix_alignment_jobs_created_at"), table_name="alignment_jobs")
     op.drop_table("alignment_jobs")
