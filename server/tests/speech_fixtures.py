@@ -10,7 +10,8 @@ from speakbound.scoring.speech.audio import SAMPLE_RATE, decode_audio
 
 SPEECH_DIRECTORY = Path(__file__).parent / "fixtures" / "speech"
 LIBRARY_TEXT = "The library opens at eight o'clock, and I don't want to be late."
-THREE_WEEKS_TEXT = "We stayed in the village for three weeks last summer."
+# The recording "lice" mispronounces one word of this.
+RICE_TEXT = "In my family we eat rice with vegetables almost every day."
 COOKING_TEXT = "I usually cook dinner at home. It is more cheaper than a restaurant."
 JOURNEY_PROMPT = "Describe a journey that you enjoyed."
 

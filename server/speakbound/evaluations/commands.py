@@ -4,7 +4,7 @@ import json
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import TypeVar
+from typing import TypeVar, cast
 
 import click
 from flask.cli import AppGroup
@@ -103,7 +103,7 @@ def _process_manifest(
         if not line.strip():
             continue
         try:
-            entry = get_schema(entry_class).load(_parse_line(line), unknown=EXCLUDE)
+            entry = get_schema(cast(type, entry_class)).load(_parse_line(line), unknown=EXCLUDE)
         except ValidationError as error:
             cause = next(flatten_validation_messages(error.messages))
             errors.append(

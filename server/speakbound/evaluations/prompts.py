@@ -22,7 +22,8 @@ def build_speaking_task(response: Response) -> SpeakingTask:
     question = response.question.document
     return SpeakingTask(
         exam=SPEAKING_EXAMS.get(response.question.exam),
-        prompt="\n".join(filter(None, [_get_full_prompt(question), get_follow_up(response)])),
+        # Criterion coverage judges the content of an interview answer better than topic words do.
+        prompt=None if question.rubric_criteria else _get_full_prompt(question),
         reference_text=question.reference_text,
         sample_answer=question.sample_answer,
         response_seconds=question.resp_sec,

@@ -9,7 +9,7 @@ from speakbound.media.storage import get_media_path
 from speakbound.scoring.language.coverage import check_coverage
 from speakbound.scoring.language.essay.evaluation import evaluate_essay
 from speakbound.scoring.language.results import CoverageCriterion
-from speakbound.scoring.speech.errors import UnscorableRecordingError
+from speakbound.scoring.speech.errors import UnscorableRecordingError, UnsupportedTranscriptError
 from speakbound.scoring.speech.evaluation import evaluate_recording
 
 
@@ -26,6 +26,9 @@ def score_response(response: Response, corrected_transcript: str | None) -> Eval
             model_directory=get_config().speech_model_directory,
         )
     except UnscorableRecordingError as error:
+        if corrected_transcript:
+            # The recording has been scored before, so the text is the cause.
+            raise UnsupportedTranscriptError(str(error)) from error
         return EvaluationResult(unscorable_reason=error.reason)
     criteria = [] if response.reference_text else response.question.document.rubric_criteria
     coverage = _check_criteria(feedback.transcript, criteria)

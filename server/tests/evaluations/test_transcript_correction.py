@@ -2,7 +2,7 @@ import pytest
 
 from speakbound.attempts.enums import AttemptMode
 from speakbound.scoring.speech import feedback
-from tests.speech_fixtures import COOKING_TEXT, LIBRARY_TEXT, THREE_WEEKS_TEXT, load_speech
+from tests.speech_fixtures import COOKING_TEXT, LIBRARY_TEXT, RICE_TEXT, load_speech
 
 
 @pytest.fixture
@@ -20,10 +20,10 @@ def correct_transcript(client, run_jobs):
 
 
 def test_supported_correction_replaces_the_transcript(upload_answer, correct_transcript):
-    evaluation = correct_transcript(upload_answer(load_speech("tree_weeks")), THREE_WEEKS_TEXT)
+    evaluation = correct_transcript(upload_answer(load_speech("lice")), RICE_TEXT)
 
     assert evaluation["correctionStatus"] == "accepted"
-    assert evaluation["transcript"] == THREE_WEEKS_TEXT
+    assert evaluation["transcript"] == RICE_TEXT
 
 
 def test_unsupported_correction_keeps_the_feedback(upload_answer, correct_transcript):

@@ -11,8 +11,8 @@ from speakbound.scoring.speech.networks import COEFFICIENTS_DIRECTORY, Networks
 from speakbound.scoring.speech.text_matching import match_text
 from training.speech import ratings, verification
 from training.speech.corpus import (
+    RATED_VARIANTS,
     SENTENCE_VARIANTS,
-    SPEECH_VARIANTS,
     Clip,
     Variant,
     load_clips,
@@ -57,17 +57,15 @@ def train_scoring_networks(clips: list[Clip], networks: CrossValidatedNetworks) 
     all_matches = {
         clip: match_text(clip.utterance.text, transcription)
         for clip, transcription in transcriptions.items()
-        if transcription.evidence
+        if transcription.evidence and clip.variant is not Variant.EXCERPT
     }
-    matches = {
-        clip: match for clip, match in all_matches.items() if clip.variant in SPEECH_VARIANTS
-    }
-    wrong_matches = verification.match_wrong_texts(matches)
-    verification.train_text_verifier(matches, wrong_matches, networks)
-    deviation_examples = verification.train_deviation_detector(matches, networks)
-    attempted_words = ratings.list_words_by_clip(matches, networks)
-    scored_words = ratings.train_word_scores(attempted_words, matches, networks)
-    train_pronunciation(scored_words, matches, networks)
+    rated = {clip: match for clip, match in all_matches.items() if clip.variant in RATED_VARIANTS}
+    sentences = {clip: match for clip, match in rated.items() if clip.variant in SENTENCE_VARIANTS}
+    wrong_matches = verification.match_wrong_texts(sentences)
+    verification.train_text_verifier(sentences, wrong_matches, networks)
+    deviation_examples = verification.train_deviation_detector(sentences, networks)
+    scored_words = ratings.train_word_scores(rated, networks)
+    train_pronunciation(scored_words, rated, networks)
 
     report = ValidationReport(networks, transcriptions, scored_words)
     return (

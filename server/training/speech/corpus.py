@@ -10,7 +10,7 @@ from statistics import fmean
 
 import numpy as np
 
-from speakbound.scoring.speech.audio import FloatArray, decode_audio
+from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray, decode_audio
 from speakbound.scoring.speech.limits import MAX_RECORDING_SECONDS
 from speakbound.scoring.speech.recognition import RecognizedSegment, recognize_segments
 from speakbound.scoring.speech.segmentation import find_sound_segments
@@ -19,7 +19,8 @@ from training.speech.audio_effects import change_tempo, create_non_speech, simul
 FOLD_COUNT = 5
 MAX_MISPRONOUNCED_ACCURACY = 6
 BABBLE_VOICE_COUNT = 8
-JOINED_SENTENCE_COUNTS = [2, 3, 4, 5, 6]
+EXCERPT_SECONDS_RANGE = (0.35, 0.8)
+JOINED_SENTENCE_COUNTS = [2, 4, 6, 3, 5]
 
 
 class Variant(StrEnum):
@@ -28,6 +29,8 @@ class Variant(StrEnum):
     ROOM = auto()
     # Several sentences of one speaker, which give segments as long as those of an exam answer.
     JOINED = auto()
+    # A word or two, for the speech detector alone: its text and rating are unknown.
+    EXCERPT = auto()
     REVERSED = auto()
     BABBLE = auto()
     NON_SPEECH = auto()
@@ -38,13 +41,15 @@ STRIDE_BY_VARIANT = {
     Variant.ORIGINAL: 1,
     Variant.FASTER: 3,
     Variant.ROOM: 7,
-    Variant.JOINED: 10,
+    Variant.JOINED: 20,
+    Variant.EXCERPT: 11,
     Variant.REVERSED: 9,
     Variant.BABBLE: 61,
     Variant.NON_SPEECH: 13,
 }
 SENTENCE_VARIANTS = {Variant.ORIGINAL, Variant.FASTER, Variant.ROOM}
-SPEECH_VARIANTS = {*SENTENCE_VARIANTS, Variant.JOINED}
+RATED_VARIANTS = {*SENTENCE_VARIANTS, Variant.JOINED}
+SPEECH_VARIANTS = {*RATED_VARIANTS, Variant.EXCERPT}
 
 
 @dataclass(frozen=True)
@@ -155,6 +160,11 @@ def _create_samples(
             return change_tempo(samples, random.uniform(1.15, 1.6))
         case Variant.ROOM:
             return simulate_room(samples, random)
+        case Variant.EXCERPT:
+            half_length = int(random.uniform(*EXCERPT_SECONDS_RANGE) * SAMPLE_RATE / 2)
+            peak_index = max(int(np.abs(samples).argmax()), half_length)
+            excerpt = samples[peak_index - half_length : peak_index + half_length]
+            return np.pad(excerpt, SAMPLE_RATE // 4)
         case Variant.REVERSED:
             return samples[::-1]
         case Variant.BABBLE:

@@ -14,7 +14,7 @@ from speakbound.scoring.speech.networks import DenseNetwork, NetworkName, Networ
 from training.speech.corpus import FOLD_COUNT, Clip
 
 RANDOM_SEED = 0
-STATE_IMPORTANCE = 0.1
+DETECTOR_STATE_IMPORTANCE = 0.3
 
 FitFunction = Callable[[FloatArray, FloatArray], DenseNetwork]
 
@@ -72,13 +72,15 @@ def fit_logistic(
 
 
 def fit_state_logistic(features: FloatArray, targets: FloatArray) -> DenseNetwork:
-    return fit_logistic(features, targets, get_state_importances(features))
+    return fit_logistic(
+        features, targets, get_state_importances(features, DETECTOR_STATE_IMPORTANCE)
+    )
 
 
-def get_state_importances(features: FloatArray) -> FloatArray:
+def get_state_importances(features: FloatArray, state_importance: float) -> FloatArray:
     """Discount the mean encoder state in the last columns, which also identifies the speaker."""
     importances = np.ones(features.shape[1], dtype=np.float32)
-    importances[-STATE_SIZE:] = STATE_IMPORTANCE
+    importances[-STATE_SIZE:] = state_importance
     return importances
 
 

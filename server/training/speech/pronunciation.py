@@ -28,6 +28,7 @@ from training.speech.estimators import (
 )
 
 RIDGE_ALPHA = 20
+STATE_IMPORTANCE = 0.1
 MAX_WEAK_TOTAL_SCORE = 5
 # Large enough that a constraint row is fitted almost exactly.
 CONSTRAINT_SCALE = 300
@@ -68,7 +69,7 @@ def measure_variant_shifts(values: Mapping[Clip, ArrayLike]) -> dict[str, NDArra
 def _fit_ridge(groups: list[Examples]) -> DenseNetwork:
     """Each shift between altered and original features is an extra row whose target is 0."""
     features, targets = stack_examples(groups)
-    scaler = Standardizer(features, get_state_importances(features))
+    scaler = Standardizer(features, get_state_importances(features, STATE_IMPORTANCE))
     rows = scaler.transform(features)
     shifts = measure_variant_shifts(
         {group.clip: row for group, row in zip(groups, rows, strict=True)}

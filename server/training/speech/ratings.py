@@ -18,7 +18,7 @@ from speakbound.scoring.speech.word_scores import (
     score_phonemes,
     score_words,
 )
-from training.speech.corpus import Clip, RatedWord
+from training.speech.corpus import SENTENCE_VARIANTS, Clip, RatedWord
 from training.speech.estimators import (
     CrossValidatedNetworks,
     Examples,
@@ -42,19 +42,20 @@ def list_words_by_clip(
 
 
 def train_word_scores(
-    words_by_clip: Mapping[Clip, list[AttemptedWord]],
     matches: Mapping[Clip, TextMatch],
     networks: CrossValidatedNetworks,
 ) -> dict[Clip, list[ScoredWord]]:
     """Fit the phoneme and word networks, and return held-out scores."""
+    words_by_clip = list_words_by_clip(matches, networks)
+    sentences = [item for item in words_by_clip.items() if item[0].variant in SENTENCE_VARIANTS]
     phoneme_examples = [
         examples
-        for clip, words in words_by_clip.items()
+        for clip, words in sentences
         for examples in _create_phoneme_examples(clip, words, matches[clip])
     ]
     networks.fit_network(NetworkName.PHONEME_SCORE, phoneme_examples, fit_phoneme_regressor)
     word_examples = []
-    for clip, words in words_by_clip.items():
+    for clip, words in sentences:
         scores = score_phonemes(words, matches[clip].transcription, networks.get_held_out(clip))
         targets = [get_rated_word(clip, word).is_mispronounced for word in words]
         word_examples.append(Examples(clip, extract_word_features(words, scores), targets))

@@ -66,8 +66,11 @@ class ValidationReport:
         for variant in Variant:
             clips = self._list_clips(variant)
             label = f"{variant} (n={len(clips)}) accepted"
-            figures[f"{label} as speech"] = fmean(clip in matches for clip in clips)
-            figures[f"{label} as a reading"] = self._measure_same_text_share(clips, matches)
+            figures[f"{label} as speech"] = fmean(
+                bool(self.transcriptions[clip].evidence) for clip in clips
+            )
+            if variant is not Variant.EXCERPT:
+                figures[f"{label} as a reading"] = self._measure_same_text_share(clips, matches)
         figures[f"wrong text (n={len(wrong_matches)}) accepted"] = self._measure_same_text_share(
             list(wrong_matches), wrong_matches
         )

@@ -23,7 +23,7 @@ from speakbound.scoring.speech.transcription import (
     extract_speech_features,
     join_speech_segments,
 )
-from training.speech.corpus import SPEECH_VARIANTS, Clip
+from training.speech.corpus import SENTENCE_VARIANTS, SPEECH_VARIANTS, Clip
 from training.speech.estimators import (
     RANDOM_SEED,
     CrossValidatedNetworks,
@@ -58,14 +58,14 @@ def train_transcription(
         )
         for clip in clips
         for segment in segments[clip]
-        # An extra segment of a spoken clip can be a breath or a click, so its label is unknown.
-        if len(clip.segments) == 1 or clip.variant not in SPEECH_VARIANTS
+        # A sentence's extra segment can be a breath or a click, so its label is unknown.
+        if len(clip.segments) == 1 or clip.variant not in SENTENCE_VARIANTS
     ]
     networks.fit_network(NetworkName.SPEECH_DETECTOR, speech_examples, fit_state_logistic)
     confidence_examples = [
         _label_recognized_words(clip, segments[clip])
         for clip in clips
-        if clip.variant in SPEECH_VARIANTS
+        if clip.variant in SENTENCE_VARIANTS
     ]
     networks.fit_network(NetworkName.RECOGNITION_CONFIDENCE, confidence_examples, fit_logistic)
     return {

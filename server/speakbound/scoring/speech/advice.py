@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from itertools import takewhile
+from math import inf
 
 from speakbound.scoring.language.results import LanguageAssessment, RelevanceLevel
 from speakbound.scoring.speech.band import get_expected_word_count
@@ -13,6 +14,7 @@ from speakbound.scoring.speech.results import (
     SpokenWord,
     WordStatus,
 )
+from speakbound.scoring.speech.word_scores import MIN_PRACTICE_WORD_LENGTH
 
 MAX_ADVICE_COUNT = 3
 QUOTE_CONTEXT_WORDS = 4
@@ -54,6 +56,10 @@ def _quote_around(words: Sequence[SpokenWord], word: SpokenWord) -> str:
 
 def _find_word(words: Sequence[SpokenWord], status: WordStatus) -> SpokenWord | None:
     return next((word for word in words if word.status is status), None)
+
+
+def _find_word_ending_near(words: Sequence[SpokenWord], time_ms: float) -> SpokenWord:
+    return min(words, key=lambda word: abs((word.end_ms or inf) - time_ms))
 
 
 def _advise_on_language(language: LanguageAssessment) -> RankedAdvice:
@@ -103,7 +109,7 @@ def _advise_on_pronunciation(feedback: SpeakingFeedback) -> RankedAdvice:
     improvable_words = [
         word
         for word in feedback.words
-        if word.ipa and word.status is not WordStatus.FILLER
+        if word.weakest_phoneme or (word.ipa and len(word.word) >= MIN_PRACTICE_WORD_LENGTH)
         if word.score is not None and word.score <= MAX_IMPROVABLE_WORD_SCORE
     ]
     if not improvable_words:
@@ -121,7 +127,7 @@ def _advise_on_pronunciation(feedback: SpeakingFeedback) -> RankedAdvice:
 def _advise_on_pauses(feedback: SpeakingFeedback) -> RankedAdvice:
     if long_pauses := [pause for pause in feedback.measures.pauses if pause.is_long]:
         pause = max(long_pauses, key=lambda pause: pause.end_ms - pause.start_ms)
-        word = next(word for word in feedback.words if word.end_ms == pause.start_ms)
+        word = _find_word_ending_near(feedback.words, pause.start_ms)
         detail = (
             f"You stopped for {(pause.end_ms - pause.start_ms) / 1000:.1f} seconds after "
             f"“{word.word}”. Prepare the next phrase while you finish the one before it."
@@ -153,8 +159,7 @@ def _advise_on_pace(feedback: SpeakingFeedback) -> RankedAdvice:
         interval, title, action = intervals[0], "Link your words", "in one breath"
     else:
         interval, title, action = intervals[-1], "Slow down a little", "stressing the key words"
-    middle_ms = (interval.start_ms + interval.end_ms) / 2
-    word = min(feedback.words, key=lambda word: abs((word.start_ms or 0) - middle_ms))
+    word = _find_word_ending_near(feedback.words, (interval.start_ms + interval.end_ms) / 2)
     detail = (
         f"You spoke at {rate} words a minute, and 120–170 is easiest to follow. "
         f"Say this part again, {action}."

@@ -12,12 +12,15 @@ import numpy as np
 from numpy.typing import NDArray
 
 from speakbound.scoring.speech.audio import FloatArray
+from speakbound.scoring.speech.errors import UnscorableRecordingError
+from speakbound.scoring.speech.limits import MAX_ALIGNMENT_CELL_COUNT
 from speakbound.scoring.speech.phonemes import (
     CLASS_INDEX_BY_PHONEME,
     PHONEME_CLASSES,
     SILENCE,
     strip_stress,
 )
+from speakbound.scoring.speech.results import UnscorableReason
 from speakbound.scoring.speech.tokens import SpokenForm, TextToken, list_spoken_forms
 
 # Costs are negative log probabilities. A required token is skipped only when frames run out.
@@ -72,9 +75,11 @@ def align_tokens(
 ) -> Alignment:
     """Align `candidates` in order. `first_frame` is added to every boundary."""
     chains = _build_chains(candidates)
+    state_stops = np.cumsum([len(chain.class_indexes) for chain in chains])
+    if state_stops[-1] * len(log_probabilities) > MAX_ALIGNMENT_CELL_COUNT:
+        raise UnscorableRecordingError(UnscorableReason.TOO_LONG)
     skip_totals = np.cumsum([0.0, *(candidate.skip_cost for candidate in candidates)])
     has_advanced, exit_scores = _search_forward(chains, skip_totals, log_probabilities)
-    state_stops = np.cumsum([len(chain.class_indexes) for chain in chains])
     targets = np.array([chain.target for chain in chains])
 
     tokens: list[AlignedToken | None] = [None] * len(candidates)

@@ -1,9 +1,14 @@
 """Checks a learner's corrected transcript against the recording."""
 
+from lemminflect import getAllLemmas
+
 from speakbound.scoring.speech.comparison import Discrepancy
 from speakbound.scoring.speech.errors import UnsupportedTranscriptError
 from speakbound.scoring.speech.networks import Networks
+from speakbound.scoring.speech.reading import is_mispronunciation
 from speakbound.scoring.speech.text_matching import TextMatch, find_deviations, is_same_text
+from speakbound.scoring.speech.tokens import TextToken
+from speakbound.scoring.speech.word_scores import MIN_PRACTICE_WORD_LENGTH
 
 MIN_UNSUPPORTED_PROBABILITY = 0.6
 # The detector misjudges some honest edits, so one among many does not refuse them all.
@@ -16,7 +21,11 @@ def verify_correction(match: TextMatch, networks: Networks) -> None:
         return
     if not is_same_text(match, networks):
         raise UnsupportedTranscriptError("transcript is a different text from the recording")
-    deviations = find_deviations(match, networks, MIN_UNSUPPORTED_PROBABILITY)
+    deviations = [
+        edit
+        for edit in find_deviations(match, networks, MIN_UNSUPPORTED_PROBABILITY)
+        if not _restores_intended_word(*match.get_differing_tokens(edit))
+    ]
     edited_count = sum(_count_edited_words(match, edit) for edit in match.discrepancies)
     unsupported_count = max(
         sum(_count_edited_words(match, edit) for edit in deviations),
@@ -30,5 +39,23 @@ def verify_correction(match: TextMatch, networks: Networks) -> None:
 
 def _count_edited_words(match: TextMatch, edit: Discrepancy) -> int:
     """Removing a filler is free, because fluency is still measured on the recognized words."""
-    removed = [match.transcription.evidence[index].token for index in edit.recognized]
-    return max(len(edit.expected), sum(not token.is_filler for token in removed))
+    inserted, removed = match.get_differing_tokens(edit)
+    return max(len(inserted), sum(not token.is_filler for token in removed))
+
+
+def _restores_intended_word(inserted: list[TextToken], removed: list[TextToken]) -> bool:
+    """True for "rice" in place of "lice", but not for a grammar fix such as "walk" to "walked"."""
+    return (
+        is_mispronunciation(inserted, removed)
+        and all(len(token.word) >= MIN_PRACTICE_WORD_LENGTH for token in inserted)
+        and _get_lemmas(inserted).isdisjoint(_get_lemmas(removed))
+    )
+
+
+def _get_lemmas(tokens: list[TextToken]) -> set[str]:
+    return {
+        lemma
+        for token in tokens
+        for lemmas in getAllLemmas(token.readings[0]).values()
+        for lemma in lemmas
+    }

@@ -53,11 +53,14 @@ def list_expected_tokens(match: TextMatch) -> list[ReadToken]:
     ]
 
 
-def _explain_deviation(match: TextMatch, deviation: Discrepancy) -> list[ReadToken]:
-    expected = [match.tokens[index] for index in deviation.expected]
-    recognized = [match.transcription.evidence[index].token for index in deviation.recognized]
+def is_mispronunciation(expected: list[TextToken], recognized: list[TextToken]) -> bool:
     is_similar = measure_sound_similarity(expected, recognized) >= MIN_ATTEMPT_SIMILARITY
-    if is_similar and len(expected) == len(recognized):
+    return is_similar and len(expected) == len(recognized)
+
+
+def _explain_deviation(match: TextMatch, deviation: Discrepancy) -> list[ReadToken]:
+    expected, recognized = match.get_differing_tokens(deviation)
+    if is_mispronunciation(expected, recognized):
         return [ReadToken(token, TokenOutcome.ALTERED, None) for token in expected]
     return [
         *(ReadToken(token, TokenOutcome.MISSED, None) for token in expected),

@@ -10,9 +10,9 @@ from speakbound.scoring.speech.results import PhonemeScore, SpokenWord, WeakestP
 from speakbound.scoring.speech.tips import TIP_BY_PHONEME
 from speakbound.scoring.speech.tokens import TextToken
 from speakbound.scoring.speech.transcription import Transcription
-from speakbound.scoring.speech.word_scores import ScoredWord
+from speakbound.scoring.speech.word_scores import MIN_PRACTICE_WORD_LENGTH, ScoredWord
 
-MIN_CLEAR_CONFIDENCE = 0.3
+MIN_CLEAR_CONFIDENCE = 0.4
 
 
 def describe_recognized_words(transcription: Transcription) -> list[SpokenWord]:
@@ -43,10 +43,11 @@ def describe_reading(
 
 def list_flagged_words(words: Sequence[SpokenWord]) -> list[SpokenWord]:
     """Return each unclear or mispronounced word once, the lowest score first."""
-    flagged_statuses = {WordStatus.LOW_CONFIDENCE, WordStatus.MISPRONOUNCED}
     word_by_spelling: dict[str, SpokenWord] = {}
     for word in sorted(words, key=lambda word: word.score or 0):
-        if word.status in flagged_statuses:
+        if word.status is WordStatus.MISPRONOUNCED or (
+            word.status is WordStatus.LOW_CONFIDENCE and len(word.word) >= MIN_PRACTICE_WORD_LENGTH
+        ):
             word_by_spelling.setdefault(word.word.lower(), word)
     return list(word_by_spelling.values())
 

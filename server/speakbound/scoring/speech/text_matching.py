@@ -54,6 +54,15 @@ class TextMatch:
     def unrecognized_indexes(self) -> set[int]:
         return {index for discrepancy in self.discrepancies for index in discrepancy.expected}
 
+    def get_differing_tokens(
+        self, discrepancy: Discrepancy
+    ) -> tuple[list[TextToken], list[TextToken]]:
+        """Return the expected tokens of `discrepancy`, and the recognized ones."""
+        return (
+            [self.tokens[index] for index in discrepancy.expected],
+            [self.transcription.evidence[index].token for index in discrepancy.recognized],
+        )
+
 
 def match_text(text: str, transcription: Transcription) -> TextMatch:
     frames = transcription.frames
@@ -116,7 +125,7 @@ def extract_deviation_features(match: TextMatch, discrepancy: Discrepancy) -> li
     transcription = match.transcription
     start, stop = discrepancy.recognized.start, discrepancy.recognized.stop
     recognized = transcription.evidence[start:stop]
-    expected_tokens = [match.tokens[index] for index in discrepancy.expected]
+    expected_tokens, recognized_tokens = match.get_differing_tokens(discrepancy)
     aligned = [item for index in discrepancy.expected if (item := match.evidence[index])]
     neighbours = transcription.evidence[max(start - 1, 0) : stop + 1]
     context = slice(max(start - CONTEXT_TOKEN_COUNT, 0), stop + CONTEXT_TOKEN_COUNT)
@@ -128,7 +137,7 @@ def extract_deviation_features(match: TextMatch, discrepancy: Discrepancy) -> li
         *_summarize_if_any(recognized),
         *summarize_evidence(transcription.evidence[context]),
         min((float(item.phoneme_fits.min()) for item in aligned), default=0.0),
-        measure_sound_similarity(expected_tokens, [item.token for item in recognized]),
+        measure_sound_similarity(expected_tokens, recognized_tokens),
         float(np.arcsinh(np.clip(fit_losses.sum(), -200, 200) / 10)),
         float(fit_losses.mean()),
         (len(expected_tokens) - len(aligned)) / max(len(expected_tokens), 1),

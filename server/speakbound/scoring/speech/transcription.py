@@ -19,7 +19,7 @@ from speakbound.scoring.speech.tokens import TextToken, tokenize_text
 
 # Lets the alignment drop a word that the recognizer invented or repeated.
 RECOGNIZED_SKIP_COST = 25.0
-MIN_SPEECH_PROBABILITY = 0.5
+MIN_SPEECH_PROBABILITY = 0.8
 WELL_FITTING_LOG_PROBABILITY = -1.5
 
 

@@ -5,7 +5,12 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from speakbound.scoring.speech.acoustics import TokenEvidence, average_by_phoneme, label_frames
+from speakbound.scoring.speech.acoustics import (
+    TokenEvidence,
+    average_by_phoneme,
+    compute_path_fits,
+    label_frames,
+)
 from speakbound.scoring.speech.alignment import get_class_indexes
 from speakbound.scoring.speech.audio import FloatArray
 from speakbound.scoring.speech.networks import NetworkName, Networks
@@ -14,7 +19,11 @@ from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
 from speakbound.scoring.speech.transcription import Transcription, summarize_evidence
 
 CONTEXT_WORD_COUNT = 6
-MIN_FLAGGED_ERROR_PROBABILITY = 0.45
+MIN_FLAGGED_ERROR_PROBABILITY = 0.5
+MIN_REPLACED_PHONEME_LOSS = 5.0
+MIN_RECOGNIZED_CONTEXT_SHARE = 0.6
+# Fluent speakers also reduce short words such as "of", so an unclear one is not worth a drill.
+MIN_PRACTICE_WORD_LENGTH = 4
 
 
 @dataclass(frozen=True)
@@ -48,15 +57,20 @@ def score_words(
 ) -> list[ScoredWord]:
     phoneme_scores = score_phonemes(words, transcription, networks)
     features = extract_word_features(words, phoneme_scores)
+    recognized_fits = compute_path_fits(transcription.evidence, transcription.frames)
     scored_words = []
-    for word, scores, row in zip(words, phoneme_scores, features, strict=True):
-        error_probability = float(networks[NetworkName.WORD_ERROR].predict_probability(row))
+    for index, (word, scores) in enumerate(zip(words, phoneme_scores, strict=True)):
+        probability = float(networks[NetworkName.WORD_ERROR].predict_probability(features[index]))
+        replaced_index = _find_replaced_phoneme(words, index, recognized_fits)
+        is_altered = word.outcome is TokenOutcome.ALTERED or replaced_index is not None
         if not word.evidence.form.is_in_dictionary:
             # A guessed pronunciation is no standard to judge by.
-            error_probability = 0.0
-        elif word.outcome is TokenOutcome.ALTERED:
-            error_probability = max(error_probability, MIN_FLAGGED_ERROR_PROBABILITY)
-        scored_words.append(ScoredWord(word.evidence, word.outcome, scores, error_probability))
+            probability = 0.0
+        elif is_altered and probability < MIN_FLAGGED_ERROR_PROBABILITY:
+            probability = MIN_FLAGGED_ERROR_PROBABILITY
+            weakest_index = scores.argmin() if replaced_index is None else replaced_index
+            scores[weakest_index] = scores.min() * (1 - probability)
+        scored_words.append(ScoredWord(word.evidence, word.outcome, scores, probability))
     return scored_words
 
 
@@ -109,6 +123,25 @@ def extract_word_features(
         ]
         for index, word in enumerate(words)
     ]
+
+
+def _find_replaced_phoneme(
+    words: Sequence[AttemptedWord], index: int, recognized_fits: FloatArray
+) -> int | None:
+    """Find a phoneme that both the recognizer and the classifier reject, as in "lice" for "rice".
+
+    The experts seldom marked such a slip by a clear speaker, so the word network misses it.
+    """
+    word, context = words[index], words[_get_context_range(index)]
+    recognized_share = np.mean([item.outcome is TokenOutcome.RECOGNIZED for item in context])
+    if (
+        word.outcome is TokenOutcome.RECOGNIZED
+        or recognized_share < MIN_RECOGNIZED_CONTEXT_SHARE
+        or len(word.evidence.token.word) < MIN_PRACTICE_WORD_LENGTH
+    ):
+        return None
+    losses = average_by_phoneme(recognized_fits, word.evidence) - word.evidence.phoneme_fits
+    return int(losses.argmax()) if losses.max() >= MIN_REPLACED_PHONEME_LOSS else None
 
 
 def _get_context_range(index: int) -> slice:

@@ -1,6 +1,8 @@
 import numpy as np
+import pytest
 
 from speakbound.scoring.speech.alignment import AlignmentCandidate, align_tokens, get_class_indexes
+from speakbound.scoring.speech.errors import UnscorableRecordingError
 from speakbound.scoring.speech.phonemes import PHONEME_CLASSES
 from speakbound.scoring.speech.tokens import tokenize_text
 
@@ -39,3 +41,8 @@ def test_long_vowel_between_words_is_a_hesitation():
     alignment = align_text("we go", "W IY " + "AH " * 15 + "G OW")
 
     assert alignment.hesitation_count == 1
+
+
+def test_search_too_large_for_memory_is_refused():
+    with pytest.raises(UnscorableRecordingError, match="too_long"):
+        align_text("121,121,121 " * 300, "SIL " * 8000)

@@ -1,5 +1,6 @@
 import numpy as np
 import pytest
+from moonshine_voice import get_model_path
 
 from speakbound.scoring.speech import spoken_words
 from speakbound.scoring.speech.audio import SAMPLE_RATE
@@ -10,7 +11,7 @@ from tests.speech_fixtures import (
     COOKING_TEXT,
     JOURNEY_PROMPT,
     LIBRARY_TEXT,
-    THREE_WEEKS_TEXT,
+    RICE_TEXT,
     create_silence,
     load_speech,
 )
@@ -82,6 +83,10 @@ def test_faster_speech_does_not_raise_pronunciation(cooking):
     assert faster.pronunciation <= cooking.pronunciation + 1
 
 
+def test_longer_answer_by_the_same_voice_gets_a_similar_pronunciation(journey, cooking):
+    assert journey.pronunciation == pytest.approx(cooking.pronunciation, abs=8)
+
+
 def test_last_sentence_of_a_two_minute_answer_is_scored():
     passage = np.concatenate([load_speech("journey"), create_silence(12)])
     samples = np.concatenate([np.resize(passage, 116 * SAMPLE_RATE), load_speech("library")])
@@ -93,6 +98,19 @@ def test_last_sentence_of_a_two_minute_answer_is_scored():
     assert last_word.score > 50
 
 
+def test_model_directory_selects_the_recognizer():
+    model_directory = get_model_path("tiny-en")
+
+    feedback = evaluate_samples(load_speech("cooking"), IELTS_TASK, model_directory=model_directory)
+
+    assert feedback.transcript.startswith("I usually cook dinner at home")
+
+
+def test_model_directory_of_an_unknown_model_is_an_error(tmp_path):
+    with pytest.raises(ValueError, match="model_directory="):
+        evaluate_samples(load_speech("cooking"), IELTS_TASK, model_directory=tmp_path)
+
+
 def test_low_confidence_word_produces_no_correction(monkeypatch):
     monkeypatch.setattr(spoken_words, "MIN_CLEAR_CONFIDENCE", 1.1)
 
@@ -100,10 +118,10 @@ def test_low_confidence_word_produces_no_correction(monkeypatch):
 
 
 def test_corrected_transcript_unlocks_phoneme_advice():
-    feedback = evaluate_samples(load_speech("tree_weeks"), IELTS_TASK, THREE_WEEKS_TEXT)
+    feedback = evaluate_samples(load_speech("lice"), IELTS_TASK, RICE_TEXT)
 
     assert feedback.transcript_source is TranscriptSource.CONFIRMED
-    assert [word.weakest_phoneme.ipa for word in feedback.words if word.weakest_phoneme] == ["θ"]
+    assert [word.weakest_phoneme.ipa for word in feedback.words if word.weakest_phoneme] == ["r"]
 
 
 def test_confirming_the_transcript_changes_no_score(cooking):
