@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {invalidateAttempts} from '../../api/attempts';
