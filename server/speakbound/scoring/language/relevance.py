@@ -19,6 +19,8 @@ from speakbound.scoring.language.tables import load_inverted_table
 _STEM_COSINE_WEIGHT = 2.5
 _STEM_RECALL_WEIGHT = 0.8
 _FIELD_COSINE_WEIGHT = 0.4
+_MAIN_STEM_WEIGHT = 0.25
+_MIN_MAIN_STEM_COUNT = 3
 # A sample is one of many possible answers, and two long texts share more by chance.
 _SAMPLE_ANSWER_WEIGHT = 0.55
 # A stem weighs this value minus its Zipf frequency, within _STEM_WEIGHT_RANGE.
@@ -83,8 +85,21 @@ def _compute_similarity(answer: _TopicProfile, topic: _TopicProfile) -> float:
     return (
         _STEM_COSINE_WEIGHT * _compute_cosine(answer.stem_weights, topic.stem_weights)
         + _STEM_RECALL_WEIGHT * recall
+        + _MAIN_STEM_WEIGHT * _shares_main_stem(answer, topic)
         + _FIELD_COSINE_WEIGHT * _compute_cosine(answer.field_weights, topic.field_weights)
     )
+
+
+def _shares_main_stem(answer: _TopicProfile, topic: _TopicProfile) -> bool:
+    repeated_stems = [
+        stem for stem, count in answer.stem_counts.items() if count >= _MIN_MAIN_STEM_COUNT
+    ]
+    main_stem = max(
+        repeated_stems,
+        key=lambda stem: answer.stem_weights[stem] * answer.stem_counts[stem],
+        default=None,
+    )
+    return main_stem in topic.stem_weights
 
 
 def _build_profile(text: str) -> _TopicProfile:

@@ -71,6 +71,8 @@ CORRECT_SENTENCES = [
     "The film that I saw yesterday is still on.",
     "I am writing to thank you for your help last week.",
     "I miss the days when we lived by the sea.",
+    "The boom was fuelled by cheap loans.",
+    "She was taken to hospital.",
     "This key is used to open the gate.",
     "We need more clean water.",
     "She is one of the world's richest women.",

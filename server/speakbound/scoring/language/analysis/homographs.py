@@ -15,6 +15,8 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
         return False
     if _has_subjectless_verb_after(verb) or _is_competing_verb(following):
         return True
+    if following.has_label("that", "which") and following.next.has_label("@auxiliary"):
+        return True
     if following.has_label("@article", "@possessive", "@object_pronoun", "many", "some"):
         return False
     if previous.has_label("@person", "@place_name") and verb.has_label("MOSTLY_VERB"):
@@ -32,7 +34,9 @@ def _is_competing_verb(token: Token) -> bool:
     if token.has_label("VBD"):
         return not token.has_label("JJ", "VBN")
     return (
-        token.has_label("VB", "VBZ") and token.has_label("OFTEN_VERB") and token.next.word == "that"
+        token.has_label("VB", "VBZ")
+        and token.has_label("OFTEN_VERB")
+        and token.next.has_label("that", "out", "up")
     )
 
 

@@ -14,7 +14,11 @@ def get_inflections(lemma: str) -> dict[str, tuple[str, ...]]:
     """Return the spellings of each form of `lemma`, with the preferred spelling first."""
     inflections: dict[str, tuple[str, ...]] = getAllInflections(lemma)
     if "VBD" in inflections:
-        inflections.setdefault("VBN", inflections["VBD"])
+        participles = inflections.get("VBN", inflections["VBD"])
+        # lemminflect lists some British spellings, such as "fuelled", only as a past tense.
+        is_regular = participles[0].endswith("ed")
+        regular_forms = [form for form in inflections["VBD"] if is_regular and form.endswith("ed")]
+        inflections["VBN"] = (*participles, *regular_forms)
     for override in load_table("inflection_overrides").get(lemma, "").split():
         form, spellings = override.split("=")
         inflections[form] = tuple(spellings.split("|"))

@@ -72,7 +72,8 @@ def _requires_determiner(phrase: NounPhrase) -> bool:
     if previous.has_label("BOUNDARY"):
         return head.has_label("SUBJECT") and following.has_label("@auxiliary", "VBD", "MODAL")
     verb = _get_governing_verb(phrase)
-    return verb.tag == "VERB" and not verb.has_label("@assigns_role")
+    is_modifier = verb.skip_backward("ADV", "ADJ").has_label("@article", "@possessive", "POS")
+    return verb.tag == "VERB" and not is_modifier and not verb.has_label("@assigns_role")
 
 
 def _may_be_verb(phrase: NounPhrase) -> bool:

@@ -37,7 +37,7 @@ def _get_plural_determiner(phrase: NounPhrase) -> str | None:
 
 
 def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
-    if token.tag != "NUM" or token.has_label("YEAR", "zero", "0"):
+    if token.tag != "NUM" or token.has_label("YEAR", "zero", "0") or token.next.word == "last":
         return False
     if token.has_label("million", "billion") and not phrase.head.has_label("@person", "@unit"):
         return False

@@ -48,7 +48,8 @@ def find_comma_splices(sentence: Sentence) -> Iterator[Edit]:
             token.word == "?" or (token.word == "," and not token.next.has_label("SUBJECT"))
             for token in clause.verb.iterate_following()
         )
-        if not (is_dependent or is_comment or is_series):
+        is_fragment = previous.verb.next is comma or previous.subject.has_label("VBG", "that")
+        if not (is_fragment or is_dependent or is_comment or is_series):
             yield _split_before(clause, "A comma cannot join two complete sentences.")
 
 

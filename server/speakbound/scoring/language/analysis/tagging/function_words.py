@@ -4,6 +4,8 @@ from speakbound.scoring.language.analysis.tagging.lookahead import has_later_ver
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.tables import load_inverted_table
 
+_ROUND_QUANTITIES = ("1000", "1200", "1500")
+
 
 def get_closed_class_tag(token: Token) -> str | None:
     if token.word.lstrip("$£€")[:1].isdigit():
@@ -44,7 +46,12 @@ def disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
 
 
 def _is_year(word: str) -> bool:
-    return len(word) == 4 and word.isdecimal() and word.startswith(("17", "18", "19", "20"))
+    return (
+        len(word) == 4
+        and word.isdecimal()
+        and word.startswith(("1", "20"))
+        and word not in _ROUND_QUANTITIES
+    )
 
 
 def _is_verb_like(like: Token, has_clause_verb: bool) -> bool:

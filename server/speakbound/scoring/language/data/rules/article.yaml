@@ -28,7 +28,7 @@
   ~tell @object_pronoun? [truth] !from|to -> the $1
   !of|for all [time] BREAK -> the $1
   most of [time] BREAK|@subject_pronoun -> the $1
-  VERB|PREP&!parking [lot] of|BREAK -> a $1
+  VERB|PREP&!parking|by [lot] of|BREAK -> a $1
   VERB|PREP|BOUNDARY [couple] of -> a $1
   BOUNDARY|that|,|shows [number|majority|percentage|proportion] of NP PREP? NP? FINITE -> the $1
   once|twice|times [in] a day|week|month|year ->
@@ -108,7 +108,7 @@
   ~have|~eat [the] @meal&NN with ->
   important|success|successful|things|everything|goal|goals in [the] life BREAK|is|because ->
 "“A” and “an” go only with a singular noun.": |
-  !such|many [a|an&!CAPITALIZED] ADV? ADJ&!few|little|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
+  !such|many [a|an&!CAPITALIZED] ADV? ADJ&!UNKNOWN|few|little|long|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->
   [a] lots of ->
   [a] many|several|some|much NOUN ->

@@ -80,7 +80,7 @@
   ~laugh|~smile|~stare&VERB [on|of|from] @personal_object|@possessive -> at
   ~look [on] the|this|that ~picture|~photo|~board|~graph|~chart|~map|~screen|~sky => at
   ~be ADV* angry [on|to|of|against] @personal_object|@possessive -> with
-  ~be ADV* satisfied|pleased|familiar|disappointed|bored [of|from|on] DET|NOUN|PRON -> with
+  ~be ADV* satisfied|pleased|disappointed|bored [of|from|on] DET|NOUN|PRON -> with
   fed up [from|about] -> with
   ~agree|~disagree [to|on|at] me|you|him|her BREAK|that|about|because|on|ADV -> with
   ~agree|~disagree [to|in|of|about] this|the|that|your ~statement|~opinion|~idea|~view => with
@@ -109,7 +109,7 @@
   ~get rid [from|with] -> of
   ~take [of] @possessive ~shoe|~coat|~jacket|~hat -> off
   ~shout|~yell [on] @personal_object|@possessive -> at
-  ~cope|~deal [to|about] => with
+  ~cope|~deal&VERB [to|about] => with
   ~be ADV* sorry [of] -> for
   ~be late [to|at|in|on] the|my ~meeting|~interview|~appointment|~exam => for
   ~be ADV* short [from] -> of
@@ -122,7 +122,7 @@
   ~be ADV* rich [of|with] NOUN => in
   ~have DET? ADJ? experience [on|about] -> in
   ~have DET? ADJ? degree [of|on] @school_subject|computer|business -> in
-  ~have DET? ADJ? interest&NOUN [on|about|for] VBG|@school_subject|@sport -> in
+  ~have DET? ADJ? interest&NOUN [on|about] VBG|@school_subject|@sport -> in
   ~talk|~speak [on] @language BREAK|at|with -> in
   ~translate NP? [in|on] @language => into
   ~be|~keep|~stay|~get in touch|contact [to] -> with

@@ -67,7 +67,7 @@
   BOUNDARY [it has] many|a lot? of? people in|at|on|here|there -> there are
   BOUNDARY [they are] many|some|several NNS who|that|why|in -> there are
 "English uses one negative in a clause: “{phrase}”.": |
-  ~do|MODAL|~have not VERB&!~say|~be|~mean|~take @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
+  ~do|MODAL|~have not VERB&!~be|~mean|~take @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
   ~do not have|need|want|see|know|get|make [no] NOUN -> any
   never VERB&!~say @personal_object|PREP? [nothing|nobody|nowhere] !VERB|MODAL -> $1:nonnegative
   ~do|MODAL not VERB PREP? [no one] !VERB|MODAL -> anyone

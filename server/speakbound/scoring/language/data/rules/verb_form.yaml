@@ -114,6 +114,6 @@
   ~be|~get ADV? [use] to|for -> used
   ~shop|~store|~bank|library|~office|~museum|~restaurant @finite_be [close] now|today|on|at -> closed
 "A past habit takes “used to”.": |
-  BOUNDARY|CONJ|SUB|, @subject_pronoun|people [use] to VB&VERB => used
+  BOUNDARY|CONJ|because|, @subject_pronoun|people [use] to VB&VERB => used
 "Use the present perfect for a finished action: “{replacement}”.": |
   i [am finish] DET|BREAK|VBG -> have finished

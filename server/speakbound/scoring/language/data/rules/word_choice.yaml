@@ -30,7 +30,7 @@
   [~wear] @possessive ~coat|~shoe|~jacket|clothes and go|went|left|leave -> put:$1 on
   [~use] glasses|jeans|uniforms|~uniform BREAK|at|every|in => wear:$1
   [~dress] a|an ADJ* ~shirt|~suit|~uniform|~jacket|~coat|~dress -> wear:$1
-  [~forget] @possessive NOUN at|in|on home|the -> leave:$1
+  [~forget] @possessive @countable|keys|homework at|in|on home|the -> leave:$1
   [~rob] @possessive ~phone|~wallet|~bag|money|~car|~bike|~bicycle|~laptop -> steal:$1
   ~phone|~wallet|~bag|money|~bike|~bicycle|~laptop ~be|got [robbed] -> stolen
   [~realize|~realise] a|an|the|some ADJ? ~study|~experiment|~survey|~activity|~research&HEAD BREAK|PREP -> carry:$1 out

@@ -37,9 +37,9 @@ countable: >-
   song station store story student suggestion suitcase supermarket table taxi teacher team test
   thing ticket tool topic tourist toy train tree trip umbrella university vegetable village visa
   waiter wallet website wife window woman worker writer accountant chef lecturer developer lot way
-  course game option method festival gap reason skill benefit laboratory mall zoo stadium hospital
-  lecture tutor diploma bookstore cafe pool attempt bill bookshop boss candidate cellphone clinic
-  cottage deadline discount dormitory elevator entrance envelope expert farm fridge helmet highway
+  course game option method festival gap reason skill benefit laboratory mall zoo stadium lecture
+  tutor diploma bookstore cafe pool attempt bill bookshop boss candidate cellphone clinic cottage
+  deadline discount dormitory elevator entrance envelope expert farm fridge helmet highway
   instrument invitation kid machine mirror motorcycle motorbike novelist officer painter palace
   pharmacist photographer poem politician printer prize profession proposal psychologist purse
   recipe refund scarf seat secretary sofa soldier statue stranger surgeon survey sweater tablet
@@ -109,10 +109,11 @@ bare_in_idiom: >-
   place example course way person question account advantage chance reason flat office university
   table benefit opportunity mistake station shop game dress report answer plan challenge topic
   company method solution accident appointment pencil pen loan store test egg pool career program
-  project bank exam essay letter journey mountain flower party country newspaper problem hospital
+  project bank exam essay letter journey mountain flower party country newspaper problem
 countable_when_modified: >-
   family day room impact increase decrease rise drop number amount future town area personality
   relationship result difference situation environment attitude voice view price subject business
+  hospital conversation discussion speech list
 # Things that cause a feeling and cannot have one.
 experience_noun: >-
   movie film book story lesson lecture game match trip journey job subject topic news experience

@@ -54,7 +54,8 @@ basic_action: >-
   sell throw catch fall break begin order join pass move return miss try wear sing dance listen
 lasting_state: >-
   live work hope plan continue remain like love intend expect think feel hold speak miss wish enjoy
-  study teach look use thank apologize apologise appreciate recommend try keep
+  study teach look use thank apologize apologise appreciate recommend try keep doubt suspect bet
+  promise
 introduces_object: be have become buy want need get find give send start
 often_passive: >-
   locate situate allow suppose base build invite accept require consider divide surround compose
