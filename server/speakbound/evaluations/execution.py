@@ -16,6 +16,7 @@ from speakbound.evaluations.models import Evaluation
 from speakbound.evaluations.schemas import EvaluationResult
 from speakbound.evaluations.scoring import score_response
 from speakbound.evaluations.service import QUEUE_TIMEOUT, enqueue_evaluation
+from speakbound.progress.tracking import track_evaluation
 from speakbound.scoring.speech.errors import UnsupportedTranscriptError
 from speakbound.serialization import dump_dataclass, load_dataclass
 
@@ -124,6 +125,7 @@ def _store_result(evaluation: Evaluation, result: EvaluationResult) -> None:
     if writing := result.writing:
         evaluation.rephrase = writing.revision.rephrase
         evaluation.band_or_score = writing.band_or_score
+    track_evaluation(evaluation.response, result)
 
 
 def _keep_stored_band(evaluation: Evaluation, result: EvaluationResult) -> EvaluationResult:

@@ -6,6 +6,7 @@ from math import inf
 
 from speakbound.scoring.language.results import LanguageAssessment, RelevanceLevel
 from speakbound.scoring.speech.band import get_expected_word_count
+from speakbound.scoring.speech.drills import SENTENCE_BOUNDARY_PATTERN
 from speakbound.scoring.speech.results import (
     AdviceCategory,
     SpeakingAdvice,
@@ -27,6 +28,9 @@ MAX_IMPROVABLE_WORD_SCORE = 75
 BAND_LIMIT_GAIN = 100
 FLAGGED_WORD_GAIN = 15
 REPEATED_CATEGORY_DISCOUNT = 0.6
+GENERAL_ADVICE_DISCOUNT = 0.2
+MIN_WIDE_VOCABULARY_SCORE = 90
+SENTENCE_WORD_COUNTS = range(4, 31)
 
 RankedAdvice = Iterator[tuple[float, SpeakingAdvice]]
 
@@ -43,7 +47,11 @@ def choose_advice(
         *_advise_on_pace(feedback),
     ]
     if language:
-        candidates += [*_advise_on_language(language), *_advise_on_length(feedback, task)]
+        candidates += [
+            *_advise_on_language(language),
+            *_advise_on_length(feedback, task),
+            *_advise_on_development(feedback, language),
+        ]
     candidates.sort(key=lambda candidate: candidate[0], reverse=True)
     return [advice for _, advice in candidates[:MAX_ADVICE_COUNT]]
 
@@ -82,6 +90,29 @@ def _advise_on_length(feedback: SpeakingFeedback, task: SpeakingTask) -> RankedA
         quote = _quote_around(feedback.words, feedback.words[-1])
         gain = 2 * BAND_LIMIT_GAIN * (1 - word_count / expected_count)
         yield gain, SpeakingAdvice(AdviceCategory.CONTENT, "Say more", detail, quote, None)
+
+
+def _advise_on_development(
+    feedback: SpeakingFeedback, language: LanguageAssessment
+) -> RankedAdvice:
+    """Give an answer without specific faults a next step."""
+    sentences = [
+        sentence
+        for sentence in SENTENCE_BOUNDARY_PATTERN.split(feedback.transcript)
+        if len(sentence.split()) in SENTENCE_WORD_COUNTS
+    ]
+    if sentences and language.vocabulary_range < MIN_WIDE_VOCABULARY_SCORE:
+        plainest = min(sentences, key=lambda sentence: len(sentence) / len(sentence.split()))
+        sentences.remove(plainest)
+        detail = "Say this part again, and swap one everyday word for a more exact one."
+        advice = SpeakingAdvice(
+            AdviceCategory.LANGUAGE, "Use more precise words", detail, plainest, None
+        )
+        yield (100 - language.vocabulary_range) * GENERAL_ADVICE_DISCOUNT, advice
+    if sentences:
+        detail = "This is your shortest point. Extend it with “because”, “which” or “for example”."
+        quote = min(sentences, key=len)
+        yield 0, SpeakingAdvice(AdviceCategory.CONTENT, "Develop this idea", detail, quote, None)
 
 
 def _advise_on_missed_words(feedback: SpeakingFeedback) -> RankedAdvice:
