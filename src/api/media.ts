@@ -5,7 +5,8 @@ import type {Schemas} from './types';
 type MediaLink = Schemas['MediaLink'];
 
 /** The resource whose response contained a link. Reading it again gives a new signature. */
-export type MediaSource = {itemId: string} | {attemptId: string} | {responseId: string};
+export type MediaSource =
+  {itemId: string} | {attemptId: string} | {responseId: string} | {isDraft: true};
 
 export function findMediaLink(
   links: readonly MediaLink[],
@@ -14,7 +15,14 @@ export function findMediaLink(
   return links.find(link => link.key === mediaKey);
 }
 
-async function fetchMediaLinks(api: ApiClient, source: MediaSource): Promise<MediaLink[]> {
+async function fetchMediaLinks(
+  api: ApiClient,
+  mediaKey: string,
+  source: MediaSource,
+): Promise<MediaLink[]> {
+  if ('isDraft' in source) {
+    return [await api.get('/editor/media-link', {query: {key: mediaKey}})];
+  }
   if ('itemId' in source) {
     return (await api.get('/items/{item_id}', {path: {item_id: source.itemId}})).media;
   }
@@ -37,7 +45,7 @@ export async function renewMediaLink(
   mediaKey: string,
   source: MediaSource,
 ): Promise<MediaLink> {
-  const link = findMediaLink(await fetchMediaLinks(api, source), mediaKey);
+  const link = findMediaLink(await fetchMediaLinks(api, mediaKey, source), mediaKey);
   if (link === undefined) {
     throw new ApiError('not_found', 404);
   }

@@ -31,4 +31,8 @@ export const errors = {
   transcript_not_editable: 'This transcript can’t be changed right now. Try again in a moment.',
   invalid_media_link: 'That link has expired. Try again to get a new one.',
   attempt_conflict: 'This doesn’t match the test as it was saved earlier, so we couldn’t add it.',
+  editor_required: 'Only editors can open this. Ask your administrator for access.',
+  edit_conflict: 'Another editor changed this first. Nothing was overwritten.',
+  invalid_item: 'Some fields need fixing first.',
+  invalid_file: 'That file can’t be used.',
 } as const;

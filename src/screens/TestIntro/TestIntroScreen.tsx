@@ -18,13 +18,14 @@ import {SkeletonList} from '../../components/molecules/SkeletonList';
 import {DownloadButton} from '../../components/organisms/DownloadButton';
 import {QueryView} from '../../components/organisms/QueryView';
 import {ResumeCard} from '../../components/organisms/ResumeCard';
+import {SectionOutline} from '../../components/organisms/SectionOutline';
 import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatDuration} from '../../utils/formatDuration';
+import {isMistakeReview} from '../../utils/isMistakeReview';
 import {joinDetails} from '../../utils/joinDetails';
 import {getTestPages} from '../../utils/testPages';
 import {MicrophoneCheck} from './components/MicrophoneCheck';
-import {SectionOutline} from './components/SectionOutline';
 import {SoundCheck} from './components/SoundCheck';
 import {StartActions} from './components/StartActions';
 
@@ -79,6 +80,22 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
           </Card>
         </>
       )}
+      {isMistakeReview(item) ? (
+        <Notice message={t('intro.mistakeReview.description')} />
+      ) : (
+        <ModeDescriptions />
+      )}
+      {isWholeExam && (item.exam === 'toefl' || item.exam === 'gre') && (
+        <Notice message={t('intro.adaptive', {exam: t(`common:exam.${item.exam}`)})} />
+      )}
+    </>
+  );
+}
+
+function ModeDescriptions() {
+  const {t} = useTranslation('tests');
+  return (
+    <>
       <SectionHeading title={t('intro.chooseMode')} />
       <ListGroup>
         <ListRow
@@ -92,9 +109,6 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
           subtitle={t('intro.modes.practice.description')}
         />
       </ListGroup>
-      {isWholeExam && (item.exam === 'toefl' || item.exam === 'gre') && (
-        <Notice message={t('intro.adaptive', {exam: t(`common:exam.${item.exam}`)})} />
-      )}
     </>
   );
 }

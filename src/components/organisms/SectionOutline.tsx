@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/atoms/Card';
-import {Column, Row} from '../../../components/atoms/Layout';
-import {SectionTile} from '../../../components/atoms/SectionTile';
-import {Text} from '../../../components/atoms/Text';
-import {formatDuration} from '../../../utils/formatDuration';
-import {formatSectionSize, formatSectionTitle} from '../../../utils/formatSection';
+import type {Schemas} from '../../api/types';
+import {Card} from '../atoms/Card';
+import {Column, Row} from '../atoms/Layout';
+import {SectionTile} from '../atoms/SectionTile';
+import {Text} from '../atoms/Text';
+import {formatDuration} from '../../utils/formatDuration';
+import {formatSectionSize, formatSectionTitle} from '../../utils/formatSection';
 
 export function SectionOutline({sections}: {sections: Schemas['SectionView'][]}): ReactElement {
   const {t} = useTranslation('tests');

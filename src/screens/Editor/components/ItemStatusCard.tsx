@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {Badge} from '../../../components/atoms/Badge';
+import {HeroCard} from '../../../components/atoms/HeroCard';
+import {ItemTile} from '../../../components/atoms/ItemTile';
+import {Column, Row} from '../../../components/atoms/Layout';
+import {Text} from '../../../components/atoms/Text';
+import {formatShortDate, formatTime} from '../../../utils/formatDate';
+
+interface ItemStatusCardProps {
+  document: Schemas['ItemDocument'];
+  item: Schemas['EditorItem'] | undefined;
+  hasDraft: boolean;
+}
+
+export function ItemStatusCard({document, item, hasDraft}: ItemStatusCardProps): ReactElement {
+  const {t} = useTranslation('editor');
+  const status = item?.scheduledAt ? 'scheduled' : (item?.status ?? 'draft');
+
+  function describeState() {
+    if (!item || hasDraft) {
+      return t(item ? 'state.unsaved' : 'state.new');
+    }
+    if (status === 'published' && item.hasUnpublishedChanges) {
+      return t('state.unpublished');
+    }
+    const instant = item.scheduledAt ?? item.publishedAt ?? item.updatedAt;
+    const time = t('state.time', {date: formatShortDate(instant), time: formatTime(instant)});
+    return t(`state.${status}`, {time});
+  }
+
+  return (
+    <HeroCard padding="lg">
+      <Row gap="md">
+        <ItemTile item={document} />
+        <Column flex={1} gap="xxs">
+          <Row wrap gap="sm">
+            <Text role="heading" variant="heading">
+              {t(`status.${status}`)}
+            </Text>
+            {hasDraft && <Badge label={t('list.unsaved')} />}
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {describeState()}
+          </Text>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}
