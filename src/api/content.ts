@@ -1,4 +1,10 @@
-import {type QueryClient, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  type QueryClient,
+  queryOptions,
+  useQueries,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import {useServices} from '../services/ServicesContext';
 import {selectDownload} from '../store/downloadsSlice';
@@ -48,27 +54,42 @@ export function useCatalogue(): UseQueryResult<Schemas['ItemSummary'][]> {
   });
 }
 
-/** Reads an item from the API, or from its download if the API is unreachable. */
-export function useItem(itemId: string): UseQueryResult<Schemas['ItemDetail']> {
+function useItemOptions() {
   const api = useApiClient();
   const store = useAppStore();
   const {fileStore} = useServices();
   const isPlanExpired = useIsPlanExpiredOffline();
-  return useQuery({
-    queryKey: contentKeys.item(itemId),
-    queryFn: async () => {
-      try {
-        return await api.get('/items/{item_id}', {path: {item_id: itemId}});
-      } catch (error) {
-        const download = selectDownload(store.getState(), itemId);
-        if (download === undefined || !isRetryableError(error)) {
-          throw error;
+  return (itemId: string) =>
+    queryOptions({
+      queryKey: contentKeys.item(itemId),
+      queryFn: async () => {
+        try {
+          return await api.get('/items/{item_id}', {path: {item_id: itemId}});
+        } catch (error) {
+          const download = selectDownload(store.getState(), itemId);
+          if (download === undefined || !isRetryableError(error)) {
+            throw error;
+          }
+          return readDownloadedItem(fileStore, download.directory);
         }
-        return readDownloadedItem(fileStore, download.directory);
-      }
-    },
-    select: isPlanExpired ? requireFreeSample : undefined,
-  });
+      },
+      select: isPlanExpired ? requireFreeSample : undefined,
+    });
+}
+
+/** Reads an item from the API, or from its download if the API is unreachable. */
+export function useItem(itemId: string): UseQueryResult<Schemas['ItemDetail']> {
+  const getItemOptions = useItemOptions();
+  return useQuery(getItemOptions(itemId));
+}
+
+/** Reads several items as `useItem` does, and returns what `combine` makes of their queries. */
+export function useItems<Result>(
+  itemIds: string[],
+  combine: (queries: UseQueryResult<Schemas['ItemDetail']>[]) => Result,
+): Result {
+  const getItemOptions = useItemOptions();
+  return useQueries({queries: itemIds.map(getItemOptions), combine});
 }
 
 /** Call after a change of plan, translation language or published items. */

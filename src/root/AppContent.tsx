@@ -1,6 +1,7 @@
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useCardPull} from '../api/cardProgress';
 import {useProfile} from '../api/profile';
 import {OfflineBanner} from '../components/organisms/OfflineBanner';
 import {useIsOnline} from '../hooks/useIsOnline';
@@ -27,6 +28,7 @@ export function AppContent(): ReactElement {
 function SignedInContent() {
   const {data: profile, error, refetch} = useProfile();
   useSync();
+  useCardPull();
   useBillingConnection();
   if (profile === undefined) {
     return <StartupView error={error} onRetry={refetch} />;

@@ -11,6 +11,7 @@ import {savedWordsSlice} from './savedWordsSlice';
 import {clearSession, restoreSlices, sessionSlice} from './sessionSlice';
 import {storageStatusSlice} from './storageStatusSlice';
 import {syncQueueSlice} from './syncQueueSlice';
+import {vocabularySlice} from './vocabularySlice';
 
 /** Stored once for the phone. */
 export const DEVICE_SLICES = [sessionSlice, preferencesSlice] as const;
@@ -25,6 +26,7 @@ export const ACCOUNT_SLICES = [
   runnerSlice,
   savedWordsSlice,
   syncQueueSlice,
+  vocabularySlice,
 ] as const;
 
 const reduceSlices = combineSlices(...DEVICE_SLICES, ...ACCOUNT_SLICES, storageStatusSlice);

@@ -8,9 +8,11 @@ import {
   submitAttempt,
   setPosition,
 } from './attemptsSlice';
+import {reviewCard, undoReview} from './cardProgressSlice';
+import {removeWord, saveWord} from './savedWordsSlice';
 
 /** Each kind has a sender in `src/sync/senders.ts` and a label in the `offline` namespace. */
-export type SyncEntryKind = 'attempt' | 'recording';
+export type SyncEntryKind = 'attempt' | 'recording' | 'cards';
 
 /** Names data to send. The sender reads the data itself, so repeated changes share one entry. */
 export interface SyncRequest {
@@ -117,6 +119,9 @@ export const syncQueueSlice = createSlice({
       })
       .addMatcher(isAnyOf(startAttempt, saveAnswer, setPosition), (queue, {payload}) =>
         addAttemptRequest(queue, payload.attemptId, false),
+      )
+      .addMatcher(isAnyOf(reviewCard, undoReview, saveWord, removeWord), queue =>
+        addRequest(queue, {kind: 'cards', resourceId: 'all', groupId: 'cards', isUrgent: false}),
       );
   },
   selectors: {

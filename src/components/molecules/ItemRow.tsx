@@ -22,11 +22,20 @@ type ItemRowProps = {
   badge?: string;
   /** Replaces the chevron of an unlocked item. It must not be a button. */
   trailing?: ReactNode;
+  /** Spans the card below the row. */
+  footer?: ReactNode;
   /** The default opens the item, or Plans if it is locked. */
   onPress?: () => void;
 };
 
-export function ItemRow({item, subtitle, badge, trailing, onPress}: ItemRowProps): ReactElement {
+export function ItemRow({
+  item,
+  subtitle,
+  badge,
+  trailing,
+  footer,
+  onPress,
+}: ItemRowProps): ReactElement {
   const {t} = useTranslation();
   const openItem = useOpenItem();
   const details = joinDetails(
@@ -54,6 +63,7 @@ export function ItemRow({item, subtitle, badge, trailing, onPress}: ItemRowProps
           </Row>
         }
       />
+      {footer}
     </Card>
   );
 }

@@ -12,6 +12,8 @@ import {Text} from '../atoms/Text';
 export type ListRowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
   subtitle?: string;
+  /** Truncates a longer subtitle. */
+  subtitleLineCount?: number;
   icon?: IconComponent;
   tone?: Tone;
   /** Replaces the icon tile. */
@@ -27,6 +29,7 @@ export type ListRowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'ari
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading,
@@ -45,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,10 @@
-import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
+import BookA from 'lucide-react-native/icons/book-a';
+import {memo, useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   Pressable,
   ScrollView,
+  View,
   type LayoutRectangle,
   type StyleProp,
   type ViewStyle,
@@ -13,7 +16,9 @@ import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {createStyles} from '../../theme/createStyles';
 import {Card} from '../atoms/Card';
+import {IconButton} from '../atoms/IconButton';
 import {Text} from '../atoms/Text';
+import {WordLookupSheet} from './words/WordLookupSheet';
 
 /** Automatic scrolling stays off for this long after the learner drags the script. */
 const MANUAL_SCROLL_TIMEOUT_MS = 4000;
@@ -35,6 +40,15 @@ export function ScriptView({playback, lines, style}: ScriptViewProps): ReactElem
   const lineLayouts = useRef(new Map<number, LayoutRectangle>());
   const viewportHeight = useRef(0);
   const lastDragTime = useRef(0);
+  const [lookupText, setLookupText] = useState<string | null>(null);
+
+  const openLookup = useCallback(
+    (text: string) => {
+      playback.pause();
+      setLookupText(text);
+    },
+    [playback],
+  );
 
   const storeLineLayout = useCallback((index: number, layout: LayoutRectangle) => {
     lineLayouts.current.set(index, layout);
@@ -74,9 +88,13 @@ export function ScriptView({playback, lines, style}: ScriptViewProps): ReactElem
             isActive={index === activeIndex}
             isSpeakerVisible={Boolean(line.speaker) && line.speaker !== lines[index - 1]?.speaker}
             onLayout={storeLineLayout}
+            onLookUp={openLookup}
           />
         ))}
       </ScrollView>
+      {lookupText !== null && (
+        <WordLookupSheet text={lookupText} onClose={() => setLookupText(null)} />
+      )}
     </Card>
   );
 }
@@ -88,6 +106,7 @@ type ScriptRowProps = {
   isActive: boolean;
   isSpeakerVisible: boolean;
   onLayout: (index: number, layout: LayoutRectangle) => void;
+  onLookUp: (text: string) => void;
 };
 
 const ScriptRow = memo(function ScriptRow({
@@ -97,26 +116,43 @@ const ScriptRow = memo(function ScriptRow({
   isActive,
   isSpeakerVisible,
   onLayout,
+  onLookUp,
 }: ScriptRowProps) {
+  const {t} = useTranslation('words');
   const styles = useStyles();
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isActive}
-      disabled={line.startMs == null}
-      onPress={() => playback.playRange(line.startMs ?? 0)}
-      onLayout={event => onLayout(index, event.nativeEvent.layout)}
-      style={({pressed}) => [styles.line, pressed && styles.pressed, isActive && styles.active]}
-    >
-      {isSpeakerVisible && (
-        <Text variant="badge" tone="listening">
-          {line.speaker}
+    <View onLayout={event => onLayout(index, event.nativeEvent.layout)}>
+      <Pressable
+        role="radio"
+        aria-checked={isActive}
+        disabled={line.startMs == null}
+        onPress={() => playback.playRange(line.startMs ?? 0)}
+        onLongPress={() => onLookUp(line.text)}
+        style={({pressed}) => [styles.line, pressed && styles.pressed, isActive && styles.active]}
+      >
+        {isSpeakerVisible && (
+          <Text variant="badge" tone="listening">
+            {line.speaker}
+          </Text>
+        )}
+        <Text
+          color={isActive ? 'text' : 'textSecondary'}
+          weight={isActive ? 'semibold' : 'regular'}
+        >
+          {line.text}
         </Text>
+      </Pressable>
+      {isActive && (
+        <View style={styles.lookupButton}>
+          <IconButton
+            variant="ghost"
+            icon={BookA}
+            label={t('dictionary.search')}
+            onPress={() => onLookUp(line.text)}
+          />
+        </View>
       )}
-      <Text color={isActive ? 'text' : 'textSecondary'} weight={isActive ? 'semibold' : 'regular'}>
-        {line.text}
-      </Text>
-    </Pressable>
+    </View>
   );
 });
 
@@ -126,10 +162,12 @@ const useStyles = createStyles(({colors, radii, sizes, spacing, tones}) => ({
   line: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: sizes.touchTarget - spacing.xs,
     paddingVertical: 6,
     borderRadius: radii.tile,
   },
+  lookupButton: {position: 'absolute', right: 0, height: '100%', justifyContent: 'center'},
   pressed: {backgroundColor: colors.surfacePressed},
   active: {backgroundColor: tones.listening.background},
 }));

@@ -44,6 +44,7 @@ export const offline = {
     retrying: 'This didn’t go through. We’ll keep trying.',
     kinds: {
       attempt: 'Answers',
+      cards: 'Flashcards and saved words',
       recording_one: '{{count}} recording',
       recording_other: '{{count}} recordings',
     },

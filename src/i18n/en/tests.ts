@@ -63,6 +63,11 @@ export const tests = {
         start: 'Practice mode',
       },
     },
+    mistakeReview: {
+      description:
+        'You missed these questions before. Each one comes back until you get it right, and none of them changes your estimate.',
+      start: 'Start review',
+    },
     restart: {
       title: 'Start again?',
       message: 'You have an unfinished attempt at this test. A new one starts with no answers.',
@@ -272,15 +277,6 @@ export const tests = {
     tabs: {label: 'Passage or question', passage: 'Passage', question: 'Question'},
     highlightHint: 'Tap a sentence to highlight it.',
     translateHint: 'Tap an underlined word to translate it.',
-  },
-  translation: {
-    partOfSpeech: {
-      noun: 'noun',
-      verb: 'verb',
-      adjective: 'adjective',
-      adverb: 'adverb',
-      phrase: 'phrase',
-    },
   },
   results: {
     title: 'Results',

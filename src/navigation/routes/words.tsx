@@ -1,9 +1,36 @@
+import {CardReviewScreen} from '../../screens/CardReview/CardReviewScreen';
+import {DeckScreen} from '../../screens/Deck/DeckScreen';
+import {DictionaryScreen} from '../../screens/Dictionary/DictionaryScreen';
+import {ClozeActivityScreen} from '../../screens/WordActivities/ClozeActivityScreen';
+import {MatchActivityScreen} from '../../screens/WordActivities/MatchActivityScreen';
+import {WordTutorialScreen} from '../../screens/WordTutorial/WordTutorialScreen';
+import {Stack} from '../Stack';
+
+/** Without `itemId`, a session covers the due or weakest cards of every deck. */
+type SessionParams = {itemId?: string} | undefined;
+
+/** A deck's `itemId` can be `SAVED_WORDS_DECK_ID`. */
 export type WordsParamList = {
   Deck: {itemId: string};
-  /** Without `itemId`, the session covers the due cards of every deck. */
-  CardReview: {itemId?: string} | undefined;
+  CardReview: SessionParams;
+  MatchActivity: SessionParams;
+  ClozeActivity: SessionParams;
   WordTutorial: {itemId: string};
   Dictionary: {word?: string} | undefined;
 };
 
-export const wordsScreens = <></>;
+export const wordsScreens = (
+  <>
+    <Stack.Screen name="Deck" component={DeckScreen} />
+    {/* A swipe across the card rates it, so only a swipe from the edge goes back. */}
+    <Stack.Screen
+      name="CardReview"
+      component={CardReviewScreen}
+      options={{fullScreenGestureEnabled: false}}
+    />
+    <Stack.Screen name="MatchActivity" component={MatchActivityScreen} />
+    <Stack.Screen name="ClozeActivity" component={ClozeActivityScreen} />
+    <Stack.Screen name="WordTutorial" component={WordTutorialScreen} />
+    <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+  </>
+);

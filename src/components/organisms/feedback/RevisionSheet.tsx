@@ -9,7 +9,8 @@ import {Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {ButtonRow} from '../../molecules/ButtonRow';
 import {BottomSheet} from '../BottomSheet';
-import {getRevisionExcerpt} from './revisionExcerpt';
+import {AddWordButton} from '../words/AddWordButton';
+import {getRevisedSentence, getRevisionExcerpt} from './revisionExcerpt';
 import {RevisionText} from './RevisionText';
 
 type RevisionSheetProps = {
@@ -74,6 +75,13 @@ export function RevisionSheet({
         <RevisionText segments={getRevisionExcerpt(segments, change.segmentIndex)} />
       </Card>
       <Text aria-live="polite">{change.reason}</Text>
+      {change.kind === 'vocabulary' && change.replacement.trim() !== '' && (
+        <AddWordButton
+          variant="soft"
+          word={change.replacement.trim()}
+          sentence={getRevisedSentence(segments, change.segmentIndex)}
+        />
+      )}
     </BottomSheet>
   );
 }

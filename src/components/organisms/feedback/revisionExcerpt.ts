@@ -1,4 +1,5 @@
 import type {Schemas} from '../../../api/types';
+import {findSentenceAt} from '../passage/passageText';
 
 type Segment = Schemas['RevisionSegment'];
 
@@ -6,6 +7,12 @@ const CONTEXT_WORD_COUNT = 5;
 
 function splitWords(segment: Segment): string[] {
   return segment.original.replace(/\s+/g, ' ').split(' ');
+}
+
+/** Returns the sentence around the segment at `index`, with every change applied. */
+export function getRevisedSentence(segments: readonly Segment[], index: number): string {
+  const texts = segments.map(({original, change}) => change?.replacement ?? original);
+  return findSentenceAt(texts.join(''), texts.slice(0, index).join('').length);
 }
 
 /** Returns the change at `index` with a few of the unchanged words on each side. */

@@ -21,6 +21,18 @@ export function splitSentences(paragraph: string): string[] {
   return sentences;
 }
 
+/** Returns the sentence of `text` that contains the character at `characterIndex`. */
+export function findSentenceAt(text: string, characterIndex: number): string {
+  let endIndex = 0;
+  for (const sentence of splitSentences(text)) {
+    endIndex += sentence.length;
+    if (characterIndex < endIndex) {
+      return sentence.trim();
+    }
+  }
+  return '';
+}
+
 export function getSentenceId(paragraphIndex: number, sentenceIndex: number): string {
   return `${paragraphIndex}.${sentenceIndex}`;
 }

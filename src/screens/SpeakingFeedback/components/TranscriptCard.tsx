@@ -59,6 +59,7 @@ export function TranscriptCard({
       {selectedWord && (
         <WordSheet
           word={selectedWord}
+          transcript={feedback.words}
           recording={recording}
           onClose={() => setSelectedWord(null)}
         />

@@ -13,12 +13,24 @@ import {
 } from '../../../components/organisms/feedback/spokenWords';
 import {WordAudioButtons} from '../../../components/organisms/feedback/WordAudioButtons';
 import {WordIpa} from '../../../components/organisms/feedback/WordIpa';
+import {findSentenceAt} from '../../../components/organisms/passage/passageText';
+import {AddWordButton} from '../../../components/organisms/words/AddWordButton';
 import type {MediaUri} from '../../../hooks/useMediaUri';
 import {radii, sizes} from '../../../theme/metrics';
 
-type WordSheetProps = {word: SpokenWord; recording: MediaUri; onClose: () => void};
+type WordSheetProps = {
+  word: SpokenWord;
+  transcript: SpokenWord[];
+  recording: MediaUri;
+  onClose: () => void;
+};
 
-export function WordSheet({word, recording, onClose}: WordSheetProps): ReactElement {
+function findSpokenSentence(word: SpokenWord, transcript: SpokenWord[]): string {
+  const texts = transcript.map(({text}) => `${text} `);
+  return findSentenceAt(texts.join(''), texts.slice(0, transcript.indexOf(word)).join('').length);
+}
+
+export function WordSheet({word, transcript, recording, onClose}: WordSheetProps): ReactElement {
   const {t} = useTranslation('feedback');
   const {phonemes, status, weakestPhoneme} = word;
   return (
@@ -63,6 +75,13 @@ export function WordSheet({word, recording, onClose}: WordSheetProps): ReactElem
         {weakestPhoneme && <Text variant="label">{weakestPhoneme.summary}</Text>}
         <Text>{weakestPhoneme?.tip ?? t(`word.explanation.${status}`)}</Text>
       </Column>
+      {status !== 'filler' && (
+        <AddWordButton
+          variant="soft"
+          word={word.word}
+          sentence={findSpokenSentence(word, transcript)}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -1,0 +1,5 @@
+import {useStudiedCards} from './useStudiedCards';
+
+export function useDueCardCount(): number {
+  return useStudiedCards().filter(card => card.isDue).length;
+}

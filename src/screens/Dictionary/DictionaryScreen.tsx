@@ -1,0 +1,62 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {useDictionaryLookup} from '../../api/dictionary';
+import {SearchField} from '../../components/molecules/SearchField';
+import {SkeletonCard} from '../../components/molecules/SkeletonCard';
+import {QueryView} from '../../components/organisms/QueryView';
+import {AddWordButton} from '../../components/organisms/words/AddWordButton';
+import {StackScreen} from '../../components/templates/StackScreen';
+import type {RootScreenProps} from '../../navigation/types';
+import {useAppDispatch} from '../../store/hooks';
+import {addRecentLookup} from '../../store/vocabularySlice';
+import {LookupResult} from './components/LookupResult';
+import {RecentLookups} from './components/RecentLookups';
+import {Suggestions} from './components/Suggestions';
+
+export function DictionaryScreen({route}: RootScreenProps<'Dictionary'>): ReactElement {
+  const initialText = route.params?.word ?? '';
+  const {t} = useTranslation('words', {keyPrefix: 'dictionary'});
+  const dispatch = useAppDispatch();
+  const [search, setSearch] = useState({text: initialText, isSubmitted: true});
+  const word = search.text.trim().toLowerCase();
+  const lookup = useDictionaryLookup(search.isSubmitted ? word : '');
+  const entry = lookup.data?.mainEntry;
+  const sentence = entry?.examples.find(example => !example.includes('\n')) ?? '';
+
+  useEffect(() => {
+    if (entry) {
+      dispatch(addRecentLookup(word));
+    }
+  }, [dispatch, entry, word]);
+
+  function submitSearch(text: string) {
+    Keyboard.dismiss();
+    setSearch({text, isSubmitted: true});
+  }
+
+  return (
+    <StackScreen
+      title={t('title')}
+      footer={entry && <AddWordButton word={word} sentence={sentence} entry={entry} />}
+    >
+      <SearchField
+        label={t('search')}
+        value={search.text}
+        autoFocus={initialText === ''}
+        onChangeText={text => setSearch({text, isSubmitted: false})}
+        onSubmitEditing={() => submitSearch(search.text)}
+      />
+      {word === '' && <RecentLookups onSelect={submitSearch} />}
+      {word !== '' && !search.isSubmitted && <Suggestions prefix={word} onSelect={submitSearch} />}
+      {word !== '' && search.isSubmitted && (
+        <QueryView query={lookup} skeleton={<SkeletonCard lineCount={8} />}>
+          {result => (
+            <LookupResult key={word} word={word} result={result} onSelect={submitSearch} />
+          )}
+        </QueryView>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import Mic from 'lucide-react-native/icons/mic';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {findMediaLink} from '../../../api/media';
+import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/atoms/Button';
+import {HeroCard} from '../../../components/atoms/HeroCard';
+import {Illustration} from '../../../components/atoms/Illustration';
+import {Column, Row} from '../../../components/atoms/Layout';
+import {Text} from '../../../components/atoms/Text';
+import {PlayButton} from '../../../components/molecules/PlayButton';
+import {ExampleText} from '../../../components/organisms/words/ExampleText';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useMediaUri} from '../../../hooks/useMediaUri';
+import {useWindowClass} from '../../../hooks/useWindowClass';
+import {
+  selectLatestRecording,
+  selectOpenAttempts,
+  startAttempt,
+} from '../../../store/attemptsSlice';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+
+type SpeakingStepProps = {item: Schemas['ItemDetail']; question: Schemas['QuestionView']};
+
+export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement {
+  const {t} = useTranslation('words', {keyPrefix: 'tutorial'});
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const {isShort} = useWindowClass();
+  const media = useMediaUri(findMediaLink(item.media, question.audio?.mediaKey), {itemId: item.id});
+  const attemptId = useAppSelector(
+    state => selectOpenAttempts(state).find(({revisionId}) => revisionId === item.revisionId)?.id,
+  );
+  const responseId = useAppSelector(
+    state => selectLatestRecording(state, attemptId ?? '', question.id)?.id,
+  );
+
+  function openRecorder() {
+    navigation.navigate('RecordAnswer', {
+      attemptId: attemptId ?? dispatch(startAttempt({item, mode: 'practice'})).payload.attemptId,
+      questionId: question.id,
+    });
+  }
+
+  return (
+    <>
+      <Column gap="xs" align="center">
+        {!isShort && <Illustration name="microphone" />}
+        <Text role="heading" variant="heading">
+          {t('speak')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('speakMessage')}
+        </Text>
+      </Column>
+      <HeroCard gap="lg">
+        <Row gap="md">
+          <Column flex={1}>
+            <ExampleText
+              variant={isShort ? 'label' : 'heading'}
+              weight="regular"
+              text={question.referenceText ?? question.prompt}
+              entries={item.lexicon}
+            />
+          </Column>
+          {question.audio && <PlayButton {...media} label={t('play')} />}
+        </Row>
+        <Button
+          icon={Mic}
+          label={t(responseId ? 'recordAgain' : 'record')}
+          onPress={openRecorder}
+        />
+      </HeroCard>
+      {attemptId !== undefined && responseId !== undefined && (
+        <Button
+          variant="soft"
+          label={t('feedback')}
+          onPress={() => navigation.navigate('SpeakingFeedback', {attemptId, responseId})}
+        />
+      )}
+    </>
+  );
+}
