@@ -3,6 +3,7 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Schemas} from '../api/types';
+import type {Exam} from '../utils/itemFilters';
 import type {Section} from '../utils/sections';
 import type {AccountParamList} from './routes/account';
 import type {AuthParamList, OnboardingParamList} from './routes/auth';
@@ -17,7 +18,8 @@ import type {WordsParamList} from './routes/words';
 
 export type TabParamList = {
   Home: undefined;
-  Practice: {section?: Section; taskType?: Schemas['QuestionView']['taskType']} | undefined;
+  Practice:
+    {exam?: Exam; section?: Section; taskType?: Schemas['QuestionView']['taskType']} | undefined;
   Interviews: undefined;
   Words: undefined;
   Media: undefined;

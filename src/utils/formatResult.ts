@@ -14,12 +14,13 @@ export function formatScaledScore(
     : formatScore(score?.value);
 }
 
-/** A topical test has too few questions for its scaled estimate to be the main figure. */
+/** A topical test, or a mistake review (no format), is too short for a scaled score to lead. */
 export function isRawScorePrimary(
   {score, correctCount, markCount}: Outcome,
   format: Schemas['ItemSummary']['format'],
 ): boolean {
-  return correctCount !== null && markCount > 0 && (format === 'topical' || score === null);
+  const isShort = format === 'topical' || format === null;
+  return correctCount !== null && markCount > 0 && (isShort || score === null);
 }
 
 /** "9/10" or "7.0". */

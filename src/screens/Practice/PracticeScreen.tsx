@@ -46,7 +46,7 @@ export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement 
   );
   const header = !isSearching && (
     <>
-      <ResumeCard />
+      <ResumeCard kind="test" />
       <LibraryLinks items={matchingItems} exam={exam} />
     </>
   );

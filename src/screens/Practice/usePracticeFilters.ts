@@ -34,6 +34,15 @@ export function usePracticeFilters({
     }
   }, [taskType]);
 
+  // The exam of a link counts as one selection, which the learner can then change.
+  const linkedExam = route.params?.exam;
+  useEffect(() => {
+    if (linkedExam !== undefined) {
+      setSelection({goal, exam: linkedExam});
+      navigation.setParams({exam: undefined});
+    }
+  }, [goal, linkedExam, navigation]);
+
   return {
     ...route.params,
     // A change of goal returns the list to the learner's own exam.

@@ -15,6 +15,7 @@ import type {RefreshHandler} from '../../hooks/useRefreshControl';
 import type {RootScreenProps} from '../../navigation/types';
 import {selectAttempt} from '../../store/attemptsSlice';
 import {useAppSelector} from '../../store/hooks';
+import {isMistakeReview} from '../../utils/isMistakeReview';
 import {NextScoreCard} from './components/NextScoreCard';
 import {ResultNotice} from './components/ResultNotice';
 import {ResultsLayout} from './components/ResultsLayout';
@@ -108,8 +109,12 @@ function ScoredResults({item, result, onRefresh}: ScoredResultsProps) {
       onRefresh={onRefresh}
     >
       <ResultNotice attemptId={attemptId} result={result} />
-      <SectionScores result={result} item={item} />
-      <NextScoreCard result={result} />
+      {!isMistakeReview(result) && (
+        <>
+          <SectionScores result={result} item={item} />
+          <NextScoreCard result={result} />
+        </>
+      )}
       <TaskList attemptId={attemptId} item={item} result={result} />
       <TaskTypeAccuracy taskTypes={result.taskTypes} />
       <Text variant="caption" color="textSecondary" align="center">

@@ -49,8 +49,7 @@ export function AttemptRow({attempt}: AttemptProps): ReactElement {
 function AttemptOutcome({attempt}: AttemptProps) {
   const {t} = useTranslation('progress');
   if (attempt.state === 'scored') {
-    // Mistake review has no format. Like a topical test, it is too short for a scaled score.
-    return <Text variant="label">{formatPrimaryScore(attempt, attempt.format ?? 'topical')}</Text>;
+    return <Text variant="label">{formatPrimaryScore(attempt, attempt.format)}</Text>;
   }
   // A lesson is practised question by question and has no end.
   if (attempt.kind === 'tutorial' && attempt.format === null) {

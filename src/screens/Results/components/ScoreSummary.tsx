@@ -10,11 +10,14 @@ import {Text} from '../../../components/atoms/Text';
 import {ScoreRing} from '../../../components/molecules/ScoreRing';
 import {formatScaledScore, isRawScorePrimary} from '../../../utils/formatResult';
 import {formatBand, formatScore} from '../../../utils/formatScore';
+import {isMistakeReview} from '../../../utils/isMistakeReview';
 import {joinDetails} from '../../../utils/joinDetails';
 
 export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): ReactElement {
   const {t} = useTranslation('tests', {keyPrefix: 'results'});
-  const {score, previousScore, correctCount, markCount} = result;
+  const {previousScore, correctCount, markCount} = result;
+  // Questions whose answers the learner has seen say nothing about their level.
+  const score = isMistakeReview(result) ? null : result.score;
   const isRawPrimary = isRawScorePrimary(result, result.format);
   const isProvisional = result.sectionScores.some(section => section.pendingCount > 0);
   const finalLabel = t(result.goal === 'ielts' ? 'estimatedBand' : 'estimatedScore');

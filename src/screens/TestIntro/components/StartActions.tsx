@@ -11,6 +11,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useResumableAttemptId} from '../../../hooks/useResumableAttemptId';
 import {startAttempt} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
+import {isMistakeReview} from '../../../utils/isMistakeReview';
 
 type Mode = Schemas['AttemptUpload']['mode'];
 
@@ -30,14 +31,18 @@ export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElemen
   const requestStart = hasOpenAttempt ? setModeToConfirm : startTest;
   return (
     <>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('modes.practice.start')}
-          onPress={() => requestStart('practice')}
-        />
-        <Button label={t('modes.mock.start')} onPress={() => requestStart('mock')} />
-      </ButtonRow>
+      {isMistakeReview(item) ? (
+        <Button label={t('mistakeReview.start')} onPress={() => requestStart('practice')} />
+      ) : (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('modes.practice.start')}
+            onPress={() => requestStart('practice')}
+          />
+          <Button label={t('modes.mock.start')} onPress={() => requestStart('mock')} />
+        </ButtonRow>
+      )}
       {modeToConfirm && (
         <Dialog
           isVisible
