@@ -25,11 +25,15 @@ class SeedAccount:
     goal: Goal | None = None
     plan: Plan | None = None
     is_editor: bool = False
+    has_history: bool = False
+
+
+def load_seed_accounts() -> list[SeedAccount]:
+    return [load_dataclass(SeedAccount, entry) for entry in json.loads(ACCOUNTS_PATH.read_bytes())]
 
 
 def create_missing_accounts() -> None:
-    for entry in json.loads(ACCOUNTS_PATH.read_bytes()):
-        account = load_dataclass(SeedAccount, entry)
+    for account in load_seed_accounts():
         if find_user_by_email(account.email) is None:
             _create_account(account)
     db.session.commit()

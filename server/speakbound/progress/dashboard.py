@@ -28,6 +28,7 @@ from speakbound.progress.task_selection import (
 from speakbound.serialization import dump_dataclass, load_dataclass
 from speakbound.subscriptions.access import get_access_level
 from speakbound.subscriptions.enums import AccessLevel
+from speakbound.vocabulary.due_cards import has_due_cards
 
 
 def get_dashboard(user: User, query: DashboardQuery) -> Dashboard:
@@ -109,7 +110,7 @@ def _choose_tasks(user: User, dashboard: Dashboard, access_level: AccessLevel) -
         task_types=list_task_type_accuracy(user.id, dashboard.goal),
         days_left=(exam_date - today).days if exam_date else None,
         has_mistakes=dashboard.mistake_count > 0,
-        has_due_cards=False,
+        has_due_cards=has_due_cards(user),
     )
     return select_tasks(state, list_candidates(user.id, dashboard.goal, access_level, today))
 
