@@ -778,6 +778,12 @@ def upgrade() -> None:
         ["user_id", "started_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_attempts_user_id_state_started_at_id"),
+        "attempts",
+        ["user_id", "state", "started_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "questions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1333,6 +1339,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_question_outcomes_question_id"), table_name="question_outcomes")
     op.drop_table("question_outcomes")
     op.drop_table("questions")
+    op.drop_index(op.f("ix_attempts_user_id_state_started_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_started_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_item_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_goal_submitted_at"), table_name="attempts")
