@@ -1,7 +1,7 @@
 """The inflections and pronunciation of a lexicon entry."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from functools import lru_cache
 
 from lemminflect import getAllInflections, getAllInflectionsOOV
@@ -66,11 +66,15 @@ def contains_form(text: str, forms: Iterable[str]) -> bool:
     )
 
 
-def transcribe_ipa(word: str, part_of_speech: PartOfSpeech | None = None) -> str | None:
+def transcribe_ipa(
+    word: str,
+    part_of_speech: PartOfSpeech | None = None,
+    find_pronunciations: Callable[[str], list[Pronunciation] | None] = look_up_pronunciations,
+) -> str | None:
     """Return the IPA of a word or phrase, or None if the dictionary lacks one of its words."""
     transcriptions = []
     for token in re.findall(r"[\w']+", _normalize_text(word)):
-        pronunciations = look_up_pronunciations(token)
+        pronunciations = find_pronunciations(token)
         if not pronunciations:
             return None
         transcriptions.append(

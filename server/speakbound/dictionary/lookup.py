@@ -1,0 +1,93 @@
+"""Finds a word, or the word that it inflects, in the lexicon and the dictionary."""
+
+from collections.abc import Collection, Sequence
+
+from sqlalchemy import select
+
+from speakbound.content.documents.lexicon import Translations
+from speakbound.content.lexicon import build_entry_view
+from speakbound.content.models import LexiconEntry
+from speakbound.content.schemas import LexiconEntryView
+from speakbound.database import db
+from speakbound.dictionary.models import DictionaryEntry
+from speakbound.dictionary.schemas import DictionaryEntryView, DictionaryLookup, DictionarySense
+from speakbound.dictionary.spelling import normalize_query
+from speakbound.dictionary.suggestions import correct_spelling
+
+
+def look_up_word(query: str) -> DictionaryLookup:
+    word = normalize_query(query)
+    entries = _rank_entries(word, _find_dictionary_entries([word]))
+    main_entry = _choose_main_entry(word, _find_lexicon_entries([word]), entries)
+    return DictionaryLookup(
+        main_entry=main_entry,
+        entries=[
+            DictionaryEntryView(
+                word=entry.headword,
+                part_of_speech=entry.part_of_speech,
+                ipa=entry.ipa,
+                senses=[DictionarySense(**sense) for sense in entry.senses],
+            )
+            for entry in entries
+        ],
+        spelling_suggestions=[] if main_entry else correct_spelling(word),
+    )
+
+
+def define_words(queries: Collection[str]) -> dict[str, LexiconEntryView | None]:
+    """Return the main entry of each of `queries`, or None for an unknown word."""
+    if not queries:
+        return {}
+    words = [normalize_query(query) for query in queries]
+    lexicon_entries = _find_lexicon_entries(words)
+    dictionary_entries = _find_dictionary_entries(words)
+    return {
+        query: _choose_main_entry(word, lexicon_entries, _rank_entries(word, dictionary_entries))
+        for query, word in zip(queries, words, strict=True)
+    }
+
+
+def _find_lexicon_entries(words: list[str]) -> Sequence[LexiconEntry]:
+    return db.session.scalars(select(LexiconEntry).where(LexiconEntry.forms.overlap(words))).all()
+
+
+def _find_dictionary_entries(words: list[str]) -> Sequence[DictionaryEntry]:
+    is_match = DictionaryEntry.word.in_(words) | DictionaryEntry.inflections.overlap(words)
+    return db.session.scalars(select(DictionaryEntry).where(is_match)).all()
+
+
+def _rank_entries(word: str, entries: Sequence[DictionaryEntry]) -> list[DictionaryEntry]:
+    """Put the word's own entries first, unless they are unused: "are" is rarely a unit of area."""
+    return sorted(
+        (entry for entry in entries if word in (entry.word, *entry.inflections)),
+        key=lambda entry: (
+            entry.usage_count == 0,
+            entry.word != word,
+            -entry.usage_count,
+            entry.rank,
+        ),
+    )
+
+
+def _choose_main_entry(
+    word: str, lexicon_entries: Sequence[LexiconEntry], ranked_entries: list[DictionaryEntry]
+) -> LexiconEntryView | None:
+    """Prefer the lexicon, which has learners' definitions and translations."""
+    if matches := [entry for entry in lexicon_entries if word in entry.forms]:
+        return build_entry_view(
+            min(matches, key=lambda entry: (entry.word.lower() != word, entry.key))
+        )
+    if not ranked_entries:
+        return None
+    entry = ranked_entries[0]
+    sense = DictionarySense(**entry.senses[0])
+    return LexiconEntryView(
+        key="",
+        word=entry.headword,
+        part_of_speech=entry.part_of_speech,
+        ipa=entry.ipa,
+        definition=sense.definition,
+        examples=sense.examples,
+        translations=Translations(),
+        forms=[entry.word, *entry.inflections],
+    )
