@@ -12,6 +12,8 @@ import type {Schemas} from './types';
 type AlignmentRequest = Schemas['AlignmentRequest'];
 type Alignment = Schemas['AlignmentView'];
 
+export const DRAFT_MEDIA_SOURCE = {isDraft: true} as const;
+
 const POLL_INTERVAL_MS = 1000;
 
 export function useDraftMediaLink(key: string | null): UseQueryResult<Schemas['MediaLink']> {

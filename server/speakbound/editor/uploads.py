@@ -86,9 +86,7 @@ def _detect_extension(kind: MediaKind, file: BinaryIO) -> str:
     problem = f"Choose {formats.description}."
     options = {"format_whitelist": ",".join(formats.extensions_by_demuxer)}
     try:
-        with av.open(
-            file, mode="r", container_options=options, metadata_errors="ignore"
-        ) as container:
+        with av.open(file, mode="r", container_options=options) as container:
             streams = (
                 container.streams.audio if kind is MediaKind.AUDIO else container.streams.video
             )

@@ -85,13 +85,14 @@ INVALID_FILES_BY_MESSAGE = {
     "Row 4: Enter a definition": "word,definition\nscarce,Rare.\n\nriver,",
     "Row 2: It has 3 cells": "word,definition\nscarce,Rare, hard to find.",
     "Row 2: “note” is in a column with no header": "word,definition,\nscarce,Rare.,note",
-    "Row 2: A cell that starts with a quotation mark": 'word,definition\nscarce,"Rare.\nriver,Water.',
+    "Row 2: A cell that starts with a quotation": 'word,definition\nscarce,"Rare.\nriver,Water.',
     "Row 2: “escaso” is not written in Korean": "word,definition,ko\nscarce,Rare.,escaso",
     "Row 3: “Scarce” repeats row 2": "word,definition\nscarce,Rare.\nScarce,Rare.",
     "Row 2: The es cell holds #N/A": "word,definition,es\nscarce,Rare.,#N/A",
     "Row 2: The word cell holds 2027-05-01": encode_workbook(
         [HEADER, [date(2027, 5, 1), "A holiday."]]
     ),
+    "Line 2: A character is damaged": "word,definition\nscarce,\x1b[32mRare.",
     "Row 1002: A deck has at most 1,000 cards": "word,definition\n" + "scarce,Rare.\n" * 1001,
     "The table has more than 10,000 rows": format_table() + "\n" * 10_000,
     "The file is larger than 1 MB": " " * (MAX_IMPORT_BYTES + 1),

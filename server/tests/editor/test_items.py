@@ -24,9 +24,9 @@ def build_draft(**fields):
     return {"id": uuid4(), "document": dump_dataclass(ItemDocumentFactory(**fields))}
 
 
-def save_title(client, item, title):
+def save_title(client, item, title, version=1):
     document = dump_dataclass(item.revision.document) | {"title": title}
-    return client.put(f"/items/{item.id}", json={"version": item.version, "document": document})
+    return client.put(f"/items/{item.id}", json={"version": version, "document": document})
 
 
 def list_titles(client, path="/editor/items", **query):

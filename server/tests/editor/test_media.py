@@ -12,8 +12,8 @@ from speakbound.media.storage import get_recordings_prefix, save_media
 from speakbound.scoring.speech.audio import SAMPLE_RATE
 from tests.factories.content import create_track
 from tests.speech_fixtures import (
+    COOKING_TEXT,
     LIBRARY_TEXT,
-    THREE_WEEKS_TEXT,
     create_noise,
     create_silence,
     encode_audio,
@@ -120,9 +120,9 @@ def test_learner_recording_gets_no_link(editor):
 
 def test_alignment_times_each_line(align_texts):
     first = np.concatenate([load_speech("library"), create_silence(1)])
-    samples = np.concatenate([first, load_speech("three_weeks")])
+    samples = np.concatenate([first, load_speech("cooking")])
 
-    first_line, second_line = align_texts(samples, LIBRARY_TEXT, THREE_WEEKS_TEXT)["lines"]
+    first_line, second_line = align_texts(samples, LIBRARY_TEXT, COOKING_TEXT)["lines"]
 
     assert first_line["startMs"] < first_line["endMs"] < second_line["startMs"]
     assert second_line["startMs"] == pytest.approx(len(first) * 1000 / SAMPLE_RATE, abs=500)
@@ -133,7 +133,7 @@ def test_recording_without_lines_is_transcribed(align_texts):
 
 
 def test_transcript_of_another_recording_is_a_mismatch(align_texts):
-    assert align_texts(load_speech("library"), THREE_WEEKS_TEXT)["status"] == "mismatch"
+    assert align_texts(load_speech("library"), COOKING_TEXT)["status"] == "mismatch"
 
 
 def test_error_in_the_worker_fails_the_job(editor, run_jobs):

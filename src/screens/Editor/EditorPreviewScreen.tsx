@@ -65,7 +65,7 @@ function PreviewPages({item, path}: {item: Schemas['ItemDetail']; path?: string}
       key={pageIndex}
       title={t('preview.title')}
       backIcon="close"
-      body={page ? 'bare' : 'scroll'}
+      body={page ? 'bare' : 'fixed'}
       footer={footer}
       actions={
         page && (

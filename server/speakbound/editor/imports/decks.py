@@ -10,7 +10,7 @@ from speakbound.content.validation.item import MAX_WORD_COUNT
 from speakbound.content.validation.lexicon import validate_lexicon_entry
 from speakbound.editor.errors import InvalidFileError
 from speakbound.editor.imports.tables import TableRow, read_table
-from speakbound.editor.imports.text import clean_line, read_import_file
+from speakbound.editor.imports.text import DAMAGED_CHARACTER_PATTERN, clean_line, read_import_file
 from speakbound.editor.lexicon import build_card_entry, get_sense
 from speakbound.editor.schemas import ImportedCard, ImportedDeck
 from speakbound.enums import Language
@@ -112,7 +112,7 @@ def _parse_cell(column: str, cell: object) -> str:
         raise InvalidRowError(
             f"The {column} cell holds {text}, not text. Format it as text and retype it."
         )
-    if "\ufffd" in text:
+    if DAMAGED_CHARACTER_PATTERN.search(text):
         raise InvalidRowError(f"{_quote_cell(text)} has a damaged character. Retype it.")
     return text
 

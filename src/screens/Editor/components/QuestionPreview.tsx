@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {DRAFT_MEDIA_SOURCE} from '../../../api/editorMedia';
 import type {Schemas} from '../../../api/types';
 import {Badge} from '../../../components/atoms/Badge';
 import {Card} from '../../../components/atoms/Card';
@@ -42,7 +43,7 @@ export function QuestionPreview({
     <PassageTabs tab={tab} onTabChange={setTab} passage={passage}>
       <ScreenBody bottomClearance={spacing.lg}>
         {track?.mediaKey != null && (
-          <TrackPlayer track={track} media={item.media} source={{isDraft: true}} />
+          <TrackPlayer track={track} media={item.media} source={DRAFT_MEDIA_SOURCE} />
         )}
         <Badge label={t(`taskTypes:${question.taskType}`)} tone={section} />
         {part.questions[0] === question && part.instructions !== '' && (

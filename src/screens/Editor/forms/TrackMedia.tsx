@@ -6,9 +6,12 @@ import {useApiClient} from '../../../api/client';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/atoms/Button';
 import {Card} from '../../../components/atoms/Card';
+import {HeroCard} from '../../../components/atoms/HeroCard';
 import {IconTile} from '../../../components/atoms/IconTile';
 import {Text} from '../../../components/atoms/Text';
+import {PlaybackView} from '../../../components/molecules/PlaybackView';
 import {AudioPlayer} from '../../../components/organisms/AudioPlayer';
+import {ClipControls} from '../../../components/organisms/clip/ClipControls';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {createStyles} from '../../../theme/createStyles';
 import {UploadControl} from '../fields/UploadControl';
@@ -47,7 +50,14 @@ export function TrackMedia({track, kind, onUploaded}: TrackMediaProps): ReactEle
   }
   return (
     <>
-      <AudioPlayer playback={playback} track={track} />
+      {kind === 'audio' ? (
+        <AudioPlayer playback={playback} track={track} />
+      ) : (
+        <HeroCard padding="md" gap="sm">
+          <PlaybackView playback={playback} style={styles.video} />
+          <ClipControls playback={playback} track={track} />
+        </HeroCard>
+      )}
       <UploadControl upload={upload}>
         <Button
           variant="secondary"
@@ -62,5 +72,6 @@ export function TrackMedia({track, kind, onUploaded}: TrackMediaProps): ReactEle
 }
 
 const useStyles = createStyles(({colors}) => ({
+  video: {width: '100%', aspectRatio: 16 / 9},
   placeholder: {alignItems: 'center', borderStyle: 'dashed', borderColor: colors.textSecondary},
 }));
