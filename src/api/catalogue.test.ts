@@ -47,3 +47,13 @@ test('reads the lock flags again after a plan change', async () => {
 
   expect((await fetchCatalogue(api, cachedCatalogue)).items).toEqual([unlockedItem]);
 });
+
+test('renews thumbnail URLs before their signatures expire', async () => {
+  const renewedItem = {...olderItem, thumbnailUrl: '/media/clip.jpg?token=second'};
+  const api = createApi({start: {items: [renewedItem]}});
+  const fullReadTime = Date.now() - 7 * 60 * 60 * 1000;
+
+  const catalogue = await fetchCatalogue(api, {...cachedCatalogue, fullReadTime});
+
+  expect(catalogue.items).toEqual([renewedItem]);
+});

@@ -1,9 +1,14 @@
 import type {ApiClient} from './client';
 import type {Schemas} from './types';
 
+/** A signed thumbnail URL lasts 12 hours, and only reading its item again renews it. */
+const FULL_READ_INTERVAL_MS = 6 * 60 * 60 * 1000;
+
 export interface Catalogue extends Pick<Schemas['CataloguePage'], 'nextSince' | 'accessLevel'> {
   /** Newest first. */
   items: Schemas['ItemSummary'][];
+  /** When every item was last read, in epoch milliseconds. */
+  fullReadTime: number;
 }
 
 function compareItems(first: Schemas['ItemSummary'], second: Schemas['ItemSummary']): number {
@@ -16,6 +21,10 @@ export async function fetchCatalogue(
   api: ApiClient,
   cachedCatalogue?: Catalogue,
 ): Promise<Catalogue> {
+  const fullReadTime = cachedCatalogue?.fullReadTime ?? Date.now();
+  if (Date.now() - fullReadTime > FULL_READ_INTERVAL_MS) {
+    return fetchCatalogue(api);
+  }
   const itemsById = new Map(cachedCatalogue?.items.map(item => [item.id, item]));
   let nextSince = cachedCatalogue?.nextSince ?? null;
   let accessLevel = cachedCatalogue?.accessLevel;
@@ -32,5 +41,5 @@ export async function fetchCatalogue(
     nextSince = page.nextSince ?? nextSince;
   } while (page.hasMore);
 
-  return {items: [...itemsById.values()].sort(compareItems), nextSince, accessLevel};
+  return {items: [...itemsById.values()].sort(compareItems), nextSince, accessLevel, fullReadTime};
 }

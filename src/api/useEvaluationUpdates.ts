@@ -1,5 +1,5 @@
-import type {UseQueryResult} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import type {RefetchOptions} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useApiClient} from './client';
 
@@ -14,23 +14,24 @@ const SLOW_POLL_INTERVAL_MS = 30_000;
  */
 export function useEvaluationUpdates(
   isWaiting: boolean,
-  refetch: UseQueryResult['refetch'],
+  refetch: (options?: RefetchOptions) => Promise<unknown>,
 ): boolean {
   const api = useApiClient();
   const [hasTimedOut, setHasTimedOut] = useState(false);
+  const requestRefetch = useEffectEvent((options?: RefetchOptions) => void refetch(options));
 
   useEffect(() => {
     if (!isWaiting) {
       return;
     }
-    const unsubscribe = api.subscribeToEvaluations(() => void refetch());
+    const unsubscribe = api.subscribeToEvaluations(() => requestRefetch());
     const timeout = setTimeout(() => setHasTimedOut(true), POLL_TIMEOUT_MS);
     return () => {
       unsubscribe();
       clearTimeout(timeout);
       setHasTimedOut(false);
     };
-  }, [api, isWaiting, refetch]);
+  }, [api, isWaiting]);
 
   useEffect(() => {
     if (!isWaiting) {
@@ -38,9 +39,9 @@ export function useEvaluationUpdates(
     }
     const intervalMs = hasTimedOut ? SLOW_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
     // On a slow connection, cancelling the running request would prevent any from finishing.
-    const pollTimer = setInterval(() => void refetch({cancelRefetch: false}), intervalMs);
+    const pollTimer = setInterval(() => requestRefetch({cancelRefetch: false}), intervalMs);
     return () => clearInterval(pollTimer);
-  }, [isWaiting, hasTimedOut, refetch]);
+  }, [isWaiting, hasTimedOut]);
 
   return hasTimedOut;
 }

@@ -16,24 +16,28 @@ import {formatQuestionPosition, formatSectionTitle} from '../../utils/formatSect
 import {joinDetails} from '../../utils/joinDetails';
 import {getTestPages} from '../../utils/testPages';
 import {Badge} from '../atoms/Badge';
-import {Button} from '../atoms/Button';
+import {Button, type ButtonAction} from '../atoms/Button';
 import {HeroCard} from '../atoms/HeroCard';
 import {Column, Row} from '../atoms/Layout';
 import {ProgressBar} from '../atoms/ProgressBar';
 import {Text} from '../atoms/Text';
 
-/** Offers the newest unfinished test, or that of `itemId`. Renders nothing if there is none. */
-export function ResumeCard({itemId}: {itemId?: string}): ReactElement | null {
-  const attemptId = useResumableAttemptId(itemId);
+type ResumeCardProps = {itemId?: string; kind?: Schemas['ItemSummary']['kind']};
+type AttemptProps = {attempt: LocalAttempt; item: Schemas['ItemDetail']};
+
+/** Offers the newest unfinished test or mock interview. Renders nothing if there is none. */
+export function ResumeCard({itemId, kind}: ResumeCardProps): ReactElement | null {
+  const attemptId = useResumableAttemptId(itemId, kind);
   return attemptId === undefined ? null : <AttemptLoader attemptId={attemptId} />;
 }
 
 function AttemptLoader({attemptId}: {attemptId: string}) {
   const {attempt, item} = useLocalAttempt(attemptId);
-  return attempt && item ? <AttemptCard attempt={attempt} item={item} /> : null;
+  const Card = item?.kind === 'test' ? TestCard : InterviewCard;
+  return attempt && item ? <Card attempt={attempt} item={item} /> : null;
 }
 
-function AttemptCard({attempt, item}: {attempt: LocalAttempt; item: Schemas['ItemDetail']}) {
+function TestCard({attempt, item}: AttemptProps) {
   const {t} = useTranslation(['tests', 'common']);
   const navigation = useAppNavigation();
   const storedSession = useAppSelector(state => selectRunnerSession(state, attempt.id));
@@ -54,9 +58,69 @@ function AttemptCard({attempt, item}: {attempt: LocalAttempt; item: Schemas['Ite
   const isFinished = session.phase === 'finished';
   const remainingSeconds = getTestRemainingMs(session) / 1000;
   return (
+    <AttemptCard
+      badge={t(isFinished ? 'resume.timeUp' : 'resume.inProgress')}
+      remainingSeconds={remainingSeconds}
+      title={item.title}
+      details={
+        isFinished || !section || !question
+          ? t('resume.answersSaved')
+          : joinDetails(formatSectionTitle(section), formatQuestionPosition(question, section))
+      }
+      fraction={isFinished ? 1 : pageNumber / (pages.length + 1)}
+      action={{
+        label: t(isFinished ? 'resume.seeResults' : 'common:actions.resume'),
+        onPress: () => navigation.navigate('TestRunner', {attemptId: attempt.id}),
+      }}
+    />
+  );
+}
+
+function InterviewCard({attempt, item}: AttemptProps) {
+  const {t} = useTranslation(['tests', 'interviews', 'common']);
+  const navigation = useAppNavigation();
+  const number = (attempt.position?.pageIndex ?? 0) + 1;
+  const count = item.questionCount;
+  return (
+    <AttemptCard
+      badge={t('resume.inProgress')}
+      title={item.title}
+      details={
+        number > count
+          ? t('resume.answersSaved')
+          : t('interviews:questionPosition', {number, count})
+      }
+      fraction={number / (count + 1)}
+      action={{
+        label: t('common:actions.resume'),
+        onPress: () => navigation.navigate('MockInterview', {attemptId: attempt.id}),
+      }}
+    />
+  );
+}
+
+type AttemptCardProps = {
+  badge: string;
+  remainingSeconds?: number;
+  title: string;
+  details: string;
+  fraction: number;
+  action: ButtonAction;
+};
+
+function AttemptCard({
+  badge,
+  remainingSeconds = 0,
+  title,
+  details,
+  fraction,
+  action,
+}: AttemptCardProps) {
+  const {t} = useTranslation('tests');
+  return (
     <HeroCard gap="sm">
       <Row justify="space-between" gap="sm" wrap>
-        <Badge label={t(isFinished ? 'resume.timeUp' : 'resume.inProgress')} />
+        <Badge label={badge} />
         {remainingSeconds > 0 && (
           <Text variant="caption" color="textSecondary">
             {t('resume.timeLeft', {duration: formatDuration(remainingSeconds)})}
@@ -64,22 +128,16 @@ function AttemptCard({attempt, item}: {attempt: LocalAttempt; item: Schemas['Ite
         )}
       </Row>
       <Column gap="xxs">
-        <Text variant="heading">{item.title}</Text>
+        <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {isFinished || !section || !question
-            ? t('resume.answersSaved')
-            : joinDetails(formatSectionTitle(section), formatQuestionPosition(question, section))}
+          {details}
         </Text>
       </Column>
       <Row gap="md">
         <Column flex={1}>
-          <ProgressBar fraction={isFinished ? 1 : pageNumber / (pages.length + 1)} />
+          <ProgressBar fraction={fraction} />
         </Column>
-        <Button
-          size="medium"
-          label={t(isFinished ? 'resume.seeResults' : 'common:actions.resume')}
-          onPress={() => navigation.navigate('TestRunner', {attemptId: attempt.id})}
-        />
+        <Button size="medium" {...action} />
       </Row>
     </HeroCard>
   );

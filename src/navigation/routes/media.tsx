@@ -1,5 +1,9 @@
+import {ClipScreen} from '../../screens/Clip/ClipScreen';
+import {Stack} from '../Stack';
+
 export type MediaParamList = {
-  Clip: {itemId: string};
+  /** With `lexiconKey`, the clip starts at the line that has that word. */
+  Clip: {itemId: string; lexiconKey?: string};
 };
 
-export const mediaScreens = <></>;
+export const mediaScreens = <Stack.Screen name="Clip" component={ClipScreen} />;

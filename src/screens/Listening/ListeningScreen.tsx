@@ -11,7 +11,7 @@ import {Skeleton} from '../../components/atoms/Skeleton';
 import {Text} from '../../components/atoms/Text';
 import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {DownloadButton} from '../../components/organisms/DownloadButton';
-import {createGlossSplitter} from '../../components/organisms/passage/passageText';
+import {findLineWithWord} from '../../components/organisms/passage/passageText';
 import {QueryView} from '../../components/organisms/QueryView';
 import {TrackPlayer} from '../../components/organisms/TrackPlayer';
 import {TranslationPanel, type WordSelection} from '../../components/organisms/TranslationPanel';
@@ -58,8 +58,7 @@ function KeyWords({item}: {item: Schemas['ItemDetail']}) {
   const [selection, setSelection] = useState<WordSelection | null>(null);
 
   function selectWord(entry: Schemas['LexiconEntryView']) {
-    const splitGlosses = createGlossSplitter([entry]);
-    const line = item.audio?.lines.find(({text}) => splitGlosses(text).some(run => run.entry));
+    const line = findLineWithWord(item.audio?.lines ?? [], entry);
     setSelection({entry, sentence: line?.text ?? ''});
   }
 

@@ -8,28 +8,35 @@ import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {FeedbackCard} from './FeedbackCard';
 
-type ChecklistCardProps = {title: string; entries: readonly {text: string; isPassed: boolean}[]};
+type ChecklistProps = {entries: readonly {text: string; isPassed: boolean}[]};
 
-export function ChecklistCard({title, entries}: ChecklistCardProps): ReactElement | null {
-  const {t} = useTranslation('feedback');
+export function ChecklistCard({
+  title,
+  entries,
+}: ChecklistProps & {title: string}): ReactElement | null {
   if (entries.length === 0) {
     return null;
   }
   return (
     <FeedbackCard title={title}>
-      {entries.map(({text, isPassed}) => (
-        <Row key={text} gap="sm" align="flex-start">
-          <Icon
-            icon={isPassed ? CircleCheck : CircleDashed}
-            size={22}
-            tone={isPassed ? 'success' : 'warning'}
-            label={t(isPassed ? 'checklist.passed' : 'checklist.failed')}
-          />
-          <Column flex={1}>
-            <Text>{text}</Text>
-          </Column>
-        </Row>
-      ))}
+      <Checklist entries={entries} />
     </FeedbackCard>
   );
+}
+
+export function Checklist({entries}: ChecklistProps): ReactElement[] {
+  const {t} = useTranslation('feedback');
+  return entries.map(({text, isPassed}) => (
+    <Row key={text} gap="sm" align="flex-start">
+      <Icon
+        icon={isPassed ? CircleCheck : CircleDashed}
+        size={22}
+        tone={isPassed ? 'success' : 'warning'}
+        label={t(isPassed ? 'checklist.passed' : 'checklist.failed')}
+      />
+      <Column flex={1}>
+        <Text>{text}</Text>
+      </Column>
+    </Row>
+  ));
 }

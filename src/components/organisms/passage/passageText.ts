@@ -71,3 +71,11 @@ export function createGlossSplitter(entries: LexiconEntry[]): (text: string) => 
       .filter(run => run !== '')
       .map(run => ({text: run, entry: entriesByForm.get(run.toLowerCase())}));
 }
+
+export function findLineWithWord(
+  lines: Schemas['TrackLine'][],
+  entry: LexiconEntry,
+): Schemas['TrackLine'] | undefined {
+  const splitGlosses = createGlossSplitter([entry]);
+  return lines.find(({text}) => splitGlosses(text).some(run => run.entry));
+}

@@ -5,13 +5,13 @@ import {ScrollView, StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/atoms/Button';
 import {RecorderButton} from '../../../components/molecules/RecorderButton';
+import {DiscardRecordingDialog} from '../../../components/organisms/DiscardRecordingDialog';
 import {RecorderPanel} from '../../../components/organisms/RecorderPanel';
 import {StackScreen} from '../../../components/templates/StackScreen';
 import {useStoreValue} from '../../../hooks/useStoreValue';
 import type {RootParamList} from '../../../navigation/types';
 import {radii} from '../../../theme/metrics';
 import {useAnswerRecorder} from '../hooks/useAnswerRecorder';
-import {DiscardRecordingDialog} from './DiscardRecordingDialog';
 import {TaskCard} from './TaskCard';
 
 export type AnswerRecorderProps = {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {findMediaLink} from '../../../api/media';
+import {getRecordingTask} from '../../../audio/recordingTask';
 import {Badge} from '../../../components/atoms/Badge';
 import {Card} from '../../../components/atoms/Card';
 import {Row} from '../../../components/atoms/Layout';
@@ -12,7 +13,6 @@ import {SpeakButton} from '../../../components/molecules/SpeakButton';
 import {QuestionBodyContent} from '../../../components/organisms/question/QuestionBodyView';
 import {useMediaUri} from '../../../hooks/useMediaUri';
 import {sizes, spacing} from '../../../theme/metrics';
-import {getRecordingTask} from '../recordingTask';
 import type {AnswerRecorderProps} from './AnswerRecorder';
 
 const MAX_HEADING_LENGTH = 120;

@@ -2,10 +2,10 @@ import {usePreventRemove, type NavigationAction} from '@react-navigation/native'
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Recorder} from '../../../audio/Recorder';
-import {Dialog} from '../../../components/organisms/Dialog';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useStoreValue} from '../../../hooks/useStoreValue';
+import type {Recorder} from '../../audio/Recorder';
+import {Dialog} from './Dialog';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useStoreValue} from '../../hooks/useStoreValue';
 
 /** Asks for confirmation when the learner leaves the screen during a recording. */
 export function DiscardRecordingDialog({recorder}: {recorder: Recorder}): ReactElement | null {

@@ -1,4 +1,4 @@
-import type {Schemas} from '../../api/types';
+import type {Schemas} from '../api/types';
 
 type RecordingTask = {
   kind: 'question' | 'followUp' | 'readAloud';

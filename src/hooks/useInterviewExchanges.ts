@@ -1,0 +1,38 @@
+import {useEvaluations} from '../api/evaluations';
+import type {Schemas} from '../api/types';
+import {useAppSelector} from '../store/hooks';
+import type {LocalAttempt} from '../store/localAttempt';
+import {selectGroupEntries} from '../store/syncQueueSlice';
+import {
+  getAnswerStatus,
+  listCurrentResponses,
+  listQuestions,
+  type InterviewExchange,
+} from '../utils/interviews';
+import {useIsOnline} from './useIsOnline';
+
+export interface InterviewAttempt {
+  attempt: LocalAttempt;
+  item: Schemas['ItemDetail'];
+}
+
+/** Returns an exchange for each question, and follows the evaluations until they finish. */
+export function useInterviewExchanges({attempt, item}: InterviewAttempt): InterviewExchange[] {
+  const isOnline = useIsOnline();
+  const hasSendFailed = useAppSelector(state =>
+    selectGroupEntries(state, attempt.id).some(
+      entry => entry.failureCount > 0 && entry.refusalCode === null,
+    ),
+  );
+  const questions = listQuestions(item);
+  const responses = questions.flatMap(({id}) => listCurrentResponses(attempt.recordings, id));
+  const answers = useEvaluations(attempt.id, responses).map(({response, ...state}) => ({
+    response,
+    evaluation: state.evaluation,
+    status: getAnswerStatus(state, isOnline && !hasSendFailed),
+  }));
+  return questions.map(question => ({
+    question,
+    answers: answers.filter(({response}) => response.questionId === question.id),
+  }));
+}
