@@ -44,6 +44,12 @@ const NO_ICON_BARREL = {
   message: "Import 'lucide-react-native/icons/NAME': the barrel adds 2 MB to each bundle.",
 };
 
+const NO_DATE_BARREL = {
+  name: 'date-fns',
+  allowTypeImports: true,
+  message: "Import 'date-fns/NAME': the barrel adds 0.3 MB to each bundle.",
+};
+
 /** Returns the import rule for `files`, which must not import the `src` directories named. */
 function restrictImports(files, higherLayers) {
   const layerPatterns = higherLayers.map(layer => ({
@@ -54,7 +60,9 @@ function restrictImports(files, higherLayers) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: {'no-restricted-imports': ['error', {paths: [NO_ICON_BARREL], patterns}]},
+    rules: {
+      'no-restricted-imports': ['error', {paths: [NO_ICON_BARREL, NO_DATE_BARREL], patterns}],
+    },
   };
 }
 

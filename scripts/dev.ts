@@ -20,7 +20,7 @@ const APP_PROCESSES = [
 
 loadEnvironment();
 mkdirSync(path.join(SERVER_DIRECTORY, 'instance'), {recursive: true});
-runCommand('flask', ['dev', 'prepare']);
+runCommand('flask', ['dev', 'prepare', '--with-history']);
 
 concurrently([...SERVER_PROCESSES, ...APP_PROCESSES], {prefixColors: ['auto']}).result.catch(() => {
   process.exitCode = 1;
