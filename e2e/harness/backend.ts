@@ -6,6 +6,9 @@ import path from 'node:path';
 import {SERVER_DIRECTORY} from '../../scripts/environment';
 import {findFreePort, runProcess, startProcess, stopProcess, waitUntilServing} from './processes';
 
+/** The flows look up only common words, and the rest of the dictionary would slow every run. */
+const DICTIONARY_WORD_COUNT = 3000;
+
 export interface Backend {
   apiUrl: string;
   stopBackend: () => Promise<void>;
@@ -37,7 +40,11 @@ export async function startBackend(runDirectory: string): Promise<Backend> {
   }
 
   try {
-    await runProcess('flask', ['dev', 'prepare'], options);
+    await runProcess(
+      'flask',
+      ['dev', 'prepare', `--dictionary-word-count=${DICTIONARY_WORD_COUNT}`],
+      options,
+    );
     const port = await findFreePort();
     const apiUrl = `http://127.0.0.1:${port}`;
     const api = startProcess('flask', ['run', `--port=${port}`], options);

@@ -7,6 +7,8 @@ from functools import cache, partial
 from pathlib import Path
 from typing import NamedTuple
 
+from breame.spelling import get_american_spelling
+
 from speakbound.content.enums import PartOfSpeech
 from speakbound.content.word_forms import list_word_forms, transcribe_ipa
 from speakbound.dictionary.sources import (
@@ -18,6 +20,7 @@ from speakbound.dictionary.sources import (
 )
 from speakbound.dictionary.spelling import list_word_keys
 from speakbound.scoring.language.analysis.word_frequency import load_zipf_frequencies
+from speakbound.scoring.speech.dictionary import Pronunciation
 from speakbound.serialization import JsonObject
 
 MAX_SENSE_COUNT = 12
@@ -68,10 +71,10 @@ class SenseGroup(NamedTuple):
 class EntryBuilder:
     def __init__(self, wordnet_directory: Path, cmudict_path: Path) -> None:
         self._wordnet = WordNet(wordnet_directory)
-        pronunciations = read_pronunciations(cmudict_path)
+        self._pronunciations = read_pronunciations(cmudict_path)
         # The same tokens recur in tens of thousands of phrases.
         self._transcribe_token = cache(
-            partial(transcribe_ipa, find_pronunciations=pronunciations.get)
+            partial(transcribe_ipa, find_pronunciations=self._find_pronunciations)
         )
         self._function_words = read_function_words()
         self._frequencies = load_zipf_frequencies()
@@ -106,6 +109,11 @@ class EntryBuilder:
                 senses=json.dumps([_serialize_sense(synset, forms) for synset in synsets]),
             )
 
+    def _find_pronunciations(self, token: str) -> list[Pronunciation] | None:
+        return self._pronunciations.get(token) or self._pronunciations.get(
+            get_american_spelling(token)
+        )
+
     def _transcribe_word(self, word: str, part_of_speech: PartOfSpeech | None) -> str | None:
         transcriptions = []
         for token in word.split():
@@ -131,7 +139,9 @@ class EntryBuilder:
         ]
         if word in self._function_words:
             groups.append(SenseGroup(None, FUNCTION_WORD_USAGE_COUNT, [self._function_words[word]]))
-        return sorted(groups, key=lambda group: group.usage_count, reverse=True)
+        return sorted(
+            groups, key=lambda group: (group.usage_count, len(group.synsets)), reverse=True
+        )
 
 
 def _serialize_sense(synset: Synset, forms: tuple[str, ...]) -> JsonObject:

@@ -14,6 +14,9 @@ from speakbound.dictionary.schemas import DictionaryEntryView, DictionaryLookup,
 from speakbound.dictionary.spelling import normalize_query
 from speakbound.dictionary.suggestions import correct_spelling
 
+# "Meeting" outranks "meet", but "saw" yields to the far commoner "see".
+EXACT_MATCH_WEIGHT = 20
+
 
 def look_up_word(query: str) -> DictionaryLookup:
     word = normalize_query(query)
@@ -57,15 +60,12 @@ def _find_dictionary_entries(words: list[str]) -> Sequence[DictionaryEntry]:
 
 
 def _rank_entries(word: str, entries: Sequence[DictionaryEntry]) -> list[DictionaryEntry]:
-    """Put the word's own entries first, unless they are unused: "are" is rarely a unit of area."""
+    def get_rank(entry: DictionaryEntry) -> tuple[int, bool, int]:
+        weight = EXACT_MATCH_WEIGHT if entry.word == word else 1
+        return -weight * entry.usage_count, entry.word != word, entry.rank
+
     return sorted(
-        (entry for entry in entries if word in (entry.word, *entry.inflections)),
-        key=lambda entry: (
-            entry.usage_count == 0,
-            entry.word != word,
-            -entry.usage_count,
-            entry.rank,
-        ),
+        (entry for entry in entries if word in (entry.word, *entry.inflections)), key=get_rank
     )
 
 

@@ -14,8 +14,8 @@ import {AddWordButton} from './AddWordButton';
 import {CardDetails} from './CardDetails';
 import {WordHeader} from './WordHeader';
 
-/** Splitting by this pattern puts the words at the odd indexes. */
-const WORD_PATTERN = /([a-zà-öø-ÿ]+(?:['’][a-z]+)?)/i;
+/** Splitting by this pattern puts the words, without a possessive ending, at the odd indexes. */
+const WORD_PATTERN = /([a-zà-öø-ÿ]+(?:['’](?!s\b)[a-z]+)?)/i;
 const DEFINITION_HEIGHT = 44;
 
 /** Lets the learner choose any word of `text`, read its meaning and save it. */
