@@ -3,6 +3,21 @@
   partOfSpeech: noun
   definition: Very salty water.
   translations: {zh: 卤水, hi: खारा पानी, es: salmuera, ar: محلول ملحي, ko: 소금물}
+- key: bruise-noun
+  word: bruise
+  partOfSpeech: noun
+  definition: A dark mark on the skin after a knock.
+  translations: {zh: 瘀伤, hi: चोट का नील, es: moretón, ar: كدمة, ko: 멍}
+- key: cluster-noun
+  word: cluster
+  partOfSpeech: noun
+  definition: A group of things that are close together.
+  translations: {zh: 群, hi: समूह, es: grupo, ar: تجمّع, ko: 무리}
+- key: commuter-noun
+  word: commuter
+  partOfSpeech: noun
+  definition: A person who travels to work each day.
+  translations: {zh: 通勤者, hi: रोज़ काम पर आने-जाने वाला, es: persona que viaja a diario al trabajo, ar: متنقل يوميًا إلى العمل, ko: 통근자}
 - key: counterfeit-verb
   word: counterfeit
   partOfSpeech: verb
@@ -18,11 +33,31 @@
   partOfSpeech: noun
   definition: A person who chooses and looks after the objects in a museum.
   translations: {zh: 策展人, hi: संग्रहाध्यक्ष, es: conservador de museo, ar: أمين متحف, ko: 큐레이터}
+- key: deduct-verb
+  word: deduct
+  partOfSpeech: verb
+  definition: To take an amount away from a total.
+  translations: {zh: 扣除, hi: घटाना, es: descontar, ar: يخصم, ko: 공제하다}
 - key: devise-verb
   word: devise
   partOfSpeech: verb
   definition: To invent a plan or a system.
   translations: {zh: 设计, hi: ईजाद करना, es: idear, ar: يبتكر, ko: 고안하다}
+- key: disregard-verb
+  word: disregard
+  partOfSpeech: verb
+  definition: To pay no attention to something.
+  translations: {zh: 忽略, hi: अनदेखा करना, es: ignorar, ar: يتجاهل, ko: 무시하다}
+- key: haze-noun
+  word: haze
+  partOfSpeech: noun
+  definition: A thin mist that makes the air less clear.
+  translations: {zh: 薄雾, hi: धुंध, es: neblina, ar: ضباب خفيف, ko: 연무}
+- key: hoard-verb
+  word: hoard
+  partOfSpeech: verb
+  definition: To collect and keep a large amount of something.
+  translations: {zh: 囤积, hi: जमा करके रखना, es: acumular, ar: يكنز, ko: 비축하다}
 - key: hoist-verb
   word: hoist
   partOfSpeech: verb
@@ -38,11 +73,26 @@
   partOfSpeech: noun
   definition: Special words that only experts understand.
   translations: {zh: 行话, hi: विशिष्ट शब्दावली, es: jerga, ar: مصطلحات متخصصة, ko: 전문 용어}
+- key: nostalgic-adjective
+  word: nostalgic
+  partOfSpeech: adjective
+  definition: Wishing for a time in the past.
+  translations: {zh: 怀旧的, hi: बीते दिनों की याद में डूबा, es: nostálgico, ar: مشتاق إلى الماضي, ko: 향수에 젖은}
 - key: nudge-verb
   word: nudge
   partOfSpeech: verb
   definition: To push gently.
   translations: {zh: 轻推, hi: हल्का धक्का देना, es: empujar suavemente, ar: يدفع برفق, ko: 살짝 밀다}
+- key: pasture-noun
+  word: pasture
+  partOfSpeech: noun
+  definition: Grassy land where farm animals feed.
+  translations: {zh: 牧场, hi: चरागाह, es: pastizal, ar: مرعى, ko: 목초지}
+- key: plank-noun
+  word: plank
+  partOfSpeech: noun
+  definition: A long, flat piece of wood.
+  translations: {zh: 木板, hi: तख़्ता, es: tablón, ar: لوح خشبي, ko: 널빤지}
 - key: promptly-adverb
   word: promptly
   partOfSpeech: adverb
@@ -53,6 +103,11 @@
   partOfSpeech: adjective
   definition: Rich and successful.
   translations: {zh: 富裕的, hi: समृद्ध, es: próspero, ar: ميسور, ko: 부유한}
+- key: retirement-noun
+  word: retirement
+  partOfSpeech: noun
+  definition: The time when someone stops working for good.
+  translations: {zh: 退休, hi: सेवानिवृत्ति, es: jubilación, ar: تقاعد, ko: 은퇴}
 - key: scorch-verb
   word: scorch
   partOfSpeech: verb
@@ -68,6 +123,11 @@
   partOfSpeech: verb
   definition: To rise very quickly.
   translations: {zh: 猛涨, hi: तेज़ी से बढ़ना, es: dispararse, ar: يرتفع بشدة, ko: 급등하다}
+- key: speck-noun
+  word: speck
+  partOfSpeech: noun
+  definition: A very small spot.
+  translations: {zh: 小点, hi: छोटा धब्बा, es: mota, ar: نقطة صغيرة, ko: 작은 점}
 - key: stationary-adjective
   word: stationary
   partOfSpeech: adjective
@@ -88,3 +148,8 @@
   partOfSpeech: verb
   definition: To push something tightly into a narrow space.
   translations: {zh: 塞入, hi: ठूँसकर फँसाना, es: encajar, ar: يحشر, ko: 끼워 넣다}
+- key: workforce-noun
+  word: workforce
+  partOfSpeech: noun
+  definition: All the people who work in a business.
+  translations: {zh: 全体员工, hi: कार्यबल, es: plantilla, ar: القوى العاملة, ko: 인력}
