@@ -46,6 +46,16 @@ test('home of a new learner', async ({page, signInLearner, setOffline, captureSc
   await captureScreen('home-resume-offline');
 });
 
+test('new items', async ({page, createLearner, signInAs, captureScreen}) => {
+  const learner = await createLearner();
+  const items = await listItems(learner);
+  await page.clock.setFixedTime(items.map(item => item.publishedAt).sort()[0]);
+  await signInAs(learner);
+  await expect(getButton(page, 'Start first test')).toBeEnabled();
+  await scrollToHeading(page, 'New today');
+  await captureScreen('home-new-items');
+});
+
 test('weeks of history', async ({page, request, signInAs, captureScreen}) => {
   test.slow();
   await request.post(`${process.env.E2E_API_URL}/dev/history`, {failOnStatusCode: true});
@@ -86,7 +96,7 @@ test('weeks of history', async ({page, request, signInAs, captureScreen}) => {
 
 test('first estimate of a free learner', async ({page, createLearner, signInAs, captureScreen}) => {
   const learner = await createLearner({goal: 'gre', targetScore: 320});
-  await submitChoices(learner, 'GRE level check', [1, 1, 1, 1, 1]);
+  await submitChoices(learner, 'GRE level check', [2, 0, 3, 3, 2]);
   for (const item of await listItems(learner)) {
     if (item.goal === 'gre' && item.kind === 'test' && item.isFreeSample) {
       await submitChoices(learner, item.title, []);

@@ -30,9 +30,8 @@ TIME_TO_EXAM = timedelta(weeks=6)
 
 @dataclass(frozen=True, kw_only=True)
 class SeedRecording:
-    """A response to the item's first question."""
-
     file_name: str
+    question_index: int = 0
     reference_text: str | None = None
 
 
@@ -68,7 +67,7 @@ def _submit_attempt(user: User, step: SeedStep) -> None:
     spoken_responses = {
         recording.file_name: ResponseBody(
             id=uuid4(),
-            question_id=revision.questions[0].id,
+            question_id=revision.questions[recording.question_index].id,
             version=version,
             has_recording=True,
             reference_text=recording.reference_text,

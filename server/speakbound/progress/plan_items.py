@@ -18,9 +18,6 @@ from speakbound.subscriptions.enums import AccessLevel
 
 MAX_CANDIDATE_COUNT = 200
 
-# An interview lesson is practised question by question and need not be submitted.
-IS_ATTEMPT_COUNTED = or_(Attempt.submitted_at.is_not(None), Attempt.kind == ItemKind.TUTORIAL)
-
 CATALOGUE_QUERY = (
     select(
         ContentItem.id,
@@ -37,29 +34,31 @@ CATALOGUE_QUERY = (
     .where(ContentItem.status == ItemStatus.PUBLISHED, ContentItem.owner_id.is_(None))
 )
 PLAN_ITEM_QUERY = CATALOGUE_QUERY.where(ContentItem.id.in_(bindparam("item_ids")))
+LAST_ATTEMPT_DATE_QUERY = select(func.max(Attempt.local_date)).where(
+    Attempt.user_id == bindparam("user_id"),
+    Attempt.item_id == ContentItem.id,
+    # An interview lesson is practised question by question and need not be submitted.
+    or_(Attempt.submitted_at.is_not(None), Attempt.kind == ItemKind.TUTORIAL),
+)
+CANDIDATE_QUERY = (
+    CATALOGUE_QUERY.add_columns(LAST_ATTEMPT_DATE_QUERY.label("last_attempt_date"))
+    .where(
+        ContentItem.kind.in_([ItemKind.TEST, ItemKind.TUTORIAL, ItemKind.DECK]),
+        or_(
+            ContentItem.goal == bindparam("goal"),
+            and_(ContentItem.goal.is_(None), ContentItem.kind == ItemKind.DECK),
+        ),
+    )
+    .order_by(ContentItem.is_free_sample.desc(), ContentItem.published_at.desc(), ContentItem.id)
+    .limit(MAX_CANDIDATE_COUNT)
+)
 
 
 def list_candidates(
     user_id: UUID, goal: Goal, access_level: AccessLevel, today: date
 ) -> list[Candidate]:
     """Return the goal's free samples and its newest tests, interviews and decks."""
-    last_attempt_date = (
-        select(func.max(Attempt.local_date))
-        .where(Attempt.user_id == user_id, Attempt.item_id == ContentItem.id, IS_ATTEMPT_COUNTED)
-        .label("last_attempt_date")
-    )
-    is_common_deck = and_(ContentItem.goal.is_(None), ContentItem.kind == ItemKind.DECK)
-    rows = db.session.execute(
-        CATALOGUE_QUERY.add_columns(last_attempt_date)
-        .where(
-            ContentItem.kind.in_([ItemKind.TEST, ItemKind.TUTORIAL, ItemKind.DECK]),
-            or_(ContentItem.goal == goal, is_common_deck),
-        )
-        .order_by(
-            ContentItem.is_free_sample.desc(), ContentItem.published_at.desc(), ContentItem.id
-        )
-        .limit(MAX_CANDIDATE_COUNT)
-    )
+    rows = db.session.execute(CANDIDATE_QUERY, {"user_id": user_id, "goal": goal}).all()
     return [
         Candidate(
             id=row.id,

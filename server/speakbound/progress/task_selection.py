@@ -19,6 +19,8 @@ LIGHT_DAYS_LEFT = range(2)
 INTENSIVE_DAYS_LEFT = range(2, 31)
 MOCK_DAYS_LEFT = range(2, 22)
 MOCK_INTERVAL_DAYS = 7
+# A day has at most one longer item.
+MAX_SHORT_ITEM_SECONDS = 25 * 60
 MAX_WEAK_ACCURACY = 0.7
 MIN_WEAK_MARK_COUNT = 4
 
@@ -125,17 +127,19 @@ def _select_reviews(state: LearnerState) -> list[SelectedTask]:
 def _select_attempts(
     state: LearnerState, items: Sequence[Candidate], count: int
 ) -> list[SelectedTask]:
-    """Give each need its first unused item, then fill up to `count` with the remaining items."""
+    """Give each need its first item that is unused and fits in the day."""
     tasks: dict[UUID, SelectedTask] = {}
+    allows_long_item = state.days_left not in LIGHT_DAYS_LEFT
     for task, matching_items in _list_needs(state, items):
-        if item := next((item for item in matching_items if item.id not in tasks), None):
-            tasks[item.id] = replace(task, item_id=item.id)
-    for item in items:
-        if item.id not in tasks and item.format is not ItemFormat.MOCK:
-            is_new = item.days_since_attempt is None
-            reason = TaskReason.NEW_MATERIAL if is_new else TaskReason.REPETITION
-            tasks[item.id] = SelectedTask(reason=reason, item_id=item.id)
-    return list(tasks.values())[:count]
+        for item in matching_items:
+            is_long = item.duration_seconds > MAX_SHORT_ITEM_SECONDS
+            if item.id not in tasks and (allows_long_item or not is_long):
+                tasks[item.id] = replace(task, item_id=item.id)
+                allows_long_item = allows_long_item and not is_long
+                break
+        if len(tasks) == count:
+            break
+    return list(tasks.values())
 
 
 def _list_needs(
@@ -155,6 +159,12 @@ def _list_needs(
         task = SelectedTask(reason=TaskReason.WEAK_TASK_TYPE, task_type=entry.task_type)
         section_items = [item for item in exercises if item.section is entry.section]
         yield task, [item for item in section_items if entry.task_type in item.task_types]
+
+    for item in items:
+        if item.format is not ItemFormat.MOCK:
+            is_new = item.days_since_attempt is None
+            reason = TaskReason.NEW_MATERIAL if is_new else TaskReason.REPETITION
+            yield SelectedTask(reason=reason), [item]
 
 
 def _is_weak_task_type(entry: TaskTypeAccuracy) -> bool:

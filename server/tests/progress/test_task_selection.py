@@ -97,6 +97,13 @@ def test_mock_is_planned_weekly_before_the_exam(days_left, days_since_mock, expe
     assert list_reasons([mock], days_left=days_left) == expected
 
 
+@pytest.mark.parametrize(("days_left", "expected"), [(20, 1), (1, 0)])
+def test_day_has_at_most_one_long_test(days_left, expected):
+    candidates = [create_candidate(duration_seconds=3600) for _ in range(3)]
+
+    assert len(list_tasks(candidates, days_left=days_left)) == expected
+
+
 def test_mistakes_and_due_cards_always_get_a_task():
     candidates = [create_candidate() for _ in range(6)]
 

@@ -9,6 +9,7 @@ import {
   createPlanTask,
   createStudyPlan,
 } from '../../../test/factories/progress';
+import {createCardState, createWordsOptions} from '../../../test/factories/words';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {renderScreen} from '../../../test/render';
 import {pressButton} from '../../../test/runner';
@@ -104,6 +105,17 @@ test('an estimate with too little evidence is marked as rough', async () => {
   await renderHome({skills: [createEstimate('reading', 7, {hasEnoughEvidence: false})]});
 
   expect(screen.getByRole('button', {name: 'Reading: roughly 7.0'})).toBeOnTheScreen();
+});
+
+test('due cards open their review', async () => {
+  const options = createWordsOptions({cards: [createCardState('scarce')]});
+  options.api.setResponse('get', '/profile', createProfile());
+  options.api.setResponse('get', '/progress/dashboard', createDashboard());
+  const {getCurrentRoute} = await renderScreen(HomeScreen, options);
+
+  await pressButton(/1 card due/);
+
+  expect(getCurrentRoute().name).toBe('CardReview');
 });
 
 test('a mistake review that cannot be created says why', async () => {

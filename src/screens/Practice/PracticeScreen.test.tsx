@@ -28,6 +28,7 @@ function createApi(attempts = []) {
   api.setResponse('get', '/content', createCataloguePage({items: ITEMS}));
   api.setResponse('get', '/attempts', {attempts, nextCursor: null});
   api.setResponse('get', '/best-scores', {
+    nextCursor: null,
     scores: [{itemId: READING_TEST.id, score: null, correctCount: 9, markCount: 10}],
   });
   acceptAttemptUploads(api);
@@ -166,4 +167,11 @@ describe('Resume', () => {
 
     expect(api.getRequests('get', '/attempts/{attempt_id}')).toEqual([]);
   });
+});
+
+test('a link can name an exam other than the goal', async () => {
+  await renderScreen(PracticeScreen, {api: createApi(), params: {exam: 'gre'}});
+
+  expect(await screen.findByText('Item on algebra')).toBeOnTheScreen();
+  expect(screen.queryByText('Item on bees')).toBeNull();
 });

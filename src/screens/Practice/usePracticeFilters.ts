@@ -37,7 +37,7 @@ export function usePracticeFilters({
   // The exam of a link counts as one selection, which the learner can then change.
   const linkedExam = route.params?.exam;
   useEffect(() => {
-    if (linkedExam !== undefined) {
+    if (goal && linkedExam) {
       setSelection({goal, exam: linkedExam});
       navigation.setParams({exam: undefined});
     }

@@ -13,6 +13,8 @@ export type PlotArea = Scale & {left: number; right: number; top: number; bottom
 
 const TICK_STEPS = [1, 2, 3, 5, 10, 20];
 const WIDEST_TICK_STEP = 30;
+/** Of the whole scale. A finer axis would make noise look like progress. */
+const MIN_STEP_SHARE = 0.04;
 const MIN_INTERVAL_COUNT = 3;
 const MAX_INTERVAL_COUNT = 5;
 
@@ -20,10 +22,11 @@ const MAX_INTERVAL_COUNT = 5;
 export function getScoreTicks(values: number[], {minimum, maximum}: Scale): number[] {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const countIntervals = (size: number) => Math.ceil(highest / size) - Math.floor(lowest / size);
-  const step =
-    TICK_STEPS.filter(size => minimum % size === 0 && maximum % size === 0).find(
-      size => countIntervals(size) <= MAX_INTERVAL_COUNT,
-    ) ?? WIDEST_TICK_STEP;
+  const steps = TICK_STEPS.filter(
+    size =>
+      minimum % size === 0 && maximum % size === 0 && size >= MIN_STEP_SHARE * (maximum - minimum),
+  );
+  const step = steps.find(size => countIntervals(size) <= MAX_INTERVAL_COUNT) ?? WIDEST_TICK_STEP;
   const intervalCount = Math.max(countIntervals(step), MIN_INTERVAL_COUNT);
   const spareCount = intervalCount - countIntervals(step);
   const centredFirst = (Math.floor(lowest / step) - Math.ceil(spareCount / 2)) * step;

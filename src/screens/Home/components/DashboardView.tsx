@@ -9,7 +9,9 @@ import {HeroCard} from '../../../components/atoms/HeroCard';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {LevelCheckPrompt} from '../../../components/organisms/LevelCheckPrompt';
 import {MistakeReviewRow} from '../../../components/organisms/MistakeReviewRow';
+import {useDueCardCount} from '../../../hooks/useDueCardCount';
 import {useResumableAttemptId} from '../../../hooks/useResumableAttemptId';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {DailyPlan} from './DailyPlan';
 import {DueCardsRow} from './DueCardsRow';
 import {GoalOverview} from './GoalOverview';
@@ -20,7 +22,8 @@ type DashboardViewProps = {dashboard: Schemas['Dashboard']; now: Date};
 
 export function DashboardView({dashboard, now}: DashboardViewProps): ReactElement {
   const {t} = useTranslation('progress');
-  const dueCardCount: number = 0;
+  const dueCardCount = useDueCardCount();
+  const {isShort} = useWindowClass();
   const hasOpenAttempt = useResumableAttemptId() !== undefined;
   const {goal, plan, mistakeCount} = dashboard;
   // Mistakes and cards can become due after the day's plan was chosen.
@@ -28,8 +31,13 @@ export function DashboardView({dashboard, now}: DashboardViewProps): ReactElemen
   const hasUnplannedMistakes = mistakeCount > 0 && !reasons.has('open_mistakes');
   const hasUnplannedCards = dueCardCount > 0 && !reasons.has('due_cards');
   const overview = <GoalOverview dashboard={dashboard} now={now} />;
+  const prompt = !plan && !hasOpenAttempt && (
+    <LevelCheckPrompt goal={goal} title={t('noAttempts')} />
+  );
   return (
     <>
+      {/* On a short phone the start button would otherwise be under the tab bar. */}
+      {isShort && prompt}
       {/* Resume is then the screen's one hero card and its primary action. */}
       {hasOpenAttempt ? (
         <Card>{overview}</Card>
@@ -39,7 +47,7 @@ export function DashboardView({dashboard, now}: DashboardViewProps): ReactElemen
           {plan && <Suggestion goal={goal} task={plan.suggestion} />}
         </HeroCard>
       )}
-      {!plan && !hasOpenAttempt && <LevelCheckPrompt goal={goal} title={t('noAttempts')} />}
+      {!isShort && prompt}
       {plan && (
         <>
           <SkillGrid skills={dashboard.skills} />

@@ -8,6 +8,7 @@ import {Column} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {useOpenItem} from '../../../hooks/useOpenItem';
 import {useOpenPractice} from '../../../hooks/useOpenPractice';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import type {Goal} from '../../../utils/profileOptions';
 import {formatTaskDetails} from '../taskDetails';
 
@@ -17,6 +18,7 @@ export function Suggestion({goal, task}: SuggestionProps): ReactElement {
   const {t} = useTranslation('progress');
   const openItem = useOpenItem();
   const openPractice = useOpenPractice(goal);
+  const {isNarrow} = useWindowClass();
   const item = task?.item;
   if (!item) {
     return <Button label={t('suggestion.none')} onPress={openPractice} />;
@@ -24,7 +26,7 @@ export function Suggestion({goal, task}: SuggestionProps): ReactElement {
   return (
     <Column gap="sm">
       <Button
-        icon={Play}
+        icon={isNarrow ? undefined : Play}
         label={t('suggestion.next', {title: item.title})}
         onPress={() => openItem({...item, isLocked: false})}
       />
