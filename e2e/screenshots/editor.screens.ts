@@ -1,3 +1,5 @@
+import {addDays} from 'date-fns/addDays';
+
 import {expect, test as baseTest} from '../harness/fixtures';
 import {
   chooseFile,
@@ -35,10 +37,10 @@ async function waitForText(page, text: string | RegExp) {
   await expect(page.getByText(text).filter({visible: true}).first()).toBeVisible();
 }
 
-async function scrollToHeading(page, name: string) {
+async function scrollToHeading(page, name: string, block = 'start') {
   await page
     .getByRole('heading', {name, exact: true})
-    .evaluate(heading => heading.scrollIntoView());
+    .evaluate((heading, options) => heading.scrollIntoView(options), {block});
 }
 
 async function addQuestion(page, task: string, prompt: string) {
@@ -59,7 +61,14 @@ async function openPreview(page) {
   await expect(getButton(page, /^(Next|Done)$/)).toBeVisible();
 }
 
-test('list and calendar', async ({page, captureScreen}) => {
+test('list and calendar', async ({page, editor, captureScreen}) => {
+  for (const dayCount of [1, 2, 4]) {
+    const {id, version} = await createDraft(editor, `Percentages, set ${dayCount}`);
+    const scheduledAt = addDays(new Date(), dayCount).toISOString();
+    await editor.callApi('POST', `/items/${id}/schedule`, {version, scheduledAt});
+  }
+  await page.reload();
+  await openEditor(page);
   await selectOptions(page, 'Published');
   await waitForText(page, /· Today$/);
   await captureScreen('editor');
@@ -136,6 +145,7 @@ test('listening test', async ({page, captureScreen}) => {
   await pressButtons(page, 'Done', /^Listening/);
   await captureScreen('editor-section');
   await pressButtons(page, 'Done');
+  await scrollToHeading(page, 'Draft', 'end');
   await captureScreen('editor-item');
   await scrollToHeading(page, 'Details');
   await captureScreen('editor-item-details');
@@ -263,39 +273,33 @@ test('conflict', async ({page, editor, captureScreen}) => {
   await captureScreen('editor-retire');
 });
 
-for (const [name, kind, section] of [
-  ['passage', 'passage', 'reading'],
-  ['deck', 'deck', 'vocabulary'],
-  ['word-tutorial', 'tutorial', 'vocabulary'],
-  ['interview', 'tutorial', 'interview'],
-  ['clip', 'clip', 'vocabulary'],
-]) {
+/** Returns the first match among the published items. */
+async function findPublishedItem(editor, fields: object, cursor = {}) {
+  const query = new URLSearchParams({status: 'published', ...cursor});
+  const {items, nextCursor} = await editor.callApi('GET', `/editor/items?${query}`);
+  const item = items.find(entry =>
+    Object.entries(fields).every(([name, value]) => entry[name] === value),
+  );
+  return item ?? (nextCursor && findPublishedItem(editor, fields, nextCursor));
+}
+
+for (const [name, fields] of Object.entries({
+  passage: {kind: 'passage'},
+  deck: {kind: 'deck'},
+  'word tutorial': {kind: 'tutorial', section: 'vocabulary'},
+  'interview tutorial': {kind: 'tutorial', section: 'interview', format: null},
+  clip: {kind: 'clip'},
+})) {
   test(`published ${name}`, async ({page, editor, captureScreen}) => {
-    let catalogue = await editor.callApi('GET', '/content');
-    const items = [...catalogue.items];
-    while (catalogue.hasMore) {
-      catalogue = await editor.callApi(
-        'GET',
-        `/content?since=${encodeURIComponent(catalogue.nextSince)}`,
-      );
-      items.push(...catalogue.items);
-    }
-    const {title} = items.find(
-      item =>
-        item.kind === kind &&
-        item.section === section &&
-        !item.format &&
-        items.filter(other => other.title.includes(item.title)).length === 1,
-    );
-    await openEditorItem(page, title, 'Published');
-    if (kind === 'passage') {
-      await pressButtons(page, /^Passage/);
-    }
-    await captureScreen(`editor-${name}`);
-    if (kind === 'passage') {
-      await pressButtons(page, 'Done');
-    }
+    const slug = name.replace(' ', '-');
+    const {title} = await findPublishedItem(editor, fields);
+    await openEditorItem(page, title, {status: 'Published', kindLabel: name});
+    await captureScreen(`editor-${slug}`);
     await openPreview(page);
-    await captureScreen(`editor-preview-${name}`);
+    await captureScreen(`editor-preview-${slug}`);
+    if (name === 'passage' || name === 'clip') {
+      await pressButtons(page, 'Close', /^(Passage|Video)/);
+      await captureScreen(`editor-${slug}-form`);
+    }
   });
 }

@@ -25,13 +25,17 @@ export async function openEditor(page: Page) {
 }
 
 /** Finds an item through the editor's search, and opens it. */
-export async function openEditorItem(page: Page, title: string, status = 'Drafts') {
+export async function openEditorItem(
+  page: Page,
+  title: string,
+  {status = 'Drafts', kindLabel = ''} = {},
+) {
   if (await getButton(page, 'Search').isVisible()) {
     await pressButtons(page, 'Search');
   }
   await page.getByRole('radio', {name: status}).click();
   await page.getByRole('searchbox').fill(title);
-  await page.getByRole('button', {name: title}).first().click();
+  await page.getByRole('button', {name: title}).filter({hasText: kindLabel}).first().click();
   await expect(getTextbox(page, 'Title')).toBeVisible();
 }
 

@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from speakbound.content import publishing
-from speakbound.content.enums import ItemStatus
+from speakbound.content.enums import ItemKind, ItemStatus
 from speakbound.content.practice_items import create_practice_item
 from speakbound.database import db
 from speakbound.editor import items
@@ -143,6 +143,12 @@ def test_validation_names_the_field_of_an_unsaved_document(editor):
     response = editor.post("/editor/validation", json=build_draft(title=""))
 
     assert response.json["errors"] == [{"path": "title", "message": "Enter a title."}]
+
+
+def test_word_tutorial_needs_its_word(editor):
+    response = editor.post("/editor/validation", json=build_draft(kind=ItemKind.TUTORIAL))
+
+    assert [error["path"] for error in response.json["errors"]] == ["words"]
 
 
 def test_preview_has_no_answer_key(editor):

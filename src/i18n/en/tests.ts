@@ -272,7 +272,7 @@ export const tests = {
     flagged: 'Flagged',
     current: 'Current',
   },
-  figure: {showTable: 'Show as a table', showChart: 'Show as a chart'},
+  figure: {label: 'Figure', showTable: 'Show as a table', showChart: 'Show as a chart'},
   passage: {
     tabs: {label: 'Passage or question', passage: 'Passage', question: 'Question'},
     highlightHint: 'Tap a sentence to highlight it.',

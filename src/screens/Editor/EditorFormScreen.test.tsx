@@ -58,7 +58,7 @@ describe('a question', () => {
 
   test.each([
     ['numeric_entry', 'Correct answer', '1/2', {solutions: [{acceptedText: '1/2'}]}],
-    ['essay', 'Fewest words', '', {minWordCount: null}],
+    ['essay', 'Minimum words', '', {minWordCount: null}],
     ['cue_card', 'Seconds to speak', '90', {respSec: 90}],
   ])('of type %s stores "%s"', async (taskType, label, text, expected) => {
     const getQuestion = await renderQuestion(taskType);

@@ -6,9 +6,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {editorKeys, type ListStatus, useEditorItems} from '../../api/editorItems';
+import {getErrorCode} from '../../api/errors';
 import {Button} from '../../components/atoms/Button';
+import {Chip} from '../../components/atoms/Chip';
 import {IconButton} from '../../components/atoms/IconButton';
-import {ChipRow} from '../../components/molecules/ChipRow';
+import {Row} from '../../components/atoms/Layout';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {SearchField} from '../../components/molecules/SearchField';
 import {QueryFallback} from '../../components/organisms/QueryView';
@@ -37,6 +39,7 @@ export function EditorScreen(): ReactElement {
   const unsavedItems = status === 'draft' ? listUnsavedItems(drafts, search) : [];
   const savedItems = query.data?.filter(item => !unsavedItems.some(({id}) => id === item.id)) ?? [];
   const isSearching = searchText !== null;
+  const canCreate = !isSearching && getErrorCode(query.error) !== 'editor_required';
 
   return (
     <StackScreen
@@ -50,7 +53,7 @@ export function EditorScreen(): ReactElement {
         />
       }
       footer={
-        !isSearching && (
+        canCreate && (
           <Button icon={Plus} label={t('actions.newItem')} onPress={() => setNewItemRequest({})} />
         )
       }
@@ -71,15 +74,7 @@ export function EditorScreen(): ReactElement {
         ListHeaderComponent={
           <>
             {!isSearching && <ReleaseCalendar onAddItem={setNewItemRequest} />}
-            <ChipRow
-              label={t('list.status')}
-              options={STATUSES.map(value => ({
-                value,
-                label: t(value === 'draft' ? 'list.drafts' : `status.${value}`),
-              }))}
-              value={status}
-              onChange={setStatus}
-            />
+            <StatusFilter value={status} onChange={setStatus} />
           </>
         }
         ListEmptyComponent={query.data && <EmptyList status={status} hasSearch={search !== ''} />}
@@ -89,6 +84,30 @@ export function EditorScreen(): ReactElement {
         <NewItemSheet {...newItemRequest} onClose={() => setNewItemRequest(null)} />
       )}
     </StackScreen>
+  );
+}
+
+function StatusFilter({
+  value,
+  onChange,
+}: {
+  value: ListStatus;
+  onChange: (status: ListStatus) => void;
+}) {
+  const {t} = useTranslation('editor');
+  return (
+    <Row role="radiogroup" aria-label={t('list.status')} gap="xs">
+      {STATUSES.map(status => (
+        <Chip
+          key={status}
+          isFlexible
+          role="radio"
+          label={t(status === 'draft' ? 'list.drafts' : `status.${status}`)}
+          isSelected={status === value}
+          onPress={() => onChange(status)}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -119,7 +119,8 @@ def _validate_ordering(question: QuestionDocument) -> Iterator[FieldError]:
     yield from _validate_solution_count(question, 1)
     yield from _validate_indexes(question, [[len(question.options)] * slot_count])
     for index, solution in enumerate(question.solutions):
-        if len(set(solution.answer_key)) != len(solution.answer_key):
+        tiles = [tile for tile in solution.answer_key if tile != NO_CHOICE]
+        if len(set(tiles)) != len(tiles):
             yield FieldError(f"solutions.{index}.answerKey", "A tile is used twice.")
 
 

@@ -80,6 +80,9 @@ def _validate_metadata(document: ItemDocument) -> Iterator[FieldError]:
         yield FieldError("interviewType", "Choose an exam or an interview type, not both.")
     if document.kind is ItemKind.CLIP and not document.genre:
         yield FieldError("genre", "Choose a genre.")
+    is_word_tutorial = document.kind is ItemKind.TUTORIAL and document.section is Section.VOCABULARY
+    if is_word_tutorial and len(document.words) != 1:
+        yield FieldError("words", "Choose the one word that this tutorial teaches.")
     if len(document.words) > MAX_WORD_COUNT:
         yield FieldError("words", f"Use at most {MAX_WORD_COUNT} words.")
     field_name, message = REQUIRED_FIELDS_BY_KIND[document.kind]

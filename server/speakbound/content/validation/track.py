@@ -25,7 +25,9 @@ def validate_script(track: Track) -> Iterator[FieldError]:
 
 def validate_track_media(track: Track) -> Iterator[FieldError]:
     if not track.media_key:
-        yield FieldError("mediaKey", "This script has no media file yet.")
+        # `validate_script` reports a track that has neither.
+        if track.lines:
+            yield FieldError("mediaKey", "This script has no media file yet.")
         return
     if not is_publishable_media(track.media_key):
         yield FieldError("mediaKey", f"The file {track.media_key} does not exist.")

@@ -10,7 +10,7 @@ export function ChartLegend({figure}: {figure: Schemas['Figure']}): ReactElement
   const getSeriesStyle = useSeriesStyles();
   const labels = figure.series.map(({name}) => name);
   // A pie lists its own sectors.
-  if (labels.length < 2 || figure.type === 'pie') {
+  if (labels.length < 2 || figure.type === 'pie' || figure.type === 'drawing') {
     return null;
   }
   return (

@@ -66,7 +66,7 @@ export const FigureCard = memo(function FigureCard({
           <Column
             accessible
             role="img"
-            aria-label={figure.description || figure.title}
+            aria-label={figure.description || figure.title || t('figure.label')}
             align="center"
             gap="md"
           >

@@ -12,6 +12,7 @@ import {Notice} from '../../../components/molecules/Notice';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 import {createStyles} from '../../../theme/createStyles';
+import {LANGUAGES} from '../../../utils/profileOptions';
 
 interface DeckImportSheetProps {
   deck: Schemas['ImportedDeck'];
@@ -61,7 +62,7 @@ export function DeckImportSheet({deck, onAdded, onClose}: DeckImportSheetProps):
               </Text>
             ))}
             <Row wrap style={styles.translations}>
-              {Object.values(card.translations)
+              {LANGUAGES.map(language => card.translations[language])
                 .filter(Boolean)
                 .map((text, index) => (
                   <Text key={index} variant="caption" font="system" tone="vocabulary">

@@ -1,5 +1,5 @@
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import {Children, type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -21,7 +21,12 @@ export function AddButton(action: ButtonAction): ReactElement {
 export function RemoveButton({name, onPress}: {name: string; onPress: () => void}): ReactElement {
   const {t} = useTranslation('editor');
   return (
-    <IconButton variant="ghost" icon={X} label={t('actions.remove', {name})} onPress={onPress} />
+    <IconButton
+      variant="ghost"
+      icon={CircleMinus}
+      label={t('actions.remove', {name})}
+      onPress={onPress}
+    />
   );
 }
 

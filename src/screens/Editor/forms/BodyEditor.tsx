@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {IconButton} from '../../../components/atoms/IconButton';
-import {Row} from '../../../components/atoms/Layout';
+import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {SegmentedControl} from '../../../components/molecules/SegmentedControl';
@@ -22,7 +22,7 @@ import {
   convertMarkersToSymbols,
   convertSymbolsToMarkers,
   hasRows,
-  NEW_BLANK_SYMBOL,
+  insertBlankSymbol,
 } from '../model/questionBody';
 
 type Body = Schemas['QuestionBody'];
@@ -160,10 +160,10 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
   const cursorIndexRef = useRef(Infinity);
   const text = convertMarkersToSymbols(field.value ?? '');
   const storeText = (newText: string) => field.setValue(convertSymbolsToMarkers(newText));
+  const Buttons = (props.size ?? 'line') === 'line' ? Row : Column;
 
   function insertBlank() {
-    const cursorIndex = cursorIndexRef.current;
-    storeText(text.slice(0, cursorIndex) + NEW_BLANK_SYMBOL + text.slice(cursorIndex));
+    storeText(insertBlankSymbol(text, cursorIndexRef.current));
   }
 
   return (
@@ -174,7 +174,7 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
       onChangeText={storeText}
       onSelectionChange={({nativeEvent}) => (cursorIndexRef.current = nativeEvent.selection.end)}
       trailing={
-        <Row>
+        <Buttons>
           <IconButton
             variant="soft"
             icon={TextCursorInput}
@@ -182,7 +182,7 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
             onPress={insertBlank}
           />
           {trailing}
-        </Row>
+        </Buttons>
       }
     />
   );

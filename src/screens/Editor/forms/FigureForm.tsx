@@ -66,7 +66,6 @@ function ChartFields({field}: Props) {
   const {t} = useTranslation('editor', {keyPrefix: 'figure'});
   const {categories} = field.value;
   const seriesList = getField(field, 'series');
-  const formatCategory = (index: number) => t('category', {number: index + 1});
 
   function changeCategories(newCategories: string[], changeValues: (values: number[]) => number[]) {
     const series = seriesList.value.map(({name, values}) => ({name, values: changeValues(values)}));
@@ -80,7 +79,7 @@ function ChartFields({field}: Props) {
       <TextListEditor
         field={getField(field, 'categories')}
         addLabel={t('addCategory')}
-        formatEntryLabel={formatCategory}
+        formatEntryLabel={index => t('category', {number: index + 1})}
         onAdd={() => changeCategories([...categories, ''], values => [...values, 0])}
         onRemove={index =>
           changeCategories(removeEntry(categories, index), values => removeEntry(values, index))
@@ -100,7 +99,7 @@ function ChartFields({field}: Props) {
               field={value}
               format="decimal"
               emptyValue={0}
-              label={categories[index] || formatCategory(index)}
+              label={categories[index] || t('value', {number: index + 1})}
             />
           ))}
           <FieldError field={getField(series, 'values')} />

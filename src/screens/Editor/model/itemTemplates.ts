@@ -71,6 +71,9 @@ export function formatItemKind({
   format,
 }: Pick<ItemDocument, 'kind' | 'section' | 'format'>): string {
   const t = i18n.getFixedT(null, 'editor', 'kinds');
+  if (format === 'level_check' || format === 'short_mock') {
+    return i18n.t(`format.${format}`);
+  }
   if (kind === 'test') {
     return section ? t('sectionTest', {section: i18n.t(`section.${section}`)}) : t('mockTest');
   }

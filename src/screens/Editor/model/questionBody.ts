@@ -6,8 +6,13 @@ const MARKER_PATTERN = /\{\{(\d+)\}\}/g;
 /** An input shows a marker as one character, which cannot be half deleted. The first is a new blank. */
 const MARKER_SYMBOLS = '⓪①②③④⑤⑥⑦⑧⑨⑩⑪⑫⑬⑭⑮⑯⑰⑱⑲⑳㉑㉒㉓㉔㉕㉖㉗㉘㉙㉚㉛㉜㉝㉞㉟㊱㊲㊳㊴㊵';
 const SYMBOL_PATTERN = new RegExp(`[${MARKER_SYMBOLS}]`, 'g');
+const ADJACENT_SYMBOL_PATTERN = new RegExp(`[${MARKER_SYMBOLS}](?=[${MARKER_SYMBOLS}])`, 'g');
 
-export const NEW_BLANK_SYMBOL = MARKER_SYMBOLS.charAt(0);
+export function insertBlankSymbol(text: string, index: number): string {
+  const extendedText = text.slice(0, index) + MARKER_SYMBOLS.charAt(0) + text.slice(index);
+  // Without a space between them, a row of blanks could not wrap.
+  return extendedText.replace(ADJACENT_SYMBOL_PATTERN, '$& ');
+}
 
 export function convertMarkersToSymbols(text: string): string {
   return text.replace(MARKER_PATTERN, (marker, number) => MARKER_SYMBOLS[Number(number)] ?? marker);
