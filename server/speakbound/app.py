@@ -1,6 +1,6 @@
 """The application factory."""
 
-from flask import Flask
+from flask import Flask, request
 from flask_migrate import Migrate
 
 from speakbound import health
@@ -9,10 +9,10 @@ from speakbound.accounts import routes as account_routes
 from speakbound.accounts.authentication import register_token_callbacks
 from speakbound.attempts import routes as attempt_routes
 from speakbound.authoring.commands import media_commands
-from speakbound.config import SERVER_DIRECTORY, Config
+from speakbound.config import REDIS_TIMEOUTS, SERVER_DIRECTORY, Config
 from speakbound.content import routes as content_routes
 from speakbound.content.commands import content_commands
-from speakbound.database import db
+from speakbound.database import ENGINE_OPTIONS, db
 from speakbound.dictionary import routes as dictionary_routes
 from speakbound.dictionary.commands import dictionary_commands
 from speakbound.editor import routes as editor_routes
@@ -64,14 +64,11 @@ def create_app(config: Config, services: Services) -> Flask:
         RATELIMIT_HEADERS_ENABLED=True,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_KEY_PREFIX=config.redis_key_prefix,
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
         RATELIMIT_STORAGE_URI=config.redis_url,
         SECRET_KEY=config.secret_key,
         SQLALCHEMY_DATABASE_URI=config.database_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"options": "-c timezone=UTC"},
-            "hide_parameters": True,
-            "pool_pre_ping": True,
-        },
+        SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )
 
     db.init_app(app)
@@ -86,6 +83,8 @@ def create_app(config: Config, services: Services) -> Flask:
         # The handshake carries a bearer token and no cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         message_queue=config.redis_url,
+        # Long polling would need every request of a client to reach the same process.
+        transports=["websocket"],
     )
     register_socket_handlers(socketio)
     create_celery(app, config)
@@ -96,5 +95,12 @@ def create_app(config: Config, services: Services) -> Flask:
     app.register_blueprint(deletion_page.blueprint)
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
+    app.before_request(_receive_json_body)
     register_error_handlers(app)
     return app
+
+
+def _receive_json_body() -> None:
+    """Wait for a slow body, and refuse a malformed one, before taking a database connection."""
+    if request.is_json and request.get_data():
+        request.get_json()

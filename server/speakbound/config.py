@@ -10,6 +10,8 @@ from flask import current_app
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 # The iOS bundle id and the Android package name.
 APPLICATION_ID = "com.speakbound.app"
+# In seconds. A request continues without Redis when these elapse.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 Environment = Mapping[str, str]
 

@@ -18,6 +18,17 @@ NAMING_CONVENTION = {
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
 
+ENGINE_OPTIONS = {
+    "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+    "hide_parameters": True,
+    "pool_pre_ping": True,
+    "pool_size": 10,
+    # An overflow connection is opened for one request, which adds load just when it is highest.
+    "max_overflow": 0,
+    # The app has abandoned the request by then.
+    "pool_timeout": 15,
+}
+
 # Stored as text, so that a new member needs no migration.
 TEXT_ENUM = Enum(
     StrEnum,

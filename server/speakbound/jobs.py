@@ -8,7 +8,7 @@ from celery import Celery, Task
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
-from speakbound.config import Config
+from speakbound.config import REDIS_TIMEOUTS, Config
 
 logger = logging.getLogger(__name__)
 
@@ -16,7 +16,6 @@ DEFAULT_QUEUE = "default"
 # Served by its own workers, so that mail and purges never wait behind scoring.
 SCORING_QUEUE = "scoring"
 TASK_PACKAGES = ["accounts", "attempts", "content", "editor", "evaluations", "subscriptions"]
-BROKER_TIMEOUT_SECONDS = 2
 
 
 def create_celery(app: Flask, config: Config) -> Celery:
@@ -30,7 +29,9 @@ def create_celery(app: Flask, config: Config) -> Celery:
         broker_url=config.redis_url,
         broker_transport_options={
             "global_keyprefix": config.redis_key_prefix,
-            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            # Applies to publishers only: a request does not wait for the broker to return.
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
         },
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,

@@ -1,6 +1,7 @@
 """Derives Marshmallow schemas from dataclasses, so that each shape is declared once."""
 
 import re
+import typing
 from collections.abc import Mapping
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -8,6 +9,7 @@ from functools import cache, partial
 from typing import Any, TypeVar, cast
 
 from marshmallow import Schema, ValidationError, fields
+from marshmallow.validate import Length
 from marshmallow_dataclass import class_schema
 
 T = TypeVar("T")
@@ -50,7 +52,25 @@ class UtcDateTime(fields.AwareDateTime):
         return instant.astimezone(UTC)
 
 
-FIELDS_BY_TYPE: dict[type, Any] = {str: StorableString, int: StorableInteger, datetime: UtcDateTime}
+class BoundedList(fields.List[Any]):
+    """Checks the length before the elements, so that an oversized list is refused at once."""
+
+    def _deserialize(
+        self, value: object, attr: str | None, data: Mapping[str, Any] | None, **kwargs: object
+    ) -> list[Any]:
+        for validator in self.validators:
+            if isinstance(validator, Length) and isinstance(value, list):
+                validator(value)
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
+FIELDS_BY_TYPE: dict[type, Any] = {
+    str: StorableString,
+    int: StorableInteger,
+    datetime: UtcDateTime,
+    # marshmallow-dataclass looks up the list field under this alias only.
+    typing.List: BoundedList,  # noqa: UP006
+}
 
 
 def convert_to_camel_case(name: str) -> str:

@@ -42,4 +42,5 @@ limit_login_failures_by_email = limiter.limit(
 limit_code_requests = limiter.limit("5 per hour; 10 per day", key_func=_get_email_key)
 limit_password_changes = limiter.limit("10 per 15 minutes", key_func=get_user_key)
 limit_receipts = limiter.limit("60 per 10 minutes", key_func=get_user_key)
+limit_attempt_saves = limiter.limit("120 per minute", key_func=get_user_key)
 limit_uploads = limiter.limit("200 per 10 minutes", key_func=get_user_key)

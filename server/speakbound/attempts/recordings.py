@@ -82,7 +82,7 @@ def _get_max_seconds(response: Response) -> float:
     # Reading a sample answer aloud can take longer than the task allows for one's own.
     if response.reference_text or task_seconds is None:
         return MAX_RECORDING_SECONDS
-    return task_seconds + STOP_TOLERANCE_SECONDS
+    return min(task_seconds + STOP_TOLERANCE_SECONDS, MAX_RECORDING_SECONDS)
 
 
 def _check_duration(audio_file: BinaryIO, max_seconds: float) -> None:

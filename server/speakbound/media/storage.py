@@ -4,9 +4,11 @@ A key that starts with `content/` names a committed file in `content/media`. Eve
 an upload in the configured media directory.
 """
 
+import os
 import re
 import shutil
 from pathlib import Path
+from tempfile import TemporaryFile
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -70,12 +72,34 @@ def save_media(key: str, source: IO[bytes]) -> None:
 
 
 def write_file_atomically(path: Path, source: IO[bytes]) -> None:
-    """Copy `source` to `path` so that no concurrent reader or writer sees a partial file."""
+    """Copy `source` to `path` so that no concurrent reader or writer sees a partial file.
+
+    The file is on disk on return, because a phone deletes its recording once the upload succeeds.
+    """
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4().hex}.tmp")
     try:
         with temporary_path.open("wb") as target:
             shutil.copyfileobj(source, target)
+            target.flush()
+            os.fsync(target.fileno())
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)
+    _sync_directory(path.parent)
+
+
+def verify_media_directory() -> None:
+    """Raise OSError unless an upload can be stored."""
+    directory = get_config().media_directory
+    directory.mkdir(parents=True, exist_ok=True)
+    with TemporaryFile(dir=directory, buffering=0) as probe_file:
+        probe_file.write(b"0")
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

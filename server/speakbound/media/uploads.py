@@ -7,6 +7,7 @@ from typing import BinaryIO, ParamSpec, TypeVar
 import av
 from flask import request
 
+from speakbound.database import db
 from speakbound.scoring.speech.audio import CONTAINER_FORMATS
 
 P = ParamSpec("P")
@@ -23,6 +24,8 @@ def limit_body_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]
         @wraps(route)
         def call_route(*args: P.args, **kwargs: P.kwargs) -> R:
             request.max_content_length = max_bytes
+            # Returns authentication's connection to the pool, as the body can take minutes.
+            db.session.commit()
             return route(*args, **kwargs)
 
         return call_route

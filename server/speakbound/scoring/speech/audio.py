@@ -9,6 +9,10 @@ import numpy as np
 from numpy.typing import NDArray
 
 SAMPLE_RATE = 16_000
+# Resampling one frame that declares a few hertz, or a few gigahertz, would allocate gigabytes.
+MIN_SOURCE_SAMPLE_RATE = 8_000
+MAX_SOURCE_SAMPLE_RATE = 96_000
+MAX_CHANNEL_COUNT = 8
 # Playlist formats such as HLS and concat are excluded because they open other files and URLs.
 CONTAINER_FORMATS = "mov,matroska,ogg,wav,mp3,aac,flac,caf"
 
@@ -61,6 +65,27 @@ def _iterate_resampled_frames(source: Path | BinaryIO) -> Iterator[av.AudioFrame
         if not container.streams.audio:
             raise UnreadableAudioError("file has no audio stream")
         resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
+        first_frame = None
         for frame in container.decode(audio=0):
+            first_frame = first_frame or frame
+            _validate_frame(frame, first_frame)
             yield from resampler.resample(frame)
         yield from resampler.resample(None)
+
+
+def _validate_frame(frame: av.AudioFrame, first_frame: av.AudioFrame) -> None:
+    if not MIN_SOURCE_SAMPLE_RATE <= frame.sample_rate <= MAX_SOURCE_SAMPLE_RATE:
+        raise UnreadableAudioError(
+            f"sample_rate={frame.sample_rate} is not between "
+            f"{MIN_SOURCE_SAMPLE_RATE} and {MAX_SOURCE_SAMPLE_RATE}"
+        )
+    if frame.layout.nb_channels > MAX_CHANNEL_COUNT:
+        raise UnreadableAudioError(
+            f"channel_count={frame.layout.nb_channels} exceeds max_count={MAX_CHANNEL_COUNT}"
+        )
+    if _get_frame_format(frame) != _get_frame_format(first_frame):
+        raise UnreadableAudioError("sample rate, layout or format changes within the stream")
+
+
+def _get_frame_format(frame: av.AudioFrame) -> tuple[int, str, str]:
+    return frame.sample_rate, frame.layout.name, frame.format.name
