@@ -1,7 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {attemptKeys} from './attempts';
-import {useApiClient} from './client';
+import {type ApiClient, useApiClient} from './client';
 import type {Schemas} from './types';
 
 /** The first page of the learner's attempts, newest first. */
@@ -13,7 +13,12 @@ export function useRecentAttempts(): UseQueryResult<Schemas['AttemptSummary'][]>
   });
 }
 
-function indexByItemId({scores}: Schemas['BestScoreList']): Map<string, Schemas['BestScore']> {
+async function fetchBestScores(api: ApiClient, cursor?: string): Promise<Schemas['BestScore'][]> {
+  const {scores, nextCursor} = await api.get('/best-scores', {query: {cursor}});
+  return nextCursor === null ? scores : [...scores, ...(await fetchBestScores(api, nextCursor))];
+}
+
+function indexByItemId(scores: Schemas['BestScore'][]): Map<string, Schemas['BestScore']> {
   return new Map(scores.map(score => [score.itemId, score]));
 }
 
@@ -22,7 +27,7 @@ export function useBestScores(): UseQueryResult<Map<string, Schemas['BestScore']
   const api = useApiClient();
   return useQuery({
     queryKey: [...attemptKeys.all, 'bestScores'],
-    queryFn: () => api.get('/best-scores'),
+    queryFn: () => fetchBestScores(api),
     select: indexByItemId,
   });
 }

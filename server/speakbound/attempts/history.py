@@ -10,7 +10,7 @@ from speakbound.attempts.access import get_own_attempt, require_scoring_access
 from speakbound.attempts.enums import AttemptState
 from speakbound.attempts.models import Attempt, QuestionResult
 from speakbound.attempts.responses import list_responses
-from speakbound.attempts.schemas import AttemptQuery
+from speakbound.attempts.schemas import AttemptQuery, BestScoreQuery
 from speakbound.attempts.service import score_awaiting_attempts
 from speakbound.attempts.views import (
     serialize_attempt_summary,
@@ -26,6 +26,7 @@ from speakbound.media.storage import get_media_size
 from speakbound.serialization import JsonObject
 
 ATTEMPT_PAGE_SIZE = 30
+BEST_SCORE_PAGE_SIZE = 100
 
 
 def get_attempt_page(user: User, query: AttemptQuery) -> JsonObject:
@@ -74,16 +75,16 @@ def get_attempt_result(user: User, attempt_id: UUID) -> JsonObject:
 
 
 def render_attempt_item(user: User, attempt_id: UUID) -> str:
-    """Return the attempt's ItemDetail as JSON text. A submitted attempt can always be reviewed."""
+    """Return the attempt's ItemDetail as JSON text. A scored attempt can always be reviewed."""
     attempt = get_own_attempt(user, attempt_id)
-    if attempt.submitted_at is None:
+    if not attempt.has_results:
         require_scoring_access(user, attempt)
     return render_revision_detail(attempt.revision_id)
 
 
-def get_best_scores(user: User) -> JsonObject:
+def get_best_score_page(user: User, query: BestScoreQuery) -> JsonObject:
     correct_share = cast(Attempt.correct_count, Float) / func.nullif(Attempt.mark_count, 0)
-    rows = db.session.execute(
+    statement = (
         select(Attempt.item_id, Attempt.scaled_score, Attempt.correct_count, Attempt.mark_count)
         .ext(distinct_on(Attempt.item_id))
         .where(Attempt.user_id == user.id, Attempt.state == AttemptState.SCORED)
@@ -91,6 +92,10 @@ def get_best_scores(user: User) -> JsonObject:
             Attempt.item_id, Attempt.score.desc().nulls_last(), correct_share.desc().nulls_last()
         )
     )
+    if query.cursor:
+        statement = statement.where(Attempt.item_id > query.cursor)
+    rows = db.session.execute(statement.limit(BEST_SCORE_PAGE_SIZE + 1)).all()
+    page = rows[:BEST_SCORE_PAGE_SIZE]
     scores = [
         {
             "itemId": str(item_id),
@@ -98,9 +103,10 @@ def get_best_scores(user: User) -> JsonObject:
             "correctCount": correct_count,
             "markCount": mark_count,
         }
-        for item_id, score, correct_count, mark_count in rows
+        for item_id, score, correct_count, mark_count in page
     ]
-    return {"scores": scores}
+    next_cursor = str(page[-1].item_id) if len(rows) > BEST_SCORE_PAGE_SIZE else None
+    return {"scores": scores, "nextCursor": next_cursor}
 
 
 def _find_previous_score(attempt: Attempt) -> float | None:

@@ -17,6 +17,7 @@ class Attempt(Base):
     __tablename__ = "attempts"
     __table_args__ = (
         Index(None, "user_id", "started_at", "id"),
+        Index(None, "user_id", "state", "started_at", "id"),
         Index(None, "user_id", "item_id"),
         Index(None, "user_id", "goal", "submitted_at"),
         Index(None, "state", "updated_at"),

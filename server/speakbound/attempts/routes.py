@@ -8,7 +8,7 @@ from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from speakbound.accounts.authentication import get_current_user
-from speakbound.accounts.rate_limits import limit_uploads
+from speakbound.accounts.rate_limits import limit_attempt_saves, limit_uploads
 from speakbound.attempts import history
 from speakbound.attempts.recordings import MAX_RECORDING_BYTES, store_recording
 from speakbound.attempts.schemas import (
@@ -17,7 +17,8 @@ from speakbound.attempts.schemas import (
     AttemptResult,
     AttemptSummary,
     AttemptUpload,
-    BestScoreList,
+    BestScorePage,
+    BestScoreQuery,
     RecordingUploadSchema,
 )
 from speakbound.attempts.service import save_attempt
@@ -32,6 +33,7 @@ blueprint = Blueprint("attempts", __name__)
 
 @blueprint.put("/attempts/<uuid:attempt_id>")
 @jwt_required()
+@limit_attempt_saves
 @blueprint.arguments(get_schema(AttemptUpload))
 @blueprint.response(HTTPStatus.OK, get_schema(AttemptSummary))
 def put_attempt(upload: AttemptUpload, attempt_id: UUID) -> Response:
@@ -67,10 +69,11 @@ def get_attempt_item(attempt_id: UUID) -> Response:
 
 @blueprint.get("/best-scores")
 @jwt_required()
-@blueprint.response(HTTPStatus.OK, get_schema(BestScoreList))
-def list_best_scores() -> Response:
+@blueprint.arguments(get_schema(BestScoreQuery), location="query")
+@blueprint.response(HTTPStatus.OK, get_schema(BestScorePage))
+def list_best_scores(query: BestScoreQuery) -> Response:
     """List the learner's best result on each item."""
-    return create_json_response(history.get_best_scores(get_current_user()))
+    return create_json_response(history.get_best_score_page(get_current_user(), query))
 
 
 @blueprint.post("/responses/<uuid:response_id>/audio")

@@ -131,8 +131,15 @@ class BestScore:
 
 
 @dataclass(frozen=True, kw_only=True)
-class BestScoreList:
+class BestScoreQuery:
+    # The `nextCursor` of the previous page.
+    cursor: UUID | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class BestScorePage:
     scores: list[BestScore]
+    next_cursor: UUID | None
 
 
 @dataclass(frozen=True, kw_only=True)

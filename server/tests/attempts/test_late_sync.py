@@ -65,6 +65,15 @@ def test_later_attempt_is_kept_without_revealing_its_solutions(start_before_expi
     assert (result["isAwaitingPlan"], len(result["responses"]), result["reviews"]) == (True, 1, [])
 
 
+def test_backdated_submission_does_not_open_a_locked_item(start_before_expiry):
+    device = start_before_expiry(ContentItemFactory())
+
+    with travel_days(16):
+        device.submit_attempt()
+
+        assert device.client.get(f"{device.url}/item").status_code == 403
+
+
 def test_kept_attempt_is_scored_once_a_plan_is_active(start_before_expiry):
     device = start_before_expiry(ContentItemFactory())
     with travel_days(16):

@@ -15,7 +15,7 @@ const ITEMS = [
 function renderLibrary(kind: string) {
   const api = new FakeApiClient();
   api.setResponse('get', '/content', createCataloguePage({items: ITEMS}));
-  api.setResponse('get', '/best-scores', {scores: []});
+  api.setResponse('get', '/best-scores', {scores: [], nextCursor: null});
   return renderScreen(LibraryScreen, {api, params: {kind}});
 }
 
