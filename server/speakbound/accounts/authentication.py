@@ -8,7 +8,7 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import select
 
-from speakbound.accounts.errors import EditorRequiredError, InvalidTokenError
+from speakbound.accounts.errors import AccountDeletedError, EditorRequiredError, InvalidTokenError
 from speakbound.accounts.models import AuthSession, User
 from speakbound.accounts.sessions import SESSION_ID_CLAIM
 from speakbound.database import db
@@ -73,5 +73,9 @@ def _reject_expired_token(_header: JsonObject, _claims: JsonObject) -> Response:
     return _reject_token("The token has expired.")
 
 
-def _reject_revoked_token(_header: JsonObject, _claims: JsonObject) -> Response:
+def _reject_revoked_token(_header: JsonObject, claims: JsonObject) -> Response:
+    user = db.session.get(User, UUID(claims["sub"]))
+    if user is None or user.deleted_at is not None:
+        body = ErrorBody(AccountDeletedError.code, "The account is deleted.")
+        return create_error_response(AccountDeletedError.status, body)
     return _reject_token("The session is revoked.")

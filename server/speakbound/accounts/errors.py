@@ -36,3 +36,10 @@ class InvalidIdentityTokenError(ApiError):
 class IdentityProviderUnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "identity_provider_unavailable"
+
+
+class AccountDeletedError(ApiError):
+    """Tells a phone that is still signed in to erase its copy of the account's data."""
+
+    status = HTTPStatus.UNAUTHORIZED
+    code = "account_deleted"

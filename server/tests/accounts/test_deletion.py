@@ -57,6 +57,31 @@ def test_deletion_ends_sign_in_before_the_purge(learner, anonymous_client):
     assert log_in(anonymous_client, email).status_code == 401
 
 
+def test_token_reports_the_deletion_before_the_purge(learner, anonymous_client):
+    learner.delete("/account")
+
+    response = refresh_tokens(anonymous_client, learner.tokens.refresh_token)
+
+    assert response.json["code"] == "account_deleted"
+
+
+def test_token_reports_the_deletion_after_the_purge(learner, anonymous_client, run_jobs):
+    learner.delete("/account")
+    run_jobs()
+
+    response = refresh_tokens(anonymous_client, learner.tokens.refresh_token)
+
+    assert response.json["code"] == "account_deleted"
+
+
+def test_token_reports_no_deletion_after_logout(learner, anonymous_client):
+    learner.post("/auth/logout")
+
+    response = refresh_tokens(anonymous_client, learner.tokens.refresh_token)
+
+    assert response.json["code"] == "invalid_token"
+
+
 def test_purge_leaves_no_row(learner, run_jobs):
     assert list_nonempty_user_tables() >= {"attempts", "evaluations", "responses", "subscriptions"}
 
