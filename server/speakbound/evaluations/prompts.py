@@ -2,6 +2,7 @@
 
 from speakbound.attempts.models import Response
 from speakbound.content.documents.question import QuestionDocument
+from speakbound.enums import Goal
 from speakbound.scoring.language.results import EssayExam, EssayTask, EssayTaskType
 from speakbound.scoring.speech.results import SpeakingExam, SpeakingTask
 
@@ -20,6 +21,7 @@ def build_speaking_task(response: Response) -> SpeakingTask:
         # Reading a text of the learner's choice is not an exam task, so it gets no band.
         return SpeakingTask(reference_text=response.reference_text)
     question = response.question.document
+    is_follow_up = response.follow_up_index is not None
     return SpeakingTask(
         exam=SPEAKING_EXAMS.get(response.question.exam),
         # Criterion coverage judges the content of an interview answer better than topic words do.
@@ -27,6 +29,7 @@ def build_speaking_task(response: Response) -> SpeakingTask:
         reference_text=question.reference_text,
         sample_answer=question.sample_answer,
         response_seconds=question.resp_sec,
+        accepts_short_answer=response.attempt.goal is Goal.VISA or is_follow_up,
     )
 
 

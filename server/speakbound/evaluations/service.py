@@ -13,9 +13,9 @@ from speakbound.errors import NotFoundError
 from speakbound.evaluations.enums import EvaluationStatus, TranscriptCorrectionStatus
 from speakbound.evaluations.errors import TranscriptNotEditableError
 from speakbound.evaluations.models import Evaluation
-from speakbound.evaluations.schemas import EvaluationView
-from speakbound.evaluations.views import build_evaluation_view
+from speakbound.evaluations.views import serialize_evaluation
 from speakbound.jobs import SCORING_QUEUE, enqueue_job
+from speakbound.serialization import JsonObject
 
 EVALUATION_TASK_NAME = "evaluations.evaluate_response"
 # A job that no worker has claimed by then is enqueued again. A duplicate message does no harm.
@@ -33,20 +33,20 @@ def enqueue_evaluation(response_id: UUID) -> None:
     enqueue_job(EVALUATION_TASK_NAME, str(response_id), queue=SCORING_QUEUE)
 
 
-def get_evaluation(user: User, response_id: UUID) -> EvaluationView:
-    return build_evaluation_view(_find_evaluation(user, response_id), user)
+def get_evaluation(user: User, response_id: UUID) -> JsonObject:
+    return serialize_evaluation(_find_evaluation(user, response_id), user)
 
 
-def retry_evaluation(user: User, response_id: UUID) -> EvaluationView:
+def retry_evaluation(user: User, response_id: UUID) -> JsonObject:
     """Run a failed evaluation again. An evaluation in any other status is returned unchanged."""
     evaluation = _find_evaluation(user, response_id, should_lock=True)
     if evaluation.status is EvaluationStatus.FAILED:
         evaluation.status = EvaluationStatus.PENDING
         _start_job(evaluation)
-    return build_evaluation_view(evaluation, user)
+    return serialize_evaluation(evaluation, user)
 
 
-def correct_transcript(user: User, response_id: UUID, transcript: str) -> EvaluationView:
+def correct_transcript(user: User, response_id: UUID, transcript: str) -> JsonObject:
     """Request that the recording be scored again on the learner's own `transcript`."""
     evaluation = _find_evaluation(user, response_id, should_lock=True)
     response = evaluation.response
@@ -56,7 +56,7 @@ def correct_transcript(user: User, response_id: UUID, transcript: str) -> Evalua
     evaluation.corrected_transcript = transcript
     evaluation.correction_status = TranscriptCorrectionStatus.PENDING
     _start_job(evaluation)
-    return build_evaluation_view(evaluation, user)
+    return serialize_evaluation(evaluation, user)
 
 
 def _find_evaluation(user: User, response_id: UUID, should_lock: bool = False) -> Evaluation:

@@ -9,20 +9,20 @@ from speakbound.database import db
 from speakbound.evaluations.enums import EvaluationStatus
 from speakbound.evaluations.models import Evaluation
 from speakbound.evaluations.prompts import get_follow_up
-from speakbound.evaluations.schemas import EvaluationResult, EvaluationView, PreviousScores
+from speakbound.evaluations.schemas import EvaluationView, PreviousScores
 from speakbound.media.links import create_media_link
-from speakbound.serialization import load_dataclass
+from speakbound.serialization import JsonObject, dump_dataclass
 
 
-def build_evaluation_view(evaluation: Evaluation, user: User) -> EvaluationView:
+def serialize_evaluation(evaluation: Evaluation, user: User) -> JsonObject:
+    """Return the EvaluationView JSON. The stored result is too large to pass through a schema."""
     response = evaluation.response
     attempt, question = response.attempt, response.question.document
-    result = load_dataclass(EvaluationResult, evaluation.result or {})
+    result = evaluation.result or {}
     is_sample_visible = attempt.kind is not ItemKind.TEST or attempt.submitted_at is not None
     sample_audio = question.sample_audio if is_sample_visible else None
     sample_key = sample_audio.media_key if sample_audio else None
-    return EvaluationView(
-        **vars(result),
+    view = EvaluationView(
         response_id=response.id,
         attempt_id=attempt.id,
         question_id=response.question_id,
@@ -45,8 +45,9 @@ def build_evaluation_view(evaluation: Evaluation, user: User) -> EvaluationView:
         sample_audio=sample_audio,
         sample_audio_link=create_media_link(sample_key, user) if sample_key else None,
         recording=create_media_link(response.audio_key, user) if response.audio_key else None,
-        previous_scores=_find_previous_scores(response) if result.speaking else None,
+        previous_scores=_find_previous_scores(response) if result.get("speaking") else None,
     )
+    return dump_dataclass(view) | result
 
 
 def _find_previous_scores(response: Response) -> PreviousScores | None:
