@@ -11,6 +11,7 @@ from dev.mailer import ConsoleMailer
 from dev.settings import DEFAULT_ENVIRONMENT
 from speakbound.app import create_app
 from speakbound.config import load_config
+from speakbound.evaluations.socket_limit import SocketLimitMiddleware
 
 config = load_config(DEFAULT_ENVIRONMENT | os.environ)
 mailer = ConsoleMailer(config)
@@ -23,3 +24,4 @@ app.cli.add_command(dev_commands)
 CORS(app, max_age=600)
 
 celery = app.extensions["celery"]
+application = SocketLimitMiddleware(app)

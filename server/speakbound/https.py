@@ -10,8 +10,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from speakbound.errors import ErrorBody, create_error_response
 
 HSTS_POLICY = "max-age=63072000; includeSubDomains"
-# A load balancer probes this path without TLS. Neither request nor response carries data.
-HEALTH_PATH = "/health"
+# A load balancer probes these paths without TLS. They carry no user data.
+HEALTH_PATHS = {"/health", "/health/ready"}
 
 
 def require_https(app: Flask, trusted_proxy_count: int) -> WSGIApplication:
@@ -24,7 +24,7 @@ def require_https(app: Flask, trusted_proxy_count: int) -> WSGIApplication:
         )
 
     def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        is_allowed = environ["wsgi.url_scheme"] == "https" or environ["PATH_INFO"] == HEALTH_PATH
+        is_allowed = environ["wsgi.url_scheme"] == "https" or environ["PATH_INFO"] in HEALTH_PATHS
         return app(environ, start_response) if is_allowed else refusal(environ, start_response)
 
     return ProxyFix(handle_request, x_for=trusted_proxy_count, x_proto=min(trusted_proxy_count, 1))

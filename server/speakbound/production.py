@@ -1,4 +1,4 @@
-"""Builds the app with real outside services. docs/release.md lists the variables."""
+"""Builds the app with real outside services. docs/operations.md lists the variables."""
 
 import json
 import re

@@ -1,3 +1,4 @@
+import pytest
 from flask import Flask, request
 from werkzeug.test import Client
 
@@ -8,7 +9,7 @@ PROXY_HEADERS = {"X-Forwarded-Proto": "https", "X-Forwarded-For": "192.0.2.1, 19
 
 def create_wsgi_client(trusted_proxy_count=0):
     app = Flask(__name__)
-    app.add_url_rule("/<path>", "get_address", lambda path: str(request.remote_addr))
+    app.add_url_rule("/<path:path>", "get_address", lambda path: str(request.remote_addr))
     return Client(require_https(app, trusted_proxy_count))
 
 
@@ -18,8 +19,9 @@ def test_plain_http_is_refused():
     assert (response.status_code, response.json["code"]) == (403, "https_required")
 
 
-def test_health_probe_needs_no_tls():
-    assert create_wsgi_client().get("/health").status_code == 200
+@pytest.mark.parametrize("path", ["/health", "/health/ready"])
+def test_health_probe_needs_no_tls(path):
+    assert create_wsgi_client().get(path).status_code == 200
 
 
 def test_https_response_has_hsts():

@@ -8,6 +8,11 @@ def check_liveness(client, owner):
     return client.get("/health")
 
 
+@add_row("GET /health/ready", PUBLIC)
+def check_readiness(client, owner):
+    return client.get("/health/ready")
+
+
 @add_row("POST /auth/signup", PUBLIC)
 def sign_up(client, owner):
     return client.post("/auth/signup", json={"email": f"new.{owner.email}", "password": PASSWORD})

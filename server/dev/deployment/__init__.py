@@ -1,0 +1,1 @@
+"""The production processes on loopback, for the fault tests and the load benchmark."""
