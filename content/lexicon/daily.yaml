@@ -1,3 +1,8 @@
+- key: apprentice-noun
+  word: apprentice
+  partOfSpeech: noun
+  definition: A person who learns a skill by working with an expert.
+  translations: {zh: 学徒, hi: प्रशिक्षु, es: aprendiz, ar: متدرّب, ko: 견습생}
 - key: brine-noun
   word: brine
   partOfSpeech: noun
@@ -38,6 +43,11 @@
   partOfSpeech: verb
   definition: To take an amount away from a total.
   translations: {zh: 扣除, hi: घटाना, es: descontar, ar: يخصم, ko: 공제하다}
+- key: devastate-verb
+  word: devastate
+  partOfSpeech: verb
+  definition: To damage something very badly.
+  translations: {zh: 摧毁, hi: तबाह करना, es: devastar, ar: يدمّر, ko: 황폐화하다}
 - key: devise-verb
   word: devise
   partOfSpeech: verb
@@ -48,6 +58,26 @@
   partOfSpeech: verb
   definition: To pay no attention to something.
   translations: {zh: 忽略, hi: अनदेखा करना, es: ignorar, ar: يتجاهل, ko: 무시하다}
+- key: donate-verb
+  word: donate
+  partOfSpeech: verb
+  definition: To give something in order to help.
+  translations: {zh: 捐赠, hi: दान करना, es: donar, ar: يتبرع, ko: 기부하다}
+- key: dusk-noun
+  word: dusk
+  partOfSpeech: noun
+  definition: The time just before night.
+  translations: {zh: 黄昏, hi: गोधूलि, es: anochecer, ar: الغسق, ko: 해 질 녘}
+- key: fungus-noun
+  word: fungus
+  partOfSpeech: noun
+  definition: A living thing such as a mould or a mushroom.
+  translations: {zh: 真菌, hi: कवक, es: hongo, ar: فطر, ko: 균류}
+- key: futile-adjective
+  word: futile
+  partOfSpeech: adjective
+  definition: Certain to have no useful result.
+  translations: {zh: 徒劳的, hi: व्यर्थ, es: inútil, ar: عديم الجدوى, ko: 헛된}
 - key: haze-noun
   word: haze
   partOfSpeech: noun
@@ -63,6 +93,11 @@
   partOfSpeech: verb
   definition: To lift something heavy, often with ropes.
   translations: {zh: 吊起, hi: ऊपर खींचना, es: izar, ar: يرفع, ko: 끌어올리다}
+- key: hostile-adjective
+  word: hostile
+  partOfSpeech: adjective
+  definition: Strongly against something.
+  translations: {zh: 敌对的, hi: विरोधी, es: hostil, ar: معادٍ, ko: 적대적인}
 - key: intact-adjective
   word: intact
   partOfSpeech: adjective
@@ -73,6 +108,11 @@
   partOfSpeech: noun
   definition: Special words that only experts understand.
   translations: {zh: 行话, hi: विशिष्ट शब्दावली, es: jerga, ar: مصطلحات متخصصة, ko: 전문 용어}
+- key: lagoon-noun
+  word: lagoon
+  partOfSpeech: noun
+  definition: An area of calm sea water enclosed by a reef or sand.
+  translations: {zh: 潟湖, hi: लैगून, es: laguna, ar: بحيرة شاطئية, ko: 석호}
 - key: nostalgic-adjective
   word: nostalgic
   partOfSpeech: adjective
@@ -103,16 +143,41 @@
   partOfSpeech: adjective
   definition: Rich and successful.
   translations: {zh: 富裕的, hi: समृद्ध, es: próspero, ar: ميسور, ko: 부유한}
+- key: ravine-noun
+  word: ravine
+  partOfSpeech: noun
+  definition: A deep, narrow valley with steep sides.
+  translations: {zh: 峡谷, hi: खड्ड, es: barranco, ar: وادٍ ضيق عميق, ko: 협곡}
+- key: recede-verb
+  word: recede
+  partOfSpeech: verb
+  definition: To move back or away.
+  translations: {zh: 后退, hi: पीछे हटना, es: retroceder, ar: يتراجع, ko: 물러나다}
+- key: reimburse-verb
+  word: reimburse
+  partOfSpeech: verb
+  definition: To pay back money that someone has spent.
+  translations: {zh: 报销, hi: प्रतिपूर्ति करना, es: reembolsar, ar: يسدّد النفقات, ko: 비용을 돌려주다}
 - key: retirement-noun
   word: retirement
   partOfSpeech: noun
   definition: The time when someone stops working for good.
   translations: {zh: 退休, hi: सेवानिवृत्ति, es: jubilación, ar: تقاعد, ko: 은퇴}
+- key: revival-noun
+  word: revival
+  partOfSpeech: noun
+  definition: A return to use or popularity.
+  translations: {zh: 复兴, hi: पुनरुद्धार, es: resurgimiento, ar: إحياء, ko: 부흥}
 - key: scorch-verb
   word: scorch
   partOfSpeech: verb
   definition: To burn the surface of something.
   translations: {zh: 烧焦, hi: झुलसाना, es: chamuscar, ar: يلفح, ko: 그을리다}
+- key: shrivel-verb
+  word: shrivel
+  partOfSpeech: verb
+  definition: To become smaller and wrinkled by drying.
+  translations: {zh: 皱缩, hi: सिकुड़ना, es: arrugarse, ar: ينكمش, ko: 쪼그라들다}
 - key: slick-adjective
   word: slick
   partOfSpeech: adjective
@@ -133,11 +198,21 @@
   partOfSpeech: adjective
   definition: Not moving.
   translations: {zh: 静止的, hi: स्थिर, es: inmóvil, ar: ثابت, ko: 정지한}
+- key: sterile-adjective
+  word: sterile
+  partOfSpeech: adjective
+  definition: Unable to produce seeds or young.
+  translations: {zh: 不育的, hi: बंध्य, es: estéril, ar: عقيم, ko: 번식력이 없는}
 - key: tint-noun
   word: tint
   partOfSpeech: noun
   definition: A small amount of a colour.
   translations: {zh: 淡色, hi: हल्की रंगत, es: matiz, ar: مسحة لون, ko: 엷은 색조}
+- key: trade-off-noun
+  word: trade-off
+  partOfSpeech: noun
+  definition: A choice in which gaining one thing means losing another.
+  translations: {zh: 权衡取舍, hi: लाभ-हानि का संतुलन, es: disyuntiva, ar: مفاضلة, ko: 상충 관계}
 - key: unattended-adjective
   word: unattended
   partOfSpeech: adjective

@@ -1,0 +1,30 @@
+kind: tutorial
+interviewType: job
+section: interview
+title: When the plan changed
+description: Show how you find your feet after a change.
+topic: Work
+tier: basic
+releaseDay: 16
+lesson:
+  - heading: Get to your first move
+    text: Do not spend long on how unexpected or unfair the change was. One sentence of before and after is enough. The evidence of flexibility is the first practical thing that you did, and how soon you were working well again.
+sections:
+  - section: interview
+    parts:
+      - questions:
+          - type: speaking
+            taskType: interview_question
+            prompt: Tell me about a big change you had to adapt to.
+            respSec: 90
+            sampleAnswer: Our clinic switched to a new booking system with only a week's notice. I'd been very fast on the old one, so it was frustrating. I listed my ten most common tasks and practiced them each day before we opened. As a result, I was back to my normal speed within two weeks.
+            rubricCriteria:
+              - label: Describe the change
+                followUp: What changed?
+                cues: [new, changed, switched, moved, replaced, reorganized, left, cancelled]
+              - label: Say how you adapted
+                followUp: What did you do about it?
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, practiced, learned]
+              - label: Give the outcome
+                followUp: How did it end?
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
