@@ -66,31 +66,31 @@ sections:
     durationSeconds: 280
     parts:
       - passage:
-          title: When every town had its own time
-          glosses: [precise-adjective, uniform-adjective, reluctant-adjective, persist-verb]
+          title: A letter for a penny
+          glosses: [uniform-adjective, reluctant-adjective, revenue-noun, reform-noun]
           paragraphs:
-            - Until the middle of the nineteenth century, each British town set its clocks by the sun. Noon in Bristol therefore came about ten minutes after noon in London. While the fastest journey between the two took most of a day, few people had any reason to care.
-            - The railways changed that. Trains depended on precise timetables, and a disagreement of a few minutes could mean a missed connection or even a collision. In 1840 the Great Western Railway began to use London time at its stations, and within a decade most other companies had done the same. From 1852 the telegraph carried a signal from the observatory at Greenwich, which made a uniform time far easier to keep.
-            - Some towns were reluctant to take their hours from the capital, and a few public clocks were given two minute hands, one for each system. The law was slower still. Local time persisted in the courts until 1880, when Parliament finally confirmed what most of the country had been doing for a generation.
+            - Before 1840, the cost of a letter in Britain depended on how far it travelled and how many sheets it contained, and it was normally paid by the person who received it. Charges were so high that people often refused their letters at the door, after the work of carrying them had already been done.
+            - Rowland Hill, a former teacher, calculated that transport was only a tiny part of the expense. Most of the money went on the clerks who worked out each charge and on collecting it. In 1837 he proposed a uniform rate of one penny, paid in advance. Senior postal officials were reluctant to try it, but merchants campaigned in its favour, and in 1840 the first adhesive stamp went on sale.
+            - The number of letters more than doubled within a year, and other countries soon copied the idea. Hill had predicted that this growth would quickly make up for the lower price. In fact, although revenue gradually recovered, profits did not return to their old level for over thirty years. By then, few people judged the reform by that measure.
         questions:
           - type: mcq
             taskType: true_false_not_given
-            prompt: Differences in local time caused widespread difficulty before the railways.
+            prompt: Before 1840, the sender usually paid for a letter.
             options: ["True", "False", Not Given]
             solutions:
-              - {answerKey: [1], explanation: "Travel was so slow that the differences hardly mattered.", evidence: "few people had any reason to care"}
+              - {answerKey: [1], explanation: "It was the receiver, not the sender, who normally paid.", evidence: "it was normally paid by the person who received it"}
           - type: mcq
             taskType: true_false_not_given
-            prompt: The Great Western Railway changed its clocks after complaints from passengers.
+            prompt: Hill gave up teaching in order to study the postal service.
             options: ["True", "False", Not Given]
             solutions:
-              - {answerKey: [2], explanation: "The passage gives the date of the change, but never says whether passengers complained.", evidence: "In 1840 the Great Western Railway began to use London time at its stations"}
+              - {answerKey: [2], explanation: "The passage says that he had been a teacher, but never says why he stopped.", evidence: "Rowland Hill, a former teacher"}
           - type: mcq
             taskType: true_false_not_given
-            prompt: By 1850 the majority of railway companies were using London time.
+            prompt: Hill found that moving letters cost less than dealing with the payments for them.
             options: ["True", "False", Not Given]
             solutions:
-              - {answerKey: [0], explanation: "A decade after 1840 is 1850, and most means the majority.", evidence: "within a decade most other companies had done the same"}
+              - {answerKey: [0], explanation: "Transport was a tiny part of the cost, and most of it came from working out and collecting charges.", evidence: "Most of the money went on the clerks who worked out each charge and on collecting it."}
           - type: cloze
             taskType: sentence_completion
             prompt: Complete the sentences with words from the passage.
@@ -98,17 +98,17 @@ sections:
             body:
               style: text
               lines:
-                - Distant clocks could be checked against Greenwich thanks to the {{1}}.
-                - The {{2}} went on using local time until Parliament acted.
+                - The old charges were based on distance and on the number of {{1}}.
+                - Hill's plan was actively supported by {{2}}.
             solutions:
-              - {acceptedText: telegraph|signal, explanation: "The telegraph took the observatory's time signal to other places.", evidence: "the telegraph carried a signal from the observatory at Greenwich"}
-              - {acceptedText: courts, explanation: "Went on using is a paraphrase of persisted.", evidence: "Local time persisted in the courts until 1880"}
+              - {acceptedText: sheets, explanation: "Distance is a paraphrase of how far it travelled, and the other factor was the sheets.", evidence: "how far it travelled and how many sheets it contained"}
+              - {acceptedText: merchants, explanation: "Actively supported is a paraphrase of campaigned in its favour. The officials were against it.", evidence: "merchants campaigned in its favour"}
           - type: mcq
             taskType: multiple_choice
-            prompt: What does the writer suggest about the law of 1880?
-            options: [It was resisted by the railway companies., It forced most towns to reset their clocks., It was a response to a serious accident., It made an existing practice official.]
+            prompt: What does the writer suggest about the reform?
+            options: [It was abandoned after about thirty years., It had little effect on people's habits., It was more successful abroad than in Britain., It was valued despite its financial results.]
             solutions:
-              - {answerKey: [3], explanation: "Most places had changed long before, so the law only confirmed their habit.", evidence: "Parliament finally confirmed what most of the country had been doing for a generation"}
+              - {answerKey: [3], explanation: "Profits stayed low for decades, but people had stopped judging the reform by its profits.", evidence: "few people judged the reform by that measure"}
   - section: speaking
     instructions: Answer each question aloud, as you would to an examiner.
     durationSeconds: 140

@@ -42,7 +42,7 @@ sections:
                 - 'Homework:'
                 - compare a {{10}} with the real waiting time
             solutions:
-              - acceptedText: telephone
+              - acceptedText: telephone|phone
                 explanation: Shops and railways are only what “you might guess”.
                 evidence: the problem came from the telephone industry
               - acceptedText: capacity

@@ -128,7 +128,7 @@ sections:
               - acceptedText: handrails
                 explanation: Four cables form the floor and the two higher ones are handrails.
                 evidence: the other two, fixed at a higher level, serve as handrails
-              - acceptedText: cords
+              - acceptedText: cords|cord
                 explanation: “Network” paraphrases “mesh”. Cables and ropes are thicker.
                 evidence: with a mesh of cords to make the sides
               - acceptedText: anchors
