@@ -11,6 +11,7 @@ import {FakeDatePickerView, FakeGradientView, FakePagerView, FakeVideoView} from
 class FakeAudioRecorder implements AudioRecorder {
   private readonly fileStore: FakeFileStore;
   private onProgress: ((progress: RecordingProgress) => void) | null = null;
+  private directory = '';
   private durationMs = 0;
 
   constructor(fileStore: FakeFileStore) {
@@ -21,10 +22,11 @@ class FakeAudioRecorder implements AudioRecorder {
     return this.onProgress !== null;
   }
 
-  async startRecording(onProgress: (progress: RecordingProgress) => void) {
+  async startRecording(directory: string, onProgress: (progress: RecordingProgress) => void) {
     if (this.isRecording) {
       throw new Error('startRecording was called during a recording');
     }
+    this.directory = directory;
     this.onProgress = onProgress;
     this.durationMs = 0;
   }
@@ -39,7 +41,7 @@ class FakeAudioRecorder implements AudioRecorder {
       throw new Error('stopRecording was called without a recording');
     }
     this.onProgress = null;
-    const path = `recordings/${createId()}.m4a`;
+    const path = `${this.directory}/${createId()}.m4a`;
     await this.fileStore.writeText(path, 'audio');
     return {path, durationMs: this.durationMs};
   }

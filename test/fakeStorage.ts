@@ -1,3 +1,4 @@
+import {listChildPaths} from '../dev/services/childPaths';
 import type {FileDownload, FileStore} from '../src/services/FileStore';
 import type {KeyValueStore} from '../src/services/KeyValueStore';
 
@@ -46,6 +47,10 @@ export class FakeFileStore implements FileStore {
 
   async hasFile(path: string) {
     return this.files.has(path);
+  }
+
+  async listPaths(directory: string) {
+    return listChildPaths([...this.files.keys()], directory);
   }
 
   async readText(path: string) {

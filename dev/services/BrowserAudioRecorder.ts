@@ -3,7 +3,6 @@ import {
   type Recording,
   RECORDING_PROGRESS_INTERVAL_MS,
   type RecordingProgress,
-  RECORDINGS_DIRECTORY,
   SILENCE_LEVEL_DB,
 } from '../../src/services/AudioRecorder';
 import {createId} from '../../src/utils/createId';
@@ -32,7 +31,10 @@ export class BrowserAudioRecorder implements AudioRecorder {
     this.fileStore = fileStore;
   }
 
-  async startRecording(onProgress: (progress: RecordingProgress) => void): Promise<void> {
+  async startRecording(
+    directory: string,
+    onProgress: (progress: RecordingProgress) => void,
+  ): Promise<void> {
     if (this.finishRecording !== null) {
       throw new Error('startRecording was called during a recording');
     }
@@ -54,7 +56,7 @@ export class BrowserAudioRecorder implements AudioRecorder {
     );
 
     this.finishRecording = async () => {
-      const path = `${RECORDINGS_DIRECTORY}/${createId()}.webm`;
+      const path = `${directory}/${createId()}.webm`;
       const durationMs = getElapsedMs();
       clearInterval(progressTimer);
       recorder.stop();

@@ -7,6 +7,7 @@ import {
   type FileStore,
   type UploadPart,
 } from '../../src/services/FileStore';
+import {listChildPaths} from './childPaths';
 
 /** Stores each file as a Blob in IndexedDB, so that files survive a page reload. */
 export class BrowserFileStore implements FileStore {
@@ -18,6 +19,10 @@ export class BrowserFileStore implements FileStore {
 
   async hasFile(path: string): Promise<boolean> {
     return (await get<Blob>(path, this.store)) !== undefined;
+  }
+
+  async listPaths(directory: string): Promise<string[]> {
+    return listChildPaths(await keys<string>(this.store), directory);
   }
 
   async readText(path: string): Promise<string> {

@@ -49,7 +49,10 @@ export class AudioDevice extends ExternalStore<{isRecording: boolean}> {
     };
   }
 
-  startRecording(onProgress: (progress: RecordingProgress) => void): Promise<void> {
+  startRecording(
+    directory: string,
+    onProgress: (progress: RecordingProgress) => void,
+  ): Promise<void> {
     return this.enqueueOperation(async () => {
       if (this.getState().isRecording) {
         throw new Error('startRecording was called during a recording');
@@ -58,7 +61,7 @@ export class AudioDevice extends ExternalStore<{isRecording: boolean}> {
       this.setState({isRecording: true});
       try {
         await this.waitForPlayersToUnmount();
-        await this.audioRecorder.startRecording(onProgress);
+        await this.audioRecorder.startRecording(directory, onProgress);
       } catch (error) {
         this.setState({isRecording: false});
         throw error;

@@ -34,6 +34,8 @@ export type RecordingHandler = (recording: Recording, details: {isInterrupted: b
 
 type RecorderDependencies = {
   device: AudioDevice;
+  /** The `FileStore` directory of the new files. */
+  directory: string;
   services: Pick<
     Services,
     'crashReporter' | 'fileStore' | 'microphonePermission' | 'screenWakeLock'
@@ -46,6 +48,7 @@ type StopReason = 'finished' | 'interrupted' | 'cancelled';
 /** The state machine of a spoken answer: permission, preparation, recording and length limits. */
 export class Recorder extends ExternalStore<RecorderState> {
   private readonly device: AudioDevice;
+  private readonly directory: string;
   private readonly services: RecorderDependencies['services'];
   private readonly onRecorded: RecordingHandler;
   private isStartAborted = false;
@@ -54,7 +57,10 @@ export class Recorder extends ExternalStore<RecorderState> {
   private appStateSubscription: NativeEventSubscription | null = null;
   private releaseWakeLock: (() => void) | null = null;
 
-  constructor({device, services, onRecorded}: RecorderDependencies, limits: RecorderLimits) {
+  constructor(
+    {device, directory, services, onRecorded}: RecorderDependencies,
+    limits: RecorderLimits,
+  ) {
     super({
       ...limits,
       status: 'idle',
@@ -63,6 +69,7 @@ export class Recorder extends ExternalStore<RecorderState> {
       meter: INITIAL_METER,
     });
     this.device = device;
+    this.directory = directory;
     this.services = services;
     this.onRecorded = onRecorded;
   }
@@ -122,7 +129,7 @@ export class Recorder extends ExternalStore<RecorderState> {
   }
 
   private async beginRecording(): Promise<void> {
-    await this.device.startRecording(this.handleProgress);
+    await this.device.startRecording(this.directory, this.handleProgress);
     this.startMonitoring(this.stopRecording, this.getState().maxSeconds * 1000);
     this.setState({status: 'recording'});
     if (this.isStartAborted) {

@@ -7,6 +7,9 @@ import {
   type RecordingHandler,
 } from '../audio/Recorder';
 import {useServices} from '../services/ServicesContext';
+import {useAppStore} from '../store/hooks';
+import {selectUserId} from '../store/sessionSlice';
+import {getRecordingsDirectory} from '../store/storageRows';
 import {useAudioDevice} from './useAudioDevice';
 import {useLatestCallback} from './useLatestCallback';
 import {useScreenBlur} from './useScreenBlur';
@@ -30,17 +33,28 @@ export function useRecording({
 }: UseRecordingOptions): Recorder {
   const services = useServices();
   const device = useAudioDevice();
+  const directory = useRecordingsDirectory();
   const handleRecorded = useLatestCallback(onRecorded);
   const limits = useMemo(
     () => ({maxSeconds, minSeconds, prepSeconds, isWholeWindow}),
     [maxSeconds, minSeconds, prepSeconds, isWholeWindow],
   );
   const [recorder] = useState(
-    () => new Recorder({device, services, onRecorded: handleRecorded}, limits),
+    () => new Recorder({device, directory, services, onRecorded: handleRecorded}, limits),
   );
 
   useLayoutEffect(() => recorder.setLimits(limits), [recorder, limits]);
   useScreenBlur(recorder.interruptRecording);
 
   return recorder;
+}
+
+/** Reads the account once, because a change of account remounts every screen. */
+function useRecordingsDirectory(): string {
+  const store = useAppStore();
+  const [userId] = useState(() => selectUserId(store.getState()));
+  if (userId === null) {
+    throw new Error('useRecording was called with userId=null');
+  }
+  return getRecordingsDirectory(userId);
 }

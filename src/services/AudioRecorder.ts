@@ -11,12 +11,17 @@ export interface RecordingProgress {
 }
 
 export const RECORDING_PROGRESS_INTERVAL_MS = 100;
-export const RECORDINGS_DIRECTORY = 'recordings';
 export const SILENCE_LEVEL_DB = -160;
 
 export interface AudioRecorder {
-  /** Records to a new file. Rejects if a recording is running. Unmount every `VideoView` first. */
-  startRecording(onProgress: (progress: RecordingProgress) => void): Promise<void>;
+  /**
+   * Records to a new file in the `FileStore` directory `directory`. Rejects if a recording is
+   * running. Unmount every `VideoView` first.
+   */
+  startRecording(
+    directory: string,
+    onProgress: (progress: RecordingProgress) => void,
+  ): Promise<void>;
   /** Rejects if no recording is running. The caller saves or deletes the file. */
   stopRecording(): Promise<Recording>;
 }

@@ -14,6 +14,8 @@ export interface FileStore {
   /** Returns a URI that `VideoView` and `Image` can load. */
   getUri(path: string): Promise<string>;
   hasFile(path: string): Promise<boolean>;
+  /** Returns the paths of the files and directories directly in `directory`, which can be missing. */
+  listPaths(directory: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */

@@ -127,8 +127,8 @@ export const attemptsSlice = createSlice({
     }),
 
     submitAttempt: create.preparedReducer(
-      (input: {attemptId: string}) => ({
-        payload: {...input, submittedAt: new Date().toISOString()},
+      (input: {attemptId: string; submittedAt?: string}) => ({
+        payload: {...input, submittedAt: input.submittedAt ?? new Date().toISOString()},
       }),
       (attempts, {payload: {attemptId, submittedAt}}) => {
         const attempt = attempts[attemptId];

@@ -37,6 +37,9 @@ export const runnerSlice = createSlice({
     ) {
       sessions[payload.attemptId] = payload.session;
     },
+    removeRunnerSession(sessions, {payload}: PayloadAction<{attemptId: string}>) {
+      delete sessions[payload.attemptId];
+    },
     resumeTimer: createSessionReducer<{now: number}>((session, {now}) =>
       applyInactiveTime(session, now),
     ),
@@ -97,6 +100,7 @@ export const {
   finishTrack,
   markInterrupted,
   openPage,
+  removeRunnerSession,
   resumeTimer,
   saveTrackPosition,
   setNotes,

@@ -8,6 +8,7 @@ import {flushState} from './createStore';
 import {selectAppearance, setAppearance} from './preferencesSlice';
 import {selectUserId} from './sessionSlice';
 import {endSession, startSession} from './sessionThunks';
+import {getRecordingsDirectory} from './storageRows';
 import {selectHasWriteFailed} from './storageStatusSlice';
 import {selectSyncEntries} from './syncQueueSlice';
 
@@ -38,6 +39,14 @@ test('a restart without a refresh token is signed out', async () => {
   await runtime.api.tokens.clearTokens();
 
   expect(selectUserId((await restartRuntime(runtime)).store.getState())).toBeNull();
+});
+
+test('a reinstall discards the refresh token that the Keychain kept', async () => {
+  runtime.services.keyValueStore.rows.clear();
+
+  await restartRuntime(runtime);
+
+  expect(await runtime.api.tokens.hasRefreshToken()).toBe(false);
 });
 
 test('another account sees none of the unsent work', async () => {
@@ -79,6 +88,15 @@ test('erasing an account leaves none of its rows or files', async () => {
 
   expect(JSON.stringify([...services.keyValueStore.rows])).not.toContain(USER_ID);
   expect(services.fileStore.files.size).toBe(0);
+});
+
+test('erasing an account deletes a recording that no attempt references', async () => {
+  const {files} = runtime.services.fileStore;
+  files.set(`${getRecordingsDirectory(USER_ID)}/partial.m4a`, 'audio');
+
+  await store.dispatch(endSession({shouldEraseData: true}));
+
+  expect(files.size).toBe(0);
 });
 
 test('a failed write is reported in the state', async () => {

@@ -1,6 +1,8 @@
 import type {Tokens} from '../api/TokenManager';
-import {deleteConfirmedAttempts, deleteLocalAttempt} from './attemptThunks';
+import {cancelAllDownloads} from '../sync/downloads';
+import {removeConfirmedAttempts, submitExpiredMocks} from './attemptThunks';
 import {type AppThunk, flushState} from './createStore';
+import {deleteOrphanedFiles} from './fileThunks';
 import {clearSession, restoreSlices, selectUserId, setUserId} from './sessionSlice';
 import {DEVICE_PARTITION, getAccountPartition, getAccountPath, listKeys} from './storageRows';
 
@@ -12,16 +14,21 @@ function loadAccount(userId: string): AppThunk<Promise<void>> {
     dispatch(clearSession());
     dispatch(restoreSlices(accountState));
     dispatch(setUserId(userId));
-    dispatch(deleteConfirmedAttempts()).catch(services.crashReporter.recordError);
+
+    dispatch(submitExpiredMocks());
+    dispatch(removeConfirmedAttempts());
+    await dispatch(deleteOrphanedFiles(userId)).catch(services.crashReporter.recordError);
   };
 }
 
 /** Loads the stored state at start-up. It makes no request, so it also works offline. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {api, stateStorage}) => {
+  return async (dispatch, getState, {api, services, stateStorage}) => {
     dispatch(restoreSlices(await stateStorage.loadPartition(DEVICE_PARTITION)));
     const userId = selectUserId(getState());
     if (userId === null) {
+      // The iOS Keychain outlives an uninstall, and a revoked token would fail the next sign-in.
+      await api.tokens.clearTokens().catch(services.crashReporter.recordError);
       return;
     }
     // A backup restored to another phone has the user id but not the refresh token.
@@ -49,10 +56,7 @@ export function startSession({
 export function endSession({shouldEraseData = false} = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, {api, services}) => {
     const userId = selectUserId(getState());
-    if (shouldEraseData) {
-      const attemptIds = Object.keys(getState().attempts);
-      await Promise.all(attemptIds.map(attemptId => dispatch(deleteLocalAttempt(attemptId))));
-    }
+    cancelAllDownloads();
     dispatch(clearSession());
     await api.tokens.clearTokens();
     await dispatch(flushState());

@@ -1,10 +1,9 @@
 import type {Schemas} from '../api/types';
 import type {FileStore} from '../services/FileStore';
-import {getAccountPath} from '../store/storageRows';
+import {getDownloadsDirectory} from '../store/storageRows';
 
-/** A repeated download of a revision overwrites what an interrupted one left. */
-export function getDownloadDirectory(userId: string, revisionId: string): string {
-  return `${getAccountPath(userId)}/downloads/${revisionId}`;
+export function getRevisionDirectory(userId: string, revisionId: string): string {
+  return `${getDownloadsDirectory(userId)}/${revisionId}`;
 }
 
 export function getItemPath(directory: string): string {

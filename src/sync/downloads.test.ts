@@ -3,7 +3,7 @@ import {MEDIA_BYTE_COUNT} from '../../test/fakeStorage';
 import {createSessionTokens, createTestRuntime, restartRuntime} from '../../test/runtime';
 import {DownloadStatusError} from '../services/FileStore';
 import {selectDownload} from '../store/downloadsSlice';
-import {startSession} from '../store/sessionThunks';
+import {endSession, startSession} from '../store/sessionThunks';
 import {selectDownloadProgress} from '../store/storageStatusSlice';
 import {readDownloadedItem} from './downloadFiles';
 import {cancelDownload, deleteDownload, downloadItem} from './downloads';
@@ -137,6 +137,14 @@ test('a download is not added to an account that signed in meanwhile', async () 
   await runDownload();
 
   expect(getDownload()).toBeUndefined();
+});
+
+test('signing out aborts a running download', async () => {
+  interceptSecondFile(() => store.dispatch(endSession()));
+
+  await runDownload();
+
+  expect(fileStore.downloadFile.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
 test('deleting a download removes its entry and files', async () => {

@@ -10,7 +10,7 @@ import {
   setDownloadProgress,
   startDownloadProgress,
 } from '../store/storageStatusSlice';
-import {getDownloadDirectory, getItemPath, getMediaPath} from './downloadFiles';
+import {getItemPath, getMediaPath, getRevisionDirectory} from './downloadFiles';
 
 type Item = Schemas['ItemDetail'];
 
@@ -93,7 +93,7 @@ export function downloadItem(itemId: string): AppThunk<Promise<void>> {
     dispatch(startDownloadProgress(itemId));
     try {
       const item = await api.get('/items/{item_id}', {path: {item_id: itemId}, signal});
-      const directory = getDownloadDirectory(userId, item.revisionId);
+      const directory = getRevisionDirectory(userId, item.revisionId);
       if (selectDownload(getState(), itemId)?.directory === directory) {
         return;
       }
@@ -129,6 +129,10 @@ function registerDownload(item: Item, directory: string): AppThunk<Promise<void>
 
 export function cancelDownload(itemId: string): void {
   abortControllers.get(itemId)?.abort();
+}
+
+export function cancelAllDownloads(): void {
+  abortControllers.forEach(abortController => abortController.abort());
 }
 
 export function deleteDownload(itemId: string): AppThunk<Promise<void>> {

@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {startTimedAttempt} from '../../../test/attemptActions';
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
 import {
   createItem,
@@ -86,6 +87,17 @@ test('asks before it replaces an unfinished attempt', async () => {
   await pressButton('Start mock');
 
   expect(screen.getByText('Start again?')).toBeOnTheScreen();
+});
+
+test('starting again removes the timer of the replaced attempt', async () => {
+  const {store} = await renderIntro({
+    prepareStore: store => startTimedAttempt(store, 'mock', MOCK),
+  });
+  await pressButton('Start mock');
+
+  await pressButton('Start again');
+
+  expect(store.getState().runner).toEqual({});
 });
 
 test('a reading test has no device checks', async () => {

@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 
 test('records to an absolute path and returns a relative one', async () => {
-  await recorder.startRecording(jest.fn());
+  await recorder.startRecording('recordings', jest.fn());
 
   const {path} = await recorder.stopRecording();
 
@@ -43,7 +43,7 @@ test('records to an absolute path and returns a relative one', async () => {
 
 test('reports progress and takes the duration from it', async () => {
   const onProgress = jest.fn();
-  await recorder.startRecording(onProgress);
+  await recorder.startRecording('recordings', onProgress);
 
   Sound.listener({currentPosition: 3100.4, currentMetering: -20});
 
@@ -54,7 +54,7 @@ test('reports progress and takes the duration from it', async () => {
 test('twenty recordings use twenty files and leave no listener', async () => {
   const paths = new Set();
   for (let index = 0; index < 20; index += 1) {
-    await recorder.startRecording(jest.fn());
+    await recorder.startRecording('recordings', jest.fn());
     paths.add((await recorder.stopRecording()).path);
   }
 
@@ -64,13 +64,13 @@ test('twenty recordings use twenty files and leave no listener', async () => {
 
 test('can record after a failed start', async () => {
   Sound.startRecorder.mockRejectedValueOnce(new Error('Audio session is busy'));
-  await expect(recorder.startRecording(jest.fn())).rejects.toThrow('busy');
+  await expect(recorder.startRecording('recordings', jest.fn())).rejects.toThrow('busy');
 
-  await expect(recorder.startRecording(jest.fn())).resolves.toBeUndefined();
+  await expect(recorder.startRecording('recordings', jest.fn())).resolves.toBeUndefined();
 });
 
 test('a second stop does not return the previous file', async () => {
-  await recorder.startRecording(jest.fn());
+  await recorder.startRecording('recordings', jest.fn());
   await recorder.stopRecording();
 
   await expect(recorder.stopRecording()).rejects.toThrow('without a recording');
@@ -78,7 +78,7 @@ test('a second stop does not return the previous file', async () => {
 
 test('a recording is uploaded as a multipart file that React Native streams from disk', async () => {
   const requests = interceptHttp(() => ({status: 204}));
-  await recorder.startRecording(jest.fn());
+  await recorder.startRecording('recordings', jest.fn());
   const {path} = await recorder.stopRecording();
 
   await createApiClient(createFakeServices(), jest.fn()).upload('/responses/{response_id}/audio', {

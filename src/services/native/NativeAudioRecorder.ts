@@ -6,7 +6,6 @@ import {
   type Recording,
   RECORDING_PROGRESS_INTERVAL_MS,
   type RecordingProgress,
-  RECORDINGS_DIRECTORY,
   SILENCE_LEVEL_DB,
 } from '../AudioRecorder';
 import {prepareFilePath} from './NativeFileStore';
@@ -18,11 +17,14 @@ const IS_METERING_ENABLED = true;
 export class NativeAudioRecorder implements AudioRecorder {
   private activeRecording: Recording | null = null;
 
-  async startRecording(onProgress: (progress: RecordingProgress) => void): Promise<void> {
+  async startRecording(
+    directory: string,
+    onProgress: (progress: RecordingProgress) => void,
+  ): Promise<void> {
     if (this.activeRecording !== null) {
       throw new Error('startRecording was called during a recording');
     }
-    const recording = {path: `${RECORDINGS_DIRECTORY}/${createId()}.m4a`, durationMs: 0};
+    const recording = {path: `${directory}/${createId()}.m4a`, durationMs: 0};
     this.activeRecording = recording;
 
     Sound.setSubscriptionDuration(RECORDING_PROGRESS_INTERVAL_MS / 1000);

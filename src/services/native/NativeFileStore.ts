@@ -5,6 +5,7 @@ import {
   exists,
   getFSInfo,
   mkdir,
+  readdir,
   readFile,
   stopDownload,
   unlink,
@@ -63,6 +64,11 @@ export class NativeFileStore implements FileStore {
 
   hasFile(path: string): Promise<boolean> {
     return exists(getAbsolutePath(path));
+  }
+
+  async listPaths(directory: string): Promise<string[]> {
+    const names = (await this.hasFile(directory)) ? await readdir(getAbsolutePath(directory)) : [];
+    return names.map(name => `${directory}/${name}`);
   }
 
   readText(path: string): Promise<string> {

@@ -11,6 +11,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useResumableAttemptId} from '../../../hooks/useResumableAttemptId';
 import {startAttempt} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
+import {removeRunnerSession} from '../../../store/runnerSlice';
 import {isMistakeReview} from '../../../utils/isMistakeReview';
 
 type Mode = Schemas['AttemptUpload']['mode'];
@@ -19,16 +20,20 @@ export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElemen
   const {t} = useTranslation('tests', {keyPrefix: 'intro'});
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const hasOpenAttempt = useResumableAttemptId(item.id) !== undefined;
+  const openAttemptId = useResumableAttemptId(item.id);
   const [modeToConfirm, setModeToConfirm] = useState<Mode | null>(null);
 
   function startTest(mode: Mode) {
+    if (openAttemptId !== undefined) {
+      // The timer of the replaced attempt would otherwise submit it.
+      dispatch(removeRunnerSession({attemptId: openAttemptId}));
+    }
     const {attemptId} = dispatch(startAttempt({item, mode})).payload;
     setModeToConfirm(null);
     navigation.dispatch(StackActions.replace('TestRunner', {attemptId}));
   }
 
-  const requestStart = hasOpenAttempt ? setModeToConfirm : startTest;
+  const requestStart = openAttemptId === undefined ? startTest : setModeToConfirm;
   return (
     <>
       {isMistakeReview(item) ? (
