@@ -1,8 +1,11 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 
 import {interceptHttp} from '../test/interceptHttp';
-import {createTestRuntime} from '../test/runtime';
+import {createTestRuntime, USER_ID} from '../test/runtime';
 import {App} from './App';
+import {flushState} from './store/createStore';
+import {setReminderTime} from './store/preferencesSlice';
+import {getAccountPath} from './store/storageRows';
 
 // The provider renders nothing until the native side reports the insets.
 jest.mock(
@@ -11,10 +14,11 @@ jest.mock(
 );
 
 let services;
+let store;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  ({services} = await createTestRuntime());
+  ({services, store} = await createTestRuntime());
 });
 
 const findWelcomeScreen = () => screen.findByRole('button', {name: 'Get started'});
@@ -40,6 +44,36 @@ test('a 401 on refresh signs out', async () => {
 
   expect(await findWelcomeScreen()).toBeOnTheScreen();
   expect(await services.secureStore.getItem('refreshToken')).toBeNull();
+});
+
+test.each([
+  ['keeps', 'invalid_token', true],
+  ['erases', 'account_deleted', false],
+])("a refused refresh %s the account's files for code=%s", async (_outcome, code, isKept) => {
+  const path = `${getAccountPath(USER_ID)}/queries/catalogue.json`;
+  interceptHttp(() => ({status: 401, body: {code}}));
+  await services.secureStore.setItem('refreshToken', 'token');
+  await services.fileStore.writeText(path, '{}');
+
+  render(<App services={services} />);
+  await findWelcomeScreen();
+
+  expect(await services.fileStore.hasFile(path)).toBe(isKept);
+});
+
+test('a start schedules the stored reminder again', async () => {
+  interceptHttp(() => 'network_error');
+  await services.secureStore.setItem('refreshToken', 'token');
+  store.dispatch(setReminderTime({hour: 19, minute: 30}));
+  await store.dispatch(flushState());
+
+  render(<App services={services} />);
+
+  await waitFor(() =>
+    expect(services.reminderScheduler.scheduleDailyReminder).toHaveBeenCalledWith(
+      expect.objectContaining({hour: 19, minute: 30}),
+    ),
+  );
 });
 
 test('a storage failure at start-up hides the splash screen and offers a retry', async () => {

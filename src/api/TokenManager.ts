@@ -1,5 +1,5 @@
 import type {SecureStore} from '../services/SecureStore';
-import {isUnauthorizedError} from './errors';
+import {type ApiError, isUnauthorizedError} from './errors';
 
 const REFRESH_TOKEN_KEY = 'refreshToken';
 
@@ -11,7 +11,7 @@ export interface Tokens {
 interface TokenManagerOptions {
   secureStore: SecureStore;
   requestTokens: (refreshToken: string) => Promise<Tokens>;
-  onSessionExpired: () => void;
+  onSessionExpired: (error: ApiError) => void;
 }
 
 /** Keeps the access token in memory and the refresh token in the secure store. */
@@ -87,7 +87,7 @@ export class TokenManager {
       return tokens.accessToken;
     } catch (error) {
       if (isUnauthorizedError(error) && sessionNumber === this.sessionNumber) {
-        onSessionExpired();
+        onSessionExpired(error);
       }
       throw error;
     }

@@ -2,7 +2,7 @@ import axios, {type AxiosRequestConfig} from 'axios';
 
 import type {Services} from '../services/ServicesContext';
 import type {ApiClient} from './client';
-import {convertAxiosError, isNetworkError, isUnauthorizedError} from './errors';
+import {type ApiError, convertAxiosError, isNetworkError, isUnauthorizedError} from './errors';
 import {createEvaluationSocket} from './evaluationSocket';
 import {type ApiRequest, createOperations} from './operations';
 import {TokenManager} from './TokenManager';
@@ -38,7 +38,7 @@ function createAxiosConfig(request: ApiRequest, token: string | null): AxiosRequ
 
 export function createApiClient(
   services: Pick<Services, 'apiBaseUrl' | 'secureStore' | 'networkMonitor'>,
-  onSessionExpired: () => void,
+  onSessionExpired: (error: ApiError) => void,
 ): ApiClient {
   const http = axios.create({
     baseURL: services.apiBaseUrl,

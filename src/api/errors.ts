@@ -56,6 +56,10 @@ export function isUnauthorizedError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === HTTP_UNAUTHORIZED;
 }
 
+export function isAccountDeletedError(error: unknown): boolean {
+  return isUnauthorizedError(error) && error.code === 'account_deleted';
+}
+
 export function isNetworkError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }

@@ -7,7 +7,8 @@ import {OfflineBanner} from '../components/organisms/OfflineBanner';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {useToast} from '../hooks/useToast';
 import {RootNavigator} from '../navigation/RootNavigator';
-import {useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {rescheduleReminder} from '../store/reminderThunks';
 import {selectIsSignedIn} from '../store/sessionSlice';
 import {selectHasWriteFailed} from '../store/storageStatusSlice';
 import {StartupView} from './StartupView';
@@ -26,10 +27,12 @@ export function AppContent(): ReactElement {
 }
 
 function SignedInContent() {
+  const dispatch = useAppDispatch();
   const {data: profile, error, refetch} = useProfile();
   useSync();
   useCardPull();
   useBillingConnection();
+  useEffect(() => dispatch(rescheduleReminder()), [dispatch]);
   if (profile === undefined) {
     return <StartupView error={error} onRetry={refetch} />;
   }

@@ -1,6 +1,8 @@
 import type {ApiClient} from '../api/client';
 import {createApiClient} from '../api/createApiClient';
+import {isAccountDeletedError} from '../api/errors';
 import type {Services} from '../services/ServicesContext';
+import {eraseLocalAccount} from '../store/accountThunks';
 import {type AppStore, createStore} from '../store/createStore';
 import {endSession} from '../store/sessionThunks';
 
@@ -12,8 +14,9 @@ export interface Runtime {
 }
 
 export function createRuntime(services: Services): Runtime {
-  const api = createApiClient(services, () => {
-    store.dispatch(endSession()).catch(services.crashReporter.recordError);
+  const api = createApiClient(services, error => {
+    const thunk = isAccountDeletedError(error) ? eraseLocalAccount() : endSession();
+    store.dispatch(thunk).catch(services.crashReporter.recordError);
   });
   const store = createStore(services, api);
   return {services, api, store};

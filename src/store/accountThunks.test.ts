@@ -34,3 +34,12 @@ test('deletion erases the stored rows of the account', async () => {
 
   expect(await services.keyValueStore.getAllKeys()).not.toContainEqual(accountKey);
 });
+
+test('deletion succeeds if the server has already deleted the account', async () => {
+  const {api, store} = await createTestRuntime();
+  api.setError('delete', '/account', {status: 401, code: 'account_deleted'});
+
+  await store.dispatch(deleteAccount());
+
+  expect(await api.tokens.hasRefreshToken()).toBe(false);
+});

@@ -14,13 +14,9 @@ import {SwitchRow} from '../../../components/molecules/SwitchRow';
 import {useToast} from '../../../hooks/useToast';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 import {useServices} from '../../../services/ServicesContext';
-import {cancelReminder} from '../../../store/accountThunks';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {
-  type ReminderTime,
-  selectReminderTime,
-  setReminderTime,
-} from '../../../store/preferencesSlice';
+import {type ReminderTime, selectReminderTime} from '../../../store/preferencesSlice';
+import {cancelReminder, scheduleReminder} from '../../../store/reminderThunks';
 import {DateRow} from './DateRow';
 
 const DEFAULT_REMINDER_TIME = {hour: 19, minute: 0};
@@ -63,29 +59,22 @@ export function ReminderSettings(): ReactElement {
 }
 
 function useReminderUpdate() {
-  const {t} = useTranslation('account');
   const {reminderScheduler} = useServices();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [isBlocked, setIsBlocked] = useState(false);
 
-  async function scheduleReminder(time: ReminderTime) {
+  async function enableReminder(time: ReminderTime) {
     const isAllowed = await reminderScheduler.requestPermission();
     setIsBlocked(!isAllowed);
     if (isAllowed) {
-      await reminderScheduler.scheduleDailyReminder({
-        ...time,
-        title: t('reminder.notificationTitle'),
-        body: t('reminder.notificationBody'),
-        channelName: t('reminder.title'),
-      });
-      dispatch(setReminderTime(time));
+      await dispatch(scheduleReminder(time));
     }
   }
 
   const {mutate: saveReminder} = useMutation({
     mutationFn: (time: ReminderTime | null) =>
-      time === null ? dispatch(cancelReminder()) : scheduleReminder(time),
+      time === null ? dispatch(cancelReminder()) : enableReminder(time),
     onError: error => showToast(getErrorMessage(error), 'error'),
   });
   return {saveReminder, isBlocked};
