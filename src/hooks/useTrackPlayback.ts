@@ -32,7 +32,7 @@ export function useTrackPlayback({
   ...options
 }: TrackPlaybackOptions): TrackPlayback {
   const {uri, error, retry} = useMediaUri(findMediaLink(media, track?.mediaKey), source);
-  const playback = usePlayback({uri, durationMs: track?.durationMs, ...options});
+  const playback = usePlayback({uri, error, retry, durationMs: track?.durationMs, ...options});
   const hasPlaybackError = useStoreValue(playback, state => state.hasError);
   return {playback, hasFailed: error !== null || hasPlaybackError, retry};
 }

@@ -43,7 +43,12 @@ export function RootNavigator({flow}: {flow: NavigationFlow}): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{headerShown: false, animation: isMotionReduced ? 'fade' : 'default'}}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // From iOS 26 any swipe to the right would go back, even one that seeks or rates a card.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {SCREENS_BY_FLOW[flow]}
       </Stack.Navigator>

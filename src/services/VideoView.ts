@@ -18,6 +18,8 @@ export interface VideoViewProps {
   onLoad?: (durationMs: number) => void;
   onProgress?: (positionMs: number) => void;
   onBufferingChange?: (isBuffering: boolean) => void;
+  /** Called when headphones disconnect, or a call or another app takes the audio output. */
+  onInterrupt?: () => void;
   onEnd?: () => void;
   onError?: () => void;
 }

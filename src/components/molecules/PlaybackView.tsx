@@ -3,6 +3,7 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 
 import type {Playback} from '../../audio/Playback';
 import {useAudioDevice} from '../../hooks/useAudioDevice';
+import {useIsAppActive} from '../../hooks/useIsAppActive';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {useServices} from '../../services/ServicesContext';
 
@@ -34,17 +35,24 @@ export function PlaybackView({
 }
 
 function Player({playback, uri, style}: PlaybackViewProps & {uri: string}) {
-  const {VideoView} = useServices();
+  const {VideoView, screenWakeLock} = useServices();
   const device = useAudioDevice();
   const rate = useStoreValue(playback, state => state.rate);
   // A player can seek only after loading, so one that resumes mid-track stays paused until then.
-  const isPaused = useStoreValue(
+  const shouldPlay = useStoreValue(
     playback,
-    state => !state.isPlaying || (!state.isLoaded && state.positionMs > 0),
+    state => state.isPlaying && (state.isLoaded || state.positionMs === 0),
   );
+  // iOS pauses the player of an inactive app, and only a change of `isPaused` resumes it.
+  const isPaused = !useIsAppActive() || !shouldPlay;
 
   useEffect(() => device.registerPlayer(), [device]);
   useEffect(() => playback.handleUnload, [playback]);
+  // Audio alone does not prevent the automatic screen lock, which would pause it.
+  useEffect(
+    () => (isPaused ? undefined : screenWakeLock.acquireLock()),
+    [isPaused, screenWakeLock],
+  );
 
   return (
     <VideoView
@@ -56,6 +64,7 @@ function Player({playback, uri, style}: PlaybackViewProps & {uri: string}) {
       onLoad={playback.handleLoad}
       onProgress={playback.handleProgress}
       onBufferingChange={playback.handleBufferingChange}
+      onInterrupt={playback.pause}
       onEnd={playback.handleEnd}
       onError={playback.handleError}
     />

@@ -77,6 +77,9 @@ export function PlaybackWaveform({
       onAccessibilityAction={seekByStep}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
+      // These keep a drag from passing to an enclosing scroll view.
+      onResponderGrant={() => true}
+      onResponderTerminationRequest={() => false}
       onResponderMove={event => setDragFraction(getTouchFraction(event))}
       onResponderRelease={seekToTouch}
       onResponderTerminate={() => setDragFraction(null)}

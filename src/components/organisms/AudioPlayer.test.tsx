@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {mockAppState} from '../../../test/recording';
 import {renderWithProviders} from '../../../test/render';
 import {usePlayback} from '../../hooks/usePlayback';
 import {PlayButton} from '../molecules/PlayButton';
@@ -174,4 +175,35 @@ describe('in restricted mode', () => {
 
     expect(player).toHaveProp('isPaused', false);
   });
+});
+
+test('an interrupted mock recording offers Play', async () => {
+  const {player} = await renderLecture({isRestricted: true});
+  await pressButton('Play');
+
+  fireEvent(player, 'interrupt');
+
+  expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
+});
+
+test('the player is paused only while the app is inactive', async () => {
+  const {setAppState} = mockAppState();
+  const {player} = await renderLecture();
+  await pressButton('Play');
+
+  await setAppState('inactive');
+  expect(player).toHaveProp('isPaused', true);
+  await setAppState('active');
+  expect(player).toHaveProp('isPaused', false);
+});
+
+test('the screen wake lock is held only during playback', async () => {
+  const {services} = await renderLecture();
+  const releaseLock = jest.fn();
+  services.screenWakeLock.acquireLock.mockReturnValue(releaseLock);
+
+  await pressButton('Play');
+  expect(releaseLock).not.toHaveBeenCalled();
+  await pressButton('Pause');
+  expect(releaseLock).toHaveBeenCalledTimes(1);
 });

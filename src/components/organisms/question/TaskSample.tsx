@@ -18,14 +18,14 @@ interface TaskSampleProps {
 export function TaskSample({title, result, review}: TaskSampleProps): ReactElement {
   const {t} = useTranslation('tests');
   const link = findMediaLink(result.media, review.sampleAudio?.mediaKey);
-  const {uri} = useMediaUri(link, {attemptId: result.id});
+  const audio = useMediaUri(link, {attemptId: result.id});
   return (
     <Column gap="sm">
       <Row gap="md">
         <Column flex={1}>
           <Text variant="label">{title}</Text>
         </Column>
-        {link && <PlayButton uri={uri} variant="primary" label={t('results.playSample')} />}
+        {link && <PlayButton {...audio} variant="primary" label={t('results.playSample')} />}
       </Row>
       <Text selectable>{review.sampleAnswer}</Text>
     </Column>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createPart,
@@ -51,6 +51,15 @@ test('a mock starts recording when the spoken question ends', async () => {
   await finishPlayback();
 
   expect(await screen.findByText('Recording')).toBeOnTheScreen();
+});
+
+test('a mock can resume a spoken question that a call interrupted', async () => {
+  await renderRunner('mock', createSections({audio: createTrack()}));
+  fireEvent(await screen.findByTestId('video'), 'interrupt');
+
+  await pressButton('Resume');
+
+  expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
 });
 
 test('no player is mounted during a recording', async () => {

@@ -80,6 +80,11 @@ function IdleActions({task, navigation}: IdleActionsProps) {
   const {session} = useRunner();
   const {recorder, prompt, response, isRepeatTask, isListening} = task;
   const startsWithPrompt = isRepeatTask && session.mode === 'practice';
+  if (task.isPromptInterrupted) {
+    return (
+      <Button icon={Volume2} label={t('common:actions.resume')} onPress={prompt.playback.play} />
+    );
+  }
   if (response) {
     return (
       <ButtonRow>

@@ -24,6 +24,8 @@ export interface SpeakingTask {
   isRepeatTask: boolean;
   /** Whether audio has yet to finish before the learner can answer. */
   isListening: boolean;
+  /** Whether a call or a failure has stopped the prompt that a mock is waiting for. */
+  isPromptInterrupted: boolean;
 }
 
 /** Runs a speaking question. A mock goes from its spoken prompt to the recording by itself. */
@@ -76,5 +78,10 @@ export function useSpeakingTask(page: TestPage): SpeakingTask {
 
   const isPromptPlaying = useStoreValue(prompt.playback, state => state.isPlaying);
   const isListening = isAwaitingAudio ? !prompt.hasFailed : isPromptPlaying && isRepeatTask;
-  return {recorder, prompt, response, isRepeatTask, isListening};
+  const isPromptPaused = useStoreValue(
+    prompt.playback,
+    state => state.hasStarted && !state.isPlaying,
+  );
+  const isPromptInterrupted = isAwaitingPrompt && isPromptPaused && !prompt.hasFailed;
+  return {recorder, prompt, response, isRepeatTask, isListening, isPromptInterrupted};
 }
