@@ -7,5 +7,8 @@ import {useTheme} from '../../theme/useTheme';
 export function Spinner(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />;
+  // The native ActivityIndicator ignores `aria-label`.
+  return (
+    <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colors.textSecondary} />
+  );
 }

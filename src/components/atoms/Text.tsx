@@ -5,7 +5,7 @@ import type {ColorName, Tone} from '../../theme/colors';
 import type {FontWeight, TextVariant} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 const IsNestedContext = createContext(false);
@@ -31,6 +31,7 @@ export function Text({
   font,
   style,
   children,
+  'aria-live': liveRegion,
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
@@ -50,6 +51,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       {...props}
       style={textStyle}
     >

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createStyles} from '../../theme/createStyles';
 import {Column} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
@@ -21,6 +22,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!isLabelHidden && (

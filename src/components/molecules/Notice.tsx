@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Button, type ButtonAction} from '../atoms/Button';
 import {Card} from '../atoms/Card';
 import {Icon, type IconComponent} from '../atoms/Icon';
@@ -28,6 +29,7 @@ type NoticeProps = {
 
 export function Notice({tone = 'info', icon, title, message, action}: NoticeProps): ReactElement {
   const isAlert = tone === 'error' || tone === 'warning';
+  useAnnouncement(isAlert ? (title ?? message) : undefined);
   return (
     <Card tone={tone} padding="md" role={isAlert ? 'alert' : undefined} aria-live="polite">
       <Row gap="sm" align="flex-start">

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Playback, PlaybackState} from '../../audio/Playback';
 import {useStoreValue} from '../../hooks/useStoreValue';
-import {useTheme} from '../../theme/useTheme';
 import {formatTimer} from '../../utils/formatDuration';
+import {Spinner} from '../atoms/Spinner';
 import {Text} from '../atoms/Text';
 
 function selectRemainingSeconds({durationMs, positionMs}: PlaybackState): number {
@@ -14,14 +13,12 @@ function selectRemainingSeconds({durationMs, positionMs}: PlaybackState): number
 
 /** The remaining time, or a spinner while playback waits for data. */
 export function PlaybackTime({playback}: {playback: Playback}): ReactElement {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
   const remainingSeconds = useStoreValue(playback, selectRemainingSeconds);
   const isWaiting = useStoreValue(playback, state => state.isPlaying && state.isBuffering);
   return (
     <View style={styles.container}>
       {isWaiting ? (
-        <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />
+        <Spinner />
       ) : (
         <Text variant="caption" color="textSecondary" style={styles.time}>
           {formatTimer(remainingSeconds)}

@@ -8,6 +8,7 @@ import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconComponent} from '../atoms/Icon';
 import {IconButton} from '../atoms/IconButton';
+import {MAX_FONT_SCALE} from '../atoms/Text';
 import {FieldFrame, useFieldStyles, type FieldProps} from './FieldFrame';
 
 export type TextFieldProps = FieldProps &
@@ -50,6 +51,7 @@ export function TextField({
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

@@ -3,7 +3,7 @@ import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} fr
 
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/useTheme';
-import {Text} from '../../atoms/Text';
+import {MAX_FONT_SCALE, Text} from '../../atoms/Text';
 import {useStatusStyles} from './answerStatus';
 import {useBlankStyles} from './BlankSlot';
 
@@ -57,6 +57,7 @@ export function AnswerInput({
         {...UNASSISTED_INPUT_PROPS}
         autoCapitalize="none"
         keyboardAppearance={scheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_ANSWER_LENGTH}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
