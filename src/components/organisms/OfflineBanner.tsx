@@ -1,34 +1,33 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {createContext, useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {createStyles} from '../../theme/createStyles';
 import {SurfaceProvider} from '../../theme/ThemeProvider';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 
-/** Distance from the top of the window to the screens below the banner; 0 while online. */
-export const BannerHeightContext = createContext(0);
-
 type OfflineBannerProps = {isOffline: boolean; children: ReactNode};
 
-/** While offline, shows a banner that takes over the top inset and pushes `children` down. */
+/** While offline, floats a banner over the screen's own background by extending the top inset. */
 export function OfflineBanner({isOffline, children}: OfflineBannerProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
   const childInsets = useMemo(
-    () => (isOffline ? {...insets, top: 0} : insets),
-    [insets, isOffline],
+    () => (isOffline ? {...insets, top: insets.top + bannerHeight} : insets),
+    [bannerHeight, insets, isOffline],
   );
+  useAnnouncement(isOffline ? t('offlineBanner.title') : undefined);
   return (
     <View style={styles.container}>
       {isOffline && (
         <View
-          style={{paddingTop: insets.top}}
+          style={[styles.overlay, {top: insets.top}]}
           onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
         >
           <View accessible role="alert" aria-live="polite" style={styles.banner}>
@@ -42,15 +41,14 @@ export function OfflineBanner({isOffline, children}: OfflineBannerProps): ReactE
           </View>
         </View>
       )}
-      <SafeAreaInsetsContext value={childInsets}>
-        <BannerHeightContext value={isOffline ? bannerHeight : 0}>{children}</BannerHeightContext>
-      </SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
     </View>
   );
 }
 
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   container: {flex: 1, backgroundColor: colors.background},
+  overlay: {position: 'absolute', left: 0, right: 0, zIndex: 1},
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

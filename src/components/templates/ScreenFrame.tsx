@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,7 +8,6 @@ import {SurfaceProvider} from '../../theme/ThemeProvider';
 import type {Surface} from '../../theme/themes';
 import {useTheme} from '../../theme/useTheme';
 import {HeroGradient} from '../atoms/HeroBackground';
-import {BannerHeightContext} from '../organisms/OfflineBanner';
 
 type ScreenFrameProps = {
   surface?: Surface;
@@ -27,8 +26,7 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const bannerHeight = useContext(BannerHeightContext);
-  const isStatusBarOnHero = (surface === 'hero' || hasHeroHeader) && insets.top > 0;
+  const isStatusBarOnHero = surface === 'hero' || hasHeroHeader;
   const safeArea = {
     paddingTop: hasHeroHeader ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -43,11 +41,7 @@ export function ScreenFrame({
         />
       )}
       {/* An edge-to-edge Android window is not resized for the keyboard, so both systems pad. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={bannerHeight}
-        style={[styles.content, safeArea]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.content, safeArea]}>
         <SurfaceProvider surface={surface}>{children}</SurfaceProvider>
       </KeyboardAvoidingView>
     </View>
