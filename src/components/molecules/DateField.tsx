@@ -1,11 +1,9 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {useServices} from '../../services/ServicesContext';
-import {useTheme} from '../../theme/useTheme';
 import {formatDate, formatTime} from '../../utils/formatDate';
+import {DatePickerDialog} from './DatePickerDialog';
 import type {FieldProps} from './FieldFrame';
 import {PickerField} from './PickerField';
 
@@ -28,9 +26,6 @@ export function DateField({
   onChange,
   ...fieldProps
 }: DateFieldProps): ReactElement {
-  const {t} = useTranslation();
-  const {DatePickerView} = useServices();
-  const {scheme} = useTheme();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const formatValue = mode === 'date' ? formatDate : formatTime;
   return (
@@ -41,20 +36,14 @@ export function DateField({
         valueText={value ? formatValue(value) : undefined}
         onPress={() => setIsPickerVisible(true)}
       />
-      <DatePickerView
+      <DatePickerDialog
         isVisible={isPickerVisible}
         mode={mode}
-        value={value ?? minimumDate ?? new Date()}
+        value={value}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
-        isDark={scheme === 'dark'}
-        confirmLabel={t('actions.confirm')}
-        cancelLabel={t('actions.cancel')}
-        onConfirm={date => {
-          setIsPickerVisible(false);
-          onChange(date);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
+        onChange={onChange}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../../components/atoms/IconButton';
 import {Column, Row} from '../../../components/atoms/Layout';
+import {DatePickerDialog} from '../../../components/molecules/DatePickerDialog';
 import {ListRow, type ListRowProps} from '../../../components/molecules/ListRow';
-import {useServices} from '../../../services/ServicesContext';
-import {useTheme} from '../../../theme/useTheme';
 import {formatDate, formatTime} from '../../../utils/formatDate';
 
 type DateRowProps = Pick<ListRowProps, 'icon' | 'title' | 'tone'> & {
@@ -27,12 +26,9 @@ export function DateRow({
   ...rowProps
 }: DateRowProps): ReactElement {
   const {t} = useTranslation(['common', 'account']);
-  const {DatePickerView} = useServices();
-  const {scheme} = useTheme();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const formatValue = mode === 'date' ? formatDate : formatTime;
   const isClearable = value !== null && onClear !== undefined;
-  const pickerValue = value ?? new Date();
 
   return (
     <Row>
@@ -52,19 +48,13 @@ export function DateRow({
           onPress={onClear}
         />
       )}
-      <DatePickerView
+      <DatePickerDialog
         isVisible={isPickerVisible}
         mode={mode}
-        value={minimumDate ? max([pickerValue, minimumDate]) : pickerValue}
+        value={value}
         minimumDate={minimumDate}
-        isDark={scheme === 'dark'}
-        confirmLabel={t('actions.confirm')}
-        cancelLabel={t('actions.cancel')}
-        onConfirm={date => {
-          setIsPickerVisible(false);
-          onChange(date);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
+        onChange={onChange}
+        onClose={() => setIsPickerVisible(false)}
       />
     </Row>
   );
