@@ -5,6 +5,15 @@ set -eu
 info_plist_path="$TARGET_BUILD_DIR/$INFOPLIST_PATH"
 firebase_plist_path="$PROJECT_DIR/GoogleService-Info.plist"
 
+if [ "$CONFIGURATION" != Debug ]; then
+  # Xcode's PATH lacks Node, so these files name it.
+  . "$PROJECT_DIR/.xcode.env"
+  if [ -f "$PROJECT_DIR/.xcode.env.local" ]; then
+    . "$PROJECT_DIR/.xcode.env.local"
+  fi
+  (cd "$PROJECT_DIR/.." && "$NODE_BINARY" --import tsx scripts/checkReleaseConfig.ts)
+fi
+
 # Only a debug build may reach Metro and the development API without TLS.
 if [ "$CONFIGURATION" = Debug ]; then
   plutil -replace NSAppTransportSecurity -json '{"NSAllowsLocalNetworking": true}' "$info_plist_path"
