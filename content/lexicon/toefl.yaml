@@ -3,21 +3,41 @@
   partOfSpeech: adjective
   definition: Rich.
   translations: {zh: 富裕的, hi: संपन्न, es: adinerado, ar: ثري, ko: 부유한}
+- key: airborne-adjective
+  word: airborne
+  partOfSpeech: adjective
+  definition: In the air, not touching the ground.
+  translations: {zh: 腾空的, hi: हवा में, es: en el aire, ar: في الهواء, ko: 공중에 뜬}
+- key: ample-adjective
+  word: ample
+  partOfSpeech: adjective
+  definition: More than enough.
+  translations: {zh: 充足的, hi: प्रचुर, es: abundante, ar: وافر, ko: 충분한}
+- key: anonymity-noun
+  word: anonymity
+  partOfSpeech: noun
+  definition: The state of not being known or recognized.
+  translations: {zh: 匿名, hi: गुमनामी, es: anonimato, ar: إخفاء الهوية, ko: 익명성}
 - key: attribute-verb
   word: attribute
   partOfSpeech: verb
   definition: To say that something has a certain cause.
   translations: {zh: 归因于, hi: कारण मानना, es: atribuir, ar: يعزو, ko: 원인으로 돌리다}
+- key: barb-noun
+  word: barb
+  partOfSpeech: noun
+  definition: A short, sharp point on a wire or hook.
+  translations: {zh: 倒刺, hi: काँटा, es: púa, ar: شوكة, ko: 가시}
 - key: barren-adjective
   word: barren
   partOfSpeech: adjective
   definition: With few or no plants.
   translations: {zh: 贫瘠的, hi: बंजर, es: yermo, ar: قاحل, ko: 척박한}
-- key: bewildering-adjective
-  word: bewildering
-  partOfSpeech: adjective
-  definition: Very confusing.
-  translations: {zh: 令人困惑的, hi: चकरा देने वाला, es: desconcertante, ar: محيّر, ko: 혼란스러운}
+- key: blizzard-noun
+  word: blizzard
+  partOfSpeech: noun
+  definition: A snowstorm with strong winds.
+  translations: {zh: 暴风雪, hi: बर्फ़ीला तूफ़ान, es: ventisca, ar: عاصفة ثلجية, ko: 눈보라}
 - key: boulder-noun
   word: boulder
   partOfSpeech: noun
@@ -28,16 +48,16 @@
   partOfSpeech: noun
   definition: A short, stiff hair.
   translations: {zh: 鬃毛, hi: कड़ा बाल, es: cerda, ar: شعرة خشنة, ko: 뻣뻣한 털}
-- key: calamity-noun
-  word: calamity
-  partOfSpeech: noun
-  definition: An event that causes great harm.
-  translations: {zh: 灾难, hi: विपत्ति, es: calamidad, ar: كارثة, ko: 재앙}
 - key: canyon-noun
   word: canyon
   partOfSpeech: noun
   definition: A deep valley with steep sides.
   translations: {zh: 峡谷, hi: गहरी घाटी, es: cañón, ar: أخدود, ko: 협곡}
+- key: cedar-noun
+  word: cedar
+  partOfSpeech: noun
+  definition: A tall evergreen tree with reddish wood.
+  translations: {zh: 雪松, hi: देवदार, es: cedro, ar: شجرة الأرز, ko: 삼나무}
 - key: chronicler-noun
   word: chronicler
   partOfSpeech: noun
@@ -48,41 +68,41 @@
   partOfSpeech: verb
   definition: To move around with force, when speaking of a liquid.
   translations: {zh: 翻腾, hi: मथना, es: agitarse, ar: يموج, ko: 휘돌다}
-- key: cling-verb
-  word: cling
-  partOfSpeech: verb
-  definition: To hold on to something and refuse to let go.
-  translations: {zh: 紧抓不放, hi: चिपके रहना, es: aferrarse, ar: يتشبّث, ko: 매달리다}
+- key: chute-noun
+  word: chute
+  partOfSpeech: noun
+  definition: A sloping channel that things slide down.
+  translations: {zh: 滑槽, hi: ढलवाँ नली, es: rampa, ar: مزلق, ko: 활송 장치}
 - key: cob-noun
   word: cob
   partOfSpeech: noun
   definition: The hard center on which corn seeds grow.
   translations: {zh: 玉米芯, hi: भुट्टे की गुल्ली, es: zuro, ar: قولحة الذرة, ko: 옥수수 속대}
-- key: compulsory-adjective
-  word: compulsory
-  partOfSpeech: adjective
-  definition: Required by a rule or law.
-  translations: {zh: 强制的, hi: अनिवार्य, es: obligatorio, ar: إلزامي, ko: 의무적인}
 - key: conceal-verb
   word: conceal
   partOfSpeech: verb
   definition: To hide something.
   translations: {zh: 隐藏, hi: छिपाना, es: ocultar, ar: يخفي, ko: 숨기다}
+- key: condense-verb-shorten
+  word: condense
+  partOfSpeech: verb
+  definition: To fit a lot into a smaller space or form.
+  translations: {zh: 浓缩, hi: संक्षिप्त करना, es: condensar, ar: يكثّف, ko: 압축하다}
 - key: confer-verb
   word: confer
   partOfSpeech: verb
   definition: To give a benefit or an honor.
   translations: {zh: 赋予, hi: प्रदान करना, es: conferir, ar: يمنح, ko: 부여하다}
-- key: consent-verb
-  word: consent
-  partOfSpeech: verb
-  definition: To agree to something.
-  translations: {zh: 同意, hi: सहमति देना, es: acceder, ar: يوافق, ko: 동의하다}
 - key: constraint-noun
   word: constraint
   partOfSpeech: noun
   definition: Something that limits what can be done.
   translations: {zh: 限制, hi: बाधा, es: limitación, ar: قيد, ko: 제약}
+- key: contend-verb
+  word: contend
+  partOfSpeech: verb
+  definition: To argue that something is true.
+  translations: {zh: 主张, hi: दावा करना, es: sostener, ar: يجادل بأن, ko: 주장하다}
 - key: decipher-verb
   word: decipher
   partOfSpeech: verb
@@ -93,21 +113,16 @@
   partOfSpeech: verb
   definition: To make something change direction.
   translations: {zh: 使偏转, hi: दिशा मोड़ना, es: desviar, ar: يحرف المسار, ko: 방향을 바꾸다}
-- key: demise-noun
-  word: demise
+- key: deluge-noun
+  word: deluge
   partOfSpeech: noun
-  definition: The end of something that used to exist.
-  translations: {zh: 消亡, hi: अंत, es: desaparición, ar: زوال, ko: 종말}
-- key: discard-verb
-  word: discard
+  definition: A very large amount that arrives at once.
+  translations: {zh: 大量涌来的事物, hi: बाढ़, es: avalancha, ar: سيل, ko: 쇄도}
+- key: denounce-verb
+  word: denounce
   partOfSpeech: verb
-  definition: To throw something away.
-  translations: {zh: 丢弃, hi: फेंक देना, es: desechar, ar: يتخلّص من, ko: 버리다}
-- key: discrepancy-noun
-  word: discrepancy
-  partOfSpeech: noun
-  definition: A difference between things that should be the same.
-  translations: {zh: 差异, hi: विसंगति, es: discrepancia, ar: تباين, ko: 불일치}
+  definition: To say in public that something is wrong.
+  translations: {zh: 谴责, hi: निंदा करना, es: denunciar, ar: يندّد بـ, ko: 비난하다}
 - key: dismiss-verb-reject
   word: dismiss
   partOfSpeech: verb
@@ -128,11 +143,11 @@
   partOfSpeech: noun
   definition: The part of a grain plant that holds the seeds.
   translations: {zh: 穗, hi: बाली, es: mazorca, ar: كوز, ko: 이삭}
-- key: entrenched-adjective
-  word: entrenched
-  partOfSpeech: adjective
-  definition: Firmly fixed and hard to change.
-  translations: {zh: 根深蒂固的, hi: गहरी जड़ जमाए हुए, es: arraigado, ar: راسخ, ko: 확고히 자리 잡은}
+- key: enclose-verb
+  word: enclose
+  partOfSpeech: verb
+  definition: To put a fence or wall around something.
+  translations: {zh: 围起来, hi: घेरना, es: cercar, ar: يسيّج, ko: 둘러싸다}
 - key: entrust-verb
   word: entrust
   partOfSpeech: verb
@@ -158,36 +173,16 @@
   partOfSpeech: noun
   definition: A serious lack of food in a region.
   translations: {zh: 饥荒, hi: अकाल, es: hambruna, ar: مجاعة, ko: 기근}
-- key: flimsy-adjective
-  word: flimsy
-  partOfSpeech: adjective
-  definition: Thin and easily broken.
-  translations: {zh: 脆弱的, hi: कमज़ोर, es: endeble, ar: واهٍ, ko: 얇고 약한}
-- key: foothold-noun
-  word: foothold
-  partOfSpeech: noun
-  definition: A first position from which to make progress.
-  translations: {zh: 立足点, hi: पैर जमाने की जगह, es: punto de apoyo, ar: موطئ قدم, ko: 발판}
-- key: forestall-verb
-  word: forestall
-  partOfSpeech: verb
-  definition: To prevent something by acting first.
-  translations: {zh: 预先阻止, hi: पहले से रोकना, es: adelantarse a, ar: يستبق, ko: 미연에 방지하다}
 - key: frail-adjective
   word: frail
   partOfSpeech: adjective
   definition: Weak and unhealthy.
   translations: {zh: 虚弱的, hi: दुर्बल, es: débil, ar: واهن, ko: 허약한}
-- key: garish-adjective
-  word: garish
-  partOfSpeech: adjective
-  definition: Too brightly colored.
-  translations: {zh: 花哨的, hi: भड़कीला, es: chillón, ar: مبهرج, ko: 지나치게 화려한}
-- key: garment-noun
-  word: garment
-  partOfSpeech: noun
-  definition: A piece of clothing.
-  translations: {zh: 衣服, hi: वस्त्र, es: prenda, ar: ثوب, ko: 의복}
+- key: gallop-verb
+  word: gallop
+  partOfSpeech: verb
+  definition: To run at top speed, when speaking of a horse.
+  translations: {zh: 飞奔, hi: सरपट दौड़ना, es: galopar, ar: يعدو, ko: 질주하다}
 - key: gauge-verb
   word: gauge
   partOfSpeech: verb
@@ -198,6 +193,31 @@
   partOfSpeech: verb
   definition: To give off small flashes of light.
   translations: {zh: 闪光, hi: चमकना, es: destellar, ar: يلمع, ko: 반짝이다}
+- key: grievance-noun
+  word: grievance
+  partOfSpeech: noun
+  definition: A complaint about unfair treatment.
+  translations: {zh: 不满, hi: शिकायत, es: queja, ar: مظلمة, ko: 불만}
+- key: grove-noun
+  word: grove
+  partOfSpeech: noun
+  definition: A small group of trees.
+  translations: {zh: 小树林, hi: उपवन, es: arboleda, ar: أجمة, ko: 작은 숲}
+- key: haul-verb
+  word: haul
+  partOfSpeech: verb
+  definition: To carry or pull something heavy.
+  translations: {zh: 拖运, hi: ढोना, es: acarrear, ar: يجرّ, ko: 운반하다}
+- key: hedge-noun
+  word: hedge
+  partOfSpeech: noun
+  definition: A row of bushes that forms a fence.
+  translations: {zh: 树篱, hi: झाड़ियों की बाड़, es: seto, ar: سياج نباتي, ko: 생울타리}
+- key: hind-adjective
+  word: hind
+  partOfSpeech: adjective
+  definition: At the back of an animal's body.
+  translations: {zh: 后面的, hi: पिछला, es: trasero, ar: خلفي, ko: 뒤쪽의}
 - key: hose-noun
   word: hose
   partOfSpeech: noun
@@ -213,16 +233,16 @@
   partOfSpeech: adjective
   definition: Not easy to notice.
   translations: {zh: 不显眼的, hi: आसानी से न दिखने वाला, es: poco visible, ar: غير لافت, ko: 눈에 잘 띄지 않는}
-- key: indignation-noun
-  word: indignation
-  partOfSpeech: noun
-  definition: Anger at something that seems unfair.
-  translations: {zh: 愤慨, hi: रोष, es: indignación, ar: سخط, ko: 분개}
 - key: infancy-noun
   word: infancy
   partOfSpeech: noun
   definition: The time of being a baby.
   translations: {zh: 婴儿期, hi: शैशव, es: primera infancia, ar: مرحلة الرضاعة, ko: 유아기}
+- key: inferior-adjective
+  word: inferior
+  partOfSpeech: adjective
+  definition: Of lower quality.
+  translations: {zh: 劣质的, hi: घटिया, es: inferior, ar: رديء, ko: 질이 낮은}
 - key: ingenious-adjective
   word: ingenious
   partOfSpeech: adjective
@@ -233,6 +253,16 @@
   partOfSpeech: adjective
   definition: Being a basic part of something that cannot be removed.
   translations: {zh: 固有的, hi: अंतर्निहित, es: inherente, ar: متأصّل, ko: 내재된}
+- key: intermediary-noun
+  word: intermediary
+  partOfSpeech: noun
+  definition: A person or firm that passes things between two others.
+  translations: {zh: 中间商, hi: बिचौलिया, es: intermediario, ar: وسيط, ko: 중개인}
+- key: inundate-verb
+  word: inundate
+  partOfSpeech: verb
+  definition: To cover with water.
+  translations: {zh: 淹没, hi: जलमग्न करना, es: inundar, ar: يغمر, ko: 침수시키다}
 - key: invert-verb
   word: invert
   partOfSpeech: verb
@@ -258,11 +288,31 @@
   partOfSpeech: noun
   definition: Animals that are kept on a farm.
   translations: {zh: 牲畜, hi: पशुधन, es: ganado, ar: ماشية, ko: 가축}
+- key: lumber-noun
+  word: lumber
+  partOfSpeech: noun
+  definition: Wood that has been cut for building.
+  translations: {zh: 木材, hi: इमारती लकड़ी, es: madera, ar: خشب البناء, ko: 목재}
+- key: malleable-adjective
+  word: malleable
+  partOfSpeech: adjective
+  definition: Easily changed or shaped.
+  translations: {zh: 可塑的, hi: आसानी से ढलने वाला, es: maleable, ar: طيّع, ko: 변하기 쉬운}
+- key: marsh-noun
+  word: marsh
+  partOfSpeech: noun
+  definition: An area of low, wet ground.
+  translations: {zh: 沼泽, hi: दलदल, es: marisma, ar: مستنقع, ko: 습지}
 - key: meander-verb
   word: meander
   partOfSpeech: verb
   definition: To move along with many turns.
   translations: {zh: 蜿蜒而行, hi: टेढ़े-मेढ़े चलना, es: serpentear, ar: يتعرّج, ko: 구불구불 나아가다}
+- key: merchandise-noun
+  word: merchandise
+  partOfSpeech: noun
+  definition: Goods that are for sale.
+  translations: {zh: 商品, hi: माल, es: mercancía, ar: بضائع, ko: 상품}
 - key: mutation-noun
   word: mutation
   partOfSpeech: noun
@@ -303,26 +353,21 @@
   partOfSpeech: verb
   definition: To go into or through something.
   translations: {zh: 穿透, hi: भेदना, es: penetrar, ar: يخترق, ko: 뚫고 들어가다}
-- key: perishable-adjective
-  word: perishable
-  partOfSpeech: adjective
-  definition: Likely to go bad quickly.
-  translations: {zh: 易腐烂的, hi: जल्दी खराब होने वाला, es: perecedero, ar: سريع التلف, ko: 상하기 쉬운}
 - key: permit-noun
   word: permit
   partOfSpeech: noun
   definition: An official document that allows you to do something.
   translations: {zh: 许可证, hi: अनुमति-पत्र, es: permiso, ar: تصريح, ko: 허가증}
+- key: perplex-verb
+  word: perplex
+  partOfSpeech: verb
+  definition: To confuse someone by being hard to explain.
+  translations: {zh: 使困惑, hi: उलझन में डालना, es: desconcertar, ar: يحيّر, ko: 당혹하게 하다}
 - key: plot-noun-land
   word: plot
   partOfSpeech: noun
   definition: A small piece of land for growing things.
   translations: {zh: 小块土地, hi: भूखंड, es: parcela, ar: قطعة أرض, ko: 작은 땅}
-- key: prevail-verb
-  word: prevail
-  partOfSpeech: verb
-  definition: To win acceptance in the end.
-  translations: {zh: 盛行, hi: प्रचलित होना, es: imponerse, ar: يسود, ko: 우세해지다}
 - key: prevalent-adjective
   word: prevalent
   partOfSpeech: adjective
@@ -343,36 +388,26 @@
   partOfSpeech: noun
   definition: A new supply of the same medicine.
   translations: {zh: 续配的药, hi: दवा की दोबारा आपूर्ति, es: resurtido, ar: إعادة صرف الدواء, ko: 재조제}
-- key: replica-noun
-  word: replica
-  partOfSpeech: noun
-  definition: An exact copy of an object.
-  translations: {zh: 复制品, hi: प्रतिकृति, es: réplica, ar: نسخة طبق الأصل, ko: 복제품}
 - key: resemblance-noun
   word: resemblance
   partOfSpeech: noun
   definition: The fact of looking like something else.
   translations: {zh: 相似之处, hi: समानता, es: parecido, ar: شبه, ko: 유사성}
-- key: resent-verb
-  word: resent
-  partOfSpeech: verb
-  definition: To feel angry about something that seems unfair.
-  translations: {zh: 怨恨, hi: बुरा मानना, es: resentirse de, ar: يستاء من, ko: 분하게 여기다}
-- key: reservation-noun-doubt
-  word: reservation
-  partOfSpeech: noun
-  definition: A doubt about whether something is right.
-  translations: {zh: 保留意见, hi: संशय, es: reserva, ar: تحفّظ, ko: 의구심}
 - key: residue-noun
   word: residue
   partOfSpeech: noun
   definition: A small amount that is left behind.
   translations: {zh: 残留物, hi: अवशेष, es: residuo, ar: بقايا, ko: 잔여물}
-- key: restraint-noun
-  word: restraint
-  partOfSpeech: noun
-  definition: A calm, simple quality, with nothing overdone.
-  translations: {zh: 克制, hi: संयम, es: sobriedad, ar: تحفّظ, ko: 절제}
+- key: restrain-verb
+  word: restrain
+  partOfSpeech: verb
+  definition: To stop a person or animal from moving freely.
+  translations: {zh: 拦住, hi: रोकना, es: contener, ar: يكبح, ko: 제지하다}
+- key: retaliate-verb
+  word: retaliate
+  partOfSpeech: verb
+  definition: To fight back against someone who has harmed you.
+  translations: {zh: 反击, hi: पलटवार करना, es: contraatacar, ar: يردّ بالمثل, ko: 보복하다}
 - key: retrace-verb
   word: retrace
   partOfSpeech: verb
@@ -383,31 +418,26 @@
   partOfSpeech: noun
   definition: A small wave, or a wave shape in sand.
   translations: {zh: 波纹, hi: छोटी लहर, es: ondulación, ar: تموّج, ko: 잔물결}
+- key: roam-verb
+  word: roam
+  partOfSpeech: verb
+  definition: To move freely over a wide area.
+  translations: {zh: 漫游, hi: खुला घूमना, es: vagar, ar: يتجوّل, ko: 돌아다니다}
 - key: rugged-adjective
   word: rugged
   partOfSpeech: adjective
   definition: Rough and rocky.
   translations: {zh: 崎岖的, hi: ऊबड़-खाबड़, es: escarpado, ar: وعر, ko: 험준한}
-- key: sawdust-noun
-  word: sawdust
-  partOfSpeech: noun
-  definition: The powder that is left when wood is cut.
-  translations: {zh: 锯末, hi: बुरादा, es: aserrín, ar: نشارة الخشب, ko: 톱밥}
+- key: sag-verb
+  word: sag
+  partOfSpeech: verb
+  definition: To hang down loosely in the middle.
+  translations: {zh: 下垂, hi: झोल खाना, es: combarse, ar: يرتخي, ko: 처지다}
 - key: scarlet-adjective
   word: scarlet
   partOfSpeech: adjective
   definition: Bright red.
   translations: {zh: 鲜红的, hi: सुर्ख़, es: escarlata, ar: قرمزي, ko: 진홍색의}
-- key: scrape-verb
-  word: scrape
-  partOfSpeech: verb
-  definition: To mark a surface by rubbing something hard across it.
-  translations: {zh: 刮, hi: खुरचना, es: raspar, ar: يكشط, ko: 긁다}
-- key: sewage-noun
-  word: sewage
-  partOfSpeech: noun
-  definition: Dirty water and waste from homes.
-  translations: {zh: 污水, hi: मलजल, es: aguas residuales, ar: مياه الصرف الصحي, ko: 하수}
 - key: shatter-verb
   word: shatter
   partOfSpeech: verb
@@ -418,11 +448,6 @@
   partOfSpeech: noun
   definition: A small building for storing things.
   translations: {zh: 棚屋, hi: छप्पर, es: cobertizo, ar: سقيفة, ko: 헛간}
-- key: shove-verb
-  word: shove
-  partOfSpeech: verb
-  definition: To push hard.
-  translations: {zh: 猛推, hi: धकेलना, es: empujar, ar: يدفع بقوة, ko: 밀치다}
 - key: silhouette-noun
   word: silhouette
   partOfSpeech: noun
@@ -453,6 +478,11 @@
   partOfSpeech: noun
   definition: One of a pair of poles for walking high above the ground.
   translations: {zh: 高跷, hi: पैरबाँसा, es: zanco, ar: طوّالة, ko: 죽마}
+- key: strand-noun
+  word: strand
+  partOfSpeech: noun
+  definition: A single length of wire, thread or hair.
+  translations: {zh: 股, hi: लड़ी, es: hebra, ar: خيط, ko: 가닥}
 - key: stray-adjective
   word: stray
   partOfSpeech: adjective
@@ -463,6 +493,11 @@
   partOfSpeech: noun
   definition: One step, or the distance that it covers.
   translations: {zh: 步幅, hi: डग, es: zancada, ar: خطوة, ko: 걸음}
+- key: subside-verb-sink
+  word: subside
+  partOfSpeech: verb
+  definition: To sink to a lower level.
+  translations: {zh: 下沉, hi: धँसना, es: hundirse, ar: يهبط, ko: 내려앉다}
 - key: succumb-verb
   word: succumb
   partOfSpeech: verb
@@ -483,41 +518,31 @@
   partOfSpeech: noun
   definition: An exchange of one thing for another.
   translations: {zh: 交换, hi: अदला-बदली, es: intercambio, ar: مبادلة, ko: 교환}
+- key: swindle-noun
+  word: swindle
+  partOfSpeech: noun
+  definition: A trick for getting money dishonestly.
+  translations: {zh: 骗局, hi: ठगी, es: estafa, ar: احتيال, ko: 사기}
 - key: thaw-verb
   word: thaw
   partOfSpeech: verb
   definition: To stop being frozen.
   translations: {zh: 解冻, hi: पिघलना, es: descongelarse, ar: يذوب, ko: 녹다}
-- key: unearth-verb
-  word: unearth
-  partOfSpeech: verb
-  definition: To find something by digging.
-  translations: {zh: 发掘, hi: खोद निकालना, es: desenterrar, ar: يستخرج من الأرض, ko: 발굴하다}
-- key: unison-noun
-  word: unison
+- key: tract-noun
+  word: tract
   partOfSpeech: noun
-  definition: “In unison” means together and at the same time.
-  translations: {zh: 一致, hi: एक साथ, es: unísono, ar: تزامن, ko: 일제히 함}
-- key: untenable-adjective
-  word: untenable
-  partOfSpeech: adjective
-  definition: Impossible to continue or defend.
-  translations: {zh: 难以维持的, hi: न टिकने योग्य, es: insostenible, ar: يتعذّر استمراره, ko: 유지될 수 없는}
+  definition: A large area of land.
+  translations: {zh: 大片土地, hi: बड़ा भूभाग, es: extensión de terreno, ar: رقعة أرض واسعة, ko: 넓은 땅}
+- key: tremor-noun
+  word: tremor
+  partOfSpeech: noun
+  definition: A shaking of the ground.
+  translations: {zh: 震动, hi: भूकंप का झटका, es: temblor, ar: هزّة أرضية, ko: 진동}
 - key: variant-noun
   word: variant
   partOfSpeech: noun
   definition: A slightly different form of something.
   translations: {zh: 变体, hi: भिन्न रूप, es: variante, ar: متغيّر, ko: 변이형}
-- key: venture-noun
-  word: venture
-  partOfSpeech: noun
-  definition: A new business activity that involves risk.
-  translations: {zh: 风险事业, hi: जोखिम भरा उद्यम, es: empresa arriesgada, ar: مشروع فيه مجازفة, ko: 모험적 사업}
-- key: vessel-noun-ship
-  word: vessel
-  partOfSpeech: noun
-  definition: A ship or large boat.
-  translations: {zh: 船, hi: जहाज़, es: buque, ar: سفينة, ko: 선박}
 - key: waive-verb
   word: waive
   partOfSpeech: verb
@@ -533,11 +558,11 @@
   partOfSpeech: noun
   definition: A large building where goods are stored.
   translations: {zh: 仓库, hi: गोदाम, es: almacén, ar: مستودع, ko: 창고}
-- key: waver-verb
-  word: waver
-  partOfSpeech: verb
-  definition: To keep changing between choices.
-  translations: {zh: 摇摆不定, hi: डगमगाना, es: vacilar, ar: يتردّد, ko: 갈팡질팡하다}
+- key: wary-adjective
+  word: wary
+  partOfSpeech: adjective
+  definition: Careful because you do not trust something.
+  translations: {zh: 警惕的, hi: सतर्क, es: receloso, ar: حذِر, ko: 경계하는}
 - key: withstand-verb
   word: withstand
   partOfSpeech: verb

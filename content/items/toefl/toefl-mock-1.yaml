@@ -178,69 +178,69 @@ sections:
                 evidence: Last month, some visitors left without being seen
       - title: Read an Academic Passage
         passage:
-          title: The sliding stones
+          title: Dating a forgotten earthquake
           paragraphs:
-            - On a dry lake bed in Death Valley, California, rocks lie at the ends of long trails scraped into the mud. Some weigh as much as an adult, yet they have clearly moved. Because nobody had seen them do so, the cause was debated for decades. Many researchers favored winds of hurricane force. Others, noting that neighboring trails often turn in unison, proposed that thick ice lifted groups of rocks and carried them along.
-            - The matter was settled in December 2013, when scientists who had fitted stones with tracking devices happened to be present at the right moment. Rain had created a shallow pond, which froze overnight. In the late morning sun, the ice split into broad panels no thicker than a windowpane. A light breeze drove these panels across the water, and they shoved the rocks over the slippery mud at a few meters per minute. The ice was far too flimsy to lift anything; its great area simply caught the wind.
-            - The discovery also explains why the phenomenon had been so elusive. Years may elapse before rain, frost, sun and wind occur in the proper sequence. Even then, such sluggish movement is hard to perceive from the shore, particularly when all the surrounding stones are traveling too.
-          glosses: [scrape-verb, unison-noun, shove-verb, flimsy-adjective, phenomenon-noun, elusive-adjective, elapse-verb, sluggish-adjective, perceive-verb]
+            - Along the coast of Washington State, groves of dead cedars stand in salt marshes where no such tree could take root today. In the 1980s, geologists digging beneath these marshes found an old forest floor covered by a sheet of sand. They inferred that the land had subsided abruptly in a great earthquake and had then been inundated by a wave from the sea. A gradual rise in sea level would have weakened the trees over many years, yet their rings showed healthy growth almost to the end.
+            - The region has no written records from that period, although Native peoples tell of a winter night when the ground shook and the ocean swept away villages. A precise date came from an unexpected quarter. Japanese officials had documented a tsunami that flooded fields and storehouses in January 1700. It perplexed them, because no tremor had preceded it. In 1996, researchers proposed that this wave had crossed the Pacific from North America.
+            - The proposal could be tested. If it was correct, the cedars should have formed their final ring in the growing season of 1699. Their weathered trunks had lost the outer layers of wood, but the buried roots were intact, and in nearly every tree sampled, the last ring matched the prediction.
+          glosses: [grove-noun, cedar-noun, marsh-noun, infer-verb, subside-verb-sink, inundate-verb, perplex-verb, tremor-noun, precede-verb, intact-adjective]
         questions:
           - type: mcq
             taskType: academic_passage
             prompt: What is the passage mainly about?
             options:
-              - How a long-standing puzzle was solved
-              - How a desert lake gradually dried up
-              - Why tracking devices fail in the cold
-              - Why winds in Death Valley are so strong
+              - How separate kinds of evidence identified one event
+              - Why spoken traditions change over time
+              - Why earthquakes are more common in Japan than elsewhere
+              - How cedars adapt to life in salt marshes
             solutions:
               - answerKey: [0]
-                explanation: The passage presents the mystery, the observation that ended it and the reason it lasted so long.
-                evidence: The matter was settled in December 2013
+                explanation: Buried sand, Japanese documents and tree rings together establish and date the earthquake.
+                evidence: A precise date came from an unexpected quarter.
           - type: mcq
             taskType: academic_passage
-            prompt: Why did some researchers suspect that ice was involved?
+            prompt: Why does the author mention the trees' “healthy growth”?
             options:
-              - Separate trails changed direction together.
-              - Visitors had seen rocks floating.
-              - The rocks had been cracked by frost.
-              - Heavier rocks left longer trails.
+              - To rule out a slow cause of death
+              - To show that cedars can tolerate salt water
+              - To explain why the trunks are still standing
+              - To suggest that the climate was once milder
             solutions:
               - answerKey: [0]
-                explanation: Trails that turn “in unison” suggest that something linked the rocks. Nobody had seen them move.
-                evidence: noting that neighboring trails often turn in unison
+                explanation: A slowly rising sea would have left years of poor growth in the rings.
+                evidence: A gradual rise in sea level would have weakened the trees over many years
           - type: mcq
             taskType: academic_passage
-            prompt: The word “flimsy” in the second paragraph is closest in meaning to
-            options: [clear, slow, smooth, weak]
+            prompt: The word “perplexed” in the second paragraph is closest in meaning to
+            options: [warned, delayed, injured, puzzled]
             solutions:
               - answerKey: [3]
-                explanation: Ice as thin as a windowpane lacks the strength to lift a rock.
-                evidence: The ice was far too flimsy to lift anything
+                explanation: A tsunami with no earthquake before it was something that the officials could not explain.
+                evidence: It perplexed them, because no tremor had preceded it.
           - type: mcq
             taskType: academic_passage
-            prompt: What can be inferred about the two earlier explanations?
+            prompt: What can be inferred about the earthquake?
             options:
-              - Neither accepted that the heavier rocks had moved.
-              - Both were based on measurements from tracking devices.
-              - Both assumed more extreme conditions than are needed.
-              - Neither included any of the factors actually involved.
+              - It took place in the summer of 1699.
+              - It was recorded in writing by local people.
+              - It was too distant to be felt in Japan.
+              - It did more damage in Japan than in America.
             solutions:
               - answerKey: [2]
-                explanation: They called for hurricane winds or thick ice, but a light breeze and thin ice proved to be enough.
-                evidence: A light breeze drove these panels across the water
+                explanation: The wave reached Japan with no shaking before it. The summer of 1699 was only the trees' last growing season.
+                evidence: this wave had crossed the Pacific from North America
           - type: mcq
             taskType: academic_passage
-            prompt: Why does the author mention “the surrounding stones”?
+            prompt: Why did researchers examine the roots of the cedars?
             options:
-              - To suggest that the event is fairly common
-              - To give a reason that the motion is hard to notice
-              - To explain why some of the rocks collide
-              - To show how the rocks' speed was measured
+              - The roots contained sand left by the wave.
+              - The roots still had their outermost rings.
+              - The trunks had been removed for lumber.
+              - The roots were older than the trunks.
             solutions:
               - answerKey: [1]
-                explanation: When everything nearby moves too, an observer has nothing still to compare a rock with.
-                evidence: such sluggish movement is hard to perceive from the shore
+                explanation: Weather had worn away the trunks' outer wood, where the final ring would have been.
+                evidence: Their weathered trunks had lost the outer layers of wood, but the buried roots were intact
   - section: reading
     title: Module 2
     instructions: You can go back to any question in this module.
@@ -1142,71 +1142,71 @@ sections:
         audio:
           voices: {Professor: male_1}
           lines:
-            - {speaker: Professor, text: 'How well do you understand a zipper? Give yourself a score from one to seven.'}
-            - {speaker: Professor, text: 'Most people choose a fairly high number. After all, you use one every day.'}
-            - {speaker: Professor, text: 'Now imagine that I hand you a sheet of paper and ask you to explain, step by step, exactly how the teeth lock together.'}
-            - {speaker: Professor, text: 'When researchers do this, people typically get stuck after a sentence or two. And when they''re asked to score themselves again, the number drops.'}
-            - {speaker: Professor, text: This is called the illusion of explanatory depth. And it isn't just general overconfidence.}
-            - {speaker: Professor, text: 'People are reasonably accurate about whether they know the capital of a country, or the plot of a movie.'}
-            - {speaker: Professor, text: 'The illusion is strongest for mechanisms, for how things work.'}
-            - {speaker: Professor, text: 'Why? One reason is that we confuse being familiar with something and understanding it.'}
-            - {speaker: Professor, text: 'Another is that when an object is in front of us, we can see its parts, and we mistake information that''s out there in the world for information that''s in our heads.'}
-            - {speaker: Professor, text: 'Now, think about how you study. You look over a diagram in the textbook, everything seems clear, and you conclude that you''re ready for the exam.'}
-            - {speaker: Professor, text: That's the zipper all over again. So shut the book and try explaining the process to a friend.}
-            - {speaker: Professor, text: It's much better to discover the gaps the night before than during the test.}
+            - {speaker: Professor, text: 'How long will it take you to write your final paper? Whatever number you just thought of, it''s probably too low.'}
+            - {speaker: Professor, text: 'In one well-known study, students predicted when they would finish their senior thesis. On average, they said about five weeks, and they actually took about eight.'}
+            - {speaker: Professor, text: Many even missed the date they'd given for the case in which everything went as badly as possible.}
+            - {speaker: Professor, text: This is called the planning fallacy. And what's strange about it is that experience doesn't cure it.}
+            - {speaker: Professor, text: Those students knew perfectly well that they'd been late before.}
+            - {speaker: Professor, text: 'Why doesn''t that knowledge help? When we make a plan, we imagine the steps, one after another, and each step goes smoothly.'}
+            - {speaker: Professor, text: 'We don''t picture catching a cold, or losing a file.'}
+            - {speaker: Professor, text: 'Each of those accidents is unlikely, but there are so many of them that one or another nearly always happens.'}
+            - {speaker: Professor, text: 'And when we look back, we treat every past delay as a special case. Interestingly, we''re much more realistic about other people, because we don''t know their plans.'}
+            - {speaker: Professor, text: All we have is their record.}
+            - {speaker: Professor, text: And that suggests a remedy. Treat yourself as a stranger.}
+            - {speaker: Professor, text: 'Forget the details of this project, and ask how long your last three papers took. Some governments now estimate the cost of new railroads in just that way.'}
         questions:
           - type: mcq
             taskType: academic_talk
             prompt: What is the talk mainly about?
             respSec: 30
             options:
-              - A method for teaching mechanical design
-              - The effect of confidence on exam results
-              - The reasons people forget familiar facts
-              - A tendency to overrate one's own understanding
+              - Why students put off starting difficult work
+              - How deadlines affect the quality of writing
+              - How to divide a large project into steps
+              - Why people underestimate the time that tasks require
             solutions:
               - answerKey: [3]
-                explanation: The zipper, the causes and the study advice all concern believing that we understand more than we do.
-                evidence: This is called the illusion of explanatory depth.
+                explanation: The study, the causes and the remedy all concern predictions that are too optimistic.
+                evidence: This is called the planning fallacy.
           - type: mcq
             taskType: academic_talk
-            prompt: What happens after people try to write an explanation?
+            prompt: What does the professor find strange about the planning fallacy?
             respSec: 30
             options:
-              - They remember the steps more easily.
-              - They ask to look at the object more closely.
-              - They insist that the task was unfair.
-              - They lower their rating of themselves.
+              - It disappears when people expect the worst.
+              - It is strongest among the best students.
+              - It affects only important projects.
+              - It continues despite past experience.
             solutions:
               - answerKey: [3]
-                explanation: Getting stuck shows them how little they know, so their second score is lower.
-                evidence: when they're asked to score themselves again, the number drops
+                explanation: People know that they have been late before and still predict that they will be on time.
+                evidence: what's strange about it is that experience doesn't cure it
           - type: mcq
             taskType: academic_talk
-            prompt: Why does the professor mention capitals and movie plots?
+            prompt: Why does the professor mention catching a cold and losing a file?
             respSec: 30
             options:
-              - To suggest topics for a class experiment
-              - To argue that facts matter less than mechanisms
-              - To show that the illusion does not affect all knowledge equally
-              - To give examples of information that is quickly forgotten
+              - To explain why the study had to be repeated
+              - To show that stress can lead to accidents
+              - To illustrate the setbacks that plans leave out
+              - To list excuses that he is not willing to accept from students
             solutions:
               - answerKey: [2]
-                explanation: People judge those kinds of knowledge fairly well, which shows that the illusion is not general overconfidence.
-                evidence: The illusion is strongest for mechanisms, for how things work.
+                explanation: Each event is unlikely, so nobody plans for it, yet something of the kind nearly always happens.
+                evidence: there are so many of them that one or another nearly always happens
           - type: mcq
             taskType: academic_talk
-            prompt: What does the professor advise students to do?
+            prompt: How do some governments probably estimate the cost of a new railroad?
             respSec: 30
             options:
-              - Avoid studying on the night before a test
-              - Spend more time looking at the textbook's diagrams
-              - Explain ideas without looking at the text
-              - Compare their notes with a friend's
+              - By doubling the figure that the builders give them
+              - By adding up the cost of each planned step
+              - By looking at similar projects in the past
+              - By asking members of the public to guess
             solutions:
               - answerKey: [2]
-                explanation: With the book shut, students find out what is really in their heads. Looking at diagrams creates the illusion.
-                evidence: So shut the book and try explaining the process to a friend.
+                explanation: “In just that way” refers to ignoring the details of the plan and checking the record of earlier projects.
+                evidence: Forget the details of this project, and ask how long your last three papers took.
   - section: writing
     instructions: There is no spelling or grammar help, as in the real test.
     durationSeconds: 1380

@@ -296,66 +296,66 @@ sections:
                 evidence: unless her bowl stays full for a whole day
       - title: Read an Academic Passage
         passage:
-          title: The colors of ancient statues
+          title: The camera and the galloping horse
           paragraphs:
-            - The white marble statues of Greece and Rome have long been admired for their restraint. Yet their makers would have considered them unfinished. Most ancient sculpture was painted, often in vivid hues, with patterned garments and lifelike eyes. Centuries of exposure or burial removed most of the paint, and when the statues were unearthed during the Renaissance, artists took the bare stone to be intentional and imitated it. Whiteness gradually became an ideal, so firmly entrenched that some later restorers scrubbed away the remnants of color that they found.
-            - Modern techniques have recovered much that the eye cannot detect. Light directed at a low angle reveals faint patterns, because some pigments shielded the surface from weathering longer than others did. One pigment, Egyptian blue, emits infrared radiation when it is illuminated, so that a special camera can locate even a few grains of it.
-            - Using such evidence, researchers have produced painted replicas, which many museum visitors find garish. Some scholars have reservations as well. The surviving traces generally come from the bottom layer of paint, they observe, and any subtle shading applied over it would have been the first to disappear. The replicas may thus be accurate about which colors were used while remaining misleading about how the statues looked.
-          glosses: [restraint-noun, vivid-adjective, hue-noun, garment-noun, exposure-noun, unearth-verb, entrenched-adjective, remnant-noun, pigment-noun, emit-verb, illuminate-verb, replica-noun, garish-adjective, reservation-noun-doubt, subtle-adjective]
+            - For generations, European painters depicted galloping horses with the front legs stretched forward and the hind legs stretched back, all four clear of the ground. The convention went largely unchallenged because a horse's legs move too swiftly for the eye to follow. In 1878, the photographer Eadweard Muybridge placed a row of cameras beside a California racetrack, each triggered as the animal passed. His pictures confirmed that a galloping horse is briefly airborne, but only when its legs are gathered beneath its body. The familiar pose did not occur at all.
+            - Some artists promptly corrected their work. Others objected that the authentic positions looked ungainly and, oddly, motionless. The sculptor Auguste Rodin went further, contending that it is the artist who is truthful and the photograph that lies, since in reality time does not stop. A painter, in his view, conveys movement by condensing successive moments into a single figure, which the viewer's eye then passes over in sequence.
+            - 'The dispute was less about horses than about what a picture is obliged to record: the world as it is, or the world as it is perceived. Until then, few people had had reason to distinguish the two. Perception itself, however, proved malleable. To viewers raised on photographs, it is the old paintings that now look absurd.'
+          glosses: [depict-verb, gallop-verb, hind-adjective, airborne-adjective, authentic-adjective, ungainly-adjective, contend-verb, convey-verb, condense-verb-shorten, successive-adjective, perceive-verb, malleable-adjective]
         questions:
           - type: mcq
             taskType: academic_passage
-            prompt: Why did Renaissance artists leave their own statues unpainted?
+            prompt: What did Muybridge's pictures show about the traditional pose?
             options:
-              - They knew that paint would not last outdoors.
-              - They could not obtain the ancient pigments.
-              - They wanted to break with ancient tradition.
-              - They believed that ancient sculptors had done so.
+              - It was accurate for racehorses, but not for any other kind of horse.
+              - It lasted too short a time for the eye to see.
+              - It had been copied from earlier photographs.
+              - It was right that horses leave the ground, but wrong about how.
             solutions:
               - answerKey: [3]
-                explanation: They mistook the loss of paint for a deliberate choice and copied it.
-                evidence: artists took the bare stone to be intentional and imitated it
+                explanation: A horse is airborne with its legs gathered, not stretched out. The painted pose never occurs.
+                evidence: a galloping horse is briefly airborne, but only when its legs are gathered beneath its body
           - type: mcq
             taskType: academic_passage
-            prompt: The word “entrenched” in the first paragraph is closest in meaning to
-            options: [misunderstood, established, buried, criticized]
+            prompt: Why did some artists reject the positions in the photographs?
+            options:
+              - The positions were too difficult to draw.
+              - The positions gave no impression of speed.
+              - They suspected that the images had been altered.
+              - Their customers preferred pictures of horses at rest.
             solutions:
               - answerKey: [1]
-                explanation: The ideal was so fixed that restorers removed evidence against it.
-                evidence: so firmly entrenched that some later restorers scrubbed away the remnants of color
+                explanation: They accepted that the positions were real but found them awkward and “motionless”.
+                evidence: the authentic positions looked ungainly and, oddly, motionless
           - type: mcq
             taskType: academic_passage
-            prompt: Why can light at a low angle reveal lost patterns?
+            prompt: According to Rodin, how does an artist suggest movement?
             options:
-              - The stone wore down unevenly under different paints.
-              - The sculptors carved outlines before painting.
-              - Certain pigments glow when they are lit.
-              - Restorers left scratches on the surface.
+              - By combining several instants in one image
+              - By placing a series of figures in a row
+              - By blurring the outline of the subject
+              - By choosing the most dramatic single instant
             solutions:
               - answerKey: [0]
-                explanation: Better-protected areas weathered less. Glowing belongs to the other technique, for Egyptian blue.
-                evidence: some pigments shielded the surface from weathering longer than others did
+                explanation: “Condensing successive moments into a single figure” means showing different instants together.
+                evidence: condensing successive moments into a single figure
           - type: mcq
             taskType: academic_passage
-            prompt: What concern do some scholars have about the replicas?
-            options:
-              - They have too many layers of paint.
-              - They use colors unknown in the ancient world.
-              - They draw visitors away from real statues.
-              - They may lack the finer effects of the originals.
+            prompt: The word “malleable” in the third paragraph is closest in meaning to
+            options: [dependable, measurable, mysterious, changeable]
             solutions:
               - answerKey: [3]
-                explanation: Only the base layer survives, so delicate shading may be missing. The colors themselves may be right.
-                evidence: any subtle shading applied over it would have been the first to disappear
+                explanation: The next sentence shows that photographs altered what looks right to people.
+                evidence: Perception itself, however, proved malleable.
           - type: mcq
             taskType: academic_passage
-            prompt: Which statement would the author most likely agree with?
+            prompt: What does the author suggest about the period before such photographs?
             options:
-              - Original statues should be repainted in their ancient colors.
-              - Modern techniques have added little to what the eye can see.
-              - That the statues were painted is more certain than how they appeared.
-              - Ancient sculptors had poorer taste than Renaissance artists did.
+              - Viewers often found paintings of horses absurd.
+              - Painters cared very little about the accuracy of their pictures.
+              - Looking right and being right were assumed to be the same.
+              - People observed animals more closely than they do now.
             solutions:
               - answerKey: [2]
-                explanation: The author states the painting as fact but allows that the replicas may mislead.
-                evidence: accurate about which colors were used while remaining misleading about how the statues looked
+                explanation: Until the camera revealed a gap, people had no reason to separate reality from perception.
+                evidence: Until then, few people had had reason to distinguish the two.
