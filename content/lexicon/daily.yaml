@@ -3,6 +3,11 @@
   partOfSpeech: noun
   definition: A person who learns a skill by working with an expert.
   translations: {zh: 学徒, hi: प्रशिक्षु, es: aprendiz, ar: متدرّب, ko: 견습생}
+- key: bewildering-adjective
+  word: bewildering
+  partOfSpeech: adjective
+  definition: Very confusing.
+  translations: {zh: 令人困惑的, hi: उलझन में डालने वाला, es: desconcertante, ar: محيّر, ko: 어리둥절하게 하는}
 - key: brine-noun
   word: brine
   partOfSpeech: noun
@@ -23,6 +28,11 @@
   partOfSpeech: noun
   definition: A person who travels to work each day.
   translations: {zh: 通勤者, hi: रोज़ काम पर आने-जाने वाला, es: persona que viaja a diario al trabajo, ar: متنقل يوميًا إلى العمل, ko: 통근자}
+- key: compulsory-adjective
+  word: compulsory
+  partOfSpeech: adjective
+  definition: Required by a rule or law.
+  translations: {zh: 强制的, hi: अनिवार्य, es: obligatorio, ar: إلزامي, ko: 의무적인}
 - key: counterfeit-verb
   word: counterfeit
   partOfSpeech: verb
@@ -38,6 +48,11 @@
   partOfSpeech: noun
   definition: A person who chooses and looks after the objects in a museum.
   translations: {zh: 策展人, hi: संग्रहाध्यक्ष, es: conservador de museo, ar: أمين متحف, ko: 큐레이터}
+- key: deadlock-noun
+  word: deadlock
+  partOfSpeech: noun
+  definition: A situation in which neither side will act or give way.
+  translations: {zh: 僵局, hi: गतिरोध, es: punto muerto, ar: طريق مسدود, ko: 교착 상태}
 - key: deduct-verb
   word: deduct
   partOfSpeech: verb
@@ -68,6 +83,11 @@
   partOfSpeech: noun
   definition: The time just before night.
   translations: {zh: 黄昏, hi: गोधूलि, es: anochecer, ar: الغسق, ko: 해 질 녘}
+- key: extinguish-verb
+  word: extinguish
+  partOfSpeech: verb
+  definition: To put an end to a fire or a feeling.
+  translations: {zh: 使熄灭, hi: बुझाना, es: extinguir, ar: يُخمد, ko: 소멸시키다}
 - key: fungus-noun
   word: fungus
   partOfSpeech: noun
@@ -98,6 +118,11 @@
   partOfSpeech: adjective
   definition: Strongly against something.
   translations: {zh: 敌对的, hi: विरोधी, es: hostil, ar: معادٍ, ko: 적대적인}
+- key: improper-adjective
+  word: improper
+  partOfSpeech: adjective
+  definition: Not polite or socially acceptable.
+  translations: {zh: 不得体的, hi: अनुचित, es: indecoroso, ar: غير لائق, ko: 부적절한}
 - key: intact-adjective
   word: intact
   partOfSpeech: adjective
@@ -113,6 +138,11 @@
   partOfSpeech: noun
   definition: An area of calm sea water enclosed by a reef or sand.
   translations: {zh: 潟湖, hi: लैगून, es: laguna, ar: بحيرة شاطئية, ko: 석호}
+- key: lush-adjective
+  word: lush
+  partOfSpeech: adjective
+  definition: Growing thickly and healthily.
+  translations: {zh: 茂盛的, hi: हरा-भरा, es: exuberante, ar: وارف, ko: 무성한}
 - key: nostalgic-adjective
   word: nostalgic
   partOfSpeech: adjective
@@ -128,11 +158,21 @@
   partOfSpeech: noun
   definition: Grassy land where farm animals feed.
   translations: {zh: 牧场, hi: चरागाह, es: pastizal, ar: مرعى, ko: 목초지}
+- key: physician-noun
+  word: physician
+  partOfSpeech: noun
+  definition: A medical doctor.
+  translations: {zh: 医生, hi: चिकित्सक, es: médico, ar: طبيب, ko: 의사}
 - key: plank-noun
   word: plank
   partOfSpeech: noun
   definition: A long, flat piece of wood.
   translations: {zh: 木板, hi: तख़्ता, es: tablón, ar: لوح خشبي, ko: 널빤지}
+- key: plume-noun
+  word: plume
+  partOfSpeech: noun
+  definition: A long cloud of smoke or dust in the air.
+  translations: {zh: 烟尘羽流, hi: गुबार, es: columna de polvo o humo, ar: عمود من الغبار أو الدخان, ko: 연기나 먼지 기둥}
 - key: promptly-adverb
   word: promptly
   partOfSpeech: adverb
@@ -203,6 +243,11 @@
   partOfSpeech: adjective
   definition: Unable to produce seeds or young.
   translations: {zh: 不育的, hi: बंध्य, es: estéril, ar: عقيم, ko: 번식력이 없는}
+- key: tedious-adjective
+  word: tedious
+  partOfSpeech: adjective
+  definition: Long and boring.
+  translations: {zh: 冗长乏味的, hi: उबाऊ, es: tedioso, ar: مملّ, ko: 지루한}
 - key: tint-noun
   word: tint
   partOfSpeech: noun
@@ -218,6 +263,11 @@
   partOfSpeech: adjective
   definition: Left with nobody watching it.
   translations: {zh: 无人看管的, hi: बिना निगरानी के, es: desatendido, ar: دون مراقبة, ko: 방치된}
+- key: unwittingly-adverb
+  word: unwittingly
+  partOfSpeech: adverb
+  definition: Without knowing or intending it.
+  translations: {zh: 无意中, hi: अनजाने में, es: sin darse cuenta, ar: دون قصد, ko: 자신도 모르게}
 - key: wedge-verb
   word: wedge
   partOfSpeech: verb
