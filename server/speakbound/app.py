@@ -20,7 +20,7 @@ from speakbound.editor.commands import editor_commands
 from speakbound.errors import register_error_handlers
 from speakbound.evaluations import routes as evaluation_routes
 from speakbound.evaluations.commands import speaking_commands, writing_commands
-from speakbound.evaluations.events import register_socket_handlers
+from speakbound.evaluations.events import SOCKET_OPTIONS, register_socket_handlers
 from speakbound.extensions import jwt, limiter, socketio
 from speakbound.jobs import create_celery
 from speakbound.media import routes as media_routes
@@ -78,13 +78,9 @@ def create_app(config: Config, services: Services) -> Flask:
     limiter.init_app(app)
     socketio.init_app(
         app,
-        async_mode="threading",
         channel=f"{config.redis_key_prefix}socketio",
-        # The handshake carries a bearer token and no cookie, so its origin grants nothing.
-        cors_allowed_origins="*",
         message_queue=config.redis_url,
-        # Long polling would need every request of a client to reach the same process.
-        transports=["websocket"],
+        **SOCKET_OPTIONS,
     )
     register_socket_handlers(socketio)
     create_celery(app, config)

@@ -75,6 +75,6 @@ def receive_packet(connection: simple_websocket.Client, packet_type: str) -> obj
     while packet := connection.receive(timeout=deadline - time.monotonic()):
         if packet == PING_PACKET:
             connection.send(PONG_PACKET)
-        elif packet.startswith(packet_type):
+        elif isinstance(packet, str) and packet.startswith(packet_type):
             return json.loads(packet.removeprefix(packet_type))
     raise TimeoutError(f"No packet_type={packet_type} within timeout_seconds={TIMEOUT_SECONDS}")

@@ -20,7 +20,7 @@ from speakbound.accounts.sessions import create_session, revoke_user_sessions
 from speakbound.accounts.users import create_user, find_user_by_email
 from speakbound.database import db
 
-# Each scrypt hash takes 32 MB, which a class signing in together would multiply by the thread count.
+# Each scrypt hash takes 32 MB, which a burst of sign-ins would multiply by the thread count.
 HASHING_SEMAPHORE = BoundedSemaphore(2)
 
 

@@ -1,5 +1,7 @@
 """Socket.IO notifications. A connection receives only its own user's events."""
 
+from typing import Any
+
 from flask_socketio import SocketIO, join_room
 
 from speakbound.accounts.authentication import authenticate_access_token
@@ -8,6 +10,13 @@ from speakbound.attempts.models import Response
 from speakbound.extensions import socketio
 
 FINISHED_EVENT = "evaluationFinished"
+SOCKET_OPTIONS: dict[str, Any] = {
+    "async_mode": "threading",
+    # The handshake carries a bearer token and no cookie, so its origin grants nothing.
+    "cors_allowed_origins": "*",
+    # Long polling would need every request of a client to reach the same process.
+    "transports": ["websocket"],
+}
 
 
 def register_socket_handlers(server: SocketIO) -> None:

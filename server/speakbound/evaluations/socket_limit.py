@@ -1,4 +1,4 @@
-"""Limits the WebSockets of one process, each of which occupies a request thread while it is open."""
+"""Limits the WebSockets of one process, because each holds a request thread while it is open."""
 
 from collections.abc import Iterable
 from threading import BoundedSemaphore
