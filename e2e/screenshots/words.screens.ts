@@ -2,6 +2,7 @@ import {expect, test} from '../harness/fixtures';
 import {getButton, recordAnswer} from '../steps/tests';
 import {
   createCardProgress,
+  dragCard,
   FREE_DECK_TITLE,
   lookUpWord,
   openFreeTutorial,
@@ -128,12 +129,12 @@ test('saved words', async ({page, signInLearner, captureScreen}) => {
   await openWordsTab(page);
   await getButton(page, /^My words/).click();
   await getButton(page, 'Look up a word').click();
-  await lookUpWord(page, 'conscientious');
+  await lookUpWord(page, 'incontrovertible');
   await getButton(page, 'Add to my words').click();
   await getButton(page, 'Back').click();
   await captureScreen('saved-words');
 
-  await getButton(page, /^conscientious/).click();
+  await getButton(page, /^incontrovertible/).click();
   await captureScreen('saved-word');
 
   await getButton(page, 'Close').click();
@@ -141,6 +142,15 @@ test('saved words', async ({page, signInLearner, captureScreen}) => {
   await getButton(page, /Tap to see the meaning/).click();
   await expect(page.getByText('In conversation')).toBeVisible();
   await captureScreen('card-back-arabic');
+
+  await getButton(page, /^Known/).click();
+  await dragCard(page, -80);
+  await captureScreen('card-swipe');
+
+  await page.mouse.up();
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Match/).click();
+  await captureScreen('match-empty');
 });
 
 test('words states', async ({page, signInLearner, setOffline, captureScreen}) => {

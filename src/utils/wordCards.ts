@@ -45,6 +45,11 @@ export function createEmptyEntry(word: string): LexiconEntry {
   };
 }
 
+/** An example with line breaks has one turn of a conversation on each line. */
+export function isDialogue(example: string): boolean {
+  return example.includes('\n');
+}
+
 export function isCardDue(progress: CardProgress | undefined, now: Date): boolean {
   return progress?.dueAt != null && Date.parse(progress.dueAt) <= now.getTime();
 }

@@ -1,7 +1,7 @@
 export const words = {
   savedWords: {
     title: 'My words',
-    description: 'Words you saved, with the sentences they came from.',
+    description: 'Saved from what you read, hear and say.',
     add: 'Add to my words',
     added: 'Saved to My words',
     removeHint: 'Tap to remove',
@@ -19,7 +19,7 @@ export const words = {
     emptyMessage: 'New material is on its way. Until then, look up words and save your own.',
     dueTitle_one: '{{count}} card is due',
     dueTitle_other: '{{count}} cards are due',
-    dueMessage: 'Each one you know moves up a box.',
+    dueMessage: 'Known cards move up a box.',
     idleTitle: 'You’re all caught up',
     idleMessage: 'Your cards come back when it’s time to see them again.',
     firstTitle: 'Learn words that stay',
@@ -46,7 +46,8 @@ export const words = {
   card: {
     source: 'Where you found it',
     conversation: 'In conversation',
-    example: 'Example',
+    example_one: 'Example',
+    example_other: 'Examples',
     clip: 'Watch it in a clip',
     dictionary: 'See all meanings',
     noDefinition:
@@ -55,7 +56,7 @@ export const words = {
   review: {
     title: 'Due cards',
     flip: 'Tap to see the meaning',
-    swipeHint: 'Swipe right if you know it, left if you don’t.',
+    swipeHint: 'Swipe left for Again, right for Known.',
     known: 'Known',
     again: 'Again',
     knownCaption: 'Next in {{count}} days',
@@ -114,7 +115,7 @@ export const words = {
     baseForm: '“{{form}}” is a form of “{{word}}”.',
     similar: 'Similar: {{words}}',
     grammarWord: 'grammar word',
-    meanings: 'All meanings',
+    meanings: 'More meanings',
     moreSenses: 'Show {{count}} more',
     notFound: 'No entry for “{{word}}”',
     notFoundMessage: 'Check the spelling, or try a shorter form of the word.',

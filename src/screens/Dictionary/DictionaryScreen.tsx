@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {useDictionaryLookup} from '../../api/dictionary';
+import type {Schemas} from '../../api/types';
 import {SearchField} from '../../components/molecules/SearchField';
 import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {QueryView} from '../../components/organisms/QueryView';
@@ -11,9 +12,17 @@ import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {addRecentLookup} from '../../store/vocabularySlice';
+import {isDialogue} from '../../utils/wordCards';
 import {LookupResult} from './components/LookupResult';
 import {RecentLookups} from './components/RecentLookups';
 import {Suggestions} from './components/Suggestions';
+
+/** A lexicon entry that is only a gloss has no example, but the dictionary may have one. */
+function findExample({mainEntry, entries}: Schemas['DictionaryLookup']): string {
+  const sense = entries.find(entry => entry.partOfSpeech === mainEntry?.partOfSpeech)?.senses[0];
+  const examples = [mainEntry, sense].flatMap(source => source?.examples ?? []);
+  return examples.find(example => !isDialogue(example)) ?? '';
+}
 
 export function DictionaryScreen({route}: RootScreenProps<'Dictionary'>): ReactElement {
   const initialText = route.params?.word ?? '';
@@ -23,7 +32,7 @@ export function DictionaryScreen({route}: RootScreenProps<'Dictionary'>): ReactE
   const word = search.text.trim().toLowerCase();
   const lookup = useDictionaryLookup(search.isSubmitted ? word : '');
   const entry = lookup.data?.mainEntry;
-  const sentence = entry?.examples.find(example => !example.includes('\n')) ?? '';
+  const sentence = lookup.data ? findExample(lookup.data) : '';
 
   useEffect(() => {
     if (entry) {

@@ -2,7 +2,7 @@ import {createGlossSplitter, type TextRun} from '../../components/organisms/pass
 import type {CardProgressState} from '../../store/cardProgressSlice';
 import {BOXES} from '../../store/cardSchedule';
 import {shuffleValues} from '../../utils/shuffleValues';
-import type {WordCard} from '../../utils/wordCards';
+import {isDialogue, type WordCard} from '../../utils/wordCards';
 import {selectDistinctCards} from './synonyms';
 
 const OPTION_COUNT = 4;
@@ -66,14 +66,19 @@ export function buildClozeQuestions(
 /** Prefers a single sentence to a conversation. */
 function findExampleRuns({entry, sentence = ''}: WordCard): TextRun[] | undefined {
   return [sentence, ...entry.examples]
-    .sort((first, second) => Number(first.includes('\n')) - Number(second.includes('\n')))
+    .sort((first, second) => Number(isDialogue(first)) - Number(isDialogue(second)))
     .map(createGlossSplitter([entry]))
     .find(runs => runs.some(run => run.entry));
 }
 
-/** The distractors have the answer's part of speech, so grammar alone does not reveal it. */
+/** A phrase that inflects is a phrasal verb. */
+function getWordClass({entry: {partOfSpeech, forms}}: WordCard): string | null {
+  return partOfSpeech === 'phrase' && forms.length > 1 ? 'verb' : partOfSpeech;
+}
+
+/** The distractors have the answer's word class, so grammar alone does not reveal it. */
 function selectOptions(answer: WordCard, cards: WordCard[]): WordCard[] {
-  const distractors = cards.filter(card => card.entry.partOfSpeech === answer.entry.partOfSpeech);
+  const distractors = cards.filter(card => getWordClass(card) === getWordClass(answer));
   return shuffleValues(selectDistinctCards([answer, ...shuffleValues(distractors)], OPTION_COUNT));
 }
 

@@ -11,6 +11,7 @@ import {ButtonRow} from '../../components/molecules/ButtonRow';
 import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {DownloadButton} from '../../components/organisms/DownloadButton';
 import {QueryFallback} from '../../components/organisms/QueryView';
+import {AddWordButton} from '../../components/organisms/words/AddWordButton';
 import {CardDetails} from '../../components/organisms/words/CardDetails';
 import {StepScreen} from '../../components/organisms/words/SessionScreens';
 import {WordDialogue} from '../../components/organisms/words/WordDialogue';
@@ -42,6 +43,12 @@ function listSteps(item: Schemas['ItemDetail']): ReactElement[] {
       <Card key={entry.key} gap="md">
         <WordHeader entry={entry} />
         <CardDetails entry={entry} />
+        <AddWordButton
+          variant="soft"
+          word={entry.word}
+          sentence={questions[0]?.referenceText ?? ''}
+          entry={entry}
+        />
       </Card>
     )),
     ...(item.audio ? [<WordDialogue item={item} source={{itemId: item.id}} />] : []),

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useCardPull} from '../../api/cardProgress';
 import {useCatalogue} from '../../api/content';
+import type {Schemas} from '../../api/types';
 import {IconButton} from '../../components/atoms/IconButton';
 import {Skeleton} from '../../components/atoms/Skeleton';
 import {EmptyState} from '../../components/molecules/EmptyState';
@@ -12,7 +13,7 @@ import {QueryFallback} from '../../components/organisms/QueryView';
 import {ScreenList} from '../../components/templates/ScreenList';
 import {TabScreen} from '../../components/templates/TabScreen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useStudiedCards} from '../../hooks/useStudiedCards';
+import {type StudiedCard, useStudiedCards} from '../../hooks/useStudiedCards';
 import {useSuggestedDeck} from '../../hooks/useSuggestedDeck';
 import {type Exam, filterItems, sortItems} from '../../utils/itemFilters';
 import {DeckRow} from './components/DeckRow';
@@ -21,6 +22,13 @@ import {ReviewHero} from './components/ReviewHero';
 import {WordShortcuts} from './components/WordShortcuts';
 
 const HERO_HEIGHT = 186;
+
+function sortStartedFirst(items: Schemas['ItemSummary'][], studiedCards: StudiedCard[]) {
+  const startedIds = new Set(studiedCards.map(card => card.deckId));
+  return sortItems(items).sort(
+    (first, second) => Number(startedIds.has(second.id)) - Number(startedIds.has(first.id)),
+  );
+}
 
 export function WordsScreen(): ReactElement {
   const {t} = useTranslation(['words', 'common']);
@@ -64,7 +72,7 @@ export function WordsScreen(): ReactElement {
       body="fixed"
     >
       <ScreenList
-        data={sortItems(items)}
+        data={sortStartedFirst(items, studiedCards)}
         keyExtractor={item => item.id}
         renderItem={({item}) =>
           item.kind === 'deck' ? (

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Tone} from '../../../theme/colors';
-import type {LexiconEntry} from '../../../utils/wordCards';
+import {isDialogue, type LexiconEntry} from '../../../utils/wordCards';
 import {Column} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {ExampleText} from './ExampleText';
@@ -19,6 +19,8 @@ interface CardDetailsProps {
 /** The back of a card: definition, translation and examples. */
 export function CardDetails({entry, sentence, translationTone}: CardDetailsProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'card'});
+  const turns = entry.examples.filter(isDialogue).flatMap(text => text.split('\n'));
+  const sentences = entry.examples.filter(text => !isDialogue(text) && text !== sentence);
   return (
     <Column gap="md">
       {entry.definition === '' ? (
@@ -29,36 +31,37 @@ export function CardDetails({entry, sentence, translationTone}: CardDetailsProps
         </Text>
       )}
       <TranslationCard translations={entry.translations} tone={translationTone} />
-      {sentence ? <Example label={t('source')} text={sentence} entry={entry} /> : null}
-      {entry.examples
-        .filter(text => text !== sentence)
-        .map(text => (
-          <Example
-            key={text}
-            label={t(text.includes('\n') ? 'conversation' : 'example')}
-            text={text}
-            entry={entry}
-          />
-        ))}
+      <Examples label={t('source')} texts={sentence ? [sentence] : []} entry={entry} />
+      <Examples label={t('conversation')} texts={turns} entry={entry} isConversation />
+      <Examples label={t('example', {count: sentences.length})} texts={sentences} entry={entry} />
     </Column>
   );
 }
 
-function Example({label, text, entry}: {label: string; text: string; entry: LexiconEntry}) {
-  const turns = text.split('\n');
+type ExamplesProps = {
+  label: string;
+  texts: string[];
+  entry: LexiconEntry;
+  isConversation?: boolean;
+};
+
+function Examples({label, texts, entry, isConversation}: ExamplesProps) {
+  if (texts.length === 0) {
+    return null;
+  }
   return (
-    <Column gap={turns.length > 1 ? 'sm' : 'xxs'}>
+    <Column gap={isConversation ? 'sm' : 'xs'}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      {turns.length > 1 ? (
-        turns.map((turn, index) => (
+      {texts.map((text, index) =>
+        isConversation ? (
           <SpeechBubble key={index} isReply={index % 2 === 1}>
-            <ExampleText text={turn} entries={[entry]} />
+            <ExampleText text={text} entries={[entry]} />
           </SpeechBubble>
-        ))
-      ) : (
-        <ExampleText text={text} entries={[entry]} />
+        ) : (
+          <ExampleText key={index} text={text} entries={[entry]} />
+        ),
       )}
     </Column>
   );

@@ -28,9 +28,12 @@ export function LookupResult(props: LookupResultProps): ReactElement {
   if (mainEntry === null) {
     return <UnknownWord {...props} />;
   }
-  const hasOtherSenses = entries.some(({senses}) =>
-    senses.some(sense => sense.definition !== mainEntry.definition),
-  );
+  const otherEntries = entries
+    .map(entry => ({
+      ...entry,
+      senses: entry.senses.filter(sense => sense.definition !== mainEntry.definition),
+    }))
+    .filter(entry => entry.senses.length > 0);
   return (
     <>
       {mainEntry.word.toLowerCase() !== word && (
@@ -40,10 +43,10 @@ export function LookupResult(props: LookupResultProps): ReactElement {
         <WordHeader entry={mainEntry} />
         <CardDetails entry={mainEntry} />
       </Card>
-      {hasOtherSenses && (
+      {otherEntries.length > 0 && (
         <>
           <SectionHeading title={t('meanings')} />
-          {entries.map((entry, index) => (
+          {otherEntries.map((entry, index) => (
             <EntryCard key={index} entry={entry} />
           ))}
         </>

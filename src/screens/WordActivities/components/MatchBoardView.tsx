@@ -10,7 +10,7 @@ import {
   useStatusStyles,
 } from '../../../components/organisms/question/answerStatus';
 import {AnswerStatusIcon} from '../../../components/organisms/question/AnswerStatusIcon';
-import {radii, sizes} from '../../../theme/metrics';
+import {opacities, radii, sizes} from '../../../theme/metrics';
 import type {WordCard} from '../../../utils/wordCards';
 import type {MatchBoard} from '../activities';
 
@@ -62,7 +62,11 @@ export function MatchBoardView({
       </Text>
       <Row role="radiogroup" gap="sm" align="stretch" wrap>
         {board.words.map(card => (
-          <MatchTile key={card.id} {...getTileProps('word', card)} style={styles.word}>
+          <MatchTile
+            key={card.id}
+            {...getTileProps('word', card)}
+            style={[styles.word, matchedCards.includes(card) && styles.matchedWord]}
+          >
             <Text variant="label" align="center">
               {card.entry.word}
             </Text>
@@ -109,5 +113,6 @@ function MatchTile({status, hasStatusIcon, style, onPress, children}: MatchTileP
 const styles = StyleSheet.create({
   tile: {flexDirection: 'row', alignItems: 'center', minHeight: sizes.button},
   content: {flexGrow: 1, flexShrink: 1},
+  matchedWord: {opacity: opacities.disabled},
   word: {flexGrow: 1, minWidth: '48%', maxWidth: '100%', borderRadius: radii.capsule},
 });

@@ -28,7 +28,8 @@ export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement 
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {isShort} = useWindowClass();
-  const media = useMediaUri(findMediaLink(item.media, question.audio?.mediaKey), {itemId: item.id});
+  const track = question.audio ?? question.sampleAudio;
+  const media = useMediaUri(findMediaLink(item.media, track?.mediaKey), {itemId: item.id});
   const attemptId = useAppSelector(
     state => selectOpenAttempts(state).find(({revisionId}) => revisionId === item.revisionId)?.id,
   );
@@ -64,7 +65,7 @@ export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement 
               entries={item.lexicon}
             />
           </Column>
-          {question.audio && <PlayButton {...media} label={t('play')} />}
+          {track && <PlayButton {...media} label={t('play')} />}
         </Row>
         <Button
           icon={Mic}
