@@ -37,7 +37,7 @@ test('acceptance 11: a published item appears in the learner’s "New today" lis
 
   await publishItem(page);
 
-  await signInLearner({goal: 'gre'});
+  await signInLearner({goal: 'gre', plan: 'BASIC_1Y'});
   await expect(page.getByRole('heading', {name: 'New today'})).toBeVisible();
   await expect(page.getByRole('button', {name: itemTitle}).filter({hasText: 'New'})).toBeVisible();
 });

@@ -1,3 +1,6 @@
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+
 import {addDays} from 'date-fns/addDays';
 
 import {expect, test as baseTest} from '../harness/fixtures';
@@ -14,9 +17,11 @@ import {
 } from '../steps/editor';
 import {getButton, selectOptions} from '../steps/tests';
 
+const CLIP_DIRECTORY = path.resolve(__dirname, '../../content/media/clips');
+const SUBTITLES = '1\n00:00:00,000 --> 00:00:09,000\nCould we <i>postpone</i> it until Friday?';
 const DECK_TABLE = `word,definition,example,zh,hi,es,ar,ko
 harbour,A sheltered place where ships stay.,The boats are back in the harbour.,港口,बंदरगाह,puerto,ميناء,항구
-tide,The daily rise and fall of the sea.,The tide is coming in.,潮汐,,marea,,조수`;
+seagull,A white bird that lives by the sea.,A seagull took my chips.,海鸥,,gaviota,,갈매기`;
 
 const test = baseTest.extend({
   editor: [
@@ -30,7 +35,7 @@ const test = baseTest.extend({
 });
 
 function createTextFile(text: string) {
-  return {name: 'deck.csv', mimeType: 'text/csv', buffer: Buffer.from(text)};
+  return {name: 'import.txt', mimeType: 'text/plain', buffer: Buffer.from(text)};
 }
 
 async function waitForText(page, text: string | RegExp) {
@@ -254,6 +259,24 @@ test('deck', async ({page, captureScreen}) => {
   await captureScreen('editor-entry-translations');
 });
 
+test('clip', async ({page, captureScreen}) => {
+  const videoName = readdirSync(CLIP_DIRECTORY).find(name => name.endsWith('.mp4'));
+  const videoPath = path.join(CLIP_DIRECTORY, videoName);
+  await pressButtons(page, 'New item', 'Clip', /^Video/);
+  await chooseFile(page, /^Upload a video/, videoPath);
+  await waitForText(page, 'Replace the video');
+  await chooseFile(page, 'Subtitle file', createTextFile(SUBTITLES));
+  await waitForText(page, '0:00–0:09');
+  await captureScreen('editor-video');
+  await pressButtons(page, 'Done');
+  await getTextbox(page, 'Title').fill('A change of plan');
+  await chooseFile(page, /^Cover picture/, videoPath.replace('.mp4', '.jpg'));
+  await expect(getButton(page, /^Cover picture/).locator('img')).toBeAttached();
+  await captureScreen('editor-clip');
+  await openPreview(page);
+  await captureScreen('editor-preview-clip');
+});
+
 test('conflict', async ({page, editor, captureScreen}) => {
   const {id, version, document} = await createDraft(editor, 'Percentages at the till');
   await openEditorItem(page, document.title);
@@ -288,7 +311,6 @@ for (const [name, fields] of Object.entries({
   deck: {kind: 'deck'},
   'word tutorial': {kind: 'tutorial', section: 'vocabulary'},
   'interview tutorial': {kind: 'tutorial', section: 'interview', format: null},
-  clip: {kind: 'clip'},
 })) {
   test(`published ${name}`, async ({page, editor, captureScreen}) => {
     const slug = name.replace(' ', '-');
@@ -297,9 +319,9 @@ for (const [name, fields] of Object.entries({
     await captureScreen(`editor-${slug}`);
     await openPreview(page);
     await captureScreen(`editor-preview-${slug}`);
-    if (name === 'passage' || name === 'clip') {
-      await pressButtons(page, 'Close', /^(Passage|Video)/);
-      await captureScreen(`editor-${slug}-form`);
+    if (name === 'passage') {
+      await pressButtons(page, 'Close', /^Passage/);
+      await captureScreen('editor-passage-form');
     }
   });
 }

@@ -49,6 +49,9 @@ export function DeckImportSheet({deck, onAdded, onClose}: DeckImportSheetProps):
         />
       }
     >
+      <Text variant="caption" color="textSecondary">
+        {t('importNote')}
+      </Text>
       <FlatList
         data={deck.cards}
         contentContainerStyle={styles.list}

@@ -7,7 +7,7 @@ import {HeroCard} from '../../../components/atoms/HeroCard';
 import {ItemTile} from '../../../components/atoms/ItemTile';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
-import {formatShortDate, formatTime} from '../../../utils/formatDate';
+import {formatDate, formatTime} from '../../../utils/formatDate';
 
 interface ItemStatusCardProps {
   document: Schemas['ItemDocument'];
@@ -27,8 +27,7 @@ export function ItemStatusCard({document, item, hasDraft}: ItemStatusCardProps):
       return t('state.unpublished');
     }
     const instant = item.scheduledAt ?? item.publishedAt ?? item.updatedAt;
-    const time = t('state.time', {date: formatShortDate(instant), time: formatTime(instant)});
-    return t(`state.${status}`, {time});
+    return t(`state.${status}`, {date: formatDate(instant), time: formatTime(instant)});
   }
 
   return (
