@@ -328,6 +328,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("catalogued_at", name=op.f("uq_content_items_catalogued_at")),
         sa.UniqueConstraint("slug", name=op.f("uq_content_items_slug")),
     )
+    op.create_index(
+        op.f("ix_content_items_is_free_sample_published_at"),
+        "content_items",
+        ["is_free_sample", "published_at"],
+        unique=False,
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
     op.create_index(op.f("ix_content_items_owner_id"), "content_items", ["owner_id"], unique=False)
     op.create_index(
         op.f("ix_content_items_scheduled_at"), "content_items", ["scheduled_at"], unique=False
@@ -764,9 +771,9 @@ def upgrade() -> None:
         op.f("ix_attempts_state_updated_at"), "attempts", ["state", "updated_at"], unique=False
     )
     op.create_index(
-        op.f("ix_attempts_user_id_goal_submitted_at"),
+        op.f("ix_attempts_user_id_goal_section_submitted_at"),
         "attempts",
-        ["user_id", "goal", "submitted_at"],
+        ["user_id", "goal", "section", "submitted_at"],
         unique=False,
     )
     op.create_index(
@@ -1342,7 +1349,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attempts_user_id_state_started_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_started_at_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_user_id_item_id"), table_name="attempts")
-    op.drop_index(op.f("ix_attempts_user_id_goal_submitted_at"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_user_id_goal_section_submitted_at"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_state_updated_at"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_revision_id"), table_name="attempts")
     op.drop_index(op.f("ix_attempts_item_id"), table_name="attempts")
@@ -1386,6 +1393,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_content_items_status_goal_kind"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_scheduled_at"), table_name="content_items")
     op.drop_index(op.f("ix_content_items_owner_id"), table_name="content_items")
+    op.drop_index(
+        op.f("ix_content_items_is_free_sample_published_at"),
+        table_name="content_items",
+        postgresql_where=sa.text("owner_id IS NULL"),
+    )
     op.drop_table("content_items")
     op.drop_index(op.f("ix_card_progress_user_id_sequence"), table_name="card_progress")
     op.drop_index(op.f("ix_card_progress_user_id_due_at"), table_name="card_progress")
