@@ -9,6 +9,7 @@ from tempfile import TemporaryDirectory
 
 import av
 import numpy as np
+from av.container import OutputContainer
 
 from speakbound.authoring.synthesis import Utterance, synthesize_utterances
 from speakbound.content.built_audio import (
@@ -29,6 +30,7 @@ from speakbound.media.storage import (
 from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
 
 BIT_RATE = 32_000
+FAST_START_OPTIONS = {"movflags": "+faststart", "fflags": "+bitexact"}
 WAVEFORM_BAR_COUNT = 48
 # A line's time range starts with this silence, so that a seek lands before its first word.
 LEAD_IN_SECONDS = 0.15
@@ -88,16 +90,19 @@ def encode_aac(samples: FloatArray) -> bytes:
     # Moving the index rereads the output, which therefore has to be a file.
     with TemporaryDirectory() as directory:
         path = Path(directory, "audio.m4a")
-        options = {"movflags": "+faststart", "fflags": "+bitexact"}
-        with av.open(str(path), "w", options=options) as container:
-            stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
-            stream.codec_context.bit_rate = BIT_RATE
-            frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="fltp", layout="mono")
-            frame.sample_rate = SAMPLE_RATE
-            frame.pts = 0
-            container.mux(stream.encode(frame))
-            container.mux(stream.encode(None))
+        with av.open(str(path), "w", options=FAST_START_OPTIONS) as container:
+            add_aac_stream(container, samples)
         return path.read_bytes()
+
+
+def add_aac_stream(container: OutputContainer, samples: FloatArray) -> None:
+    stream = container.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
+    stream.codec_context.bit_rate = BIT_RATE
+    frame = av.AudioFrame.from_ndarray(samples[np.newaxis], format="fltp", layout="mono")
+    frame.sample_rate = SAMPLE_RATE
+    frame.pts = 0
+    container.mux(stream.encode(frame))
+    container.mux(stream.encode(None))
 
 
 def list_unreferenced_media(documents: Iterable[ItemDocument]) -> list[Path]:

@@ -5,16 +5,21 @@ import click
 from flask.cli import AppGroup
 
 from speakbound.authoring.audio_build import build_item_audio, list_unreferenced_media
-from speakbound.authoring.selection import exit_on_problems, paths_argument, require_selected_items
+from speakbound.authoring.selection import (
+    exit_on_problems,
+    expand_paths,
+    paths_argument,
+    require_selected_items,
+)
 from speakbound.authoring.synthesis import SynthesisError
 from speakbound.content.documents.traversal import iterate_tracks
-from speakbound.content.errors import FileProblem
+from speakbound.content.errors import FileProblem, InvalidContentError
 from speakbound.content.validation.paths import prefix_paths
 from speakbound.content.validation.track import validate_script
 
 LINE_PREVIEW_LENGTH = 40
 
-media_commands = AppGroup("media", help="Build and check the audio of the content library.")
+media_commands = AppGroup("media", help="Build and check the media of the content library.")
 
 
 @media_commands.command("build")
@@ -38,6 +43,31 @@ def build_media(paths: tuple[Path, ...]) -> None:
         if manifests:
             seconds = sum(manifest.duration_ms for manifest in manifests) / 1000
             click.echo(f"{item_file.slug}: track_count={len(manifests)} seconds={seconds:.0f}")
+
+
+@media_commands.command("render")
+@paths_argument
+@click.option(
+    "--storyboard-directory",
+    type=click.Path(file_okay=False, path_type=Path),
+    help="Write a still frame of each beat there instead of rendering the video.",
+)
+def render_media(paths: tuple[Path, ...], storyboard_directory: Path | None) -> None:
+    """Render the scene files under PATHS as clips."""
+    # Imported here because production does not install Pillow or resvg.
+    from speakbound.authoring.clips.build import build_clip, write_storyboard
+
+    if not paths:
+        raise click.UsageError("PATHS must name at least one scene file or directory.")
+    for path in expand_paths(paths):
+        try:
+            if storyboard_directory:
+                soundtrack = write_storyboard(path, storyboard_directory)
+            else:
+                soundtrack = build_clip(path)
+        except (InvalidContentError, SynthesisError) as error:
+            raise click.ClickException(str(error)) from error
+        click.echo(f"{path.stem}: seconds={soundtrack.duration_ms / 1000:.1f}")
 
 
 @media_commands.command("verify")

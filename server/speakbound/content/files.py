@@ -104,7 +104,7 @@ def find_duplicate_slugs(paths: list[Path]) -> list[FileProblem]:
 
 
 def _read_item_document(path: Path) -> ItemDocument:
-    return _load_document(ItemDocument, read_yaml(path), path)
+    return load_document(ItemDocument, read_yaml(path), path)
 
 
 def _load_item_file(
@@ -146,13 +146,13 @@ def _load_lexicon_file(path: Path, problems: list[FileProblem]) -> list[LexiconE
     entries = []
     for index, row in enumerate(rows):
         try:
-            entries.append(_load_document(LexiconEntryDocument, row, path, str(index)))
+            entries.append(load_document(LexiconEntryDocument, row, path, str(index)))
         except InvalidContentError as error:
             problems.extend(error.problems)
     return entries
 
 
-def _load_document(data_class: type[T], data: object, path: Path, field_path: str = "") -> T:
+def load_document(data_class: type[T], data: object, path: Path, field_path: str = "") -> T:
     if not isinstance(data, dict):
         error = FieldError(field_path, "Expected a mapping of fields.")
         raise InvalidContentError([FileProblem(path, error)])

@@ -1,0 +1,1 @@
+"""Renders the scenes in content/scenes as video. Needs the development packages."""
