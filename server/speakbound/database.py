@@ -18,8 +18,11 @@ NAMING_CONVENTION = {
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
 
+# The default random_page_cost suits spinning disks. With it, the planner sorts a learner's whole
+# history instead of reading the newest rows from an index.
+SESSION_SETTINGS = "-c timezone=UTC -c random_page_cost=1.1"
 ENGINE_OPTIONS = {
-    "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+    "connect_args": {"connect_timeout": 5, "options": SESSION_SETTINGS},
     "hide_parameters": True,
     "pool_pre_ping": True,
     "pool_size": 10,

@@ -2,23 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import Float, cast, func, select, tuple_
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import select, tuple_
 
 from speakbound.accounts.models import User
 from speakbound.attempts.access import get_own_attempt, require_scoring_access
-from speakbound.attempts.enums import AttemptState
-from speakbound.attempts.models import Attempt, QuestionResult
-from speakbound.attempts.responses import list_responses
-from speakbound.attempts.schemas import AttemptQuery, BestScoreQuery
-from speakbound.attempts.service import score_awaiting_attempts
-from speakbound.attempts.views import (
-    serialize_attempt_summary,
-    serialize_responses,
-    serialize_review,
-    serialize_task_type_accuracy,
+from speakbound.attempts.models import Attempt
+from speakbound.attempts.reviews import (
+    load_question_reviews,
+    load_response_bodies,
+    load_task_type_totals,
 )
-from speakbound.content.models import Question
+from speakbound.attempts.schemas import AttemptQuery
+from speakbound.attempts.service import score_awaiting_attempts
+from speakbound.attempts.views import serialize_attempt_summary
 from speakbound.content.service import render_revision_detail
 from speakbound.database import db
 from speakbound.media.links import serialize_media_links
@@ -26,7 +22,6 @@ from speakbound.media.storage import get_media_size
 from speakbound.serialization import JsonObject
 
 ATTEMPT_PAGE_SIZE = 30
-BEST_SCORE_PAGE_SIZE = 100
 
 
 def get_attempt_page(user: User, query: AttemptQuery) -> JsonObject:
@@ -54,21 +49,15 @@ def get_attempt_result(user: User, attempt_id: UUID) -> JsonObject:
     # The job that follows a purchase is lost if the broker is down.
     if attempt.is_awaiting_plan:
         score_awaiting_attempts(user)
-    rows = db.session.execute(
-        select(QuestionResult, Question.document_json)
-        .join(Question)
-        .where(QuestionResult.attempt_id == attempt.id)
-        .order_by(QuestionResult.question_index)
-    ).all()
-    results = [result for result, _ in rows]
-    reviews = [serialize_review(result, question_json) for result, question_json in rows]
+    reviews = load_question_reviews(attempt.id)
+    task_types = load_task_type_totals(attempt.id)
     sample_keys = [review["sampleAudio"]["mediaKey"] for review in reviews if review["sampleAudio"]]
-    sections = dict.fromkeys(result.section for result in results)
+    sections = dict.fromkeys(totals["section"] for totals in task_types)
     return serialize_attempt_summary(attempt) | {
-        "responses": serialize_responses(list_responses(attempt.id)),
+        "responses": load_response_bodies(attempt.id),
         "previousScore": _find_previous_score(attempt),
         "sectionScores": [attempt.section_scores[section] for section in sections],
-        "taskTypes": serialize_task_type_accuracy(results),
+        "taskTypes": [totals for totals in task_types if totals["markCount"]],
         "reviews": reviews,
         "media": serialize_media_links({key: get_media_size(key) for key in sample_keys}),
     }
@@ -80,33 +69,6 @@ def render_attempt_item(user: User, attempt_id: UUID) -> str:
     if not attempt.has_results:
         require_scoring_access(user, attempt)
     return render_revision_detail(attempt.revision_id)
-
-
-def get_best_score_page(user: User, query: BestScoreQuery) -> JsonObject:
-    correct_share = cast(Attempt.correct_count, Float) / func.nullif(Attempt.mark_count, 0)
-    statement = (
-        select(Attempt.item_id, Attempt.scaled_score, Attempt.correct_count, Attempt.mark_count)
-        .ext(distinct_on(Attempt.item_id))
-        .where(Attempt.user_id == user.id, Attempt.state == AttemptState.SCORED)
-        .order_by(
-            Attempt.item_id, Attempt.score.desc().nulls_last(), correct_share.desc().nulls_last()
-        )
-    )
-    if query.cursor:
-        statement = statement.where(Attempt.item_id > query.cursor)
-    rows = db.session.execute(statement.limit(BEST_SCORE_PAGE_SIZE + 1)).all()
-    page = rows[:BEST_SCORE_PAGE_SIZE]
-    scores = [
-        {
-            "itemId": str(item_id),
-            "score": score,
-            "correctCount": correct_count,
-            "markCount": mark_count,
-        }
-        for item_id, score, correct_count, mark_count in page
-    ]
-    next_cursor = str(page[-1].item_id) if len(rows) > BEST_SCORE_PAGE_SIZE else None
-    return {"scores": scores, "nextCursor": next_cursor}
 
 
 def _find_previous_score(attempt: Attempt) -> float | None:

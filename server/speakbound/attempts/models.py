@@ -19,7 +19,7 @@ class Attempt(Base):
         Index(None, "user_id", "started_at", "id"),
         Index(None, "user_id", "state", "started_at", "id"),
         Index(None, "user_id", "item_id"),
-        Index(None, "user_id", "goal", "submitted_at"),
+        Index(None, "user_id", "goal", "section", "submitted_at"),
         Index(None, "state", "updated_at"),
     )
 

@@ -10,6 +10,7 @@ from werkzeug.datastructures import FileStorage
 from speakbound.accounts.authentication import get_current_user
 from speakbound.accounts.rate_limits import limit_attempt_saves, limit_uploads
 from speakbound.attempts import history
+from speakbound.attempts.best_scores import get_best_score_page
 from speakbound.attempts.recordings import MAX_RECORDING_BYTES, store_recording
 from speakbound.attempts.schemas import (
     AttemptPage,
@@ -73,7 +74,7 @@ def get_attempt_item(attempt_id: UUID) -> Response:
 @blueprint.response(HTTPStatus.OK, get_schema(BestScorePage))
 def list_best_scores(query: BestScoreQuery) -> Response:
     """List the learner's best result on each item."""
-    return create_json_response(history.get_best_score_page(get_current_user(), query))
+    return create_json_response(get_best_score_page(get_current_user(), query))
 
 
 @blueprint.post("/responses/<uuid:response_id>/audio")

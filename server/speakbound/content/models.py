@@ -22,6 +22,8 @@ class ContentItem(Base):
     __table_args__ = (
         Index(None, "status", "published_at"),
         Index(None, "status", "goal", "kind"),
+        # The candidates of a study plan.
+        Index(None, "is_free_sample", "published_at", postgresql_where=text("owner_id IS NULL")),
         # The editor's list and its search.
         Index(None, "status", "updated_at", "id", postgresql_where=text("owner_id IS NULL")),
         Index(
