@@ -12,6 +12,8 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useModalVisibility} from '../../hooks/useModalVisibility';
 import {useSheetTransition} from '../../hooks/useSheetTransition';
 import {createStyles} from '../../theme/createStyles';
 import {spacing} from '../../theme/metrics';
@@ -34,7 +36,8 @@ export type BottomSheetProps = {
 };
 
 export function BottomSheet({isVisible, ...props}: BottomSheetProps): ReactElement | null {
-  if (!isVisible) {
+  const isModalVisible = useModalVisibility(isVisible);
+  if (!isModalVisible) {
     return null;
   }
   return (
@@ -56,8 +59,9 @@ function SheetModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {translateY, scrimOpacity, panHandlers, dismissSheet} = useSheetTransition(onClose);
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const sheetStyle = {
-    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    paddingBottom: Math.max(bottomInset, spacing.lg),
     transform: [{translateY}],
   };
   return (

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 
+import {useModalVisibility} from '../../hooks/useModalVisibility';
 import {createStyles} from '../../theme/createStyles';
 import {Button} from '../atoms/Button';
 import {Card} from '../atoms/Card';
@@ -11,7 +12,7 @@ import {IconTile} from '../atoms/IconTile';
 import {Column} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
 
-type DialogProps = {
+export type DialogProps = {
   isVisible: boolean;
   icon?: IconComponent;
   title: string;
@@ -27,23 +28,11 @@ type DialogProps = {
   children?: ReactNode;
 };
 
-export function Dialog({
-  isVisible,
-  icon,
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive = false,
-  isLoading = false,
-  isConfirmDisabled,
-  onConfirm,
-  onCancel,
-  children,
-}: DialogProps): ReactElement | null {
-  const {t} = useTranslation();
+export function Dialog({isVisible, ...props}: DialogProps): ReactElement | null {
+  const {title, isLoading, onCancel} = props;
   const styles = useStyles();
-  if (!isVisible) {
+  const isModalVisible = useModalVisibility(isVisible);
+  if (!isModalVisible) {
     return null;
   }
   return (
@@ -61,37 +50,57 @@ export function Dialog({
           contentContainerStyle={styles.content}
         >
           <FadeIn style={styles.container}>
-            <Card padding="xl" gap="lg" style={styles.card}>
-              {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent'} />}
-              <Column gap="sm">
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                {message !== undefined && <Text color="textSecondary">{message}</Text>}
-              </Column>
-              {children}
-              <Column gap="sm">
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? 'destructive' : 'primary'}
-                  isLoading={isLoading}
-                  isDisabled={isConfirmDisabled}
-                  onPress={onConfirm}
-                />
-                {onCancel && (
-                  <Button
-                    label={cancelLabel ?? t('actions.cancel')}
-                    variant="secondary"
-                    isDisabled={isLoading}
-                    onPress={onCancel}
-                  />
-                )}
-              </Column>
-            </Card>
+            <DialogCard {...props} />
           </FadeIn>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+function DialogCard({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  isConfirmDisabled,
+  onConfirm,
+  onCancel,
+  children,
+}: Omit<DialogProps, 'isVisible'>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card padding="xl" gap="lg" style={styles.card}>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent'} />}
+      <Column gap="sm">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {message !== undefined && <Text color="textSecondary">{message}</Text>}
+      </Column>
+      {children}
+      <Column gap="sm">
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isLoading}
+          isDisabled={isConfirmDisabled}
+          onPress={onConfirm}
+        />
+        {onCancel && (
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="secondary"
+            isDisabled={isLoading}
+            onPress={onCancel}
+          />
+        )}
+      </Column>
+    </Card>
   );
 }
 

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {TextField} from '../../../components/molecules/TextField';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
@@ -25,9 +26,13 @@ export function NotesSheet({onClose}: {onClose: () => void}): ReactElement {
         multiline
         autoFocus={session.notes === ''}
         maxLength={MAX_NOTES_LENGTH}
+        style={styles.field}
         value={session.notes}
         onChangeText={notes => dispatch(setNotes({attemptId, notes}))}
       />
     </BottomSheet>
   );
 }
+
+// A bounded field scrolls itself, which keeps the caret above the keyboard.
+const styles = StyleSheet.create({field: {maxHeight: 160}});
