@@ -42,3 +42,21 @@ test('does not report a page that the caller selected', () => {
 
   expect(onPageChange).not.toHaveBeenCalled();
 });
+
+test('does not report the late event of a page that the caller has left', () => {
+  screen.rerender(createPager(4));
+  screen.rerender(createPager(5));
+
+  selectPage(4);
+
+  expect(onPageChange).not.toHaveBeenCalled();
+});
+
+test('reports a swipe that interrupts an animation', () => {
+  screen.rerender(createPager(4));
+  fireEvent(screen.root, 'pageScrollStateChanged', {nativeEvent: {pageScrollState: 'dragging'}});
+
+  selectPage(3);
+
+  expect(onPageChange).toHaveBeenCalledWith(3);
+});

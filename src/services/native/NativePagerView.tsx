@@ -12,22 +12,29 @@ export function NativePagerView({
 }: PagerViewProps): ReactElement {
   const pagerRef = useRef<ComponentRef<typeof PagerView>>(null);
   const visibleIndexRef = useRef(pageIndex);
+  const isCommandRunningRef = useRef(false);
   const [initialPage] = useState(pageIndex);
 
   useEffect(() => {
     const distance = Math.abs(pageIndex - visibleIndexRef.current);
+    if (distance === 0) {
+      return;
+    }
     visibleIndexRef.current = pageIndex;
+    isCommandRunningRef.current = true;
     if (distance === 1) {
       pagerRef.current?.setPage(pageIndex);
-    } else if (distance > 1) {
+    } else {
       // An animation would scroll through pages that the caller has not mounted.
       pagerRef.current?.setPageWithoutAnimation(pageIndex);
     }
   }, [pageIndex]);
 
-  // The library also emits this event after `setPage`.
+  // The library also emits this event after `setPage`, possibly once a later call has been made.
   const handlePageSelected = (position: number) => {
-    if (position !== visibleIndexRef.current) {
+    if (position === visibleIndexRef.current) {
+      isCommandRunningRef.current = false;
+    } else if (!isCommandRunningRef.current) {
       visibleIndexRef.current = position;
       onPageChange(position);
     }
@@ -40,6 +47,11 @@ export function NativePagerView({
       scrollEnabled={isSwipeEnabled}
       keyboardDismissMode="on-drag"
       style={style}
+      onPageScrollStateChanged={({nativeEvent}) => {
+        if (nativeEvent.pageScrollState === 'dragging') {
+          isCommandRunningRef.current = false;
+        }
+      }}
       onPageSelected={event => handlePageSelected(event.nativeEvent.position)}
     >
       {children}
