@@ -60,6 +60,10 @@ export function isAccountDeletedError(error: unknown): boolean {
   return isUnauthorizedError(error) && error.code === 'account_deleted';
 }
 
+export function isPlanRequiredError(error: unknown): boolean {
+  return getErrorCode(error) === 'plan_required';
+}
+
 export function isNetworkError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }

@@ -30,7 +30,7 @@ export function getActivePlan({status, plan}: Subscription): Plan | null {
 }
 
 /** Ends a cached plan at `expiresAt`, because offline the server cannot report the expiry. */
-export function applyExpiry(subscription: Subscription, now: number): Subscription {
+function applyExpiry(subscription: Subscription, now: number): Subscription {
   const hasExpired = subscription.expiresAt !== null && Date.parse(subscription.expiresAt) <= now;
   return hasExpired && getActivePlan(subscription) !== null
     ? {...subscription, status: 'expired', accessLevel: 'free'}

@@ -1,7 +1,7 @@
 import type {RecordingProgress} from '../services/AudioRecorder';
 import {clampFraction} from '../utils/clamp';
 
-export const SILENCE_WARNING_DELAY_MS = 3000;
+const SILENCE_WARNING_DELAY_MS = 3000;
 
 const SILENCE_THRESHOLD_DB = -50;
 const METER_FLOOR_DB = -50;

@@ -2,7 +2,6 @@ import {useState, type ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 
 import {useTheme} from '../theme/useTheme';
-import {useIsOnline} from './useIsOnline';
 
 /** The indicator shows until the returned promise settles. A query's `refetch` fits. */
 export type RefreshHandler = () => Promise<unknown>;
@@ -11,7 +10,6 @@ export function useRefreshControl(
   onRefresh: RefreshHandler | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const {brandColors, colors} = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshContent() {
@@ -26,8 +24,7 @@ export function useRefreshControl(
   return (
     onRefresh && (
       <RefreshControl
-        // An offline refetch stays paused until the connection returns.
-        refreshing={isRefreshing && isOnline}
+        refreshing={isRefreshing}
         onRefresh={refreshContent}
         tintColor={colors.textSecondary}
         colors={[brandColors.navy]}

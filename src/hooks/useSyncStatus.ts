@@ -7,6 +7,8 @@ export interface SyncStatus {
   unsentRecordingCount: number;
   /** The error code of the first entry that the server refused. */
   refusalCode: string | null;
+  /** Whether a request has failed and waits for an automatic retry. */
+  isRetrying: boolean;
   retry: () => void;
 }
 
@@ -18,6 +20,7 @@ export function useSyncStatus(groupId: string): SyncStatus {
     isAttemptUnsent: entries.some(entry => entry.kind === 'attempt'),
     unsentRecordingCount: entries.filter(entry => entry.kind === 'recording').length,
     refusalCode: entries.find(entry => entry.refusalCode !== null)?.refusalCode ?? null,
+    isRetrying: entries.some(entry => entry.failureCount > 0 && entry.refusalCode === null),
     retry: () => dispatch(retryGroup(groupId)),
   };
 }

@@ -1,10 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 
+import type {Appearance} from '../store/preferencesSlice';
 import {themes, type Surface} from './themes';
 import {ThemeContext, useTheme} from './useTheme';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 type ThemeProviderProps = {appearance: Appearance; children: ReactNode};
 

@@ -1,8 +1,8 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import type {FetchStatus} from '@tanstack/react-query';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getErrorCode} from '../../api/errors';
+import {isPlanRequiredError} from '../../api/errors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useServices} from '../../services/ServicesContext';
@@ -11,9 +11,7 @@ import {EmptyState} from '../molecules/EmptyState';
 import {ErrorState} from '../molecules/ErrorState';
 import {SkeletonList} from '../molecules/SkeletonList';
 
-type QueryStatus = Pick<UseQueryResult<unknown, unknown>, 'error' | 'fetchStatus'> & {
-  refetch: () => unknown;
-};
+type QueryStatus = {error: unknown; fetchStatus?: FetchStatus; refetch: () => unknown};
 
 type QueryFallbackProps = {
   query: QueryStatus;
@@ -38,7 +36,7 @@ export function QueryView<Data>({
   ...fallbackProps
 }: QueryViewProps<Data>): ReactNode {
   const {data} = fallbackProps.query;
-  if (data === undefined || isLocked(fallbackProps.query)) {
+  if (data === undefined || isPlanRequiredError(fallbackProps.query.error)) {
     return <QueryFallback {...fallbackProps} />;
   }
   return isEmpty?.(data) ? empty : children(data);
@@ -52,10 +50,10 @@ export function QueryFallback({
 }: QueryFallbackProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  if (isLocked(query)) {
+  if (isPlanRequiredError(query.error)) {
     return <LockedState itemId={itemId} />;
   }
-  if (query.fetchStatus === 'paused' || (query.error && !isOnline)) {
+  if (query.error && !isOnline) {
     return <OfflineState onRetry={query.refetch} />;
   }
   if (query.error) {
@@ -72,10 +70,6 @@ export function QueryFallback({
       {skeleton}
     </Column>
   );
-}
-
-function isLocked(query: QueryStatus): boolean {
-  return Boolean(query.error) && getErrorCode(query.error) === 'plan_required';
 }
 
 function LockedState({itemId}: {itemId?: string}) {

@@ -20,7 +20,7 @@ export function RecordAnswerScreen({
   if (attempt === undefined || item === undefined || question === undefined) {
     return (
       <StackScreen surface="hero" backIcon="close" title={t('record.title')}>
-        <QueryFallback query={{error, refetch, fetchStatus: 'idle'}} skeleton={<SkeletonCard />} />
+        <QueryFallback query={{error, refetch}} skeleton={<SkeletonCard />} />
       </StackScreen>
     );
   }

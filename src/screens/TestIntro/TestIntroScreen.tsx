@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useItem} from '../../api/content';
-import {getErrorCode} from '../../api/errors';
+import {isPlanRequiredError} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {Card} from '../../components/atoms/Card';
 import {Skeleton} from '../../components/atoms/Skeleton';
@@ -33,7 +33,7 @@ export function TestIntroScreen({route}: RootScreenProps<'TestIntro'>): ReactEle
   const {itemId} = route.params;
   const query = useItem(itemId);
   // A cached copy outlives the plan that unlocked it.
-  const openItem = getErrorCode(query.error) === 'plan_required' ? undefined : query.data;
+  const openItem = isPlanRequiredError(query.error) ? undefined : query.data;
   const skeleton = (
     <>
       <Skeleton width="35%" height={24} />

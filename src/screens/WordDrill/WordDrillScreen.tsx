@@ -50,9 +50,7 @@ export function WordDrillScreen({
           action={{label: t('common:actions.done'), onPress: navigation.goBack}}
         />
       )}
-      {drill && (
-        <QueryFallback query={{error, refetch, fetchStatus: 'idle'}} skeleton={<SkeletonCard />} />
-      )}
+      {drill && <QueryFallback query={{error, refetch}} skeleton={<SkeletonCard />} />}
     </StackScreen>
   );
 }

@@ -1,7 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 
 import {useRetryEvaluation} from '../../../api/evaluationMutations';
 import type {EvaluationState} from '../../../api/evaluations';
@@ -9,15 +8,8 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import {useToast} from '../../../hooks/useToast';
 import {getErrorCodeMessage, getErrorMessage} from '../../../i18n/errorMessages';
-import {useAppSelector} from '../../../store/hooks';
-import {selectGroupEntries} from '../../../store/syncQueueSlice';
-import {brandColors} from '../../../theme/colors';
-import {HeroCard} from '../../atoms/HeroCard';
-import {Column, Row} from '../../atoms/Layout';
-import {Skeleton} from '../../atoms/Skeleton';
-import {Text} from '../../atoms/Text';
 import {EmptyState} from '../../molecules/EmptyState';
-import {SkeletonCard} from '../../molecules/SkeletonCard';
+import {EvaluationProgress} from './EvaluationProgress';
 
 type EvaluationStatusViewProps = {
   state: EvaluationState;
@@ -39,28 +31,13 @@ export function EvaluationStatusView({
   const {t} = useTranslation(['feedback', 'common']);
   const isOnline = useIsOnline();
   const syncStatus = useSyncStatus(attemptId);
-  const hasSendFailed = useAppSelector(rootState =>
-    selectGroupEntries(rootState, attemptId).some(entry => entry.failureCount > 0),
-  );
   const errorMessage = getErrorCodeMessage(state.errorCode ?? 'unknown_error');
 
   switch (state.phase) {
     case 'loading':
       return <EvaluationProgress isCompact={isCompact} />;
     case 'unsent':
-      return isOnline && !hasSendFailed ? (
-        <EvaluationProgress
-          title={t('status.sending.title')}
-          message={t('status.sending.message')}
-          isCompact={isCompact}
-        />
-      ) : (
-        <EmptyState
-          illustration="offline"
-          title={t('status.queued.title')}
-          message={t('status.queued.message')}
-        />
-      );
+      return <UnsentAnswer attemptId={attemptId} isCompact={isCompact} />;
     case 'scoring':
       return (
         <EvaluationProgress
@@ -109,6 +86,25 @@ export function EvaluationStatusView({
   }
 }
 
+function UnsentAnswer({attemptId, isCompact}: {attemptId: string; isCompact: boolean}) {
+  const {t} = useTranslation('feedback');
+  const isOnline = useIsOnline();
+  const {isRetrying} = useSyncStatus(attemptId);
+  return isOnline && !isRetrying ? (
+    <EvaluationProgress
+      title={t('status.sending.title')}
+      message={t('status.sending.message')}
+      isCompact={isCompact}
+    />
+  ) : (
+    <EmptyState
+      illustration="offline"
+      title={t('status.queued.title')}
+      message={t('status.queued.message')}
+    />
+  );
+}
+
 function FailedEvaluation({responseId}: {responseId: string}) {
   const {t} = useTranslation('feedback');
   const showToast = useToast();
@@ -130,32 +126,5 @@ function FailedEvaluation({responseId}: {responseId: string}) {
         onPress: retryEvaluation,
       }}
     />
-  );
-}
-
-type EvaluationProgressProps = {title?: string; message?: string; isCompact: boolean};
-
-function EvaluationProgress({title, message, isCompact}: EvaluationProgressProps) {
-  const {t} = useTranslation();
-  return (
-    <Column accessible role="progressbar" aria-label={title ?? t('loading')} gap="md">
-      <HeroCard padding="xl">
-        <Row gap="lg">
-          <ActivityIndicator aria-hidden size="large" color={brandColors.lime} />
-          <Column flex={1} gap="xs">
-            {title ? <Text variant="label">{title}</Text> : <Skeleton width="60%" height={22} />}
-            {message ? (
-              <Text variant="caption" color="textSecondary">
-                {message}
-              </Text>
-            ) : (
-              <Skeleton width="85%" height={18} />
-            )}
-          </Column>
-        </Row>
-      </HeroCard>
-      {!isCompact && <SkeletonCard lineCount={4} />}
-      {!isCompact && <SkeletonCard />}
-    </Column>
   );
 }

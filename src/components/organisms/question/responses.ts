@@ -4,7 +4,7 @@ import {parseRichText} from './richTokens';
 
 export type Completion = 'unanswered' | 'partial' | 'answered';
 
-export function countBlanks({body, blanks}: Question): number {
+function countBlanks({body, blanks}: Question): number {
   const texts = [...(body?.lines ?? []), ...(body?.rows.flat() ?? [])];
   return blanks.length || texts.flatMap(parseRichText).filter(({type}) => type === 'blank').length;
 }

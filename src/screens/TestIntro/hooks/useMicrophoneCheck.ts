@@ -12,7 +12,7 @@ const SAMPLE_SECONDS = 5;
 export type MicrophoneStatus =
   'unchecked' | 'blocked' | 'recording' | 'failed' | 'silent' | 'working';
 
-interface MicrophoneCheck {
+export interface MicrophoneCheckState {
   status: MicrophoneStatus;
   recorder: Recorder;
   sampleUri: string | null;
@@ -20,7 +20,7 @@ interface MicrophoneCheck {
 }
 
 /** Records a short sample, which never leaves the phone, and reports whether it holds any sound. */
-export function useMicrophoneCheck(): MicrophoneCheck {
+export function useMicrophoneCheck(): MicrophoneCheckState {
   const {crashReporter, fileStore} = useServices();
   const [samplePath, setSamplePath] = useState<string>();
   const sampleUri = useFileUri(samplePath);
