@@ -1,7 +1,10 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import {memo, type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {SkeletonList} from '../../components/molecules/SkeletonList';
+import {LeaveConfirmation} from '../../components/organisms/LeaveConfirmation';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useLocalAttempt} from '../../hooks/useLocalAttempt';
@@ -10,7 +13,6 @@ import {useServices} from '../../services/ServicesContext';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {resolveSession} from '../../store/runnerSession';
 import {addRunnerSession, selectRunnerSession} from '../../store/runnerSlice';
-import {ExitGuard} from './components/ExitGuard';
 import {SectionInstructions} from './components/SectionInstructions';
 import {SectionQuestions} from './components/SectionQuestions';
 import {Submission} from './components/Submission';
@@ -40,7 +42,7 @@ export function TestRunnerScreen({route}: RootScreenProps<'TestRunner'>): ReactE
     );
     return (
       <StackScreen backIcon="close">
-        <QueryFallback query={{error, refetch, fetchStatus: 'idle'}} skeleton={skeleton} />
+        <QueryFallback query={{error, refetch}} skeleton={skeleton} />
       </StackScreen>
     );
   }
@@ -53,6 +55,7 @@ export function TestRunnerScreen({route}: RootScreenProps<'TestRunner'>): ReactE
 // Memoised because the screen renders again on every keystroke of an answer.
 const RunningTest = memo(function RunningTest(props: Omit<Runner, 'isPaused' | 'setIsPaused'>) {
   const {attemptId, session} = props;
+  const {t} = useTranslation('tests', {keyPrefix: 'runner.exit'});
   const {screenWakeLock} = useServices();
   const [isPaused, setIsPaused] = useState(false);
   useSectionTimer(attemptId, session, isPaused);
@@ -62,7 +65,13 @@ const RunningTest = memo(function RunningTest(props: Omit<Runner, 'isPaused' | '
   return (
     <RunnerContext value={{...props, isPaused, setIsPaused}}>
       <Phase key={session.sectionIndex} />
-      <ExitGuard />
+      <LeaveConfirmation
+        icon={LogOut}
+        title={t('title')}
+        message={t(session.mode)}
+        confirmLabel={t('confirm')}
+        cancelLabel={t('cancel')}
+      />
     </RunnerContext>
   );
 });
