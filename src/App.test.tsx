@@ -76,13 +76,22 @@ test('a start schedules the stored reminder again', async () => {
   );
 });
 
-test('a storage failure at start-up hides the splash screen and offers a retry', async () => {
-  jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('Locked'));
-  render(<App services={services} />);
-  const retryButton = await screen.findByRole('button', {name: 'Try again'});
-  expect(services.splashScreen.hideSplash).toHaveBeenCalled();
+describe('a storage failure at start-up', () => {
+  let retryButton;
 
-  fireEvent.press(retryButton);
+  beforeEach(async () => {
+    jest.spyOn(services.keyValueStore, 'getAllKeys').mockRejectedValueOnce(new Error('Locked'));
+    render(<App services={services} />);
+    retryButton = await screen.findByRole('button', {name: 'Try again'});
+  });
 
-  expect(await findWelcomeScreen()).toBeOnTheScreen();
+  test('hides the splash screen', () => {
+    expect(services.splashScreen.hideSplash).toHaveBeenCalled();
+  });
+
+  test('ends with a retry', async () => {
+    fireEvent.press(retryButton);
+
+    expect(await findWelcomeScreen()).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createItem, createMediaLink} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {renderWithProviders} from '../../../test/render';
 import {downloadItem} from '../../sync/downloads';
+import {cancelAllDownloads} from '../../sync/downloads';
 import {DownloadButton} from './DownloadButton';
 
 const ITEM_ROUTE = '/items/{item_id}';
@@ -37,19 +38,28 @@ test('downloads the item', async () => {
   expect(await screen.findByRole('button', {name: 'Remove download'})).toBeOnTheScreen();
 });
 
-test('shows progress and cancels', async () => {
-  const {services} = await renderButton();
-  jest.spyOn(services.fileStore, 'downloadFile').mockImplementation(({signal, onProgress}) => {
-    onProgress(0.5);
-    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+describe('a running download', () => {
+  beforeEach(async () => {
+    const {services} = await renderButton();
+    jest.spyOn(services.fileStore, 'downloadFile').mockImplementation(({signal, onProgress}) => {
+      onProgress(0.5);
+      return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    });
+    await pressButton('Download for offline');
+    await pressButton('Download');
   });
-  await pressButton('Download for offline');
-  await pressButton('Download');
-  await screen.findByText('600 KB of 1.2 MB');
 
-  await pressButton('Cancel download');
+  afterEach(() => act(async () => cancelAllDownloads()));
 
-  expect(await screen.findByRole('button', {name: 'Download'})).toBeOnTheScreen();
+  test('shows its progress', async () => {
+    expect(await screen.findByText('600 KB of 1.2 MB')).toBeOnTheScreen();
+  });
+
+  test('can be cancelled', async () => {
+    await pressButton('Cancel download');
+
+    expect(await screen.findByRole('button', {name: 'Download'})).toBeOnTheScreen();
+  });
 });
 
 test('says when the phone is out of space', async () => {

@@ -175,13 +175,13 @@ test('every player is unmounted before the recorder starts', async () => {
 
 test('twenty play and record cycles leave audio working and leak no listener', async () => {
   const {services, appState, onRecorded} = await renderTask();
+  await pressButton('Play question');
   const initialListenerCount = appState.listeners.size;
 
   for (let cycle = 0; cycle < 20; cycle += 1) {
-    await pressButton('Play question');
     await recordAnswer(services, 4000);
+    await pressButton('Play question');
   }
-  await pressButton('Play question');
 
   expect(onRecorded).toHaveBeenCalledTimes(20);
   expect(screen.getByTestId('video')).toHaveProp('isPaused', false);

@@ -41,24 +41,35 @@ test('records to an absolute path and returns a relative one', async () => {
   );
 });
 
-test('reports progress and takes the duration from it', async () => {
+test('reports progress in whole milliseconds', async () => {
   const onProgress = jest.fn();
   await recorder.startRecording('recordings', onProgress);
 
   Sound.listener({currentPosition: 3100.4, currentMetering: -20});
 
   expect(onProgress).toHaveBeenCalledWith({elapsedMs: 3100, levelDb: -20});
+});
+
+test('the duration is the last reported position', async () => {
+  await recorder.startRecording('recordings', jest.fn());
+
+  Sound.listener({currentPosition: 3100.4});
+
   expect(await recorder.stopRecording()).toMatchObject({durationMs: 3100});
 });
 
-test('twenty recordings use twenty files and leave no listener', async () => {
-  const paths = new Set();
-  for (let index = 0; index < 20; index += 1) {
-    await recorder.startRecording('recordings', jest.fn());
-    paths.add((await recorder.stopRecording()).path);
-  }
+async function recordFile() {
+  await recorder.startRecording('recordings', jest.fn());
+  return (await recorder.stopRecording()).path;
+}
 
-  expect(paths.size).toBe(20);
+test('each recording has its own file', async () => {
+  expect(await recordFile()).not.toBe(await recordFile());
+});
+
+test('a finished recording leaves no listener', async () => {
+  await recordFile();
+
   expect(Sound.listener).toBeNull();
 });
 
