@@ -55,8 +55,7 @@ export const editor = {
   },
   calendar: {
     title: 'Release calendar',
-    gaps_one: '{{count}} of the next {{dayCount}} days has a gap',
-    gaps_other: '{{count}} of the next {{dayCount}} days have a gap',
+    firstGap: 'First gap: {{date}}',
     noGaps: 'Every goal is covered for {{dayCount}} days',
     missingGoals: 'Nothing for {{goals}}',
     covered: 'Every goal is covered',

@@ -34,7 +34,7 @@ export function ReleaseCalendar({
     return isPending ? <Skeleton height={CARD_HEIGHT} radius="hero" /> : null;
   }
   const days = listReleaseDays(calendar, today);
-  const count = days.filter(day => day.missingGoals.length > 0).length;
+  const firstGap = days.find(day => day.missingGoals.length > 0);
   return (
     <HeroCard padding="lg" gap="sm">
       <Column>
@@ -42,7 +42,9 @@ export function ReleaseCalendar({
           {t('calendar.title')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t(count === 0 ? 'calendar.noGaps' : 'calendar.gaps', {count, dayCount: days.length})}
+          {firstGap
+            ? t('calendar.firstGap', {date: formatWeekdayDate(firstGap.date)})
+            : t('calendar.noGaps', {dayCount: days.length})}
         </Text>
       </Column>
       <Row align="flex-end" gap="xs">
