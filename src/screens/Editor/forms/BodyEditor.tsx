@@ -1,13 +1,15 @@
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import {type ComponentType, type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {Schemas} from '../../../api/types';
 import {IconButton} from '../../../components/atoms/IconButton';
-import {Column, Row} from '../../../components/atoms/Layout';
+import {Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {SegmentedControl} from '../../../components/molecules/SegmentedControl';
+import {spacing} from '../../../theme/metrics';
 import {formatLetter} from '../../../utils/formatLetter';
 import {DeleteDialog} from '../components/DeleteDialog';
 import {SelectEditor} from '../fields/ChoiceEditors';
@@ -160,7 +162,7 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
   const cursorIndexRef = useRef(Infinity);
   const text = convertMarkersToSymbols(field.value ?? '');
   const storeText = (newText: string) => field.setValue(convertSymbolsToMarkers(newText));
-  const Buttons = (props.size ?? 'line') === 'line' ? Row : Column;
+  const isMultiline = (props.size ?? 'line') !== 'line';
 
   function insertBlank() {
     storeText(insertBlankSymbol(text, cursorIndexRef.current));
@@ -174,7 +176,7 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
       onChangeText={storeText}
       onSelectionChange={({nativeEvent}) => (cursorIndexRef.current = nativeEvent.selection.end)}
       trailing={
-        <Buttons>
+        <Row style={isMultiline && styles.stackedButtons}>
           <IconButton
             variant="soft"
             icon={TextCursorInput}
@@ -182,8 +184,12 @@ function BlankTextEditor({field, trailing, ...props}: TextEditorProps) {
             onPress={insertBlank}
           />
           {trailing}
-        </Buttons>
+        </Row>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButtons: {flexDirection: 'column', paddingTop: spacing.xs},
+});
