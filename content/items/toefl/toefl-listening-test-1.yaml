@@ -375,7 +375,7 @@ sections:
             - {speaker: Professor, text: It simply resembles a wasp.}
             - {speaker: Professor, text: 'A bird that''s been stung once tends to avoid anything with that pattern, so the fly gets protection without the cost of making venom.'}
             - {speaker: Professor, text: 'When a harmless species copies a dangerous one like this, we call the harmless one the mimic, and the dangerous one the model.'}
-            - {speaker: Professor, text: But the trick has a built-in limit. It works best when mimics are rare compared with their models.}
+            - {speaker: Professor, text: But the trick has a built-in limit. It works best when there are far fewer mimics than models.}
             - {speaker: Professor, text: 'Think about it from the bird''s point of view. If nine out of ten striped insects sting, stripes are a reliable warning.'}
             - {speaker: Professor, text: 'If nine out of ten are a tasty meal, young birds learn that stripes are worth a try.'}
             - {speaker: Professor, text: 'And that''s bad for the wasps, too, since they get attacked more often.'}
@@ -571,16 +571,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: 'Are you going to write the report yourself or split it with Julia?'}
+                - {speaker: Man, text: 'Are you going to write the report yourself, or split it with Julia?'}
             options:
               - Yes, I'm going there in July.
-              - I reported it right away.
-              - We haven't discussed it yet.
               - You were right about that.
+              - We haven't discussed it yet.
+              - I reported it right away.
             solutions:
               - answerKey: [2]
                 explanation: The reply says that the choice has not been made. The others only echo sounds from the question.
-                evidence: Are you going to write the report yourself or split it with Julia?
+                evidence: Are you going to write the report yourself, or split it with Julia?
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -605,16 +605,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: 'How far along are you with the lab report?'}
+                - {speaker: Man, text: 'How far along are you with the biology report?'}
             options:
-              - We get along very well.
+              - It's a ten-minute walk from here.
               - I just have the conclusion left.
               - Sure, you can come along.
-              - It's a ten-minute walk from here.
+              - We get along very well.
             solutions:
               - answerKey: [1]
                 explanation: “How far along” asks about progress, not distance.
-                evidence: How far along are you with the lab report?
+                evidence: How far along are you with the biology report?
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -639,10 +639,10 @@ sections:
             - {speaker: Man, text: 'Did you get the tickets for Friday''s concert?'}
             - {speaker: Woman, text: 'I had two in my cart, and while I was looking for my credit card, the time ran out. When I tried again, they were gone.'}
             - {speaker: Man, text: 'Oh, no. The whole show?'}
-            - {speaker: Woman, text: 'There are some left behind a pillar. They''re half price, but you can''t see the left side of the stage.'}
+            - {speaker: Woman, text: 'There are some left behind a column. Those are half price, but you can''t see the left side of the stage.'}
             - {speaker: Man, text: It's a string quartet. They're not going to be doing much dancing.}
             - {speaker: Woman, text: 'So you wouldn''t mind?'}
-            - {speaker: Man, text: 'As long as the pillar doesn''t block my ears. And this time, take my card.'}
+            - {speaker: Man, text: 'As long as I can hear, I''ll be happy. And this time, take my card.'}
             - {speaker: Man, text: It's right here.}
         questions:
           - type: mcq
@@ -663,14 +663,14 @@ sections:
             prompt: Why does the man say, “They're not going to be doing much dancing”?
             respSec: 20
             options:
-              - To correct a mistake in the program
-              - To suggest going to a livelier show
               - To complain that the stage is too small
+              - To suggest going to a livelier show
+              - To correct a mistake in the program
               - To show that a limited view is acceptable
             solutions:
               - answerKey: [3]
-                explanation: There is little to watch at this kind of concert, so seats behind a pillar are good enough.
-                evidence: As long as the pillar doesn't block my ears.
+                explanation: There is little to watch at this kind of concert, so seats behind a column are good enough.
+                evidence: As long as I can hear, I'll be happy.
       - title: Conversation
         audio:
           voices: {Woman: female_1, Man: male_1}
@@ -791,7 +791,7 @@ sections:
             - {speaker: Professor, text: A few universities have waited to see where the grass wore down before paving their walkways.}
             - {speaker: Professor, text: And planners in snowy cities can learn the same thing from footprints on a winter morning.}
             - {speaker: Professor, text: 'Now, I''m not saying that the crowd is always right. On a mountainside, a shortcut can channel rainwater and wash away the slope.'}
-            - {speaker: Professor, text: 'And a dirt track tells you nothing about the needs of someone in a wheelchair, who couldn''t take it in the first place.'}
+            - {speaker: Professor, text: 'And a muddy track tells you nothing about the needs of someone in a wheelchair, who could never take it in the first place.'}
             - {speaker: Professor, text: 'But whatever you design, whether it''s a park or a phone app, when people use it the wrong way, ask what they''re trying to do before you try to stop them.'}
         questions:
           - type: mcq
@@ -840,9 +840,9 @@ sections:
             options:
               - To note that the paths leave out some users
               - To explain why universities pave walkways
-              - To show who is harmed most by erosion
               - To give an example of a successful design
+              - To show who is harmed most by erosion
             solutions:
               - answerKey: [0]
                 explanation: A track records only the wishes of people who are able to walk on it.
-                evidence: a dirt track tells you nothing about the needs of someone in a wheelchair
+                evidence: a muddy track tells you nothing about the needs of someone in a wheelchair

@@ -56,16 +56,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: I hear you're moving off campus.}
+                - {speaker: Man, text: I hear that you're moving off campus.}
             options:
               - It was a very moving story.
               - Yes, at the end of the month.
-              - Sorry, I'll try to be quieter.
               - No, I turned it off already.
+              - Sorry, I'll try to be quieter.
             solutions:
               - answerKey: [1]
                 explanation: “I hear” means “someone told me”, so the reply confirms the news. It is not a complaint about noise.
-                evidence: I hear you're moving off campus.
+                evidence: I hear that you're moving off campus.
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -120,16 +120,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: 'Do you know when the pool reopens?'}
+                - {speaker: Man, text: 'Do you know when the swimming pool will open again?'}
             options:
               - Yes, I learned when I was five.
-              - It's behind the tennis courts.
               - I'll leave it open for you.
+              - It's behind the tennis courts.
               - Not until the repairs are done.
             solutions:
               - answerKey: [3]
                 explanation: The real question is “when”, and the reply says what must happen first.
-                evidence: Do you know when the pool reopens?
+                evidence: Do you know when the swimming pool will open again?
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -377,11 +377,12 @@ sections:
             - {speaker: Professor, text: 'The sun heats the surface, and since warm water is less dense, it floats on the cold water below, almost like oil on vinegar. The two hardly mix.'}
             - {speaker: Professor, text: 'This creates a problem for each layer. The top has light and oxygen, but the tiny plants there gradually use up the nutrients.'}
             - {speaker: Professor, text: 'Meanwhile, dead material sinks to the bottom and decays, which releases nutrients but consumes oxygen. So by late summer, each layer has what the other one lacks.'}
-            - {speaker: Professor, text: 'Then comes fall. The surface cools until it''s about the same temperature as the depths, and now an ordinary wind can stir the lake from top to bottom.'}
+            - {speaker: Professor, text: Then comes fall.}
+            - {speaker: Professor, text: 'The surface gets colder, until it is about the same temperature as the depths, and now an ordinary wind can stir the lake from top to bottom.'}
             - {speaker: Professor, text: 'We call this turnover. Oxygen goes down, and nutrients come up.'}
             - {speaker: Professor, text: 'You could say that the lake takes a deep breath. In lakes that freeze, it happens again in spring, after the ice melts.'}
             - {speaker: Professor, text: 'Now, in many regions, summers are getting longer, so the layers form earlier and break up later.'}
-            - {speaker: Professor, text: 'Consider what that means for a fish like the lake trout, which needs water that''s both cold and rich in oxygen.'}
+            - {speaker: Professor, text: 'Consider what that means for a fish such as a trout, which needs water that''s both cold and rich in oxygen.'}
             - {speaker: Professor, text: 'It can''t go up, and it can''t stay at the bottom. It''s squeezed into a thinner and thinner band in between.'}
         questions:
           - type: mcq
@@ -389,7 +390,7 @@ sections:
             prompt: What is the talk mainly about?
             respSec: 30
             options:
-              - The feeding habits of lake trout
+              - The feeding habits of trout
               - The way that ice forms on deep lakes
               - The effects of pollution on freshwater plants
               - The seasonal layering and mixing of lakes
@@ -422,7 +423,7 @@ sections:
             solutions:
               - answerKey: [1]
                 explanation: Once the surface has cooled, it no longer floats, so even an ordinary wind can mix the lake.
-                evidence: The surface cools until it's about the same temperature as the depths
+                evidence: until it is about the same temperature as the depths
           - type: mcq
             taskType: academic_talk
             prompt: Why does the professor say that the trout “can't go up”?

@@ -394,16 +394,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: 'Would you mind watching my bag for a minute?'}
+                - {speaker: Man, text: 'Would you mind watching my backpack for a minute?'}
             options:
-              - No, I didn't see who took it.
-              - Not at all. Take your time.
               - Yes, I watched it last night.
+              - Not at all. Take your time.
               - Mine is a minute slow.
+              - No, I didn't see who took it.
             solutions:
               - answerKey: [1]
                 explanation: “Not at all” agrees to a request that begins with “Would you mind”. Nothing has been taken; he is asking a favor.
-                evidence: Would you mind watching my bag for a minute?
+                evidence: Would you mind watching my backpack for a minute?
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -496,16 +496,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: This printer has jammed three times today.}
+                - {speaker: Man, text: The printer has jammed three times this morning.}
             options:
-              - Any time today would work.
-              - There's another one down the hall.
               - I'd like three copies, please.
+              - There's another one down the hall.
+              - Any time this morning would work.
               - The traffic was fine for me.
             solutions:
               - answerKey: [1]
                 explanation: He is complaining, so the natural reply offers a way around the problem. “Jammed” here is not about traffic.
-                evidence: This printer has jammed three times today.
+                evidence: The printer has jammed three times this morning.
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -733,7 +733,7 @@ sections:
           voices: {Professor: male_1}
           lines:
             - {speaker: Professor, text: We tend to think that the emotion in a movie comes from the actors.}
-            - {speaker: Professor, text: 'But around 1920, a Russian filmmaker named Lev Kuleshov argued that much of it comes from editing.'}
+            - {speaker: Professor, text: 'But around 1920, a Russian filmmaker named Lev Kuleshov argued that much of it comes from editing.', spokenText: 'But around 1920, a Russian filmmaker named Lev, Koola shoff argued that much of it comes from editing.'}
             - {speaker: Professor, text: 'As the story goes, he took a single shot of an actor with a blank expression and joined it to three different images: a bowl of soup, a coffin, and a child playing.'}
             - {speaker: Professor, text: 'Viewers praised the actor for showing hunger, then grief, then tenderness. Yet the face was the same every time.'}
             - {speaker: Professor, text: 'The audience had supplied the feeling, by assuming that the man was looking at whatever came next.'}
@@ -1038,8 +1038,8 @@ sections:
           voices: {Woman: female_1, Man: male_1}
           lines:
             - {speaker: Woman, text: 'How many people have replied about the club''s welcome picnic?'}
-            - {speaker: Man, text: Eighteen. So I was going to order twenty sandwiches.}
-            - {speaker: Woman, text: 'Last year, fifteen replied and forty came.'}
+            - {speaker: Man, text: Seventeen. So I was going to order twenty sandwiches.}
+            - {speaker: Woman, text: 'Last year, fifteen people said yes, and forty came.'}
             - {speaker: Man, text: 'Seriously? But if I order forty and they don''t come, we''ve spent half our budget on the ducks.'}
             - {speaker: Woman, text: 'Then don''t order sandwiches. Get bread, cheese and fruit from the supermarket, and let people make their own.'}
             - {speaker: Woman, text: 'It''s cheaper, and whatever we don''t open can be saved for the movie night.'}
@@ -1058,7 +1058,7 @@ sections:
             solutions:
               - answerKey: [3]
                 explanation: Far more people came than replied, so twenty sandwiches may not be enough.
-                evidence: Last year, fifteen replied and forty came.
+                evidence: Last year, fifteen people said yes, and forty came.
           - type: mcq
             taskType: conversation
             prompt: What does the woman imply when she says, “I'm free after two”?

@@ -369,12 +369,12 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: 'When does your new job start?'}
-            options: [At the campus bakery., For the whole summer., It wouldn't start today., The week after next.]
+                - {speaker: Man, text: 'When do you start your new job?'}
+            options: [At the campus bakery., It wouldn't start today., For the whole summer., The week after next.]
             solutions:
               - answerKey: [3]
                 explanation: “When” asks for a point in time. “For the whole summer” answers “how long”.
-                evidence: When does your new job start?
+                evidence: When do you start your new job?
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -609,7 +609,7 @@ sections:
         audio:
           voices: {Man: male_1, Woman: female_1}
           lines:
-            - {speaker: Man, text: I just timed our presentation. It's nineteen minutes.}
+            - {speaker: Man, text: I just timed our presentation. It takes twenty minutes.}
             - {speaker: Woman, text: 'And the limit is twelve. Could we talk faster?'}
             - {speaker: Man, text: Only if we want to sound like an auction. Something has to go.}
             - {speaker: Man, text: 'What about the history of the company?'}
@@ -630,7 +630,7 @@ sections:
               - They cannot get a video to play.
             solutions:
               - answerKey: [0]
-                explanation: The presentation takes nineteen minutes, and only twelve are allowed.
+                explanation: The presentation takes twenty minutes, and only twelve are allowed.
                 evidence: And the limit is twelve.
           - type: mcq
             taskType: conversation
@@ -884,16 +884,16 @@ sections:
             audio:
               voices: {Man: male_1}
               lines:
-                - {speaker: Man, text: I'd have come to your game if I'd known about it.}
+                - {speaker: Man, text: 'I would have come to your game, if I had known about it.'}
             options:
               - There's another one next week.
-              - How did you like the second half?
               - I didn't know you played.
+              - How did you like the second half?
               - I'm so glad you could make it.
             solutions:
               - answerKey: [0]
-                explanation: “I'd have come if I'd known” means that he did not come, so the reply offers another chance.
-                evidence: I'd have come to your game if I'd known about it.
+                explanation: “I would have come if I had known” means that he did not come, so the reply offers another chance.
+                evidence: I would have come to your game, if I had known about it.
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -1369,7 +1369,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 8
-            referenceText: The next show begins in ten minutes.
+            referenceText: The next program begins in ten minutes.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
@@ -1389,7 +1389,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 10
-            referenceText: Please put away your phone so that others can see the stars.
+            referenceText: Please put away your cell phone before the lights are turned off.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
@@ -1415,9 +1415,9 @@ sections:
             sampleAnswer: The first thing that comes to mind is a rice cooker that I bought when I started college. It cost about thirty dollars, which felt like a lot at the time. Before that, I was eating out almost every night, because I was too tired to cook. Now I just put in some rice and vegetables, press a button, and study until dinner is ready. It paid for itself in about a week, and I've been using it for three years. I'm probably a lot healthier because of it, too.
           - type: speaking
             taskType: take_an_interview
-            prompt: Some parents pay their children for doing jobs around the house. Do you think that is a good way to teach them about money?
+            prompt: Some parents pay their children for helping around the house. Do you think that is a good way to teach them about money?
             respSec: 45
-            sampleAnswer: On the whole, I don't think so. Jobs like washing the dishes are simply part of belonging to a family, and nobody pays the parents to do them. My cousin used to get paid for cleaning his room, and pretty soon he was asking for money every time anyone needed a favor. I think it's better to give children a small, fixed amount each week and let them make their own mistakes with it. If they spend it all on candy on Monday, they'll learn very quickly why people save.
+            sampleAnswer: On the whole, I don't think so. Tasks like washing the dishes are simply part of being in a family, and nobody pays the parents to do them. My cousin used to get paid for cleaning his room, and pretty soon he was asking for money every time anyone needed a favor. I think it's better to give children a small, fixed amount each week and let them make their own mistakes with it. If they spend it all on candy on Monday, they'll learn very quickly why people save.
           - type: speaking
             taskType: take_an_interview
             prompt: Last question. In many places, people hardly use cash anymore. Should stores be allowed to refuse it? Why or why not?

@@ -109,7 +109,7 @@ sections:
               - {acceptedText: s, explanation: “As” opens the comparison “as fast as”.}
               - {acceptedText: s, explanation: The second “as” completes the comparison.}
               - {acceptedText: ow, explanation: Fingernails “grow” very slowly.}
-              - {acceptedText: eir, explanation: “Their” refers to the plates.}
+              - {acceptedText: eir|ese|ose, explanation: “Their” refers to the plates. “These” and “those” also fit.}
               - {acceptedText: ges, explanation: Plates touch at their “edges”.}
               - {acceptedText: et, explanation: '“Get stuck” is in the present tense, like “move”.'}
               - {acceptedText: sure, explanation: “Pressure” increases when movement is blocked.}

@@ -30,7 +30,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 12
-            referenceText: If the class you want is already full, we can add your name to the waiting list.
+            referenceText: If the class you want has no more spaces, we can add your name to the waiting list.
       - title: Take an Interview
         instructions: A researcher is studying how people spend their free time. Answer each question directly, then add a reason and an example.
         questions:
@@ -46,7 +46,7 @@ sections:
             sampleAnswer: I used to play volleyball three times a week, all through high school. I stopped when I moved away for college, and at first I told myself that I was just too busy. Looking back, though, I think the real reason was that I missed my old team. We'd been playing together since we were twelve, and joining a group of strangers didn't feel the same. I do regret it a little, because I had much more energy back then. In fact, I've been thinking about trying again this spring.
           - type: speaking
             taskType: take_an_interview
-            prompt: Some people try to turn their hobby into a job. Do you think that is a good idea? Why or why not?
+            prompt: Some people try to turn their hobby into a career. Do you think that is a good idea? Why or why not?
             respSec: 45
             sampleAnswer: For most people, I don't think it is. A big part of what makes a hobby relaxing is that you can do it whenever you want, and it doesn't matter if you do it badly. As soon as you have customers, you lose that freedom. A friend of mine loved taking pictures, so she became a wedding photographer. Now she spends most of her time answering emails, and she never touches her camera on vacation. So I would suggest trying it part time first, to see whether the enjoyment survives.
           - type: speaking

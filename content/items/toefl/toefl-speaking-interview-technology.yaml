@@ -45,7 +45,7 @@ sections:
             sampleAnswer: Two summers ago, I dropped my phone in a lake on the first day of a camping trip. For the first day or so, I kept reaching into my empty pocket, and I was worried that I was missing something important. But after that, I started to enjoy it. I slept better, and I had longer conversations with my brother than we'd had in years. When I finally got home and checked my messages, there was nothing urgent at all. That was a bit disappointing, but it was also a useful lesson.
           - type: speaking
             taskType: take_an_interview
-            prompt: Many schools now make students lock their phones away for the whole day. Do you support that rule? Why or why not?
+            prompt: Many schools now make students hand in their cell phones for the whole day. Do you support that rule? Why or why not?
             respSec: 45
             sampleAnswer: Yes, I support it, especially for younger students. These apps are designed to grab our attention, and even adults struggle to ignore them, so it isn't fair to expect a child to do it in the middle of a math lesson. I also think the breaks matter as much as the classes. At my sister's school, lunchtime used to be almost silent, and now the kids actually talk and play cards. Some parents worry about emergencies, which I understand, but they can always call the school office.
           - type: speaking

@@ -44,7 +44,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 12
-            referenceText: If the name on the envelope is not in our system, put it in the red tray.
+            referenceText: If the name on a letter is not in the system, put it in the red tray.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
@@ -67,7 +67,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 10
-            referenceText: The stairs on your left will take you up to the balcony.
+            referenceText: The steps on your left will take you up to the balcony.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
@@ -82,7 +82,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 12
-            referenceText: People who arrive late must wait outside until there is a pause in the performance.
+            referenceText: People who are late must wait outside until there is a pause in the performance.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.

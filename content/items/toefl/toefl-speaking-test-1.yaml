@@ -49,7 +49,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 12
-            referenceText: Guests who are traveling by car can park for free in the garage across the street.
+            referenceText: Guests who have brought a car are welcome to leave it in the garage across the street.
       - title: Take an Interview
         instructions: You have agreed to take part in a research study about how people follow the news. Answer the interviewer's four questions.
         questions:
@@ -60,7 +60,7 @@ sections:
             sampleAnswer: Mostly by listening. There's a fifteen-minute news podcast that I put on every morning while I'm making breakfast. I like it because it covers only three or four stories, and it explains the background instead of just giving headlines. I used to get my news from social media, but I would open my phone to check one thing and still be scrolling an hour later. A podcast actually ends, so I feel informed without feeling overwhelmed. If something really interests me, I look up a longer article on the weekend.
           - type: speaking
             taskType: take_an_interview
-            prompt: Can you describe a piece of news that you talked about with friends or family? Why did it interest you?
+            prompt: Can you describe a piece of news that you discussed with friends or family? Why did it interest you?
             respSec: 45
             sampleAnswer: A few months ago, our city announced that it was going to ban cars from the main shopping street, and my family argued about it all through dinner. It interested me because it affected us in completely different ways. I ride a bike, so I was delighted. But my uncle owns a furniture store on that street, and he was worried about how customers would pick up their orders. I hadn't thought about that at all. It made me realize that even a small local story usually has more than one side.
           - type: speaking
