@@ -22,7 +22,8 @@ export function AttemptRow({attempt}: AttemptProps): ReactElement {
 
   function openAttempt() {
     if (attempt.kind === 'test') {
-      navigation.navigate(submittedAt ? 'Results' : 'TestRunner', {attemptId});
+      // The runner would submit an abandoned mock at once, because its timer has expired.
+      navigation.navigate(attempt.state === 'in_progress' ? 'TestRunner' : 'Results', {attemptId});
     } else if (attempt.section === 'interview' && submittedAt) {
       navigation.navigate('InterviewReport', {attemptId});
     } else {
