@@ -47,8 +47,9 @@ def choose_advice(
         *_advise_on_pace(feedback),
     ]
     if language:
+        candidates += _advise_on_language(language)
+    if language and not task.accepts_short_answer:
         candidates += [
-            *_advise_on_language(language),
             *_advise_on_length(feedback, task),
             *_advise_on_development(feedback, language),
         ]
@@ -85,7 +86,7 @@ def _advise_on_length(feedback: SpeakingFeedback, task: SpeakingTask) -> RankedA
     if word_count < expected_count:
         detail = (
             f"Aim for at least {expected_count} words; this answer has {word_count}. "
-            "Carry on from here with a reason and an example."
+            "Carry on from here with a reason and an example of your own."
         )
         quote = _quote_around(feedback.words, feedback.words[-1])
         gain = 2 * BAND_LIMIT_GAIN * (1 - word_count / expected_count)

@@ -23,11 +23,15 @@ TOEFL_BAND_BY_SCORE = {0: 1, 0.5: 1, 1: 1.5, 1.5: 2, 2: 2.5, 2.5: 3.5, 3: 4.5, 3
 
 EXPECTED_WORDS_PER_SECOND = 1.2
 DEFAULT_RESPONSE_SECONDS = 30
+MIN_SAMPLE_LENGTH_SHARE = 0.7
 # A shorter answer gives less evidence, so its range is twice as wide.
 MIN_RELIABLE_WORD_COUNT = 40
 
 
 def get_expected_word_count(task: SpeakingTask) -> int:
+    if task.exam is None and task.sample_answer:
+        # An interview's time limit is a maximum that the answer does not have to fill.
+        return round(MIN_SAMPLE_LENGTH_SHARE * len(task.sample_answer.split()))
     return round(EXPECTED_WORDS_PER_SECOND * (task.response_seconds or DEFAULT_RESPONSE_SECONDS))
 
 

@@ -123,7 +123,8 @@ class FeedbackBuilder:
             pronunciation=score_recognized_text(self.transcription, self.networks),
             accuracy=language.grammar_accuracy,
             fluency=score_fluency(measures),
-            vocabulary=language.vocabulary_range,
+            # The vocabulary measure is scaled down for an answer of few words.
+            vocabulary=None if self.task.accepts_short_answer else language.vocabulary_range,
             relevance=language.relevance,
             band=convert_level_to_band(level, self.task, measures.word_count),
             words=words,

@@ -17,6 +17,7 @@ class SpeakingTask:
 
     `reference_text` is the text to read or repeat, and None for free speech. No band is estimated
     when `exam` is None. `response_seconds` is the time limit, which sets the expected length.
+    With `accepts_short_answer`, no score or advice depends on the length.
     """
 
     exam: SpeakingExam | None = None
@@ -24,6 +25,7 @@ class SpeakingTask:
     reference_text: str | None = None
     sample_answer: str | None = None
     response_seconds: int | None = None
+    accepts_short_answer: bool = False
 
 
 class TranscriptSource(StrEnum):
