@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name your course
                 followUp: What will you study?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Name the university
                 followUp: Where will you study?
-                cues: [university, college, institute, school]
+                cues: [university, college, institute, school, at <name>]
           - type: speaking
             taskType: interview_question
             prompt: What attracted you to this program?
@@ -37,7 +37,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your goal
                 followUp: What do you want to do with it?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, goal]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal]
           - type: speaking
             taskType: interview_question
             prompt: Who is supporting you financially?
@@ -61,4 +61,4 @@ sections:
                 cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
               - label: Name the work you want
                 followUp: What work will you do?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]

@@ -49,7 +49,7 @@ sections:
                 cues: [<amount>]
               - label: Include living costs
                 followUp: And what will you spend on living there?
-                cues: [living, housing, rent, accommodation, food, insurance]
+                cues: [living, housing, rent, room, meals, accommodation, food, insurance]
           - type: speaking
             taskType: interview_question
             prompt: What does your sponsor do?
@@ -70,7 +70,7 @@ sections:
             rubricCriteria:
               - label: Answer directly
                 followUp: So is any of the cost covered by a scholarship or a loan?
-                cues: [scholarship, loan, grant, assistantship, no scholarship, no loan, neither]
+                cues: [scholarship, loan, grant, assistantship, no scholarship, no loan, neither, not]
               - label: Say what covers the rest
                 followUp: How is the remaining cost paid?
                 cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children, savings, the rest, remaining, everything, full cost]

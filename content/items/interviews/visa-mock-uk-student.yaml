@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name the course
                 followUp: What is the title of the course?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Give its length
                 followUp: How long is it?
                 cues: [<duration>, one-year, three-year]
@@ -82,7 +82,7 @@ sections:
             rubricCriteria:
               - label: Name your goal
                 followUp: What position are you aiming for?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
               - label: Say why you need the course
                 followUp: Why do you need this course for that?
                 cues: [require, need, skill, qualify, help me, because, since, reason, that is why, so that, due to, as it, which means]

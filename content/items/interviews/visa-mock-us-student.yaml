@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name the school
                 followUp: What is the name of the school?
-                cues: [university, college, institute, school]
+                cues: [university, college, institute, school, at <name>]
               - label: Name the degree
                 followUp: And which degree?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
           - type: speaking
             taskType: interview_question
             prompt: Out of all the schools in the United States, why that one?
@@ -37,7 +37,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your work or goal
                 followUp: Why does that matter to you?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, goal]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about your academic background.
@@ -46,7 +46,7 @@ sections:
             rubricCriteria:
               - label: Say what you studied
                 followUp: What was your subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, high school]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, high school]
               - label: Say when
                 followUp: When did you finish?
                 cues: [<date>, <duration>]
@@ -97,4 +97,4 @@ sections:
                 cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
               - label: Name the work you want
                 followUp: What job do you have in mind?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]

@@ -32,7 +32,7 @@ sections:
             rubricCriteria:
               - label: Name your subject and degree
                 followUp: Which degree is that, and in what subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Say how long it takes
                 followUp: How long does the program last?
                 cues: [<duration>, semesters, two-year, one-year, four-year]
@@ -47,7 +47,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your goal
                 followUp: How will that help you after you graduate?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, goal, plan]
+                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal, plan]
           - type: speaking
             taskType: interview_question
             prompt: Which other universities did you apply to?
@@ -80,7 +80,7 @@ sections:
             rubricCriteria:
               - label: State your background
                 followUp: What did you study before?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, studied, graduated, high school]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, studied, graduated, high school]
               - label: Explain the connection or the change
                 followUp: Why is this course the next step for you?
                 cues: [build on, next step, related, continue, deeper, advanced, change, switch, connect, same field]

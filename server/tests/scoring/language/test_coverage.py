@@ -32,6 +32,7 @@ def test_paraphrase_covers_a_cue(cue, transcript):
         ("<amount>", "He has saved forty thousand dollars.", True),
         ("<amount>", "The fee is £18,500.", True),
         ("<amount>", "We have 30 lakh rupees.", True),
+        ("<amount>", "It costs roughly forty grand.", True),
         ("<amount>", "I graduated in 2021 with two friends.", False),
         ("<number>", "Sales rose by 15%.", True),
         ("<number>", "That is the one I like.", False),
@@ -93,3 +94,7 @@ def test_each_criterion_reports_its_covering_sentence():
         CriterionCoverage("sponsor", True, "My uncle pays for it."),
         CriterionCoverage("amount", False, None),
     ]
+
+
+def test_negation_ends_with_a_sentence_whose_last_word_is_a_contraction():
+    assert is_covered("mother", "No, I don't. My mother pays.")

@@ -13,7 +13,8 @@ HESITATION_PATTERN = r"(?<![\w-])(?:[Uu][mh]+|[Uu]hm|[Ee]rm?|[Aa]h+|[Ee]h|[Hh]m+
 
 _SENTENCE_END = re.compile(r"(?<![.!?])[.!?]++[\"'”’)]*+(?=\s)|\n\s*\n|\n(?=[^\S\n]*+[A-Z])")
 _ABBREVIATION = re.compile(
-    r"(?:\b(?:mr|mrs|ms|dr|prof|st|vs|etc|jr|sr|inc|ltd|approx|fig|al|[b-hj-z])|\.[a-z]|\.)\.$",
+    r"(?:\b(?:mr|mrs|ms|dr|prof|st|vs|etc|jr|sr|inc|ltd|approx|fig|al|(?<!['’])[b-hj-z])"
+    r"|\.[a-z]|\.)\.$",
     re.IGNORECASE,
 )
 _MAX_ABBREVIATION_LENGTH = 9

@@ -16,6 +16,8 @@ def _is_number(token: Token) -> bool:
 def _is_amount(token: Token) -> bool:
     if token.word[0] in "$£€" or token.has_label("@currency"):
         return token.tag == "NUM" or _is_number(token.skip_backward("us", "of", "NAME", "ADJ"))
+    if token.word == "grand":
+        return token.previous.tag == "NUM"
     if token.next.has_label("NNS") or token.has_label("YEAR") or _is_spoken_year(token):
         return False
     digit_count = sum(character.isdigit() for character in token.word)
