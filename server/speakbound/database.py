@@ -28,8 +28,6 @@ ENGINE_OPTIONS = {
     "pool_size": 10,
     # An overflow connection is opened for one request, which adds load just when it is highest.
     "max_overflow": 0,
-    # The app has abandoned the request by then.
-    "pool_timeout": 15,
 }
 
 # Stored as text, so that a new member needs no migration.

@@ -1,6 +1,6 @@
 """Schemathesis sends seeded valid and invalid requests for each operation of openapi.json.
 
-Set FUZZ_EXAMPLE_COUNT=200 for a thorough run.
+Set FUZZ_EXAMPLE_COUNT=100 for a thorough run.
 """
 
 import os
@@ -26,6 +26,8 @@ from tests.factories.content import (
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "4"))
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+# The access table covers missing and invalid tokens.
+SCHEMA.config.generation.update(with_security_parameters=False)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
@@ -59,6 +61,7 @@ def callers(create_client, monkeypatch):
         ids = {
             "attempt_id": device.attempt_id,
             "cardId": get_flashcard_id(deck.id, entry.key),
+            "email": client.user.email,
             "item_id": item.id,
             "itemId": item.id,
             "questionId": item.revision.questions[1].id,

@@ -98,7 +98,8 @@ def _validate_responses(upload: AttemptUpload) -> None:
     criterion_count = func.jsonb_array_length(Question.document_json["rubricCriteria"])
     rows = db.session.execute(
         select(Question.id, Question.type, criterion_count.label("criterion_count")).where(
-            Question.revision_id == upload.revision_id
+            Question.revision_id == upload.revision_id,
+            Question.id.in_([body.question_id for body in upload.responses]),
         )
     )
     questions_by_id = {row.id: row for row in rows}
