@@ -162,6 +162,16 @@ test('an abandoned attempt has no score', async () => {
   expect(await screen.findByText('This test wasn’t finished')).toBeOnTheScreen();
 });
 
+test('a cached result without a submission gives way to the error of its refetch', async () => {
+  const {api, queryClient} = await renderResults({state: 'in_progress', submittedAt: null});
+  await screen.findByText('This test wasn’t finished');
+  api.setError('get', '/attempts/{attempt_id}', 500);
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+});
+
 describe('an attempt that was submitted offline', () => {
   let services;
 

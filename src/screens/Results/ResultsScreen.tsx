@@ -65,9 +65,11 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
       </ResultsLayout>
     );
   }
+  // A cached result can predate the submission.
+  const isUnfinished = resultQuery.isSuccess && !resultQuery.isFetching;
   return (
     <StackScreen title={t('results.title')} backIcon="close">
-      {item && resultQuery.data && !resultQuery.isFetching ? (
+      {item && isUnfinished ? (
         <EmptyState
           illustration="test"
           title={t('results.unfinished.title')}
