@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -6,6 +6,7 @@ from speakbound.content.publishing import retire_item
 from speakbound.enums import Goal, Plan, Tier
 from tests.factories.attempts import submit_attempt
 from tests.factories.subscriptions import SubscriptionFactory
+from tests.factories.vocabulary import build_review, create_card_ids, upload_changes
 from tests.progress.study import (
     CORRECT,
     WRONG,
@@ -79,6 +80,22 @@ def test_suggestion_moves_to_the_next_open_task(client, clock):
     submit_attempt(client.user, second_item, [CORRECT])
 
     assert get_plan(client)["suggestion"]["item"]["title"] == first_item.title
+
+
+def test_due_cards_get_a_task_that_a_review_ticks(client):
+    now = datetime.now(UTC)
+    due_card_id, other_card_id = create_card_ids(2)
+    upload_changes(
+        client, build_review(due_card_id, changed_at=now - timedelta(days=3)), sent_at=now
+    )
+    take_test(client, [CORRECT])
+    task = get_plan(client)["tasks"][-1]
+    assert (task["reason"], task["isDone"]) == ("due_cards", False)
+
+    review = build_review(other_card_id, changed_at=now)
+    upload_changes(client, review, sent_at=now, reviewDates=[str(now.date())])
+
+    assert get_plan(client)["tasks"][-1]["isDone"]
 
 
 def test_next_day_has_a_new_plan(client, clock):
