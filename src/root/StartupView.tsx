@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 
 import {Logo} from '../components/atoms/Logo';
 import {Pulse} from '../components/atoms/Pulse';
 import {ErrorState} from '../components/molecules/ErrorState';
 import {createStyles} from '../theme/createStyles';
+import {useTheme} from '../theme/useTheme';
 
 const LOGO_SIZE = 72;
 
@@ -14,9 +15,11 @@ type StartupViewProps = {error: unknown; onRetry: () => void};
 /** Fills the screen until the app knows which flow to open. */
 export function StartupView({error, onRetry}: StartupViewProps): ReactElement {
   const {t} = useTranslation();
+  const {scheme} = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.container}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       {error ? (
         <ErrorState error={error} onRetry={onRetry} />
       ) : (

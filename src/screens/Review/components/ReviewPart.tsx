@@ -1,11 +1,7 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Play from 'lucide-react-native/icons/play';
 import {type ReactElement, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type ScrollView, View} from 'react-native';
 
 import type {Schemas} from '../../../api/types';
-import type {ButtonAction} from '../../../components/atoms/Button';
 import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
 import {AudioPlayer} from '../../../components/organisms/AudioPlayer';
 import {PassageTabs} from '../../../components/organisms/passage/PassageTabs';
@@ -15,6 +11,7 @@ import {ScreenBody} from '../../../components/templates/ScreenBody';
 import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {createStyles} from '../../../theme/createStyles';
 import {spacing} from '../../../theme/metrics';
+import {createEvidenceAction} from '../evidenceAction';
 import type {ReviewPage} from '../reviewPages';
 import {ReviewedQuestion} from './ReviewedQuestion';
 
@@ -26,7 +23,6 @@ interface ReviewPartProps {
 
 /** A reviewed question with the passage or recording in which its evidence can be found. */
 export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement {
-  const {t} = useTranslation('tests');
   const styles = useStyles();
   const {part, question, review} = page;
   const track = question.type === 'speaking' ? part.audio : (question.audio ?? part.audio);
@@ -40,25 +36,6 @@ export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement 
   const passageRef = useRef<ScrollView>(null);
   const paragraphOffsetsRef = useRef<number[]>([]);
   const paragraphs = part.passage?.paragraphs ?? [];
-
-  function getEvidenceAction(evidence: string): ButtonAction | undefined {
-    const {startMs, endMs} = track?.lines.find(({text}) => text.includes(evidence)) ?? {};
-    if (startMs != null) {
-      return {
-        label: t('review.playLine'),
-        icon: Play,
-        onPress: () => playback.playRange(startMs, endMs),
-      };
-    }
-    const paragraphIndex = paragraphs.findIndex(paragraph => paragraph.includes(evidence));
-    return paragraphIndex < 0
-      ? undefined
-      : {
-          label: t('review.showInPassage'),
-          icon: BookOpen,
-          onPress: () => showParagraph(paragraphIndex),
-        };
-  }
 
   function showParagraph(paragraphIndex: number) {
     passageRef.current?.scrollTo({y: paragraphOffsetsRef.current[paragraphIndex], animated: false});
@@ -99,7 +76,14 @@ export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement 
           key={question.id}
           result={result}
           page={page}
-          getEvidenceAction={getEvidenceAction}
+          getEvidenceAction={evidence =>
+            createEvidenceAction(evidence, {
+              lines: track?.lines ?? [],
+              playback,
+              paragraphs,
+              showParagraph,
+            })
+          }
         />
       </PassageTabs>
     </>

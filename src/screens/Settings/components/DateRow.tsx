@@ -1,4 +1,3 @@
-import {max} from 'date-fns/max';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
