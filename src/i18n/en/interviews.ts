@@ -9,6 +9,7 @@ export const interviews = {
   tab: {
     tutorials: 'Tutorials',
     mocks: 'Mock interviews',
+    singleQuestions: 'Quick practice',
     reports: 'Latest reports',
     mock: 'Mock interview',
     open: 'Take this interview',
@@ -21,7 +22,8 @@ export const interviews = {
   },
   tutorial: {
     questions: 'Questions',
-    start: 'Practise the questions',
+    start_one: 'Practise the question',
+    start_other: 'Practise the questions',
     listen: 'Listen to the question',
     points: 'Points to cover',
     sentenceHint: 'Tap a sentence to hear it, or its microphone to say it.',
@@ -46,6 +48,7 @@ export const interviews = {
   },
   mock: {
     leave: 'Save and leave',
+    hint: 'Listen, then tap the microphone and answer in full sentences.',
     followUp: 'Follow-up',
     record: 'Record your answer',
     sample: 'Sample',

@@ -40,12 +40,12 @@ function Report({attempt, item}: InterviewAttempt) {
     >
       <PendingNotice exchanges={exchanges} isCompact={delivery !== null} />
       {delivery && <ReportSummary title={item.title} exchanges={exchanges} delivery={delivery} />}
+      <AnswerList attemptId={attempt.id} exchanges={exchanges} outcome="pending" />
       {redoExchanges.length > 0 && <SectionHeading title={t('report.redo')} />}
       {redoExchanges.map(exchange => (
         <RedoCard key={exchange.question.id} attemptId={attempt.id} exchange={exchange} />
       ))}
       <AnswerList attemptId={attempt.id} exchanges={exchanges} outcome="complete" />
-      <AnswerList attemptId={attempt.id} exchanges={exchanges} outcome="pending" />
       <Text variant="caption" color="textSecondary" align="center">
         {t('report.disclaimer')}
       </Text>

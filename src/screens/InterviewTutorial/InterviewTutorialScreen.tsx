@@ -49,7 +49,10 @@ export function InterviewTutorialScreen({
         isMock ? (
           <StartMockButton item={item} />
         ) : (
-          <Button label={t('tutorial.start')} onPress={() => openQuestion(0)} />
+          <Button
+            label={t('tutorial.start', {count: item.questionCount})}
+            onPress={() => openQuestion(0)}
+          />
         )
       }
     >

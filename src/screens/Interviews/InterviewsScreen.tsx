@@ -71,18 +71,20 @@ function InterviewList({type, items, onRefresh}: InterviewListProps) {
   const reports = useInterviewReports(type);
   const hasOpenAttempt = useResumableAttemptId(undefined, 'tutorial') !== undefined;
   const mocks = items.filter(isMockInterview);
-  const tutorials = items.filter(item => !isMockInterview(item));
+  const tutorials = items.filter(item => !isMockInterview(item) && item.questionCount > 1);
+  const singleQuestions = items.filter(item => !isMockInterview(item) && item.questionCount === 1);
   const suggestedMock =
     mocks.find(mock => !reports.some(report => report.itemId === mock.id)) ?? mocks.at(-1);
   return (
     <ScreenList
-      data={[...tutorials, ...mocks]}
+      data={[...tutorials, ...mocks, ...singleQuestions]}
       keyExtractor={item => item.id}
       onRefresh={onRefresh}
       renderItem={({item}) => (
         <Column gap="md">
           {item === tutorials[0] && <SectionHeading title={t('tutorials')} />}
           {item === mocks[0] && <SectionHeading title={t('mocks')} />}
+          {item === singleQuestions[0] && <SectionHeading title={t('singleQuestions')} />}
           <ItemRow item={item} subtitle={formatInterviewLength(item)} />
         </Column>
       )}

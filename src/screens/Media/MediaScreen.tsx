@@ -85,16 +85,6 @@ function ClipGrid({clips, isSearching, onClearFilters, onRefresh}: ClipGridProps
   const openItem = useOpenItem();
   const featuredClip = isSearching ? undefined : clips.find(clip => !clip.isLocked);
   const emptyKey = onClearFilters ? 'noMatch' : 'empty';
-  if (clips.length === 0) {
-    return (
-      <EmptyState
-        illustration={onClearFilters ? 'search' : 'media'}
-        title={t(`${emptyKey}.title`)}
-        message={t(`${emptyKey}.message`)}
-        action={{label: t(`${emptyKey}.action`), onPress: onClearFilters ?? onRefresh}}
-      />
-    );
-  }
   return (
     <ScreenList
       data={clips.filter(clip => clip !== featuredClip)}
@@ -104,6 +94,14 @@ function ClipGrid({clips, isSearching, onClearFilters, onRefresh}: ClipGridProps
       renderItem={({item}) => <ClipCard item={item} onPress={openItem} />}
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}
+      ListEmptyComponent={
+        <EmptyState
+          illustration={onClearFilters ? 'search' : 'media'}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+          action={{label: t(`${emptyKey}.action`), onPress: onClearFilters ?? onRefresh}}
+        />
+      }
       ListHeaderComponent={
         featuredClip && (
           <>

@@ -10,6 +10,7 @@ import {
   PLANS_QUESTION,
 } from '../../../test/factories/interviews';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {createFakeServices} from '../../../test/fakeServices';
 import {emitInput, mockAppState, startRecording} from '../../../test/recording';
 import {renderScreen} from '../../../test/render';
 import {MockInterviewScreen} from './MockInterviewScreen';
@@ -21,8 +22,10 @@ async function renderInterview(evaluation = createInterviewEvaluation([true, tru
   const api = new FakeApiClient();
   acceptAttemptUploads(api);
   api.setResponse('get', EVALUATION_ROUTE, evaluation);
+  const services = createFakeServices();
+  services.speechSynthesizer.speakText.mockReturnValue(new Promise(() => undefined));
   const params = store => ({attemptId: startTestAttempt(store, createInterview())});
-  const view = await renderScreen(MockInterviewScreen, {api, params});
+  const view = await renderScreen(MockInterviewScreen, {api, services, params});
   await screen.findByText(FUNDING_QUESTION.prompt);
   return view;
 }

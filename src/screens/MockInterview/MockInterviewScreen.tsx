@@ -54,6 +54,9 @@ function ConversationView({attempt, item}: InterviewAttempt) {
         onLayout={scrollToEnd}
         onContentSizeChange={scrollToEnd}
       >
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('mock.hint')}
+        </Text>
         {exchanges.slice(0, questionIndex + 1).map((exchange, index) => (
           <ExchangeView
             key={exchange.question.id}

@@ -90,7 +90,8 @@ def _encode_video(renderer: FrameRenderer, soundtrack: Soundtrack) -> bytes:
         path = Path(directory, "clip.mp4")
         with av.open(str(path), "w", options=CONTAINER_OPTIONS) as container:
             stream = container.add_stream("h264", rate=FRAME_RATE, options=X264_OPTIONS)
-            stream.width, stream.height, stream.pix_fmt = STAGE_WIDTH, STAGE_HEIGHT, "yuv420p"
+            codec = stream.codec_context
+            codec.width, codec.height, codec.pix_fmt = STAGE_WIDTH, STAGE_HEIGHT, "yuv420p"
             add_aac_stream(container, soundtrack.samples)
             for index in range(soundtrack.duration_ms * FRAME_RATE // 1000):
                 image = renderer.render_frame(index * 1000 // FRAME_RATE)

@@ -1,11 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {findMediaLink, type MediaSource} from '../../../api/media';
 import type {Schemas} from '../../../api/types';
-import type {Playback} from '../../../audio/Playback';
 import {useMediaUri} from '../../../hooks/useMediaUri';
 import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {useWindowClass} from '../../../hooks/useWindowClass';
@@ -40,6 +39,7 @@ export function ClipPlayer({
 }: ClipPlayerProps): ReactElement {
   const styles = useStyles();
   const {isShort} = useWindowClass();
+  const scrollRef = useRef<ScrollView>(null);
   const {video: track, media, lexicon} = item;
   const lines = track?.lines ?? [];
   const initialEntry = lexicon.find(entry => entry.key === lexiconKey);
@@ -53,10 +53,21 @@ export function ClipPlayer({
     setSelection(word);
   }
 
+  function playLine({startMs, endMs}: Schemas['TrackLine']) {
+    playback.playRange(startMs ?? 0, endMs);
+    if (isShort) {
+      scrollRef.current?.scrollTo({y: 0, animated: false});
+    }
+  }
+
   return (
     <>
       {/* On a short window a pinned player would leave no room for the list. */}
-      <ScrollView stickyHeaderIndices={isShort ? [] : [0]} showsVerticalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollRef}
+        stickyHeaderIndices={isShort ? [] : [0]}
+        showsVerticalScrollIndicator={false}
+      >
         <Column style={styles.header}>
           <HeroBackground style={styles.player}>
             <ClipThumbnail uri={thumbnail.uri}>
@@ -74,9 +85,7 @@ export function ClipPlayer({
           </HeroBackground>
         </Column>
         <Column gap="md">
-          {lexicon.length > 0 && (
-            <ClipWords item={item} playback={playback} onSelect={selectWord} />
-          )}
+          {lexicon.length > 0 && <ClipWords item={item} onPlay={playLine} onSelect={selectWord} />}
           {children}
         </Column>
       </ScrollView>
@@ -87,11 +96,11 @@ export function ClipPlayer({
 
 type ClipWordsProps = {
   item: Schemas['ItemDetail'];
-  playback: Playback;
+  onPlay: (line: Schemas['TrackLine']) => void;
   onSelect: (selection: WordSelection) => void;
 };
 
-function ClipWords({item, playback, onSelect}: ClipWordsProps) {
+function ClipWords({item, onPlay, onSelect}: ClipWordsProps) {
   const {t} = useTranslation('media');
   const styles = useStyles();
   return (
@@ -114,7 +123,7 @@ function ClipWords({item, playback, onSelect}: ClipWordsProps) {
                 <IconButton
                   icon={Play}
                   label={t('player.playWord', {word: entry.word})}
-                  onPress={() => playback.playRange(line.startMs ?? 0, line.endMs)}
+                  onPress={() => onPlay(line)}
                 />
               )}
             </Row>

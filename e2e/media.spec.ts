@@ -1,0 +1,12 @@
+import {expect, test} from './harness/fixtures';
+
+test('a subtitle word pauses the clip and opens its card', async ({page, signInLearner}) => {
+  await signInLearner();
+  await page.getByRole('tab', {name: 'Media'}).click();
+  await page.getByRole('button', {name: 'The wrong suitcase'}).click();
+
+  await page.getByRole('link', {name: 'identical'}).click();
+
+  await expect(page.getByRole('dialog').getByText('idéntico')).toBeVisible();
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+});

@@ -1,0 +1,80 @@
+import {expect, test} from '../harness/fixtures';
+import {answerInterviewer, openLevelCheck, skipQuestions} from '../steps/interviews';
+import {getButton} from '../steps/tests';
+
+test.use({microphoneFile: 'visa.wav'});
+test.beforeEach(({signInLearner}) => signInLearner({goal: 'visa'}));
+
+test('tutorial', async ({page, captureScreen}) => {
+  await page.getByRole('tab', {name: 'Interviews'}).click();
+  await expect(getButton(page, 'Take this interview')).toBeVisible();
+  await captureScreen('interviews');
+  await page.getByRole('button', {name: 'Why this course and school'}).click();
+  await expect(getButton(page, 'Practise the questions')).toBeVisible();
+  await captureScreen('interview-tutorial');
+  await getButton(page, 'Practise the questions').click();
+  await captureScreen('interview-question');
+  await getButton(page, 'Practise this answer').click();
+  await captureScreen('interview-practice-options');
+});
+
+test('conversation', async ({page, captureScreen}) => {
+  await openLevelCheck(page);
+  await expect(getButton(page, 'Start interview')).toBeVisible();
+  await captureScreen('mock-interview-intro');
+  await getButton(page, 'Start interview').click();
+  await answerInterviewer(page);
+  await expect(getButton(page, 'Skip the follow-up')).toBeVisible();
+  await captureScreen('mock-interview-follow-up');
+  await getButton(page, 'Sample').click();
+  await captureScreen('mock-interview-sample');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Skip the follow-up').click();
+  await skipQuestions(page, 1);
+  await page.route('**/evals/*', () => undefined);
+  await answerInterviewer(page);
+  await captureScreen('mock-interview-scoring');
+  await page.unrouteAll();
+  await page.reload();
+  await page.getByRole('tab', {name: 'Interviews'}).click();
+  await captureScreen('interviews-resume');
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Skip the follow-up').click();
+  await skipQuestions(page, 1);
+  await getButton(page, 'See your report').click();
+  await expect(page.getByRole('heading', {name: 'Delivery'})).toBeVisible();
+  await captureScreen('interview-report');
+});
+
+test('offline', async ({page, captureScreen, setOffline}) => {
+  await openLevelCheck(page);
+  await getButton(page, 'Start interview').click();
+  await setOffline(true);
+  await answerInterviewer(page);
+  await skipQuestions(page, 3);
+  await captureScreen('mock-interview-offline');
+  await getButton(page, 'See your report').click();
+  await captureScreen('interview-report-offline');
+  await getButton(page, 'Done').click();
+  await captureScreen('interviews-reports');
+});
+
+test('recording', async ({page, captureScreen}) => {
+  await openLevelCheck(page);
+  await getButton(page, 'Start interview').click();
+  await getButton(page, 'Record your answer').click();
+  await expect(getButton(page, 'Finish answer')).toBeVisible();
+  await captureScreen('mock-interview-recording');
+});
+
+test.describe('without permissions', () => {
+  test.use({permissions: []});
+
+  test('microphone denied', async ({page, captureScreen}) => {
+    await openLevelCheck(page);
+    await getButton(page, 'Start interview').click();
+    await getButton(page, 'Record your answer').click();
+    await expect(getButton(page, 'Open settings')).toBeVisible();
+    await captureScreen('mock-interview-microphone-denied');
+  });
+});
