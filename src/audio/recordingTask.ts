@@ -26,6 +26,10 @@ export function getRecordingTask(
     return {kind: 'followUp', text: criterion.followUp, audio: criterion.followUpAudio};
   }
   return question.referenceText
-    ? {kind: 'readAloud', text: question.referenceText, audio: question.audio}
+    ? {
+        kind: 'readAloud',
+        text: question.referenceText,
+        audio: question.audio ?? question.sampleAudio,
+      }
     : {kind: 'question', text: question.prompt, audio: question.audio};
 }

@@ -2,7 +2,7 @@ import type {FetchStatus, UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
 import {useItems} from '../api/content';
-import {getErrorCode} from '../api/errors';
+import {isPlanRequiredError} from '../api/errors';
 import type {Schemas} from '../api/types';
 import {setDeckCards} from '../store/cardProgressSlice';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -20,9 +20,7 @@ export interface DeckQuery<Data = WordCard[]> {
 function combineDeckQueries(queries: UseQueryResult<Schemas['ItemDetail']>[]) {
   return {
     // A deck stays in the cache after the plan that included it has ended.
-    decks: queries.flatMap(({data, error}) =>
-      data && getErrorCode(error) !== 'plan_required' ? [data] : [],
-    ),
+    decks: queries.flatMap(({data, error}) => (data && !isPlanRequiredError(error) ? [data] : [])),
     isPending: queries.some(query => query.isPending),
     error: queries.find(query => query.isError)?.error ?? null,
     fetchStatus: queries.find(query => query.isFetching)?.fetchStatus ?? 'idle',

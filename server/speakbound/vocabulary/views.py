@@ -10,7 +10,7 @@ from speakbound.database import db
 from speakbound.serialization import JsonObject
 from speakbound.vocabulary.models import CardProgress, SavedWord, SyncedRow
 
-PAGE_SIZE = 200
+PAGE_SIZE = 100
 
 
 def get_state_page(user_id: UUID, since: int) -> JsonObject:

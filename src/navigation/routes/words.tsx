@@ -22,12 +22,7 @@ export type WordsParamList = {
 export const wordsScreens = (
   <>
     <Stack.Screen name="Deck" component={DeckScreen} />
-    {/* A swipe across the card rates it, so only a swipe from the edge goes back. */}
-    <Stack.Screen
-      name="CardReview"
-      component={CardReviewScreen}
-      options={{fullScreenGestureEnabled: false}}
-    />
+    <Stack.Screen name="CardReview" component={CardReviewScreen} />
     <Stack.Screen name="MatchActivity" component={MatchActivityScreen} />
     <Stack.Screen name="ClozeActivity" component={ClozeActivityScreen} />
     <Stack.Screen name="WordTutorial" component={WordTutorialScreen} />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 
 import {useItem} from '../../api/content';
-import {getErrorCode} from '../../api/errors';
+import {isPlanRequiredError} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/atoms/Button';
 import {Card} from '../../components/atoms/Card';
@@ -25,7 +25,7 @@ import {SpeakingStep} from './components/SpeakingStep';
 export function WordTutorialScreen({route}: RootScreenProps<'WordTutorial'>): ReactElement {
   const {itemId} = route.params;
   const query = useItem(itemId);
-  if (query.data === undefined || getErrorCode(query.error) === 'plan_required') {
+  if (query.data === undefined || isPlanRequiredError(query.error)) {
     return (
       <StackScreen backIcon="close">
         <QueryFallback query={query} itemId={itemId} skeleton={<SkeletonCard lineCount={12} />} />

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, ScrollView, View} from 'react-native';
 
 import {Badge} from '../../../components/atoms/Badge';
+import {Card} from '../../../components/atoms/Card';
 import {FadeIn} from '../../../components/atoms/FadeIn';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
@@ -17,6 +18,7 @@ import type {WordCard} from '../../../utils/wordCards';
 import {SWIPE_DISTANCE, useCardMotion} from '../hooks/useCardMotion';
 
 const PERSPECTIVE = 1200;
+const OVERLAY_FADE_DISTANCE = SWIPE_DISTANCE / 2;
 const CARD_PADDING = 20;
 
 interface FlashcardProps {
@@ -103,21 +105,24 @@ function CardBack({card, onPress}: CardFaceProps) {
 function SwipeOverlay({rating, translateX}: {rating: Rating; translateX: Animated.Value}) {
   const {t} = useTranslation('words', {keyPrefix: 'review'});
   const styles = useStyles();
+  const tone = rating === 'known' ? 'success' : 'warning';
   const opacity = translateX.interpolate({
-    inputRange: [-SWIPE_DISTANCE, 0, SWIPE_DISTANCE],
+    inputRange: [-OVERLAY_FADE_DISTANCE, 0, OVERLAY_FADE_DISTANCE],
     outputRange: rating === 'known' ? [0, 0, 1] : [1, 0, 0],
     extrapolate: 'clamp',
   });
   return (
     <Animated.View aria-hidden style={[styles.overlay, styles[rating], {opacity}]}>
-      <Text variant="score" tone={rating === 'known' ? 'success' : 'warning'}>
-        {t(rating)}
-      </Text>
+      <Card tone={tone} padding="md">
+        <Text variant="title" tone={tone}>
+          {t(rating)}
+        </Text>
+      </Card>
     </Animated.View>
   );
 }
 
-const useStyles = createStyles(({colors, opacities, radii, shadows, sizes, spacing, tones}) => ({
+const useStyles = createStyles(({colors, opacities, radii, shadows, sizes, spacing}) => ({
   stack: {flex: 1, paddingBottom: spacing.lg, marginTop: spacing.xs},
   fill: {flex: 1},
   card: {
@@ -148,11 +153,11 @@ const useStyles = createStyles(({colors, opacities, radii, shadows, sizes, spaci
     position: 'absolute',
     width: '100%',
     height: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
+    padding: spacing.sm,
+    borderWidth: spacing.xxs,
     borderRadius: radii.hero,
     pointerEvents: 'none',
   },
-  known: {backgroundColor: tones.success.background},
-  again: {backgroundColor: tones.warning.background},
+  known: {alignItems: 'flex-start', borderColor: colors.success},
+  again: {alignItems: 'flex-end', borderColor: colors.warning},
 }));
