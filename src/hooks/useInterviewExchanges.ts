@@ -1,8 +1,6 @@
 import {useEvaluations} from '../api/evaluations';
 import type {Schemas} from '../api/types';
-import {useAppSelector} from '../store/hooks';
 import type {LocalAttempt} from '../store/localAttempt';
-import {selectGroupEntries} from '../store/syncQueueSlice';
 import {
   getAnswerStatus,
   listCurrentResponses,
@@ -10,6 +8,7 @@ import {
   type InterviewExchange,
 } from '../utils/interviews';
 import {useIsOnline} from './useIsOnline';
+import {useSyncStatus} from './useSyncStatus';
 
 export interface InterviewAttempt {
   attempt: LocalAttempt;
@@ -19,17 +18,13 @@ export interface InterviewAttempt {
 /** Returns an exchange for each question, and follows the evaluations until they finish. */
 export function useInterviewExchanges({attempt, item}: InterviewAttempt): InterviewExchange[] {
   const isOnline = useIsOnline();
-  const hasSendFailed = useAppSelector(state =>
-    selectGroupEntries(state, attempt.id).some(
-      entry => entry.failureCount > 0 && entry.refusalCode === null,
-    ),
-  );
+  const {isRetrying} = useSyncStatus(attempt.id);
   const questions = listQuestions(item);
   const responses = questions.flatMap(({id}) => listCurrentResponses(attempt.recordings, id));
   const answers = useEvaluations(attempt.id, responses).map(({response, ...state}) => ({
     response,
     evaluation: state.evaluation,
-    status: getAnswerStatus(state, isOnline && !hasSendFailed),
+    status: getAnswerStatus(state, isOnline && !isRetrying),
   }));
   return questions.map(question => ({
     question,

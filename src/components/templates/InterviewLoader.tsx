@@ -16,7 +16,7 @@ export function InterviewLoader({attemptId, Content}: InterviewLoaderProps): Rea
   }
   return (
     <StackScreen>
-      <QueryFallback query={{error, refetch, fetchStatus: 'idle'}} skeleton={<SkeletonCard />} />
+      <QueryFallback query={{error, refetch}} skeleton={<SkeletonCard />} />
     </StackScreen>
   );
 }

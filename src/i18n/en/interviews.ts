@@ -48,7 +48,7 @@ export const interviews = {
   },
   mock: {
     leave: 'Save and leave',
-    hint: 'Listen, then tap the microphone and answer in full sentences.',
+    hint: 'Tap the microphone and answer in full sentences.',
     followUp: 'Follow-up',
     record: 'Record your answer',
     sample: 'Sample',

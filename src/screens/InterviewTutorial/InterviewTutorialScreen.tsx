@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useItem} from '../../api/content';
-import {getErrorCode} from '../../api/errors';
+import {isPlanRequiredError} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {Badge} from '../../components/atoms/Badge';
 import {Button} from '../../components/atoms/Button';
@@ -28,7 +28,7 @@ export function InterviewTutorialScreen({
   const {t} = useTranslation('interviews');
   const query = useItem(itemId);
   const item = query.data;
-  if (item === undefined || getErrorCode(query.error) === 'plan_required') {
+  if (item === undefined || isPlanRequiredError(query.error)) {
     const skeleton = [2, 4, 4].map((count, index) => (
       <SkeletonCard key={index} lineCount={count} />
     ));

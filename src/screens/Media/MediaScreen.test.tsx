@@ -49,3 +49,11 @@ test('a catalogue without clips shows the empty state', async () => {
 
   expect(await screen.findByText('No clips yet')).toBeOnTheScreen();
 });
+
+test('a single featured clip is not an empty list', async () => {
+  await renderTab([COMEDY]);
+
+  await screen.findByText(COMEDY.title);
+
+  expect(screen.queryByText('No clips yet')).toBeNull();
+});

@@ -95,12 +95,14 @@ function ClipGrid({clips, isSearching, onClearFilters, onRefresh}: ClipGridProps
       keyboardDismissMode="on-drag"
       onRefresh={onRefresh}
       ListEmptyComponent={
-        <EmptyState
-          illustration={onClearFilters ? 'search' : 'media'}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.message`)}
-          action={{label: t(`${emptyKey}.action`), onPress: onClearFilters ?? onRefresh}}
-        />
+        featuredClip ? undefined : (
+          <EmptyState
+            illustration={onClearFilters ? 'search' : 'media'}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+            action={{label: t(`${emptyKey}.action`), onPress: onClearFilters ?? onRefresh}}
+          />
+        )
       }
       ListHeaderComponent={
         featuredClip && (
