@@ -8,6 +8,13 @@ import {findItem, openFullTierMock, openSettings} from './steps/account';
 import {submitSignIn} from './steps/auth';
 import {getButton} from './steps/tests';
 
+async function requestDeletion(page) {
+  await openSettings(page);
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
+}
+
 async function submitAttempt(learner) {
   const item = await findItem(learner, ({kind}) => kind === 'test');
   const now = new Date().toISOString();
@@ -60,15 +67,32 @@ test('acceptance 12: a deleted account cannot sign in and leaves no attempts', a
   const learner = await signInLearner({plan: 'FULL_1Y'});
   const credentials = {email: learner.email, password: learner.password};
   await submitAttempt(learner);
-  await openSettings(page);
 
-  await getButton(page, 'Delete account').click();
-  await getButton(page, 'Delete my account').click();
-  await getButton(page, 'Delete for good').click();
+  await requestDeletion(page);
 
   await getButton(page, 'I already have an account').click();
   await submitSignIn(page, credentials);
   await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
   const newAccount = await authenticateAccount(request, '/auth/signup', credentials);
   expect((await newAccount.callApi('GET', '/attempts')).attempts).toEqual([]);
+});
+
+test('a deletion whose response is lost erases the local copy at the next start', async ({
+  context,
+  page,
+  signInLearner,
+}) => {
+  const learner = await signInLearner();
+  const readStorage = async () => JSON.stringify(await context.storageState({indexedDB: true}));
+  await page.route('**/account', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await requestDeletion(page);
+  await expect(page.getByText('We can’t reach Speakbound')).toBeVisible();
+  expect(await readStorage()).toContain(learner.userId);
+
+  await page.reload();
+
+  await expect.poll(readStorage).not.toContain(learner.userId);
 });
