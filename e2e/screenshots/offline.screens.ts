@@ -66,8 +66,11 @@ test('unsent work', async ({page, signInLearner, setOffline, captureScreen}) => 
   await openSection(page, 'speaking');
   await setOffline(true);
   await recordAnswer(page, 4);
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await captureScreen('speaking-offline');
   await finishSectionEarly(page);
   await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await captureScreen('results-offline');
   await openSettingsPage(page, 'Unsent work');
   await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen('unsent-work-offline');
