@@ -14,6 +14,11 @@ export function formatScaledScore(
     : formatScore(score?.value);
 }
 
+/** Returns the position of `score` on its scale, from 0 to 1. A missing score gives 0. */
+export function getScoreFraction(score: Schemas['ScaledScore'] | null): number {
+  return score ? (score.value - score.minimum) / (score.maximum - score.minimum) : 0;
+}
+
 /** A topical test, or a mistake review (no format), is too short for a scaled score to lead. */
 export function isRawScorePrimary(
   {score, correctCount, markCount}: Outcome,

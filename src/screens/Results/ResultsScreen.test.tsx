@@ -79,6 +79,17 @@ test('a TOEFL section shows its band beside its score', async () => {
   expect(await screen.findByRole('button', {name: /^Reading/})).toHaveTextContent(/23Band 4\.5/);
 });
 
+test('a partial TOEFL total names its section count', async () => {
+  const score = {value: 23, minimum: 0, maximum: 30, band: null};
+  await renderResults({
+    goal: 'toefl',
+    score: {...score, value: 46, maximum: 60},
+    sectionScores: ['reading', 'listening'].map(section => createSectionResult({section, score})),
+  });
+
+  expect(await screen.findByText('Out of 60 for 2 sections')).toBeOnTheScreen();
+});
+
 test('the overall score is provisional while an evaluation is pending', async () => {
   await renderResults({sectionScores: [createSectionResult({pendingCount: 1})]});
 
@@ -116,11 +127,11 @@ test('the nearest higher score links to the task type with the most missed marks
     ],
   });
 
-  await pressButton(/^2 answers from Reading 7\.5/);
+  await pressButton(/^2 answers away from Reading 7\.5/);
 
   expect(getCurrentRoute().params).toEqual({
     screen: 'Practice',
-    params: {taskType: 'true_false_not_given'},
+    params: {exam: 'ielts', taskType: 'true_false_not_given'},
   });
 });
 

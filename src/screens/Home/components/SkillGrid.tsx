@@ -17,6 +17,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {sizes} from '../../../theme/metrics';
 import {type Estimate, formatEstimate, type Skill} from '../../../utils/formatEstimate';
+import {getScoreFraction} from '../../../utils/formatResult';
 
 const SKILL_TILES: Record<Skill, IconTileProps> = {
   overall: {icon: Gauge, tone: 'neutral'},
@@ -90,10 +91,7 @@ function SkillCard({estimate}: {estimate: Estimate}) {
           </Text>
         </Column>
       </Row>
-      <ProgressBar
-        tone={SKILL_TILES[skill].tone}
-        fraction={score ? (score.value - score.minimum) / (score.maximum - score.minimum) : 0}
-      />
+      <ProgressBar tone={SKILL_TILES[skill].tone} fraction={getScoreFraction(score)} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import {ListRow} from '../../../components/molecules/ListRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {sizes} from '../../../theme/metrics';
 import {formatScaledScore} from '../../../utils/formatResult';
+import {EXAMS} from '../../../utils/itemFilters';
 import {countMissedMarks, findNearestScore} from '../nextScore';
 
 /** Names the nearest higher score and opens the practice that would earn it. */
@@ -22,12 +23,13 @@ export function NextScoreCard({result}: {result: Schemas['AttemptResult']}): Rea
   }
   const {section, score, missingMarkCount, weakestTaskType} = nextScore;
   const {taskType} = weakestTaskType;
+  const exam = EXAMS.find(other => other === result.goal);
   return (
     <Card
       variant="accent"
       padding="none"
       onPress={() =>
-        navigation.navigate('Tabs', {screen: 'Practice', params: {taskType}}, {pop: true})
+        navigation.navigate('Tabs', {screen: 'Practice', params: {exam, taskType}}, {pop: true})
       }
     >
       <ListRow

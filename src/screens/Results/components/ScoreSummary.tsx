@@ -13,6 +13,8 @@ import {formatBand, formatScore} from '../../../utils/formatScore';
 import {isMistakeReview} from '../../../utils/isMistakeReview';
 import {joinDetails} from '../../../utils/joinDetails';
 
+const TOEFL_SECTION_COUNT = 4;
+
 export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): ReactElement {
   const {t} = useTranslation('tests', {keyPrefix: 'results'});
   const {previousScore, correctCount, markCount} = result;
@@ -22,11 +24,16 @@ export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): Reac
   const isProvisional = result.sectionScores.some(section => section.pendingCount > 0);
   const finalLabel = t(result.goal === 'ielts' ? 'estimatedBand' : 'estimatedScore');
   const scaleLabel = isProvisional ? t(score ? 'provisionalScore' : 'scoring') : finalLabel;
+  const sectionCount = result.sectionScores.filter(section => section.score !== null).length;
+  const isPartialTotal =
+    result.goal === 'toefl' && sectionCount > 1 && sectionCount < TOEFL_SECTION_COUNT;
   const details =
     score &&
     joinDetails(
       isRawPrimary && `${scaleLabel} ${formatScaledScore(score)}`,
-      !isRawPrimary && result.goal !== 'ielts' && t('outOf', {maximum: score.maximum}),
+      !isRawPrimary &&
+        result.goal !== 'ielts' &&
+        t(isPartialTotal ? 'outOfSections' : 'outOf', {maximum: score.maximum, sectionCount}),
       score.band !== null && t('band', {band: formatBand(score.band)}),
     );
   return (

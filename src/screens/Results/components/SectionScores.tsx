@@ -13,7 +13,7 @@ import {Text} from '../../../components/atoms/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {createStyles} from '../../../theme/createStyles';
-import {formatScaledScore} from '../../../utils/formatResult';
+import {formatScaledScore, getScoreFraction} from '../../../utils/formatResult';
 import {formatBand} from '../../../utils/formatScore';
 
 interface SectionScoresProps {
@@ -83,10 +83,7 @@ function SectionRow({sectionResult, hasBandColumn, onPress}: SectionRowProps) {
             {getCaption()}
           </Text>
         </Row>
-        <ProgressBar
-          tone={section}
-          fraction={score ? (score.value - score.minimum) / (score.maximum - score.minimum) : 0}
-        />
+        <ProgressBar tone={section} fraction={getScoreFraction(score)} />
       </Column>
       <Column align="center" style={hasBandColumn ? styles.scoreWithBand : styles.score}>
         <Text variant="heading" color={pendingCount > 0 ? 'textSecondary' : 'text'}>
