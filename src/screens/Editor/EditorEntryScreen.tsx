@@ -1,4 +1,3 @@
-import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -7,8 +6,7 @@ import {ApiError, getErrorCode} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/atoms/Button';
 import {Notice} from '../../components/molecules/Notice';
-import {Dialog} from '../../components/organisms/Dialog';
-import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {LeaveConfirmation} from '../../components/organisms/LeaveConfirmation';
 import {useToast} from '../../hooks/useToast';
 import {getErrorMessage} from '../../i18n/errorMessages';
 import type {RootScreenProps} from '../../navigation/types';
@@ -37,7 +35,7 @@ export function EditorEntryScreen({
   const {mutate, error, isPending, isSuccess} = useSaveEntry();
   const errors = (error instanceof ApiError && error.body?.fieldErrors) || [];
 
-  // An effect, so that the guard below has been lifted first.
+  // An effect, so that `LeaveConfirmation` has unmounted first.
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();
@@ -84,28 +82,15 @@ export function EditorEntryScreen({
           updateValue: transform => setEntry(transform),
         })}
       />
-      <DiscardGuard isActive={entry !== initialEntry && !isSuccess} />
+      {entry !== initialEntry && !isSuccess && (
+        <LeaveConfirmation
+          isDestructive
+          title={t('entry.leaveTitle')}
+          message={t('entry.leaveMessage')}
+          confirmLabel={t('common:actions.discard')}
+          cancelLabel={t('entry.stay')}
+        />
+      )}
     </FormScreen>
-  );
-}
-
-function DiscardGuard({isActive}: {isActive: boolean}) {
-  const {t} = useTranslation(['editor', 'common']);
-  const navigation = useAppNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({data}) => setBlockedAction(data.action));
-  return (
-    blockedAction && (
-      <Dialog
-        isVisible
-        isDestructive
-        title={t('entry.leaveTitle')}
-        message={t('entry.leaveMessage')}
-        confirmLabel={t('common:actions.discard')}
-        cancelLabel={t('entry.stay')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
-      />
-    )
   );
 }

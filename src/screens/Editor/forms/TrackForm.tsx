@@ -2,6 +2,7 @@ import Captions from 'lucide-react-native/icons/captions';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useApiClient} from '../../../api/client';
 import {useAlignment} from '../../../api/editorMedia';
@@ -139,6 +140,7 @@ function ScriptSources({
           placeholder={t('transcriptExample')}
           hint={t('transcriptHint')}
           maxLength={MAX_TRANSCRIPT_LENGTH}
+          style={styles.transcript}
           value={transcript}
           onChangeText={setTranscript}
         />
@@ -157,3 +159,6 @@ function ScriptSources({
     </UploadControl>
   );
 }
+
+// Without a limit, a long paste pushes the cursor under the keyboard.
+const styles = StyleSheet.create({transcript: {maxHeight: 160}});
