@@ -68,11 +68,6 @@
   partOfSpeech: verb
   definition: To invent a plan or a system.
   translations: {zh: 设计, hi: ईजाद करना, es: idear, ar: يبتكر, ko: 고안하다}
-- key: disregard-verb
-  word: disregard
-  partOfSpeech: verb
-  definition: To pay no attention to something.
-  translations: {zh: 忽略, hi: अनदेखा करना, es: ignorar, ar: يتجاهل, ko: 무시하다}
 - key: donate-verb
   word: donate
   partOfSpeech: verb
@@ -93,11 +88,6 @@
   partOfSpeech: noun
   definition: A living thing such as a mould or a mushroom.
   translations: {zh: 真菌, hi: कवक, es: hongo, ar: فطر, ko: 균류}
-- key: futile-adjective
-  word: futile
-  partOfSpeech: adjective
-  definition: Certain to have no useful result.
-  translations: {zh: 徒劳的, hi: व्यर्थ, es: inútil, ar: عديم الجدوى, ko: 헛된}
 - key: haze-noun
   word: haze
   partOfSpeech: noun
@@ -148,11 +138,6 @@
   partOfSpeech: adjective
   definition: Wishing for a time in the past.
   translations: {zh: 怀旧的, hi: बीते दिनों की याद में डूबा, es: nostálgico, ar: مشتاق إلى الماضي, ko: 향수에 젖은}
-- key: nudge-verb
-  word: nudge
-  partOfSpeech: verb
-  definition: To push gently.
-  translations: {zh: 轻推, hi: हल्का धक्का देना, es: empujar suavemente, ar: يدفع برفق, ko: 살짝 밀다}
 - key: pasture-noun
   word: pasture
   partOfSpeech: noun
@@ -178,11 +163,6 @@
   partOfSpeech: adverb
   definition: Without delay.
   translations: {zh: 及时地, hi: तुरंत, es: sin demora, ar: على الفور, ko: 지체 없이}
-- key: prosperous-adjective
-  word: prosperous
-  partOfSpeech: adjective
-  definition: Rich and successful.
-  translations: {zh: 富裕的, hi: समृद्ध, es: próspero, ar: ميسور, ko: 부유한}
 - key: ravine-noun
   word: ravine
   partOfSpeech: noun
@@ -218,11 +198,6 @@
   partOfSpeech: verb
   definition: To become smaller and wrinkled by drying.
   translations: {zh: 皱缩, hi: सिकुड़ना, es: arrugarse, ar: ينكمش, ko: 쪼그라들다}
-- key: slick-adjective
-  word: slick
-  partOfSpeech: adjective
-  definition: Smooth, wet and easy to slide on.
-  translations: {zh: 湿滑的, hi: फिसलन भरा, es: resbaladizo, ar: زلِق, ko: 미끄러운}
 - key: soar-verb
   word: soar
   partOfSpeech: verb
@@ -233,11 +208,6 @@
   partOfSpeech: noun
   definition: A very small spot.
   translations: {zh: 小点, hi: छोटा धब्बा, es: mota, ar: نقطة صغيرة, ko: 작은 점}
-- key: stationary-adjective
-  word: stationary
-  partOfSpeech: adjective
-  definition: Not moving.
-  translations: {zh: 静止的, hi: स्थिर, es: inmóvil, ar: ثابت, ko: 정지한}
 - key: sterile-adjective
   word: sterile
   partOfSpeech: adjective

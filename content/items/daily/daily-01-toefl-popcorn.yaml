@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: cloze
             taskType: complete_the_words
-            prompt: Fill in the missing letters in the paragraph.
+            prompt: Type the missing letters of each word.
             body:
               style: text
               lines:
@@ -28,6 +28,6 @@ sections:
               - {acceptedText: eam, explanation: Heated water becomes “steam”.}
               - {acceptedText: not, explanation: 'The hard shell traps the steam, so it “cannot” escape.'}
               - {acceptedText: sure, explanation: “Pressure” is what builds when steam is trapped.}
-              - {acceptedText: til, explanation: “Until” marks the point at which the building stops.}
+              - {acceptedText: til, explanation: “Until” introduces the moment when the pressure stops rising.}
               - {acceptedText: ell, explanation: The “shell” is the hard covering named earlier.}
               - {acceptedText: its, explanation: “Splits” goes with “open” and needs the singular ending.}

@@ -20,7 +20,7 @@ sections:
             sampleAnswer: About two years ago, during an internship at a water treatment plant. I started looking at courses because the engineers there were using methods that my degree hadn't covered.
             rubricCriteria:
               - label: Say when
-                followUp: Roughly when was that?
+                followUp: When was that?
                 cues: [<date>, ago, when I, during, after, in school, final year, <duration>]
               - label: Say what prompted it
                 followUp: What made you start looking?

@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -26,7 +26,7 @@ sections:
               - {answerKey: [0, 1, 3, 5, 2], explanation: 'After “Do you know”, the subject comes before the verb: “which room it will be in”.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -37,7 +37,7 @@ sections:
               - {answerKey: [5, 0, 3, 4, 1], explanation: 'A reported question uses statement order and no “did”: “why I had dropped”.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -48,7 +48,7 @@ sections:
               - {answerKey: [5, 1, 4, 2, 0], explanation: 'The inner question keeps statement order, so the verb is “costs” and “does” is not needed.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:

@@ -24,4 +24,4 @@ sections:
                 cues: [care, family, health, study, travel, moved, looking for, laid off, break, time off, no gaps, <duration>]
               - label: Show that you are ready
                 followUp: How have you kept your skills fresh?
-                cues: [ready, course, practice, volunteer, learned, freelance, project, training, prepared]
+                cues: [ready, course, practice, volunteer, learned, freelance, project, training, prepared, current job, worked, no gaps]

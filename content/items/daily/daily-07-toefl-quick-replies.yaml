@@ -19,11 +19,11 @@ sections:
             audio:
               voices: {Speaker: male_1}
               lines:
-                - {speaker: Speaker, text: 'You haven''t seen my calculator anywhere, have you?'}
-            options: ['No, I haven''t calculated it.', It was nice seeing you., 'Yes, I''d be happy to.', Try under those papers.]
+                - {speaker: Speaker, text: I can't find the stapler anywhere.}
+            options: [It seems quite stable to me., I found it very interesting., Anywhere is fine with me., Try under those papers.]
             respSec: 20
             solutions:
-              - {answerKey: [3], explanation: 'The speaker is looking for something, so a suggestion of where to look fits. “Calculated” only echoes a sound.', evidence: 'You haven''t seen my calculator anywhere, have you?'}
+              - {answerKey: [3], explanation: 'The speaker is looking for something, so a suggestion of where to look fits. “Stable” only echoes a sound.', evidence: I can't find the stapler anywhere.}
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
@@ -56,8 +56,8 @@ sections:
             audio:
               voices: {Speaker: male_1}
               lines:
-                - {speaker: Speaker, text: 'How come you''re not at rehearsal?'}
-            options: [For about two hours., You're welcome to come., Usually by bus., It was called off.]
+                - {speaker: Speaker, text: 'Aren''t you supposed to be at rehearsal?'}
+            options: [For about two hours., You're welcome to it., I suppose they are., It was called off.]
             respSec: 20
             solutions:
-              - {answerKey: [3], explanation: '“How come” means “why”. “By bus” would answer “How do you come?”', evidence: 'How come you''re not at rehearsal?'}
+              - {answerKey: [3], explanation: 'The speaker is surprised to see the listener, who explains that the rehearsal was canceled.', evidence: 'Aren''t you supposed to be at rehearsal?'}

@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -26,7 +26,7 @@ sections:
               - {answerKey: [0, 4, 3, 1, 2], explanation: '“That” is the subject of “opened”, so no extra “it” is needed.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -37,7 +37,7 @@ sections:
               - {answerKey: [2, 5, 4, 1, 3], explanation: '“Whose” shows that the cat belongs to the neighbor, and it comes directly before “cat”.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -48,7 +48,7 @@ sections:
               - {answerKey: [0, 1, 3, 5, 4], explanation: '“That I bought there” describes the headphones. The object is not repeated, so “them” is spare.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:

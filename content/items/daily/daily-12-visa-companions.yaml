@@ -24,4 +24,4 @@ sections:
                 cues: [alone, by myself, on my own, with me, nobody, no one, together, accompany, just me]
               - label: Say where your family will be
                 followUp: Where will your family be while you study?
-                cues: [stay, remain, join, visit, at home, live, come with]
+                cues: [stay, remain, join, visit, at home, live, come with, will be in, <name>, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]

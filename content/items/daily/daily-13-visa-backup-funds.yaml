@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a real fallback
                 followUp: What other resources do you have?
-                cues: [savings, deposit, loan, insurance, property, scholarship, fund, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, no other]
+                cues: [savings, deposit, loan, insurance, property, scholarship, fund, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, no other, do not have, university]
               - label: Say what you would do first
                 followUp: What would your first step be?
                 cues: [ask, talk, discuss, tell, speak, contact, meet, explain, consult, email, call, apply, use, sell, pause, return]

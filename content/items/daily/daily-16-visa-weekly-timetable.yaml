@@ -20,7 +20,7 @@ sections:
             sampleAnswer: About twelve hours, divided among three courses. The handbook also recommends around twenty-five hours of reading and assignments, so I expect to be on campus most weekdays.
             rubricCriteria:
               - label: Give the figure
-                followUp: Roughly how many hours is it?
+                followUp: About how many hours is it?
                 cues: [<number>, <duration>]
               - label: Describe the other work
                 followUp: What will you do outside class?

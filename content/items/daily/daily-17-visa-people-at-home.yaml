@@ -24,4 +24,4 @@ sections:
                 cues: [manager, employer, boss, teacher, professor, school, company, supervisor, principal, not told]
               - label: Describe the arrangement
                 followUp: What have you agreed with them?
-                cues: [resign, leave, notice, reference, recommendation, return, contract, graduate, finish, support]
+                cues: [resign, quit, leave, notice, reference, recommendation, return, contract, graduate, finish, support]

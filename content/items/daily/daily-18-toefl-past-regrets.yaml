@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -26,7 +26,7 @@ sections:
               - {answerKey: [4, 0, 5, 3, 1], explanation: A wish about the past takes “had” and the past participle.}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -37,7 +37,7 @@ sections:
               - {answerKey: [2, 5, 1, 3, 0], explanation: '“Should have” and a past participle express regret, and “where to meet” follows the person told.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -48,7 +48,7 @@ sections:
               - {answerKey: [5, 4, 3, 0, 2], explanation: 'The “if” clause about an unreal past uses “hadn''t been”, not “wouldn''t”.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:

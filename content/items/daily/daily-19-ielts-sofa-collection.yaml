@@ -22,9 +22,9 @@ sections:
             - {speaker: Assistant, text: 'Certainly. Can I take your surname?'}
             - {speaker: Caller, text: It's Marlowe. That's M-A-R-L-O-W-E.}
             - {speaker: Assistant, text: 'Thank you. And the address?'}
-            - {speaker: Caller, text: 'Sixty Orchard Road. Oh, wait, the sofa''s in my mother''s garage, so you''d better come to her house. That''s number forty-eight, in the same road.'}
+            - {speaker: Caller, text: 'Sixty Station Road. Oh, wait, the sofa''s in my mother''s garage, so you''d better come to her house. That''s number forty-eight, in the same road.'}
             - {speaker: Assistant, text: 'Our van is in that area on Mondays and Thursdays. Would this Monday suit you?'}
-            - {speaker: Caller, text: 'She has a hospital appointment then, and I''m driving her.'}
+            - {speaker: Caller, text: 'She has a hospital appointment then, and I''m going with her.'}
             - {speaker: Assistant, text: 'We''ll make it the other day, then. The driver will ring you half an hour before he arrives.'}
         questions:
           - type: cloze
@@ -37,7 +37,7 @@ sections:
               title: Furniture collection
               rows:
                 - [Surname, '{{1}}']
-                - [Collect from, '{{2}} Orchard Road']
+                - [Collect from, '{{2}} Station Road']
                 - [Day, '{{3}}']
             solutions:
               - {acceptedText: Marlowe, explanation: The spelling ends in a silent E., evidence: That's M-A-R-L-O-W-E.}

@@ -23,7 +23,7 @@ sections:
             - {speaker: Student, text: Three years in high school. I really just want to use a wheel again.}
             - {speaker: Clerk, text: 'Then why take a class at all? A studio pass is half the price, and you can come in any afternoon.'}
             - {speaker: Student, text: 'I didn''t know that existed. Can I get one now?'}
-            - {speaker: Clerk, text: As soon as you've had the safety tour. There's one starting in five minutes.}
+            - {speaker: Clerk, text: You have to take a safety tour of the studio first. The next tour starts in five minutes.}
             - {speaker: Student, text: 'Well, my next lecture isn''t until three.'}
         questions:
           - type: mcq

@@ -20,7 +20,7 @@ sections:
             - {speaker: Manager, text: 'Right, here''s what you''ll be doing this week. You may have expected to start on the ticket desk, but nearly everyone books online now, so one of us can cover that.'}
             - {speaker: Manager, text: 'I need you at the doors, showing people where their seats are.'}
             - {speaker: Manager, text: 'Between films, you''ll go along the rows and pick up any rubbish.'}
-            - {speaker: Manager, text: 'You''ll get a turn at serving snacks, but not until you''ve done the hygiene course next month. And if anybody complains, don''t try to deal with it. Just call me.'}
+            - {speaker: Manager, text: 'You will be serving snacks later on, but not until you''ve done the hygiene course next month. And if anybody complains, don''t try to deal with it. Just call me.'}
             - {speaker: Manager, text: 'Now, the good news. You can see any film for free. It used to be weekdays only, but we''ve dropped that rule.'}
             - {speaker: Manager, text: 'All we ask is that you wait until it''s been showing for a fortnight. Friends, I''m afraid, pay the normal price.'}
         questions:

@@ -41,19 +41,19 @@ sections:
             audio:
               voices: {Speaker: male_1}
               lines:
-                - {speaker: Speaker, text: 'Who''s in charge of booking the room?'}
-            options: [It's a really good book., Let me check the list., There's room for twenty., There's no charge for it.]
+                - {speaker: Speaker, text: 'Have we booked a room for the debate?'}
+            options: [We won it easily., Let me check the email., My room is rather small., I haven't read that book.]
             respSec: 20
             solutions:
-              - {answerKey: [1], explanation: Someone who does not know can offer to find out. The other replies reuse a word in a different sense., evidence: 'Who''s in charge of booking the room?'}
+              - {answerKey: [1], explanation: Someone who does not know can offer to find out. The replies about a book and a small room only repeat words., evidence: 'Have we booked a room for the debate?'}
           - type: mcq
             taskType: choose_a_response
             prompt: Choose the best response.
             audio:
               voices: {Speaker: male_1}
               lines:
-                - {speaker: Speaker, text: I can't thank you enough for the ride.}
-            options: ['No, I''ve never ridden one.', I think there's enough., It was on my way., 'Why can''t you?']
+                - {speaker: Speaker, text: 'Can I give you some money for driving me home?'}
+            options: ['No, I wasn''t at home.', I drive every day., It was on my way., 'Sorry, I have none to lend.']
             respSec: 20
             solutions:
-              - {answerKey: [2], explanation: 'The speaker is saying a warm thank-you, and the reply means that it was no trouble.', evidence: I can't thank you enough for the ride.}
+              - {answerKey: [2], explanation: The driver politely refuses the money by saying that the trip cost nothing extra., evidence: 'Can I give you some money for driving me home?'}

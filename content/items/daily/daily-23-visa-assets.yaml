@@ -24,4 +24,4 @@ sections:
                 cues: [house, apartment, flat, land, farm, shop, rent, no property, do not own]
               - label: Say whose it is
                 followUp: Whose name is it in?
-                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, my name, myself, mine, landlord]
+                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, my name, myself, mine, landlord, rent, I own, we own]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name one thing
                 followUp: Which part did you enjoy less?
-                cues: [least, did not like, did not enjoy, hard, difficult, frustrating, repetitive, slow, rarely, lack]
+                cues: [least, did not like, did not enjoy, hard, difficult, frustrating, repetitive, slow, rarely, lack, tiring, boring, stressful, disliked, too much, long hours, commute]
               - label: Show a constructive response
                 followUp: How did you deal with it?
                 cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, still, anyway, learned, managed]

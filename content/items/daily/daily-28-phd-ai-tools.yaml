@@ -24,4 +24,4 @@ sections:
                 cues: [use them, use it, code, grammar, search, summarize, translate, brainstorm, do not use, editing]
               - label: Name a safeguard
                 followUp: How would you guard against errors?
-                cues: [check, test, verify, policy, disclose, responsible, original, rules, not rely]
+                cues: [check, test, verify, policy, disclose, responsible, original, rules, not rely, not trust, cannot verify, do not use, myself]

@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -26,7 +26,7 @@ sections:
               - {answerKey: [3, 0, 5, 1, 4], explanation: An action in progress takes “is being” and a past participle in the passive.}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -37,7 +37,7 @@ sections:
               - {answerKey: [2, 1, 5, 4, 3], explanation: 'To have something done means that another person does it for you: “have the screen replaced”.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -48,7 +48,7 @@ sections:
               - {answerKey: [0, 1, 3, 5, 2], explanation: 'A future passive uses “be” and a past participle. With a negative, “until” gives the earliest time.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:

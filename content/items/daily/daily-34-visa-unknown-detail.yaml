@@ -24,4 +24,4 @@ sections:
                 cues: [<number>, not sure, do not know, not certain]
               - label: Say where your information is from
                 followUp: Where did you learn about the program?
-                cues: [website, session, said, told me, brochure, email, handbook, read, letter]
+                cues: [website, session, said, told me, brochure, email, handbook, read, letter, not see, not checked, not told, heard, online]

@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: cloze
             taskType: complete_the_words
-            prompt: Fill in the missing letters in the paragraph.
+            prompt: Type the missing letters of each word.
             body:
               style: text
               lines:

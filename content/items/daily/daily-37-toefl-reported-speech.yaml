@@ -15,7 +15,7 @@ sections:
       - questions:
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -26,7 +26,7 @@ sections:
               - {answerKey: [4, 3, 0, 5, 2], explanation: A reported yes-or-no question uses “whether” and statement order.}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -37,7 +37,7 @@ sections:
               - {answerKey: [0, 5, 3, 4, 1], explanation: “Advise” takes a person and then an infinitive.}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:
@@ -48,7 +48,7 @@ sections:
               - {answerKey: [2, 0, 3, 4, 5], explanation: 'The forgetting came before the admitting, so it takes “had” and the past participle.'}
           - type: ordering
             taskType: build_a_sentence
-            prompt: Make an appropriate sentence.
+            prompt: Put the words in order to make a reply.
             body:
               style: text
               lines:

@@ -2,9 +2,9 @@ kind: test
 format: topical
 exam: toefl
 section: speaking
-title: Repeat after the gardener
+title: Repeat at the ice rink
 description: Hold longer and longer sentences in your memory.
-topic: Nature
+topic: Work
 tier: basic
 releaseDay: 9
 sections:
@@ -12,30 +12,30 @@ sections:
     instructions: You will hear each sentence once. Repeat it exactly.
     durationSeconds: 180
     parts:
-      - instructions: You are learning to welcome visitors to a botanical garden. Repeat what your trainer says.
+      - instructions: You are training to work at an ice rink. Repeat what your trainer says.
         questions:
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat exactly what you hear.
             respSec: 8
-            referenceText: The greenhouse is just beyond the pond.
+            referenceText: You can rent your skates at this counter.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat exactly what you hear.
             respSec: 8
-            referenceText: Please stay on the path during your visit.
+            referenceText: Make sure the laces are tied tightly.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat exactly what you hear.
             respSec: 10
-            referenceText: The plants in this room need warm air throughout the year.
+            referenceText: Everyone on the ice must move in the same direction.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat exactly what you hear.
             respSec: 10
-            referenceText: You can borrow a folding chair at the main entrance.
+            referenceText: Beginners are welcome to hold on to the railing.
           - type: speaking
             taskType: listen_and_repeat
             prompt: Listen, then repeat exactly what you hear.
             respSec: 12
-            referenceText: If a butterfly lands on your clothing, wait quietly until it flies away.
+            referenceText: When you hear the bell, please leave the rink so that we can smooth the surface again.
