@@ -1,7 +1,7 @@
 kind: test
 format: mock
 exam: gre
-title: Full mock test 1
+title: GRE General mock 1
 description: The essay and four timed sections, as on exam day.
 topic: Mixed
 tier: full

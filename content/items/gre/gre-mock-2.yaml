@@ -1,7 +1,7 @@
 kind: test
 format: mock
 exam: gre
-title: Full mock test 2
+title: GRE General mock 2
 description: A complete GRE in which Quant comes before Verbal.
 topic: Mixed
 tier: full

@@ -3,7 +3,7 @@ format: short_mock
 exam: gre
 title: Short mock, every task
 description: Meet each kind of GRE question once before you sit a full mock.
-topic: Education
+topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
 sections:

@@ -4,7 +4,7 @@ exam: ielts
 section: listening
 title: Full listening test
 description: Four parts and 40 questions, from a phone call about a job to a lecture on building with earth.
-topic: Daily life
+topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
 sections:

@@ -3,7 +3,7 @@ format: mock
 exam: ielts
 title: IELTS Academic mock 1
 description: A complete test in all four skills, with passages on lighthouses, lichens and forged paintings.
-topic: History
+topic: Mixed
 tier: full
 authoredOn: 2027-01-07
 sections:

@@ -3,7 +3,7 @@ format: mock
 exam: ielts
 title: IELTS Academic mock 2
 description: A complete test in all four skills, with passages on vanilla, eels and choosing by lottery.
-topic: Science
+topic: Mixed
 tier: full
 authoredOn: 2027-01-07
 sections:

@@ -4,7 +4,7 @@ exam: ielts
 section: reading
 title: Full reading test
 description: Three passages and 40 questions in an hour, on grass bridges, a new sign language and translation.
-topic: Society
+topic: Mixed
 tier: full
 authoredOn: 2027-01-07
 sections:

@@ -3,7 +3,7 @@ format: short_mock
 exam: ielts
 title: Short mock, every task
 description: Meet each kind of IELTS question once before you sit a full mock.
-topic: Daily life
+topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
 sections:

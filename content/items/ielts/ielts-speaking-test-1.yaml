@@ -4,7 +4,7 @@ exam: ielts
 section: speaking
 title: Full speaking test
 description: A complete three-part interview about friends, shopping, a treasured possession and what we keep.
-topic: Daily life
+topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
 sections:

@@ -4,7 +4,7 @@ exam: ielts
 section: writing
 title: Full writing test
 description: 'Both tasks in an hour: a report on a table of library figures and an essay about working later in life.'
-topic: Work
+topic: Mixed
 tier: full
 authoredOn: 2027-01-07
 sections:

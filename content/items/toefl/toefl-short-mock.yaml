@@ -3,7 +3,7 @@ format: short_mock
 exam: toefl
 title: Short mock, every task
 description: Meet each kind of TOEFL task once before you sit a full mock.
-topic: Campus life
+topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
 sections:
