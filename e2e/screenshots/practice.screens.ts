@@ -16,6 +16,13 @@ test('practice list and filters', async ({page, signInLearner, captureScreen}) =
   await captureScreen('practice-empty');
 });
 
+test('practice with a plan', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({goal: 'toefl', plan: 'FULL_1Y'});
+  await page.getByRole('tab', {name: 'Practice'}).click();
+  await page.getByRole('radio', {name: 'Listening'}).click();
+  await captureScreen('practice-section');
+});
+
 test('practice loading and error', async ({page, signInLearner, captureScreen}) => {
   let failRequests;
   const failure = new Promise(resolve => (failRequests = resolve));

@@ -1,3 +1,6 @@
+import {isAfter} from 'date-fns/isAfter';
+import {subHours} from 'date-fns/subHours';
+
 import type {Schemas} from '../api/types';
 import type {Section} from './sections';
 
@@ -30,6 +33,8 @@ const FORMAT_ORDER: Item['format'][] = [
   null,
 ];
 
+const NEW_ITEM_HOURS = 24;
+
 const titleCollator = new Intl.Collator('en', {numeric: true});
 
 export function filterItems(
@@ -56,14 +61,28 @@ function normalizeText(text: string): string {
   return text.toLowerCase().replace(/’/g, "'");
 }
 
-/** Orders the items that the learner can open first, then by format and title. */
+/** Orders the items that the learner can open first, then by format, recency and title. */
 export function sortItems(items: Item[]): Item[] {
   return [...items].sort(
     (first, second) =>
       Number(first.isLocked) - Number(second.isLocked) ||
       FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
+      getRecency(second) - getRecency(first) ||
       titleCollator.compare(first.title, second.title),
   );
+}
+
+/** Topical tests arrive daily. The other formats are series, which keep the order of their titles. */
+function getRecency({format, publishedAt}: Item): number {
+  return format === 'topical' && publishedAt !== null ? Date.parse(publishedAt) : 0;
+}
+
+export function isNewItem({publishedAt}: Item, now: Date): boolean {
+  return publishedAt !== null && isAfter(publishedAt, subHours(now, NEW_ITEM_HOURS));
+}
+
+export function isMockExam({format}: Pick<Item, 'format'>): boolean {
+  return format === 'mock' || format === 'short_mock';
 }
 
 export function listSections(items: Item[]): Section[] {

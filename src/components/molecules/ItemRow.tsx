@@ -18,6 +18,8 @@ type ItemRowProps = {
   item: Schemas['ItemSummary'];
   /** Replaces "format · duration · topic". */
   subtitle?: string;
+  /** Names the exam in the subtitle, for a list that mixes exams. */
+  isExamVisible?: boolean;
   /** For example "New" or a best score. */
   badge?: string;
   /** Replaces the chevron of an unlocked item. It must not be a button. */
@@ -31,6 +33,7 @@ type ItemRowProps = {
 export function ItemRow({
   item,
   subtitle,
+  isExamVisible = false,
   badge,
   trailing,
   footer,
@@ -39,6 +42,7 @@ export function ItemRow({
   const {t} = useTranslation();
   const openItem = useOpenItem();
   const details = joinDetails(
+    isExamVisible && item.exam && t(`exam.${item.exam}`),
     item.format ? t(`format.${item.format}`) : t(`itemKind.${item.kind}`),
     item.kind === 'deck'
       ? t('wordCount', {count: item.wordCount})

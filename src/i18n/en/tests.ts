@@ -15,6 +15,16 @@ export const tests = {
     testCount_other: '{{count}} tests',
     resultCount_one: '{{count}} result',
     resultCount_other: '{{count}} results',
+    groups: {
+      free: 'Free to try',
+      mock: 'Mock tests',
+      sectional: 'Section tests',
+      topical: 'Topic tests',
+      lecture: 'Lectures',
+      conversation: 'Conversations',
+      passage: 'Passages',
+      fullPlan: 'With the Full Plan',
+    },
     empty: {
       title: 'Nothing matches',
       message: 'Try another word, or look in every section and topic.',
@@ -54,18 +64,22 @@ export const tests = {
     modes: {
       mock: {
         title: 'Mock',
-        description: 'Exam rules. Recordings play once, and the clock runs even if you leave.',
+        description: 'The rules of the real exam. The clock runs even if you leave.',
+        audioDescription: 'Exam rules. Recordings play once, and the clock runs even if you leave.',
         start: 'Start mock',
       },
+      exam: {title: 'Exam', start: 'Exam mode'},
       practice: {
         title: 'Practice',
-        description: 'Pause the clock, replay audio, translate words and record again.',
+        description: 'Go at your own pace. Pause the clock, or leave and resume later.',
+        audioDescription:
+          'Go at your own pace. Pause the clock, replay audio and change your answers.',
         start: 'Practice mode',
       },
     },
     mistakeReview: {
       description:
-        'You missed these questions before. Each one comes back until you get it right, and none of them changes your estimate.',
+        'Questions that you missed come back in short sets until you get them right. They don’t change your estimate.',
       start: 'Start review',
     },
     restart: {
@@ -111,7 +125,7 @@ export const tests = {
       position: 'Section {{number}} of {{total}}',
       inExam: 'On exam day: {{instructions}}',
       start: 'Start section',
-      startsIn: 'Starts by itself in {{time}}',
+      startsIn: 'Starts automatically in {{time}}',
       timedOut: 'Time is up for {{section}}. Your answers are saved.',
     },
     rules: {
@@ -120,7 +134,7 @@ export const tests = {
         practice: 'Tap the clock to pause it. It also pauses when you leave.',
       },
       audio: {
-        mock: 'Recordings start by themselves and can’t be paused.',
+        mock: 'Recordings start automatically and can’t be paused.',
         practice: 'Replay the audio, change its speed or follow the script.',
       },
       passage: {
@@ -128,7 +142,7 @@ export const tests = {
         practice: 'Tap a sentence to highlight it, or an underlined word to translate it.',
       },
       speaking: {
-        mock: 'Recording starts by itself, and you answer each question once.',
+        mock: 'Recording starts automatically, and you answer each question once.',
         practice: 'Record as often as you like. Your newest answer counts.',
       },
       calculator: 'The calculator is at the top of each question.',
@@ -139,7 +153,7 @@ export const tests = {
       section: '{{time}} left in this section',
       question: '{{time}} left for this question',
       pause: 'Pause the clock, {{time}} left',
-      resume: 'Restart the clock, {{time}} left',
+      resume: 'Resume the clock, {{time}} left',
     },
     listen: {
       title: 'Listen carefully',
@@ -286,6 +300,7 @@ export const tests = {
     provisionalScore: 'Estimate so far',
     estimate: 'Estimate',
     outOf: 'Out of {{maximum}}',
+    outOfSections: 'Out of {{maximum}} for {{sectionCount}} sections',
     band: 'Band {{band}}',
     rawScore: '{{correctCount}} of {{markCount}}',
     change: {
@@ -295,8 +310,8 @@ export const tests = {
     },
     scoring: 'Scoring…',
     noScore: 'No score',
-    nextScore_one: '{{count}} answer from {{section}} {{score}}',
-    nextScore_other: '{{count}} answers from {{section}} {{score}}',
+    nextScore_one: '{{count}} answer away from {{section}} {{score}}',
+    nextScore_other: '{{count}} answers away from {{section}} {{score}}',
     weakestTaskType: 'You missed {{missedCount}} in {{taskType}}. Practise this type.',
     byTaskType: 'Accuracy by question type',
     tasks: {speaking: 'Your spoken answers', essay: 'Your writing'},
@@ -314,8 +329,8 @@ export const tests = {
     unsent: {
       sending: 'Marking your answers',
       offline: 'Saved on this phone',
-      sendingMessage: 'Your results will appear here by themselves.',
-      offlineMessage: 'Your results will appear here by themselves when you’re back online.',
+      sendingMessage: 'Your results will appear here automatically.',
+      offlineMessage: 'Your results will appear here automatically when you’re back online.',
       waiting: 'Waiting to send: {{details}}',
       answerCount_one: '{{count}} answer',
       answerCount_other: '{{count}} answers',
@@ -326,11 +341,11 @@ export const tests = {
       refused: 'Part of this test wasn’t sent',
       awaitingPlan: 'Your answers are kept. They will be marked when you have a plan again.',
       unsentRecordings_one:
-        '{{count}} recording is waiting to be sent. Its score will fill in by itself.',
+        '{{count}} recording is waiting to be sent. Its score will appear here.',
       unsentRecordings_other:
-        '{{count}} recordings are waiting to be sent. Their scores will fill in by themselves.',
-      pending_one: '{{count}} answer is still being scored. This page updates by itself.',
-      pending_other: '{{count}} answers are still being scored. This page updates by itself.',
+        '{{count}} recordings are waiting to be sent. Their scores will appear here.',
+      pending_one: '{{count}} answer is still being scored. This page updates automatically.',
+      pending_other: '{{count}} answers are still being scored. This page updates automatically.',
       failed_one:
         '{{count}} answer has no score and doesn’t count against you. Open its feedback to see why.',
       failed_other:

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {createSubscription} from '../../../test/factories/accounts';
 import {acceptAttemptUploads, createAttemptResult} from '../../../test/factories/attempts';
 import {createCataloguePage, createItem, createItemSummary} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
@@ -59,6 +60,29 @@ test("lists the tests of the learner's exam, locked ones last", async () => {
   expect(listTitles()).toEqual(['Item on bees', 'Item on flats', 'Item with a lock']);
 });
 
+test.each([
+  [null, ['Free to try', 'Mock tests']],
+  ['BASIC_1Y', ['Topic tests', 'With the Full Plan']],
+])('with plan %s the groups are %j', async (plan, expectedHeadings) => {
+  const api = createApi();
+  api.setResponse('get', '/subscriptions/status', createSubscription(plan));
+
+  await renderPractice({api});
+
+  const headings = screen.getAllByRole('heading').map(heading => heading.props.children);
+  expect(headings).toEqual(['Practice', '3 tests', ...expectedHeadings]);
+});
+
+test('lists the newest topical test first', async () => {
+  const newest = createItemSummary({title: 'Item on zinc', publishedAt: '2026-02-01T08:00:00Z'});
+  const api = createApi();
+  api.setResponse('get', '/content', createCataloguePage({items: [READING_TEST, newest]}));
+
+  await renderPractice({api});
+
+  expect(listTitles()).toEqual(['Item on zinc', 'Item on bees']);
+});
+
 test('filters by exam', async () => {
   await renderPractice();
 
@@ -66,6 +90,15 @@ test('filters by exam', async () => {
   fireEvent.press(screen.getByRole('radio', {name: 'GRE'}));
 
   expect(listTitles()).toEqual(['Item on algebra']);
+});
+
+test('a list of all exams names the exam of each test', async () => {
+  await renderPractice();
+
+  await pressButton('Exam: IELTS');
+  fireEvent.press(screen.getByRole('radio', {name: 'All exams'}));
+
+  expect(screen.getByRole('button', {name: /algebra/})).toHaveTextContent(/GRE · Topical/);
 });
 
 test('filters by section', async () => {

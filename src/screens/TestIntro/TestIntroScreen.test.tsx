@@ -40,7 +40,7 @@ async function renderIntro({item = MOCK, ...options} = {}) {
   api.setResponse('get', '/attempts', {attempts: [], nextCursor: null});
   acceptAttemptUploads(api);
   const view = await renderScreen(TestIntroScreen, {api, params: {itemId: item.id}, ...options});
-  await screen.findByRole('button', {name: 'Start mock'});
+  await screen.findByRole('button', {name: 'Practice mode'});
   return view;
 }
 
@@ -64,6 +64,14 @@ test('says that the real TOEFL is adaptive', async () => {
   await renderIntro();
 
   expect(screen.getByText(/The real TOEFL adapts/)).toBeOnTheScreen();
+});
+
+test('a topical test offers exam mode in place of a mock', async () => {
+  const {store} = await renderIntro({item: createItem({format: 'topical'})});
+
+  await pressButton('Exam mode');
+
+  expect(selectOpenAttempts(store.getState())).toMatchObject([{mode: 'mock'}]);
 });
 
 test.each([

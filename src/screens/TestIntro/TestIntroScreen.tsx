@@ -23,6 +23,7 @@ import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatDuration} from '../../utils/formatDuration';
 import {isMistakeReview} from '../../utils/isMistakeReview';
+import {isMockExam} from '../../utils/itemFilters';
 import {joinDetails} from '../../utils/joinDetails';
 import {getTestPages} from '../../utils/testPages';
 import {MicrophoneCheck} from './components/MicrophoneCheck';
@@ -58,7 +59,6 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
   const pages = getTestPages(item.sections);
   const hasAudio = pages.some(({part, question}) => part.audio ?? question.audio);
   const hasSpeaking = pages.some(({question}) => question.type === 'speaking');
-  const isWholeExam = item.format === 'mock' || item.format === 'short_mock';
   return (
     <>
       <ItemHeading
@@ -83,30 +83,31 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
       {isMistakeReview(item) ? (
         <Notice message={t('intro.mistakeReview.description')} />
       ) : (
-        <ModeDescriptions />
+        <ModeDescriptions isMock={isMockExam(item)} hasAudio={hasAudio} />
       )}
-      {isWholeExam && (item.exam === 'toefl' || item.exam === 'gre') && (
+      {isMockExam(item) && (item.exam === 'toefl' || item.exam === 'gre') && (
         <Notice message={t('intro.adaptive', {exam: t(`common:exam.${item.exam}`)})} />
       )}
     </>
   );
 }
 
-function ModeDescriptions() {
+function ModeDescriptions({isMock, hasAudio}: {isMock: boolean; hasAudio: boolean}) {
   const {t} = useTranslation('tests');
+  const descriptionKey = hasAudio ? 'audioDescription' : 'description';
   return (
     <>
       <SectionHeading title={t('intro.chooseMode')} />
       <ListGroup>
         <ListRow
           icon={Timer}
-          title={t('intro.modes.mock.title')}
-          subtitle={t('intro.modes.mock.description')}
+          title={t(isMock ? 'intro.modes.mock.title' : 'intro.modes.exam.title')}
+          subtitle={t(`intro.modes.mock.${descriptionKey}`)}
         />
         <ListRow
           icon={Coffee}
           title={t('intro.modes.practice.title')}
-          subtitle={t('intro.modes.practice.description')}
+          subtitle={t(`intro.modes.practice.${descriptionKey}`)}
         />
       </ListGroup>
     </>

@@ -13,6 +13,7 @@ import {startAttempt} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {removeRunnerSession} from '../../../store/runnerSlice';
 import {isMistakeReview} from '../../../utils/isMistakeReview';
+import {isMockExam} from '../../../utils/itemFilters';
 
 type Mode = Schemas['AttemptUpload']['mode'];
 
@@ -45,7 +46,10 @@ export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElemen
             label={t('modes.practice.start')}
             onPress={() => requestStart('practice')}
           />
-          <Button label={t('modes.mock.start')} onPress={() => requestStart('mock')} />
+          <Button
+            label={t(isMockExam(item) ? 'modes.mock.start' : 'modes.exam.start')}
+            onPress={() => requestStart('mock')}
+          />
         </ButtonRow>
       )}
       {modeToConfirm && (
