@@ -154,4 +154,5 @@ def _build_section_result(
         ),
         next_score=next_score[0] if next_score else None,
         marks_to_next_score=next_score[1] if next_score else None,
+        task_maximum=scale.task_maximum,
     )

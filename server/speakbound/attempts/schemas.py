@@ -153,6 +153,8 @@ class SectionResult:
     failed_count: int
     next_score: float | None
     marks_to_next_score: int | None
+    # The highest score of one speaking or writing task; 0 in an objective section.
+    task_maximum: float = 0
 
 
 @dataclass(frozen=True, kw_only=True)

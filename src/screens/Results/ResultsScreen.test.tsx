@@ -135,6 +135,15 @@ test('the nearest higher score links to the task type with the most missed marks
   });
 });
 
+test('a task score shows the maximum of its scale', async () => {
+  await renderResults({
+    sectionScores: [createSectionResult({section: 'speaking', taskMaximum: 4})],
+    reviews: [createQuestionReview(SPEAKING, {responseId: 'response-1', bandOrScore: 3})],
+  });
+
+  expect(await screen.findByText('/ 4')).toBeOnTheScreen();
+});
+
 test.each([
   ['SpeakingFeedback', SPEAKING],
   ['WritingFeedback', ESSAY],

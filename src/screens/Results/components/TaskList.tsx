@@ -54,19 +54,20 @@ function TaskCard({
     state => (isSpeaking ? selectLatestRecording : selectAnswer)(state, attemptId, question.id)?.id,
   );
   const review = result?.reviews.find(({questionId}) => questionId === question.id);
+  const section = isSpeaking ? 'speaking' : 'writing';
   const responseId = review ? review.responseId : localResponseId;
 
   return (
     <Card gap="sm">
       <Row gap="sm">
         <Column flex={1}>
-          <Badge
-            tone={isSpeaking ? 'speaking' : 'writing'}
-            label={t(`taskTypes:${question.taskType}`)}
-          />
+          <Badge tone={section} label={t(`taskTypes:${question.taskType}`)} />
         </Column>
         {responseId && review?.bandOrScore != null ? (
-          <Text variant="heading">{formatBand(review.bandOrScore)}</Text>
+          <TaskScore
+            value={review.bandOrScore}
+            maximum={result?.sectionScores.find(entry => entry.section === section)?.taskMaximum}
+          />
         ) : (
           <Text variant="caption" color="textSecondary">
             {t(`results.taskStatus.${getTaskStatus(responseId, result)}`)}
@@ -106,6 +107,20 @@ function TaskCard({
         </BottomSheet>
       )}
     </Card>
+  );
+}
+
+function TaskScore({value, maximum}: {value: number; maximum: number | undefined}) {
+  const {t} = useTranslation('feedback');
+  return (
+    <Row accessible gap="xs" align="baseline">
+      <Text variant="heading">{formatBand(value)}</Text>
+      {Boolean(maximum) && (
+        <Text variant="caption" color="textSecondary">
+          {t('score.maximum', {maximum})}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -30,13 +30,17 @@ export function EssayReport({essay}: {essay: Schemas['EssayEvaluation']}): React
       </Card>
     );
   }
+  const isTooShort = essay.checks.some(check => check.kind === 'length' && !check.isPassed);
   return (
     <>
       <HeroCard padding="lg">
         <Row wrap gap="sm" justify="space-between">
           <BandSummary value={bandOrScore} maximum={maximumScore} range={essay.scoreRange} />
           <Column gap="sm" align="flex-end">
-            <Badge label={t('common:wordCount', {count: essay.wordCount})} />
+            <Badge
+              tone={isTooShort ? 'warning' : 'accent'}
+              label={t('common:wordCount', {count: essay.wordCount})}
+            />
             <Badge tone="neutral" label={t('writing.corrections', {count: revision.errorCount})} />
           </Column>
         </Row>
