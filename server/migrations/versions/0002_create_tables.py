@@ -57,6 +57,7 @@ def upgrade() -> None:
         sa.Column("frequency", sa.Double(), nullable=False),
         sa.Column("usage_count", sa.Integer(), nullable=False),
         sa.Column("inflections", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_suggestible", sa.Boolean(), nullable=False),
         sa.Column("spelling_keys", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("senses", sa.JSON(), nullable=False),
         sa.PrimaryKeyConstraint("word", "rank", name=op.f("pk_dictionary_entries")),
@@ -80,7 +81,7 @@ def upgrade() -> None:
         "dictionary_entries",
         ["word", "frequency"],
         unique=False,
-        postgresql_where="rank = 0",
+        postgresql_where="is_suggestible",
     )
     op.create_table(
         "dictionary_imports",
@@ -423,6 +424,7 @@ def upgrade() -> None:
         ),
         sa.Column("exam_date", sa.Date(), nullable=True),
         sa.Column("target_score", sa.Double(), nullable=True),
+        sa.Column("utc_offset_minutes", sa.Integer(), nullable=True),
         sa.Column("is_editor", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1428,7 +1430,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_dictionary_entries_word_frequency"),
         table_name="dictionary_entries",
-        postgresql_where="rank = 0",
+        postgresql_where="is_suggestible",
     )
     op.drop_index(
         op.f("ix_dictionary_entries_spelling_keys"),
