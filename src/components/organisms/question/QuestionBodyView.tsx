@@ -3,26 +3,21 @@ import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {Schemas} from '../../../api/types';
 import {createStyles} from '../../../theme/createStyles';
 import {formatLetter} from '../../../utils/formatLetter';
 import {Card} from '../../atoms/Card';
-import {Divider} from '../../atoms/Divider';
 import {Icon} from '../../atoms/Icon';
 import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
-import {type BlankRenderer, RichText} from './RichText';
-
-interface BodyProps {
-  body: Schemas['QuestionBody'];
-  renderBlank?: BlankRenderer;
-}
+import type {BodyProps} from './questionProps';
+import {RichText} from './RichText';
+import {FormBody, TableBody} from './TabularBodies';
 
 const LAYOUTS_BY_STYLE = {
   text: Paragraphs,
   notes: BulletList,
-  form: Form,
-  table: Table,
+  form: FormBody,
+  table: TableBody,
   flow_chart: FlowChart,
   comparison: Comparison,
   posts: Posts,
@@ -37,7 +32,7 @@ export function QuestionBodyView({
     return null;
   }
   return (
-    <Card padding={body.style === 'table' ? 'sm' : 'lg'}>
+    <Card padding="lg">
       <QuestionBodyContent body={body} renderBlank={renderBlank} />
     </Card>
   );
@@ -82,57 +77,6 @@ export function BulletList({body, renderBlank}: BodyProps): ReactElement {
         ),
       )}
     </Column>
-  );
-}
-
-function Form({body, renderBlank}: BodyProps) {
-  return body.rows.map(([label = '', value = ''], index) => (
-    <Fragment key={index}>
-      {(index > 0 || body.title !== '') && <Divider />}
-      <Row gap="sm">
-        <Column flex={2}>
-          <RichText
-            text={label}
-            variant="labelSmall"
-            color="textSecondary"
-            renderBlank={renderBlank}
-          />
-        </Column>
-        <Column flex={5}>
-          <RichText text={value} renderBlank={renderBlank} />
-        </Column>
-      </Row>
-    </Fragment>
-  ));
-}
-
-function Table({body, renderBlank}: BodyProps) {
-  const styles = useStyles();
-  const hasBlankInFirstColumn = body.rows.some(([cell]) => cell?.includes('{{'));
-  return (
-    <View>
-      {body.rows.map((cells, rowIndex) => (
-        <Row
-          key={rowIndex}
-          gap="sm"
-          style={[
-            styles.tableRow,
-            rowIndex === 0 && styles.tableHeader,
-            rowIndex > 1 && styles.divided,
-          ]}
-        >
-          {cells.map((cell, columnIndex) => (
-            <Column key={columnIndex} flex={columnIndex === 0 && !hasBlankInFirstColumn ? 3 : 5}>
-              <RichText
-                text={cell}
-                variant={rowIndex === 0 || columnIndex === 0 ? 'labelSmall' : 'body'}
-                renderBlank={renderBlank}
-              />
-            </Column>
-          ))}
-        </Row>
-      ))}
-    </View>
   );
 }
 
@@ -198,9 +142,6 @@ function Posts({body}: BodyProps) {
 }
 
 const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
-  tableRow: {padding: spacing.sm},
-  tableHeader: {borderRadius: radii.card - spacing.sm, backgroundColor: colors.surfaceMuted},
-  divided: {borderTopWidth: sizes.border, borderTopColor: colors.border},
   box: {
     alignSelf: 'stretch',
     padding: spacing.md,

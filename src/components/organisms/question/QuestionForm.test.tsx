@@ -223,3 +223,15 @@ describe('review', () => {
     expect(screen.queryByLabelText('Question 1')).toBeNull();
   });
 });
+
+test('a table of three columns repeats its headings in each row', async () => {
+  const rows = [
+    ['Ticket', 'Price', 'Includes'],
+    ['Seat', '£29', 'a {{1}}'],
+    ['Bunk', '£{{2}}', 'a locker'],
+  ];
+
+  await renderForm({...CLOZE, body: createBody({style: 'table', lines: [], rows})});
+
+  expect(screen.getAllByText('Price')).toHaveLength(2);
+});

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../../api/types';
 import type {Answer} from '../../../store/attemptsSlice';
+import type {BlankRenderer} from './RichText';
 
 export type Question = Schemas['QuestionView'];
 export type QuestionResponse = Answer;
@@ -12,4 +13,9 @@ export interface QuestionProps {
   onChange?: (response: QuestionResponse) => void;
   /** Makes the form read-only and shows which answers are correct. */
   review?: QuestionReview;
+}
+
+export interface BodyProps {
+  body: Schemas['QuestionBody'];
+  renderBlank?: BlankRenderer;
 }
