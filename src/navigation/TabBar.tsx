@@ -6,7 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LayoutAnimation, Pressable, View} from 'react-native';
+import {LayoutAnimation, Pressable, StyleSheet, View} from 'react-native';
 
 import {Icon, type IconComponent} from '../components/atoms/Icon';
 import {Text} from '../components/atoms/Text';
@@ -14,9 +14,11 @@ import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useTabBarLayout} from '../hooks/useTabBarLayout';
 import {useWindowClass} from '../hooks/useWindowClass';
+import {useServices} from '../services/ServicesContext';
 import {createStyles} from '../theme/createStyles';
 import {durations} from '../theme/metrics';
 import {SurfaceProvider} from '../theme/ThemeProvider';
+import {useTheme} from '../theme/useTheme';
 import type {TabParamList} from './types';
 
 const TABS: {name: keyof TabParamList; icon: IconComponent}[] = [
@@ -51,7 +53,8 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement | n
     return null;
   }
   return (
-    <View style={[styles.container, {bottom: bottomOffset}]}>
+    <View style={[styles.container, {paddingBottom: bottomOffset}]}>
+      <TabBarBackdrop />
       <View role="tablist" style={styles.bar}>
         <SurfaceProvider surface="hero">
           {TABS.map(({name, icon}) => (
@@ -65,6 +68,19 @@ export function TabBar({state, navigation}: BottomTabBarProps): ReactElement | n
           ))}
         </SurfaceProvider>
       </View>
+    </View>
+  );
+}
+
+/** Fades scrolling content out, so that no text shows between the bar and the screen's edge. */
+function TabBarBackdrop() {
+  const {GradientView} = useServices();
+  const {gradients} = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <GradientView colors={gradients.pageFade} style={styles.fade} />
+      <View style={styles.fill} />
     </View>
   );
 }
@@ -107,16 +123,20 @@ function TabButton({icon, label, isSelected, onPress}: TabButtonProps) {
 const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => ({
   container: {
     position: 'absolute',
-    left: '3%',
-    right: '3%',
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  backdrop: {pointerEvents: 'none'},
+  fade: {height: sizes.tabBar},
+  fill: {flex: 1, backgroundColor: colors.background},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    width: '100%',
+    width: '94%',
     maxWidth: 420,
     height: sizes.tabBar,
     paddingHorizontal: spacing.xs,

@@ -34,8 +34,13 @@ export type Theme = typeof sharedTokens & {
   surface: Surface;
   colors: Colors;
   tones: Tones;
-  gradients: {hero: [string, string]; accent: [string, string]};
+  gradients: {hero: [string, string]; accent: [string, string]; pageFade: [string, string]};
 };
+
+/** Starts from `color` at zero alpha, because iOS interpolates `transparent` through grey. */
+function createFade(color: string): [string, string] {
+  return [`${color}00`, color];
+}
 
 const lightTheme: Theme = {
   ...sharedTokens,
@@ -43,7 +48,11 @@ const lightTheme: Theme = {
   surface: 'page',
   colors: lightColors,
   tones: lightTones,
-  gradients: {hero: ['#2D3672', '#0D112B'], accent: [brandColors.lime, brandColors.brightLime]},
+  gradients: {
+    hero: ['#2D3672', '#0D112B'],
+    accent: [brandColors.lime, brandColors.brightLime],
+    pageFade: createFade(lightColors.background),
+  },
 };
 
 const darkTheme: Theme = {
@@ -51,7 +60,11 @@ const darkTheme: Theme = {
   scheme: 'dark',
   colors: darkColors,
   tones: darkTones,
-  gradients: {...lightTheme.gradients, hero: ['#354088', '#1A2151']},
+  gradients: {
+    ...lightTheme.gradients,
+    hero: ['#354088', '#1A2151'],
+    pageFade: createFade(darkColors.background),
+  },
 };
 
 function createHeroTheme(pageTheme: Theme): Theme {
