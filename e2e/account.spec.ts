@@ -12,7 +12,7 @@ async function requestDeletion(page) {
   await openSettings(page);
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete my account').click();
-  await getButton(page, 'Delete for good').click();
+  await getButton(page, 'Delete permanently').click();
 }
 
 async function submitAttempt(learner) {

@@ -17,7 +17,7 @@ test('plans', async ({page, signInLearner, captureScreen}) => {
   await openSettings(page);
   await setStoredValue(page, BILLING_SCENARIO_KEY, 'unavailable');
   await getButton(page, 'See plans').click();
-  await expect(page.getByText('The store isn’t answering')).toBeVisible();
+  await expect(page.getByText('The store isn’t responding')).toBeVisible();
   await captureScreen('plans-store-unavailable');
 
   await setStoredValue(page, BILLING_SCENARIO_KEY, '');

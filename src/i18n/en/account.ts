@@ -61,12 +61,12 @@ export const account = {
     restoring: 'Restoring…',
     renewal: 'Renews every {{count}} months until you cancel in {{store}}.',
     purchased: 'Your plan is active.',
-    restored: 'Your plan is restored.',
+    restored: 'Your plan has been restored.',
     changeScheduled: 'Your new plan starts at your next renewal.',
     needsFullPlan: '“{{title}}” needs a Full Plan.',
     otherStore: 'You pay through {{store}}, so change your plan there.',
     unavailable: {
-      title: 'The store isn’t answering',
+      title: 'The store isn’t responding',
       message: 'We can’t load prices right now. Any plan you have keeps working.',
     },
     notices: {
@@ -131,7 +131,7 @@ export const account = {
     message: 'You’ll stay signed in here and be signed out on every other phone.',
     wrongPassword: 'That isn’t your current password.',
     submit: 'Save password',
-    saved: 'Your password is changed.',
+    saved: 'Your password has been changed.',
   },
   licenses: {
     title: 'Licences',
@@ -158,9 +158,9 @@ export const account = {
     },
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'Everything you’ve done in Speakbound will be erased for good.',
-    confirm: 'Delete for good',
+    confirmMessage: 'Everything you’ve done in Speakbound will be erased permanently.',
+    confirm: 'Delete permanently',
     keep: 'Keep my account',
-    deleted: 'Your account is deleted.',
+    deleted: 'Your account has been deleted.',
   },
 } as const;

@@ -38,7 +38,7 @@ export const auth = {
     title: 'Create your account',
     submit: 'Create account',
     signInPrompt: 'Have an account?',
-    consent: 'By continuing you agree to our',
+    consent: 'By continuing, you agree to the following:',
   },
   reset: {
     title: 'Reset your password',

@@ -87,7 +87,7 @@ export const progress = {
     chartPoint: '{{score}} on {{date}}',
   },
   skills: {title: 'Your skills', filter: 'Skill', seeProgress: 'See progress'},
-  suggestion: {next: 'Next: {{title}}', none: 'Keep practising'},
+  suggestion: {next: 'Next: {{title}}', caption: 'Up next', none: 'Keep practising'},
   plan: {
     title: 'Today’s plan',
     outdatedTitle: 'Your last plan',
@@ -98,8 +98,8 @@ export const progress = {
     toDo: 'To do',
     reason: {
       date_near: 'A full run before the big day',
-      unmeasured_skill: 'Finds your {{skill}} level',
-      target_gap: '{{skill}} is furthest from your target',
+      unmeasured_skill: 'Find your {{skill}} level',
+      target_gap: 'Biggest gap: {{skill}}',
       lowest_skill: 'Lowest score: {{skill}}',
       weak_task_type: 'Weak spot: {{taskType}}',
       new_material: 'New to you',

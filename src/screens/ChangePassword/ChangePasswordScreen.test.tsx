@@ -15,7 +15,7 @@ test('a saved password closes the screen', async () => {
 
   await submitPasswords();
 
-  await screen.findByText('Your password is changed.');
+  await screen.findByText('Your password has been changed.');
   expect(getCurrentRoute().name).toBe('Previous');
 });
 

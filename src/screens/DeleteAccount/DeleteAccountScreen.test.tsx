@@ -39,7 +39,7 @@ test('a failed deletion keeps the session', async () => {
   api.setError('delete', '/account', 'network_error');
 
   await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await pressButton('Delete permanently');
 
   await screen.findByText(/can’t reach Speakbound/);
   expect(selectIsSignedIn(store.getState())).toBe(true);

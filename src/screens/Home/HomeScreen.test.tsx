@@ -82,7 +82,7 @@ test.each([
 test('the suggestion gives its reason', async () => {
   await renderHome({plan: createStudyPlan({tasks: []})});
 
-  expect(screen.getByText('4 min · Speaking is furthest from your target')).toBeOnTheScreen();
+  expect(screen.getByText('Up next · 4 min · Biggest gap: Speaking')).toBeOnTheScreen();
 });
 
 test('the suggestion opens its test', async () => {
@@ -142,7 +142,7 @@ test('Resume replaces the suggestion while a test is unfinished', async () => {
   await renderHome({}, {prepareStore});
 
   expect(await screen.findByRole('button', {name: 'Resume'})).toBeOnTheScreen();
-  expect(screen.queryByText('Next: Journeys')).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Next: Journeys'})).toBeNull();
 });
 
 test('midnight loads the plan of the new date', async () => {

@@ -3,7 +3,7 @@ import {i18n} from '../../i18n';
 import {formatDuration} from '../../utils/formatDuration';
 import {joinDetails} from '../../utils/joinDetails';
 
-/** "4 min · Speaking is furthest from your target" */
+/** "4 min · Biggest gap: Speaking" */
 export function formatTaskDetails(task: Schemas['PlanTask']): string {
   const {item} = task;
   return joinDetails(

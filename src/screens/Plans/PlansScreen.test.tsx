@@ -90,7 +90,7 @@ test('a restore completes a purchase whose verification failed', async () => {
   api.setResponse('post', '/subscriptions/verify', createSubscription('FULL_1Y'));
   await pressButton('Restore purchases');
 
-  expect(await screen.findByText('Your plan is restored.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your plan has been restored.')).toBeOnTheScreen();
 });
 
 test('a restore without purchases says so', async () => {
@@ -122,7 +122,7 @@ test('a downgrade is announced for the next renewal', async () => {
 test('the current plan shows while the store is unavailable', async () => {
   await renderPlans({subscription: createSubscription('FULL_6M'), scenario: 'unavailable'});
 
-  await screen.findByText('The store isn’t answering');
+  await screen.findByText('The store isn’t responding');
 
   expect(screen.getByText(/Renews on . July 2099/)).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {Text} from '../../../components/atoms/Text';
 import {useOpenItem} from '../../../hooks/useOpenItem';
 import {useOpenPractice} from '../../../hooks/useOpenPractice';
 import {useWindowClass} from '../../../hooks/useWindowClass';
+import {joinDetails} from '../../../utils/joinDetails';
 import type {Goal} from '../../../utils/profileOptions';
 import {formatTaskDetails} from '../taskDetails';
 
@@ -27,11 +28,12 @@ export function Suggestion({goal, task}: SuggestionProps): ReactElement {
     <Column gap="sm">
       <Button
         icon={isNarrow ? undefined : Play}
-        label={t('suggestion.next', {title: item.title})}
+        label={item.title}
+        aria-label={t('suggestion.next', {title: item.title})}
         onPress={() => openItem({...item, isLocked: false})}
       />
       <Text variant="caption" color="textSecondary" align="center">
-        {formatTaskDetails(task)}
+        {joinDetails(t('suggestion.caption'), formatTaskDetails(task))}
       </Text>
     </Column>
   );
