@@ -24,7 +24,10 @@ export function useDashboard(goal: Goal): UseQueryResult<Schemas['Dashboard']> {
   const api = useApiClient();
   return useQuery({
     queryKey: [...progressKeys.all, 'dashboard', goal],
-    queryFn: () => api.get('/progress/dashboard', {query: {localDate: getLocalDate()}}),
+    queryFn: () =>
+      api.get('/progress/dashboard', {
+        query: {localDate: getLocalDate(), utcOffsetMinutes: -new Date().getTimezoneOffset()},
+      }),
   });
 }
 

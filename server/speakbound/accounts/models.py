@@ -20,6 +20,8 @@ class Profile(Base):
     translation_lang: Mapped[Language | None]
     exam_date: Mapped[date | None]
     target_score: Mapped[float | None]
+    # The phone's offset at its latest dashboard request.
+    utc_offset_minutes: Mapped[int | None]
     is_editor: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
 

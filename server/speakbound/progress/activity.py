@@ -6,14 +6,18 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 
+from speakbound.accounts.models import Profile
 from speakbound.attempts.device_clock import ONE_DAY
 from speakbound.database import db
+from speakbound.locks import acquire_transaction_lock
 from speakbound.progress.enums import ActivityKind
 from speakbound.progress.models import ActivityDay
 from speakbound.progress.schemas import ActivityCalendar, CalendarQuery
 from speakbound.serialization import MIN_YEAR
 
 EARLIEST_DATE = date(MIN_YEAR, 1, 1)
+# After a change of offset this large, the shorter route is the one across the date line.
+DATE_LINE_SHIFT_MINUTES = 12 * 60
 
 
 def record_activity(
@@ -21,14 +25,23 @@ def record_activity(
 ) -> None:
     """Mark `local_date` as active and `item_id` as completed. Idempotent; the caller commits."""
     local_date = min(max(local_date, EARLIEST_DATE), clamp_local_date(local_date))
-    # Each row's streak length depends on its neighbours, so one learner's writes take turns.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"activity:{user_id}"))))
-    day = db.session.get(ActivityDay, (user_id, local_date), populate_existing=True)
-    if day is None:
-        day = _add_day(user_id, local_date)
+    _lock_days(user_id)
+    day = _find_day(user_id, local_date) or _add_day(user_id, local_date)
     day.kinds = sorted({*day.kinds, kind.value})
     if item_id:
         day.completed_item_ids = sorted({*day.completed_item_ids, item_id})
+
+
+def record_utc_offset(profile: Profile, offset_minutes: int, today: date) -> None:
+    """Store a changed offset and commit. A westward crossing of the date line skips a date."""
+    previous_minutes = profile.utc_offset_minutes
+    if offset_minutes == previous_minutes:
+        return
+    shift_minutes = 0 if previous_minutes is None else offset_minutes - previous_minutes
+    if shift_minutes >= DATE_LINE_SHIFT_MINUTES:
+        _add_travel_days(profile.user_id, today)
+    profile.utc_offset_minutes = offset_minutes
+    db.session.commit()
 
 
 def clamp_local_date(local_date: date) -> date:
@@ -69,10 +82,25 @@ def get_calendar(user_id: UUID, query: CalendarQuery) -> ActivityCalendar:
     )
 
 
+def _lock_days(user_id: UUID) -> None:
+    """Serialise one learner's writes, because a row's streak length depends on its neighbours."""
+    acquire_transaction_lock(f"activity:{user_id}")
+
+
+def _find_day(user_id: UUID, local_date: date) -> ActivityDay | None:
+    return db.session.get(ActivityDay, (user_id, local_date), populate_existing=True)
+
+
+def _add_travel_days(user_id: UUID, today: date) -> None:
+    """Extend a streak over two dates, since the phone may first connect a day after arrival."""
+    _lock_days(user_id)
+    for travel_date in (today - 2 * ONE_DAY, today - ONE_DAY):
+        if _find_day(user_id, travel_date - ONE_DAY) and not _find_day(user_id, travel_date):
+            _add_day(user_id, travel_date)
+
+
 def _add_day(user_id: UUID, local_date: date) -> ActivityDay:
-    previous_day = db.session.get(
-        ActivityDay, (user_id, local_date - ONE_DAY), populate_existing=True
-    )
+    previous_day = _find_day(user_id, local_date - ONE_DAY)
     streak_length = previous_day.streak_length + 1 if previous_day else 1
     # Work that was done offline can arrive late, and extend the streak that starts the next day.
     db.session.execute(

@@ -11,7 +11,12 @@ from speakbound.attempts.device_clock import ONE_DAY
 from speakbound.attempts.models import Attempt
 from speakbound.database import db
 from speakbound.enums import Goal
-from speakbound.progress.activity import clamp_local_date, get_streak_length, list_current_days
+from speakbound.progress.activity import (
+    clamp_local_date,
+    get_streak_length,
+    list_current_days,
+    record_utc_offset,
+)
 from speakbound.progress.enums import ActivityKind
 from speakbound.progress.errors import GoalRequiredError
 from speakbound.progress.evidence import list_task_type_accuracy, load_estimator
@@ -36,6 +41,8 @@ def get_dashboard(user: User, query: DashboardQuery) -> Dashboard:
     if goal is None:
         raise GoalRequiredError(f"user_id={user.id} has not chosen a goal")
     today = clamp_local_date(query.local_date)
+    if query.utc_offset_minutes is not None:
+        record_utc_offset(user.profile, query.utc_offset_minutes, today)
     days = list_current_days(user.id, today)
     estimator = load_estimator(user, goal)
     dashboard = Dashboard(

@@ -24,7 +24,7 @@ class ActivityDay(Base):
     local_date: Mapped[date] = mapped_column(primary_key=True)
     # The number of consecutive active dates that end with this one.
     streak_length: Mapped[int]
-    # ActivityKind values.
+    # ActivityKind values. Empty on a date that was lost to crossing the date line.
     kinds: Mapped[list[str]] = mapped_column(ARRAY(Text))
     completed_item_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
 

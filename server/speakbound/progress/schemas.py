@@ -18,13 +18,21 @@ class GoalSelection:
 
 
 @dataclass(frozen=True, kw_only=True)
-class DashboardQuery:
+class LocalDateQuery:
     # Today's date on the phone.
     local_date: date
 
 
 @dataclass(frozen=True, kw_only=True)
-class CalendarQuery(DashboardQuery):
+class DashboardQuery(LocalDateQuery):
+    # The phone's time minus UTC.
+    utc_offset_minutes: int | None = field(
+        default=None, metadata={"validate": Range(min=-24 * 60, max=24 * 60)}
+    )
+
+
+@dataclass(frozen=True, kw_only=True)
+class CalendarQuery(LocalDateQuery):
     year: int = field(metadata={"validate": Range(min=MIN_YEAR, max=MAX_YEAR)})
     month: int = field(metadata={"validate": Range(min=1, max=12)})
 

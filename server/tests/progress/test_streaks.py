@@ -11,6 +11,7 @@ from tests.factories.content import ContentItemFactory, SpeakingQuestionFactory
 from tests.progress.study import CORRECT, create_test, get_dashboard, record_answer
 
 SEOUL = ZoneInfo("Asia/Seoul")
+LONDON = ZoneInfo("Europe/London")
 LOS_ANGELES = ZoneInfo("America/Los_Angeles")
 
 
@@ -35,6 +36,20 @@ def study_at(client, clock):
         submit_attempt(client.user, item, [CORRECT], local_date=local_time.date())
 
     return submit_test
+
+
+@pytest.fixture
+def get_streak_at(client, clock):
+    """Return a function that requests the dashboard at a local time in March."""
+
+    def get_streak(day, hour, zone):
+        local_time = datetime(2027, 3, day, hour, tzinfo=zone)
+        clock.move_to(local_time.timestamp())
+        offset_minutes = local_time.utcoffset() // timedelta(minutes=1)
+        query = {"localDate": local_time.date(), "utcOffsetMinutes": offset_minutes}
+        return client.get("/progress/dashboard", query_string=query).json["streakLength"]
+
+    return get_streak
 
 
 def test_two_seoul_dates_within_one_utc_date_are_two_days(client, study_at):
@@ -67,6 +82,35 @@ def test_streak_continues_in_los_angeles_without_counting_a_date_twice(client, s
     study_at(13, 21, LOS_ANGELES)
 
     assert get_calendar(client, day=13)["streakLength"] == 3
+
+
+def test_date_skipped_at_the_date_line_counts(study_at, get_streak_at):
+    study_at(11, 20, LOS_ANGELES)
+    get_streak_at(11, 21, LOS_ANGELES)
+
+    assert get_streak_at(13, 6, SEOUL) == 2
+
+
+def test_skipped_date_counts_when_the_phone_connects_a_day_later(study_at, get_streak_at):
+    study_at(11, 20, LOS_ANGELES)
+    get_streak_at(11, 21, LOS_ANGELES)
+    study_at(13, 20, SEOUL)
+
+    assert get_streak_at(14, 9, SEOUL) == 3
+
+
+def test_date_line_does_not_restore_a_streak_that_had_ended(study_at, get_streak_at):
+    study_at(11, 20, LOS_ANGELES)
+    get_streak_at(11, 21, LOS_ANGELES)
+
+    assert get_streak_at(15, 6, SEOUL) == 0
+
+
+def test_flight_that_skips_no_date_excuses_no_missed_day(study_at, get_streak_at):
+    study_at(11, 20, LOS_ANGELES)
+    get_streak_at(11, 21, LOS_ANGELES)
+
+    assert get_streak_at(13, 6, LONDON) == 0
 
 
 def test_streak_lasts_until_today_ends(client):
