@@ -1,6 +1,7 @@
 """Combines the sources into the rows of the dictionary table."""
 
 import json
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from functools import cache, partial
@@ -11,6 +12,11 @@ from breame.spelling import get_american_spelling
 
 from speakbound.content.enums import PartOfSpeech
 from speakbound.content.word_forms import list_word_forms, transcribe_ipa
+from speakbound.dictionary.offensive_words import (
+    has_offensive_token,
+    is_offensive_sense,
+    is_offensive_word,
+)
 from speakbound.dictionary.sources import (
     SenseReference,
     Synset,
@@ -58,6 +64,7 @@ class EntryRow(NamedTuple):
     frequency: float
     usage_count: int
     inflections: list[str]
+    is_suggestible: bool
     spelling_keys: list[str]
     senses: str
 
@@ -87,7 +94,11 @@ class EntryBuilder:
 
     def build_rows(self, word: str) -> Iterator[EntryRow]:
         frequency = self._frequencies.get(word, 0.0)
-        for rank, (part_of_speech, usage_count, synsets) in enumerate(self._group_senses(word)):
+        groups = self._group_senses(word)
+        senses = [synset for group in groups for synset in group.synsets]
+        is_offensive = is_offensive_word(word, senses, groups[0].usage_count)
+        for rank, (part_of_speech, usage_count, synsets) in enumerate(groups):
+            is_suggestible = rank == 0 and not is_offensive
             headword = next((other for other in synsets[0].words if other.lower() == word), word)
             # Names and rare nouns are most of WordNet, and few of them have a plural.
             is_inflected = headword.islower() and (frequency or part_of_speech is PartOfSpeech.VERB)
@@ -105,7 +116,8 @@ class EntryBuilder:
                 frequency=frequency,
                 usage_count=usage_count,
                 inflections=list(forms[1:]),
-                spelling_keys=list(list_word_keys(word)) if frequency and rank == 0 else [],
+                is_suggestible=is_suggestible,
+                spelling_keys=list(list_word_keys(word)) if frequency and is_suggestible else [],
                 senses=json.dumps([_serialize_sense(synset, forms) for synset in synsets]),
             )
 
@@ -147,14 +159,16 @@ class EntryBuilder:
 def _serialize_sense(synset: Synset, forms: tuple[str, ...]) -> JsonObject:
     # A synset's examples illustrate any of its words.
     examples = [text for text in synset.examples if any(form in text.lower() for form in forms)]
+    synonyms = [
+        word for word in synset.words if word.lower() not in forms and not has_offensive_token(word)
+    ]
     return {
         "definition": _capitalize_text(synset.definition).removesuffix(".") + ".",
         "examples": [_capitalize_text(text) for text in examples[:MAX_EXAMPLE_COUNT]],
-        "synonyms": [word for word in synset.words if word.lower() not in forms][
-            :MAX_SYNONYM_COUNT
-        ],
+        "synonyms": [] if is_offensive_sense(synset) else synonyms[:MAX_SYNONYM_COUNT],
     }
 
 
 def _capitalize_text(text: str) -> str:
-    return text[:1].upper() + text[1:]
+    """Capitalize the first letter after any label, as in "(of time) Soon"."""
+    return re.sub(r"^((?:\(.*?\) )?)(\w)", lambda match: match[1] + match[2].upper(), text)

@@ -11,10 +11,11 @@ from sqlalchemy import delete, text
 from speakbound.database import db
 from speakbound.dictionary.entries import EntryBuilder, EntryRow
 from speakbound.dictionary.models import DictionaryEntry, DictionaryImport
+from speakbound.dictionary.offensive_words import OFFENSIVE_WORDS_PATH
 from speakbound.dictionary.sources import FUNCTION_WORDS_PATH, list_wordnet_paths
 
 # Increment when the same files yield different rows, so that the next import runs.
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 TABLE_NAME = DictionaryEntry.__tablename__
 # The PostgreSQL type of each field of EntryRow.
 COLUMN_TYPES = [
@@ -26,6 +27,7 @@ COLUMN_TYPES = [
     "float8",
     "int4",
     "text[]",
+    "bool",
     "text[]",
     "text",
 ]
@@ -36,7 +38,8 @@ def import_dictionary(
 ) -> int:
     """Return the number of imported entries, which is 0 if these files are already imported."""
     digest = hashlib.sha256(f"{FORMAT_VERSION} {max_word_count}".encode())
-    for path in (*list_wordnet_paths(wordnet_directory), cmudict_path, FUNCTION_WORDS_PATH):
+    package_paths = [*list_wordnet_paths(wordnet_directory), cmudict_path]
+    for path in (*package_paths, FUNCTION_WORDS_PATH, OFFENSIVE_WORDS_PATH):
         digest.update(path.read_bytes())
     if db.session.get(DictionaryImport, digest.hexdigest()):
         return 0

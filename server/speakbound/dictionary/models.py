@@ -13,7 +13,7 @@ class DictionaryEntry(Base):
     __tablename__ = "dictionary_entries"
     __table_args__ = (
         # Covers the ranking of a prefix's completions, which then reads no table row.
-        Index(None, "word", "frequency", postgresql_where="rank = 0"),
+        Index(None, "word", "frequency", postgresql_where="is_suggestible"),
         Index(None, "inflections", postgresql_using="gin"),
         Index(None, "spelling_keys", postgresql_using="gin"),
     )
@@ -31,7 +31,9 @@ class DictionaryEntry(Base):
     # The occurrences of this part of speech in WordNet's sense-tagged corpus.
     usage_count: Mapped[int]
     inflections: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    # Set only on the first entry of a word that has a frequency.
+    # True for the first entry of a word that is not offensive.
+    is_suggestible: Mapped[bool]
+    # Set only on a suggestible entry that has a frequency.
     spelling_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
     # The fields of each DictionarySense, the most used first.
     senses: Mapped[list[JsonObject]] = mapped_column(JSON)

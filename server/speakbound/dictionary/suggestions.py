@@ -1,7 +1,7 @@
 """Completes a partly typed word and corrects a misspelt one."""
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import literal_column, select
+from sqlalchemy import select
 
 from speakbound.database import db
 from speakbound.dictionary.models import DictionaryEntry
@@ -23,12 +23,10 @@ def complete_word(query: str) -> WordSuggestions:
     prefix = normalize_query(query)
     if len(prefix) < MIN_PREFIX_LENGTH:
         return WordSuggestions(suggestions=[])
-    # A bound parameter would not match the partial index in a prepared statement.
-    is_first_entry = DictionaryEntry.rank == literal_column("0")
     completions = (
         select(DictionaryEntry.word)
         .where(
-            is_first_entry,
+            DictionaryEntry.is_suggestible,
             DictionaryEntry.word >= prefix,
             DictionaryEntry.word < prefix + LAST_CHARACTER,
         )
@@ -43,9 +41,9 @@ def complete_word(query: str) -> WordSuggestions:
         FIRST_DEFINITION,
     )
     rows = db.session.execute(
-        entries.where(is_first_entry, DictionaryEntry.word.in_(completions)).union_all(
-            entries.where(DictionaryEntry.inflections.contains([prefix]))
-        )
+        entries.where(
+            DictionaryEntry.is_suggestible, DictionaryEntry.word.in_(completions)
+        ).union_all(entries.where(DictionaryEntry.inflections.contains([prefix])))
     )
     ranked_rows = sorted(
         {row.word: row for row in rows}.values(),

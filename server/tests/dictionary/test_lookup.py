@@ -84,6 +84,32 @@ def test_suggestions_include_the_base_of_an_inflected_form(client):
     assert list_suggestions(client, "went") == ["go"]
 
 
+@pytest.mark.parametrize(("prefix", "offensive_word"), [("gri", "gringo"), ("as", "ass")])
+def test_prefix_is_not_completed_to_an_offensive_word(client, prefix, offensive_word):
+    assert offensive_word not in list_suggestions(client, prefix)
+
+
+def test_misspelling_is_not_corrected_to_an_offensive_word(client):
+    suggestions = look_up_word(client, "gring")["spellingSuggestions"]
+
+    assert [suggestion["word"] for suggestion in suggestions] == ["grin"]
+
+
+def test_common_word_with_a_rare_offensive_sense_is_suggested(client):
+    assert list_suggestions(client, "que") == ["queen"]
+
+
+@pytest.mark.parametrize("word", ["donkey", "queen"])
+def test_synonyms_leave_out_offensive_words(client, word):
+    last_sense = look_up_word(client, word)["entries"][0]["senses"][-1]
+
+    assert last_sense["synonyms"] == []
+
+
+def test_exact_lookup_explains_an_offensive_word(client):
+    assert "offensive" in look_up_word(client, "gringo")["mainEntry"]["definition"]
+
+
 @pytest.mark.parametrize(
     ("path", "expected_count"),
     [("suggestions?query=go", 2), ("entries?query=went", 3), ("entries?query=gaol", 4)],

@@ -19,6 +19,11 @@ SYNSETS = [
     ("verb", "accommodate", 5, "have room for"),
     ("verb", "give_up", 12, "stop trying"),
     ("noun", "Paris", 3, "the capital of France"),
+    ("noun", "gringo", 0, "an offensive term for a foreigner"),
+    ("noun", "grin", 4, "a wide smile"),
+    ("noun", "queen", 9, "a female ruler"),
+    ("noun", "queen poof", 0, "(offensive) a gay man"),
+    ("noun", "donkey ass", 2, "an animal with long ears"),
 ]
 PRONUNCIATIONS = {"go": "G OW1 # note", "record": "R AH0 K AO1 R D", "record(2)": "R EH1 K ER0 D"}
 
