@@ -23,10 +23,10 @@ from speakbound.content.schemas import ItemSummary, LexiconEntryView
 from speakbound.content.views import build_item_detail, get_question_id, hide_sample_answers
 from speakbound.content.word_index import index_item_words, unindex_item_words
 from speakbound.database import db
+from speakbound.locks import acquire_transaction_lock
 from speakbound.media.storage import get_media_size
 from speakbound.serialization import convert_to_camel_case, dump_dataclass
 
-CONTENT_LOCK_ID = 1
 # A JavaScript Date keeps milliseconds, so the cursor survives a conversion to one.
 CURSOR_STEP = timedelta(milliseconds=1)
 # The fields of ItemDetail that can change while the revision stays the same.
@@ -47,7 +47,7 @@ class Publication:
 
 def lock_content() -> None:
     """Serialise changes to shared content until the transaction ends."""
-    db.session.execute(select(func.pg_advisory_xact_lock(CONTENT_LOCK_ID)))
+    acquire_transaction_lock("content")
 
 
 def increment_version(item: ContentItem) -> None:

@@ -4,12 +4,13 @@ import logging
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from speakbound.accounts.models import User
 from speakbound.database import db
 from speakbound.enums import Plan
 from speakbound.jobs import enqueue_job
+from speakbound.locks import acquire_transaction_lock
 from speakbound.services import get_services
 from speakbound.subscriptions.access import grants_access
 from speakbound.subscriptions.enums import Store, SubscriptionStatus
@@ -84,7 +85,7 @@ def _sync_purchase(
 ) -> None:
     verifier = _get_verifier(store)
     # Held from before the fetch, so that an older state cannot overwrite a newer one.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(reference.store_tx_id))))
+    acquire_transaction_lock(reference.store_tx_id)
     purchase = verifier.fetch_purchase(reference)
     subscription = _find_subscription(store, store_tx_id=purchase.store_tx_id)
 

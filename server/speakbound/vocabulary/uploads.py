@@ -6,13 +6,14 @@ from itertools import count
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, null, select
+from sqlalchemy import null, select
 
 from speakbound.attempts.device_clock import correct_local_date, measure_clock_offset
 from speakbound.content.lexicon import load_lexicon
 from speakbound.content.models import Flashcard
 from speakbound.database import db
 from speakbound.dictionary.lookup import define_words
+from speakbound.locks import acquire_transaction_lock
 from speakbound.progress.activity import record_activity
 from speakbound.progress.enums import ActivityKind
 from speakbound.serialization import JsonObject, dump_dataclass
@@ -34,7 +35,7 @@ MAX_REVIEW_DATE_DISTANCE = timedelta(days=366)
 def store_upload(user_id: UUID, upload: CardUpload) -> JsonObject:
     """Apply the changes that supersede the stored ones, and return the CardStates JSON of all."""
     # Sequence numbers must increase in commit order, so one learner's uploads are serialised.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"cards:{user_id}"))))
+    acquire_transaction_lock(f"cards:{user_id}")
     sequences = count(get_last_sequence(user_id) + 1)
     offset = measure_clock_offset(upload.sent_at)
     word_changes = [correct_word_time(change, offset) for change in upload.words]
