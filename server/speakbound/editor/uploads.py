@@ -15,7 +15,7 @@ from speakbound.editor.schemas import UploadedMedia
 from speakbound.errors import NotFoundError
 from speakbound.media.links import create_media_link
 from speakbound.media.schemas import MediaLink
-from speakbound.media.storage import is_publishable_media, save_media
+from speakbound.media.storage import UPLOADS_KEY_PREFIX, is_publishable_media, save_media
 from speakbound.scoring.speech.audio import (
     SAMPLE_RATE,
     AudioTooLongError,
@@ -54,7 +54,7 @@ FORMATS_BY_KIND = {
 
 
 def store_upload(kind: MediaKind, file: BinaryIO) -> UploadedMedia:
-    media_key = f"uploads/{uuid4()}.{_detect_extension(kind, file)}"
+    media_key = f"{UPLOADS_KEY_PREFIX}{uuid4()}.{_detect_extension(kind, file)}"
     if kind is MediaKind.IMAGE:
         if file.seek(0, SEEK_END) > MAX_IMAGE_BYTES:
             raise InvalidFileError(f"A picture can be at most {MAX_IMAGE_BYTES // 10**6} MB.")

@@ -7,6 +7,7 @@ an upload in the configured media directory.
 import os
 import re
 import shutil
+from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryFile
 from typing import IO
@@ -16,6 +17,7 @@ from speakbound.config import get_config
 
 CONTENT_KEY_PREFIX = "content/"
 RECORDINGS_KEY_PREFIX = "recordings/"
+UPLOADS_KEY_PREFIX = "uploads/"
 # Explicit, because Python's own table depends on the host and iOS refuses an unknown type.
 MEDIA_TYPES_BY_EXTENSION = {
     "aac": "audio/aac",
@@ -65,6 +67,13 @@ def get_media_size(key: str) -> int:
     """Return 0 for a missing file, since an old revision can name audio that has been pruned."""
     path = get_media_path(key)
     return path.stat().st_size if path.is_file() else 0
+
+
+def list_upload_keys(stored_before: datetime) -> list[str]:
+    paths = (get_config().media_directory / UPLOADS_KEY_PREFIX).glob("*")
+    # The pattern excludes the temporary file of an upload in progress.
+    keys = filter(MEDIA_KEY_PATTERN.fullmatch, (UPLOADS_KEY_PREFIX + path.name for path in paths))
+    return [key for key in keys if get_media_path(key).stat().st_mtime < stored_before.timestamp()]
 
 
 def save_media(key: str, source: IO[bytes]) -> None:
