@@ -18,27 +18,30 @@ from speakbound.scoring.language.tables import load_inverted_table
 
 _STEM_COSINE_WEIGHT = 2.5
 _STEM_RECALL_WEIGHT = 0.8
-_FIELD_COSINE_WEIGHT = 0.4
-_MAIN_STEM_WEIGHT = 0.25
-_MIN_MAIN_STEM_COUNT = 3
+_FIELD_COSINE_WEIGHT = 0.2
 # A sample is one of many possible answers, and two long texts share more by chance.
 _SAMPLE_ANSWER_WEIGHT = 0.55
 # A stem weighs this value minus its Zipf frequency, within _STEM_WEIGHT_RANGE.
 _UNINFORMATIVE_ZIPF = 6.5
 _STEM_WEIGHT_RANGE = (0.3, 2.5)
+# Learners use these lemmas in answers on any topic, so they get the lowest weight.
+_UBIQUITOUS_LEMMAS = frozenset({"school", "student", "class", "teacher", "help"})
 # The off-topic threshold by the answer's stem count. A short answer can be relevant without
 # sharing a word with its prompt, but a long one cannot.
-_OFF_TOPIC_SIMILARITY = ((12, 70), (0.03, 0.32))
+_OFF_TOPIC_SIMILARITY = ((12, 50), (0.02, 0.17))
 _MIN_ANSWER_STEM_COUNT = 6
+# An answer up to this length needs a subject of its own, in one semantic field, to be off-topic.
+_MAX_SHORT_ANSWER_STEM_COUNT = 19
+_MIN_SUBJECT_STEM_COUNT = 2
 _MIN_PROMPT_STEM_COUNT = 4
 # The score by the ratio of the similarity to that threshold.
 _MIN_PARTLY_ON_TOPIC_SCORE = 30
 _MIN_ON_TOPIC_SCORE = 50
 _SCORE_BY_RATIO = ((0.0, 1.0, 1.5, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
 _OPEN_PROMPT = re.compile(
-    r"\b(describe|about) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
-    r"(event|experience|decision|skill|goal|object|mistake|problem|achievement))\b"
-    r"|\byour (research|thesis)\b|\b(of|take|start|in) that (work|project)\b",
+    r"\b(describe|about|think of) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
+    r"(event|experience|decision|skill|goal|object|mistake|problem|achievement|person))\b"
+    r"|\ba piece of advice\b|\byour (research|thesis)\b|\b(of|take|start|in) that (work|project)\b",
     re.IGNORECASE,
 )
 
@@ -58,16 +61,25 @@ def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -
     if sample_answer:
         sample_similarity = _compute_similarity(answer, _build_profile(sample_answer))
         similarity = max(similarity, _SAMPLE_ANSWER_WEIGHT * sample_similarity)
-    stem_count = len(answer.stem_counts)
-    ratio = similarity / np.interp(stem_count, *_OFF_TOPIC_SIMILARITY)
+    ratio = similarity / np.interp(len(answer.stem_counts), *_OFF_TOPIC_SIMILARITY)
     score = round(float(np.interp(ratio, *_SCORE_BY_RATIO)))
-    if stem_count < _MIN_ANSWER_STEM_COUNT or not _is_specific(prompt, topic):
+    if not _has_subject(answer) or not _is_specific(prompt, topic):
         score = max(score, _MIN_ON_TOPIC_SCORE)
     if score >= _MIN_ON_TOPIC_SCORE:
         return TopicRelevance(score, RelevanceLevel.ON_TOPIC)
     if score >= _MIN_PARTLY_ON_TOPIC_SCORE:
         return TopicRelevance(score, RelevanceLevel.PARTLY_ON_TOPIC)
     return TopicRelevance(score, RelevanceLevel.OFF_TOPIC)
+
+
+def _has_subject(answer: _TopicProfile) -> bool:
+    stems = answer.stem_counts
+    if len(stems) > _MAX_SHORT_ANSWER_STEM_COUNT:
+        return True
+    fields_by_stem = load_groups_by_stem("topics")
+    field_counts = Counter(field for stem in stems for field in fields_by_stem.get(stem, ()))
+    has_main_field = max(field_counts.values(), default=0) >= _MIN_SUBJECT_STEM_COUNT
+    return has_main_field and len(stems) >= _MIN_ANSWER_STEM_COUNT
 
 
 def _is_specific(prompt: str, topic: _TopicProfile) -> bool:
@@ -85,21 +97,8 @@ def _compute_similarity(answer: _TopicProfile, topic: _TopicProfile) -> float:
     return (
         _STEM_COSINE_WEIGHT * _compute_cosine(answer.stem_weights, topic.stem_weights)
         + _STEM_RECALL_WEIGHT * recall
-        + _MAIN_STEM_WEIGHT * _shares_main_stem(answer, topic)
         + _FIELD_COSINE_WEIGHT * _compute_cosine(answer.field_weights, topic.field_weights)
     )
-
-
-def _shares_main_stem(answer: _TopicProfile, topic: _TopicProfile) -> bool:
-    repeated_stems = [
-        stem for stem, count in answer.stem_counts.items() if count >= _MIN_MAIN_STEM_COUNT
-    ]
-    main_stem = max(
-        repeated_stems,
-        key=lambda stem: answer.stem_weights[stem] * answer.stem_counts[stem],
-        default=None,
-    )
-    return main_stem in topic.stem_weights
 
 
 def _build_profile(text: str) -> _TopicProfile:
@@ -125,6 +124,8 @@ def _build_profile(text: str) -> _TopicProfile:
 
 def _weigh_lemma(lemma: str) -> float:
     lower, upper = _STEM_WEIGHT_RANGE
+    if lemma in _UBIQUITOUS_LEMMAS:
+        return lower
     return min(max(_UNINFORMATIVE_ZIPF - get_zipf_frequency(lemma), lower), upper)
 
 

@@ -80,6 +80,28 @@ def test_very_short_answer_is_not_off_topic():
     )
 
 
+def test_short_answer_without_another_subject_is_not_off_topic():
+    answer = "With a couple of them, yes. We only meet twice a year, and I have drifted apart from "
+    answer += "the rest, which I suppose is normal."
+
+    level = get_relevance_level("Are you in touch with your childhood friends?", answer)
+
+    assert level == RelevanceLevel.ON_TOPIC
+
+
+def test_shared_school_setting_does_not_make_an_essay_relevant():
+    essay = (
+        "Our school cafeteria serves greasy pizza, salty fries and sugary drinks. Students who eat "
+        "these meals feel sleepy all afternoon. Fresh salads, grilled chicken and fruit would cost "
+        "a little more, but local farms could supply them, and the cooks have asked for a menu "
+        "that changes with the seasons."
+    )
+
+    level = get_relevance_level("Should school students choose a career at a young age?", essay)
+
+    assert level != RelevanceLevel.ON_TOPIC
+
+
 def test_sample_answer_adds_topic_context():
     prompt = "What makes you feel stressed?"
     sample_answer = "The morning train is always packed, and the bus just sits in traffic."

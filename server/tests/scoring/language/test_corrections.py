@@ -11,6 +11,7 @@ ERRORS_BY_KIND = {
         "The people who live next door {is>are} noisy.",
         "There {is>are} several reasons for this.",
         "{Do>Does} she know the answer?",
+        "Reading books {help>helps} me.",
     ],
     ChangeKind.TENSE: [
         "Last month we {visit>visited} a factory.",
@@ -18,6 +19,7 @@ ERRORS_BY_KIND = {
         "She {lives>has lived} here since 2015.",
         "He opened the box and {take>took} the letter.",
         "If she {will call>calls} tonight, I will tell her.",
+        "I {can>could} swim when I was five.",
     ],
     ChangeKind.VERB_FORM: [
         "They didn't {understood>understand} the joke.",
@@ -25,11 +27,14 @@ ERRORS_BY_KIND = {
         "She has {lose>lost} her passport.",
         "He {is disagree>disagrees} with me.",
         "We {thinked>thought} about it.",
+        "I {have no>do not have} many friends.",
+        "It is hard to stay {focus>focused} at home.",
     ],
     ChangeKind.VERB_PATTERN: [
         "They avoid {to drive>driving} at night.",
         "She refused {answering>to answer} him.",
         "He left without {tell>telling} his boss.",
+        "I came here {for>to} study economics.",
     ],
     ChangeKind.ARTICLE: [
         "My aunt is {architect>an architect}.",
@@ -48,13 +53,28 @@ ERRORS_BY_KIND = {
         "The {womans>women} were waiting.",
     ],
     ChangeKind.COMPARATIVE: ["This road is {more safe>safer} than that one."],
-    ChangeKind.PRONOUN: ["Come with {we>us} to the park."],
+    ChangeKind.PRONOUN: [
+        "Come with {we>us} to the park.",
+        "Most of the {students they>students} work.",
+    ],
     ChangeKind.WORD_ORDER: ["I forget where {is she>she is}.", "Where {you work>do you work}?"],
     ChangeKind.WORD_FORM: ["I am {exciting>excited} about the course."],
-    ChangeKind.WORD_CHOICE: ["She {has>is} nineteen years old."],
+    ChangeKind.WORD_CHOICE: [
+        "She {has>is} nineteen years old.",
+        "The trip was {so much>so} exciting.",
+    ],
     ChangeKind.COLLOCATION: ["He has {done>made} two mistakes."],
-    ChangeKind.SENTENCE_STRUCTURE: ["Although she was ill, {but she>she} came."],
-    ChangeKind.SPELLING: ["It was a {necesary>necessary} step.", "They lost {there>their} keys."],
+    ChangeKind.SENTENCE_STRUCTURE: [
+        "Although she was ill, {but she>she} came.",
+        "{It>It is} up to you.",
+    ],
+    ChangeKind.SPELLING: [
+        "It was a {necesary>necessary} step.",
+        "They lost {there>their} keys.",
+        "Call me when {your>you're} in town.",
+        "It changed one {persons>person's} life.",
+        "It is my {favortite>favorite} song.",
+    ],
     ChangeKind.CAPITALIZATION: ["We study {english>English}."],
     ChangeKind.PUNCTUATION: ["For {example>example,} we could walk."],
 }
@@ -80,6 +100,15 @@ CORRECT_SENTENCES = [
     "He is too busy to think about it.",
     "We organised a colourful display in the theatre.",
     "We organized a colorful display in the theater.",
+    "The university asks for six point five.",
+    "I put on something upbeat, usually Brazilian pop.",
+    "Every subject sounds exciting in a brochure.",
+    "I checked with the council, and they accept this degree.",
+    "Ending tips does not mean paying everyone equally.",
+    "Where did all that water come from?",
+    "A video can show you what to do.",
+    "Having students choose a topic would save time.",
+    "I support random assignment.",
     "Hyun-woo cooked bibimbap for Mr. Okonkwo.",
 ]
 

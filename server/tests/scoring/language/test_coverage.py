@@ -76,6 +76,19 @@ def test_function_word_keeps_its_position():
     assert not is_covered("on time", "I spent time on it.")
 
 
+@pytest.mark.parametrize(
+    ("cue", "transcript", "expected"),
+    [
+        ("I am a", "I'm a nurse.", True),
+        ("I am a", "I had rice for lunch.", False),
+        ("what does", "What does a normal day look like?", True),
+        ("what does", "That is what I wanted.", False),
+    ],
+)
+def test_cue_of_function_words_needs_all_of_them(cue, transcript, expected):
+    assert is_covered(cue, transcript) is expected
+
+
 def test_possessive_must_match():
     assert not is_covered("your company", "I am leaving my company.")
 

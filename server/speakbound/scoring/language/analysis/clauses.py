@@ -121,6 +121,10 @@ def _parse_gerund_clause(gerund: Token, phrase_by_first: PhraseIndex) -> Clause 
     verb = _get_finite_verb(phrases[-1].head if phrases else gerund)
     if verb is None or may_be_noun(verb, gerund) or any(map(_hides_clause, phrases)):
         return None
+    # "Having students choose" has an infinitive, not a finite verb.
+    is_causative = gerund.has_label("having", "@causative") and gerund.next.has_label("@person")
+    if is_causative and verb.has_label("VB") and not verb.has_label("@causative"):
+        return None
     if any(phrase.head.has_label("PRON", "NUM") for phrase in phrases):
         return None
     # "Developing countries are" has a participle, while "Learning languages is" has a gerund.

@@ -15,6 +15,8 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
         return False
     if _has_subjectless_verb_after(verb) or _is_competing_verb(following):
         return True
+    if verb.word == "last" and following.has_label("@calendar_period"):
+        return True
     if following.has_label("that", "which") and following.next.has_label("@auxiliary"):
         return True
     if following.has_label("@article", "@possessive", "@object_pronoun", "many", "some"):
@@ -23,7 +25,8 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
         return False
     gain = get_log_probability(verb.word, [previous.word]) - get_log_probability(verb.word)
     is_compound = previous.has_label("NN") and verb.has_label("NN") and gain >= _MIN_COMPOUND_GAIN
-    is_appositive = subject_start.previous.word == "," and not _is_after_introduction(subject_start)
+    separator = subject_start.skip_backward("ADV")
+    is_appositive = separator.word == "," and not _ends_introduction(separator)
     is_final_noun = following.has_label("BREAK", "CONJ") and not verb.has_label("MOSTLY_VERB")
     is_rare_verb = verb.entry.prior_by_tag.get("VERB", 1.0) < _MIN_VERB_PRIOR
     is_adjective = verb.has_label("JJ") and following.has_label("to", "in", "from")
@@ -54,8 +57,8 @@ def _has_subjectless_verb_after(verb: Token) -> bool:
     return False
 
 
-def _is_after_introduction(subject_start: Token) -> bool:
-    preceding = list(subject_start.previous.iterate_preceding())
+def _ends_introduction(comma: Token) -> bool:
+    preceding = list(comma.iterate_preceding())
     is_first_comma = not any(token.word == "," for token in preceding)
     return is_first_comma and any(
         token.has_label("PREP", "ADV", "SUB", "WH", "ADJ", "every") for token in preceding[-1:]

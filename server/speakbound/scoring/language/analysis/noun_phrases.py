@@ -80,7 +80,9 @@ def get_number(phrase: NounPhrase) -> Number:
     if head.tag != "NOUN" or head.has_label("@either_number", "@singular_in_s", "UNKNOWN"):
         return Number.UNKNOWN
     if head.has_label("NNS"):
-        return Number.PLURAL
+        # A gerund with a plural object is singular: "ending tips does not help".
+        may_be_gerund = phrase.first.has_label("VBG") and phrase.first.next is head
+        return Number.UNKNOWN if may_be_gerund else Number.PLURAL
     has_plural_ending = head.word.endswith("s") and not head.word.endswith(("ss", "us", "is"))
     is_listed_noun = head.has_label("@countable", "@count_or_mass", "@person")
     # An adjective as the head can be plural: "the rich are".

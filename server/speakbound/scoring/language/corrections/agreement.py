@@ -16,6 +16,8 @@ def find_agreement_errors(sentence: Sentence) -> Iterator[Edit]:
     for clause in sentence.clauses:
         if clause.number == Number.UNKNOWN or _may_be_subjunctive(clause):
             continue
+        if _follows_question_auxiliary(clause):
+            continue
         verbs = [clause.verb]
         is_embedded = clause.first.previous.has_label("NOUN", "VERB", "that", "WH")
         if not is_embedded and not clause.verb.has_label("VBD", "MODAL", "@auxiliary"):
@@ -40,6 +42,12 @@ def _get_agreeing_form(verb: Token, number: Number) -> str:
     if verb.has_label("need", "dare") and verb.next.has_label("not", "only"):
         return verb.word
     return conjugate_present(verb.get_lemma("VERB"), number)
+
+
+def _follows_question_auxiliary(clause: Clause) -> bool:
+    """In "where did all that water go", the tagger can read "that" as a subordinator."""
+    auxiliary = clause.first.skip_backward("that", "all", "not")
+    return auxiliary.has_label("~do", "MODAL") and auxiliary.previous.has_label("BOUNDARY", "WH")
 
 
 def _may_be_subjunctive(clause: Clause) -> bool:

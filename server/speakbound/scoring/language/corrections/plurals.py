@@ -39,6 +39,9 @@ def _get_plural_determiner(phrase: NounPhrase) -> str | None:
 def _is_plural_count(token: Token, phrase: NounPhrase) -> bool:
     if token.tag != "NUM" or token.has_label("YEAR", "zero", "0") or token.next.word == "last":
         return False
+    is_decimal = token.next.word == "point" and token.next.next.tag == "NUM"
+    if is_decimal:
+        return False
     if token.has_label("million", "billion") and not phrase.head.has_label("@person", "@unit"):
         return False
     # A number after a noun is an identifier: "type 2 error", "June 5 meeting".

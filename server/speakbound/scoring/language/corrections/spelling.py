@@ -5,6 +5,7 @@ import re
 from collections.abc import Iterator
 from functools import cache, lru_cache
 
+from breame.spelling import get_american_spelling
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
@@ -26,8 +27,17 @@ _MIN_COMMON_WORD_ZIPF = 4.5
 _WORD_LENGTHS = range(3, 21)
 # The shortest word that may be corrected, by (letter distance, consonant distance). Short unknown
 # words are often loanwords or names, and they are near many unrelated words.
-_MIN_LENGTH_BY_DISTANCES = {(1, 0): 4, (1, 1): 5, (1, 2): 6, (2, 0): 6, (2, 1): 8, (3, 0): 9}
-_RARE_CANDIDATE_EXTRA_LENGTH = 2
+_MIN_LENGTH_BY_DISTANCES = {
+    (1, 0): 4,
+    (1, 1): 5,
+    (1, 2): 6,
+    (2, 0): 6,
+    (2, 1): 8,
+    (2, 2): 9,
+    (3, 0): 9,
+}
+_RARE_CANDIDATE_EXTRA_LENGTH = 1
+_MAX_SLIP_DISTANCE = 2
 # Costs are in the log10 units of the trigram model.
 _LETTER_EDIT_COST = 2.0
 _CONSONANT_EDIT_COST = 1.5
@@ -82,8 +92,8 @@ def _list_candidates(word: str) -> dict[str, float]:
         word, choices, scorer=OSA.distance, score_cutoff=3, limit=30
     ):
         consonant_distance = OSA.distance(consonants, _reduce_to_consonants(candidate))
-        if distance == 1 and sorted(candidate) == sorted(word):
-            # Two swapped letters are a typing slip, whatever they do to the sound.
+        if distance <= _MAX_SLIP_DISTANCE and sorted(candidate) == sorted(word):
+            # Swapped letters are a typing slip, whatever they do to the sound.
             consonant_distance = 0
         min_length = _MIN_LENGTH_BY_DISTANCES.get((int(distance), consonant_distance), math.inf)
         if get_spoken_zipf_frequency(candidate) < _MIN_COMMON_WORD_ZIPF:
@@ -108,11 +118,11 @@ def _list_splits(word: str) -> Iterator[str]:
 @cache
 def _load_candidate_words(initial: str) -> list[str]:
     initials = next((group for group in _CONFUSABLE_INITIALS if initial in group), initial)
-    return [
-        word
-        for word in [*load_zipf_frequencies(), *load_inverted_table("supplementary_words")]
-        if word[0] in initials and _is_suggestible(word)
-    ]
+    listed_words = [*load_zipf_frequencies(), *load_inverted_table("supplementary_words")]
+    words = [word for word in listed_words if word[0] in initials]
+    # The word list lacks American spellings such as "favorite".
+    spellings = dict.fromkeys([*words, *map(get_american_spelling, words)])
+    return list(filter(_is_suggestible, spellings))
 
 
 def _is_suggestible(word: str) -> bool:

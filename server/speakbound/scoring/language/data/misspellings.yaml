@@ -1,24 +1,31 @@
 # Misspellings that edit distance cannot resolve, that are also rare words, or that often start a
 # sentence, where an unknown capitalized word is otherwise taken for a name.
+abou: about
 activitys: activities
 actualy: actually
 adress: address
 allways: always
 alot: a lot
+alots: a lot
 althought: although
 altough: although
 alway: always
 amd: and
+anothers: another's
+ans: and
 anyones: anyone's
+anythings: anything
 arent: aren't
 arguement: argument
 aswell: as well
 atleast: at least
+attuide: attitude
 aways: always
 basicly: basically
 beacuse: because
 becasue: because
 becaus: because
+becauses: because
 becouse: because
 becuase: because
 begining: beginning
@@ -31,47 +38,65 @@ cant: can't
 carrer: career
 choise: choice
 citys: cities
+cna: can
 colege: college
 comming: coming
 companys: companies
 couldnt: couldn't
 countrys: countries
+cuz: because
 definately: definitely
 didnt: didn't
 diferent: different
 diffrent: different
+dificul: difficult
 doesent: doesn't
 doesnt: doesn't
 dont: don't
 dosent: doesn't
 eachother: each other
+ect: etc
 elses: else's
 enviroment: environment
+estudent: student
 eventhough: even though
 everyones: everyone's
+everythings: everything
 everytime: every time
+exelent: excellent
 exemple: example
+expecific: specific
 familly: family
 familys: families
 finaly: finally
 firstable: first of all
+firt: first
+fo: for
+fot: for
 foward: forward
 freind: friend
 freinds: friends
+frist: first
 furthemore: furthermore
+futher: further
 futhermore: furthermore
 geting: getting
+goin: going
+gona: gonna
+goog: good
 goverment: government
 grammer: grammar
 hade: had
 hadnt: hadn't
 happend: happened
+hardwork: hard work
 hasnt: hasn't
 hav: have
 havent: haven't
 helth: health
 hes: he's
 highschool: high school
+hight: high
 hisself: himself
 hobbys: hobbies
 howerver: however
@@ -79,41 +104,54 @@ im: I'm
 incase: in case
 infront: in front
 inspite: in spite
+intersting: interesting
 isnt: isn't
 ive: I've
+jod: job
+jods: jobs
 lern: learn
 loosing: losing
 mony: money
 morover: moreover
+nad: and
 nead: need
 noone: no one
 nowaday: nowadays
 nowdays: nowadays
+noy: not
 occured: occurred
 ofcourse: of course
+onw: own
 oportunity: opportunity
 ourself: ourselves
 ourselfs: ourselves
 payed: paid
 peaple: people
 peolpe: people
+peope: people
 pepole: people
 planed: planned
 planing: planning
 poeple: people
+preparate: prepare
+qoute: quote
+quizes: quizzes
 realy: really
 recieve: receive
 runing: running
 scool: school
+self-steam: self-esteem
 seperate: separate
 shes: she's
 shool: school
 shoping: shopping
 shouldnt: shouldn't
+slove: solve
 someones: someone's
 somtimes: sometimes
 stoped: stopped
 storys: stories
+studding: studying
 studens: students
 studing: studying
 studyed: studied
@@ -124,6 +162,7 @@ swiming: swimming
 techonology: technology
 tecnology: technology
 teh: the
+tey: they
 tha: the
 thats: that's
 theirself: themselves
@@ -136,8 +175,11 @@ theyll: they'll
 theyre: they're
 theyve: they've
 thier: their
+thik: think
 tho: though
 thru: through
+tipe: type
+tittle: title
 todays: today's
 tommorow: tomorrow
 tomorow: tomorrow
@@ -155,13 +197,21 @@ wen: when
 werent: weren't
 wether: whether
 whats: what's
+wheter: whether
 whit: with
 wich: which
 wierd: weird
+wil: will
+wll: will
 wont: won't
+woud: would
+woul: would
 wouldnt: wouldn't
 writting: writing
 youll: you'll
+youn: young
 youre: you're
 yourselfs: yourselves
 youve: you've
+ypu: you
+yuo: you

@@ -11,10 +11,12 @@ academic: >-
   generalizability generalisability interpretability explainability employability transcriptomics
   coursebook flashcard flashcards extracurriculars
 loanwords: >-
-  kimchi bibimbap bulgogi tteokbokki kimbap hanbok hanok soju biryani dosa idli samosa samosas paneer
-  naan roti chapati chapatis dal daal masala chai lassi kurta saree sarees rangoli diya diyas lakh
-  lakhs crore crores jiaozi baozi mooncake mooncakes hotpot wonton gaokao hutong hutongs qipao erhu
-  falafel shawarma hummus kabsa koshari tabbouleh iftar suhoor souk souq abaya hijab oud arepa arepas
-  empanada empanadas ceviche pupusa pupusas tapas paella churros reggaeton bachata cumbia ramen udon
-  matcha manga anime pho jollof boba
+  kimchi bibimbap bulgogi tteokbokki kimbap hanbok hanok soju biryani dosa idli samosa samosas
+  paneer naan roti chapati chapatis dal daal masala chai lassi kurta saree sarees rangoli diya diyas
+  lakh lakhs crore crores jiaozi baozi mooncake mooncakes hotpot wonton gaokao hutong hutongs qipao
+  erhu falafel shawarma hummus kabsa koshari tabbouleh iftar suhoor souk souq abaya hijab oud arepa
+  arepas empanada empanadas ceviche pupusa pupusas tapas paella churros reggaeton bachata cumbia
+  ramen udon matcha manga anime pho jollof boba adobo injera pierogi gochujang riad tagine mochi
+  sashimi gyoza satay rendang laksa sambal mezze baklava dolma mansaf pilau plov fufu ugali feijoada
+  tamales pozole asado paratha dhaba thali momos
 informal: gonna wanna gotta kinda okay

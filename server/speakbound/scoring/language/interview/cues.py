@@ -56,8 +56,12 @@ class AnswerWord:
 def parse_cue(text: str) -> Cue:
     terms = [term for part in _ENTITY.split(text) for term in _parse_terms(part)]
     is_negative = any(token.has_label(*NEGATORS) for token in tokenize_sentence(text))
+    required_terms = [term for term in terms if not term.is_optional]
+    # Without its optional words, "I am a" would match every sentence that contains "I".
+    if len(required_terms) == 1 and required_terms[0].is_function_word and not is_negative:
+        return Cue(terms, is_negative)
     # A cue such as "never" has only optional words, which must then match.
-    return Cue([term for term in terms if not term.is_optional] or terms, is_negative)
+    return Cue(required_terms or terms, is_negative)
 
 
 def _parse_terms(part: str) -> Iterator[CueTerm]:

@@ -1,6 +1,8 @@
 # The adjective of a noun.
 absence: absent
+africa: African
 anger: angry
+asia: Asian
 beauty: beautiful
 benefit: beneficial
 care: careful
@@ -17,6 +19,7 @@ economy: economic
 education: educational
 efficiency: efficient
 environment: environmental
+europe: European
 expense: expensive
 fame: famous
 finance: financial

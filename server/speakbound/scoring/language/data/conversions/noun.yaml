@@ -2,6 +2,8 @@
 able: ability
 achieve: achievement
 advise: advice
+affect: effect
+affects: effects
 agree: agreement
 analyse: analysis
 analyze: analysis

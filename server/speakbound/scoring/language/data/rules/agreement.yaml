@@ -36,3 +36,17 @@
   matter|know|see what [happen] -> happens
   BOUNDARY what [happen] if|when -> happens
   , which [mean] that|@subject_pronoun|you -> means
+  BOUNDARY|CONJ|because|, this [VB&OFTEN_VERB&!VBD|like|@auxiliary] me|us|them|him -> $1:VBZ
+  BOUNDARY|CONJ|because|, this [teach|keep|bring|take|lead|affect] you !VERB|MODAL -> $1:VBZ
+  BOUNDARY|, which [mean] -> means
+  BOUNDARY|and|about|know what [make] @object_pronoun|people|a -> makes
+"The verb agrees with its subject: “{phrase}”.": |
+  NOUN|ADJ|ADV|CONJ|SUB|WH&!not it|everyone|everybody|everything|nobody [do] not -> does
+  NOUN|ADJ everyone|everybody [have|want|need|know|think] -> $1:VBZ
+  a|every|one|any ADJ? person|student who|that ADV? [have|do|are|want|need|know|work|live|like] -> $1:VBZ
+  !of|and the ADJ? person who|that ADV? [have|do|are|want|need|know|work|live|like] -> $1:VBZ
+  someone|somebody|anyone|everyone who|that ADV? [have|do|are|want|need|know|work|live|like] -> $1:VBZ
+  NOUN|ADJ|WH&!VBG you [has|wants|needs|knows|does] -> $1:VB
+  the time|way|things|problems people|students [has|wants|needs|thinks|does|uses] to|for|about|with -> $1:VB
+"An activity is singular, so the verb ends in -s: “{replacement}”.": |
+  BOUNDARY|because|think|, reading|writing|singing|cooking|sharing|telling books|novels|newspapers|stories|letters|songs|meals|articles|essays|ideas ADV? [help|make|give|improve|teach|keep|relax|take|allow] -> $1:VBZ

@@ -72,6 +72,23 @@
   ~work|~study in [group|team] BREAK|CONJ|SUB|is|with -> a $1
   ~have [good|great|poor|strong|bad] sense of -> a $1
   BOUNDARY [first|second|third|last|final] reason|example|point|advantage|problem is|why|that|i -> the $1
+  from|since|until|in [beginning] of -> the $1
+  PREP&!at|of|from|to|by [JJS&ADJ&!best|worst|most|least] NOUN&HEAD => the $1
+  BOUNDARY so|and|but|also|therefore ,? [government] should|must|needs -> the $1
+  BOUNDARY|that|because|think [positive|negative|good|bad] attitude&HEAD is|MODAL|helps|makes -> a $1
+  ~have|with [good|great|hard|difficult|bad] time VBG|PREP&!of -> a $1
+  BOUNDARY|is|was|be [best] way|thing|part|solution|option is|to|for|about -> the $1
+  BOUNDARY|,|SUB [lot] of -> a $1
+  for|during|in [rest|whole] of the|@possessive -> the $1
+  ~get|~receive|~have|~deserve|~give @personal_object? [good|better|proper] education&HEAD => a $1
+  ~set [good|bad] example&HEAD -> a $1
+  NUM hours|days|times [day|week|month&HEAD] !and|after|by|in -> a $1
+  ~have|~get|~give @personal_object? [chance|opportunity] to VB -> the $1
+  ~have [right] to VB&VERB -> the $1
+  at [very? young|early] age&HEAD -> a $1 $2
+  such [way|thing|person|place|situation&HEAD] ==> a $1
+  BOUNDARY|, [positive|negative] attitude VBZ -> a $1
+  in [car] accident|crash&HEAD -> a $1
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->
@@ -107,6 +124,19 @@
   ~go to [the] school|church every ->
   ~have|~eat [the] @meal&NN with ->
   important|success|successful|things|everything|goal|goals in [the] life BREAK|is|because ->
+  opportunities|problems|decisions|choices|mistakes|challenges|lessons|something|anything in [the] life BREAK|is|because ->
+  ~finish|~quit|~skip [the] high? school BREAK|because|for|early ->
+  ~go to [the] high school BREAK|because ->
+  ~feel [a|an] @degree_adverb? @predicate_adjective BREAK|all|because|when|about&!,|-|"|“|( ->
+  [the] some|enough NOUN ->
+  [the|a] something|anything|everything|someone|everyone BREAK|to|PREP ->
+  [a] every|any NOUN ->
+  BOUNDARY|SUB [the] technology has a|an ADJ effect|impact|influence on ->
+  ~get|~achieve [the] success BREAK ->
+  ~have|~get|~need|~want [a] free|spare time&HEAD ->
+  BOUNDARY ADV? ,? [the] imagination|knowledge|failure|success is ADV* important|essential|necessary than|BREAK|because ->
+  ADV , [the] life is ADV* ADJ|a|an ->
+  all [the] day BREAK|long|and|because ->
 "“A” and “an” go only with a singular noun.": |
   !such|many [a|an&!CAPITALIZED] ADV? ADJ&!UNKNOWN|few|little|long|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->
@@ -117,3 +147,4 @@
   [a] same -> the
   ~be [a] JJS&ADJ&!best|most|least NOUN -> the
   ~be [a] best NOUN&!friend|seller|man|practice|case|guess -> the
+  [a numerous of] -> many

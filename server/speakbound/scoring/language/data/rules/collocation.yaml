@@ -103,3 +103,9 @@
   population ~be ADV* [many|much] BREAK -> large
   [~do|~make] part in -> take:$1
   [~make] more|some|regular exercise|sport|research&HEAD -> do:$1
+  [~take] a|an ADV? ADJ role in&PREP @possessive life|lives -> play:$1
+  [~get] success BREAK|in -> achieve:$1
+  [~put] attention BREAK|in|at|to -> pay:$1
+  [~do] a ADJ? impression on -> make:$1
+  [~do] DET? ADJ? ~change&HEAD in|to -> make:$1
+  [~make] a lot of exercise|exercises -> do:$1

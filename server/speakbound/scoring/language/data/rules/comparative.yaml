@@ -12,6 +12,7 @@
   the|@possessive [most good] NOUN -> best
   [more well] BREAK|than -> better
   ~get|~become|~grow [more and more @short_adjective] !NOUN -> $4:JJR and $4:JJR
+  done|it|work|learn|run|finish|grow [more fast|quick|hard|early] BREAK|and|because|than -> $2:JJR
 "A comparison with “than” needs “{replacement}”.": |
   @finite_be|@linking&!be much|far|not|very? [@short_adjective|@predicate_adjective&!different|sorry] than -> $1:JJR
 "Use “than” after a comparative.": |
@@ -19,6 +20,9 @@
   ~be ADV|much? JJR&ADJ&!further|farther|closer [that] NP&!way|@time_unit|@calendar_period|@day_part BREAK -> than
   ~be ADV|much? more ADJ&!different|distant|likely [that|as] @object_pronoun|mine|yours|NAME|before BREAK -> than
   ~be ADV|much? more ADJ [that] NP&!way|@time_unit|@calendar_period|@day_part BREAK -> than
+  ~be ADV|much? more ADJ&!likely|important|probable|certain|obvious|clear|evident|aware|confident|surprising [that] NOUN|VBG&!SUBJECT PREP|because|and -> than
+  more important [that] NOUN&!SUBJECT BREAK|because&!, -> than
+  VERB&!~be more|less|better|faster|harder [that] NP&!SUBJECT|way|@time_unit|@calendar_period|@day_part WORD&!VERB|MODAL* . -> than
 "The pattern is “{phrase}”.": |
   the same NOUN? [than|like] -> as
   ~be the same [with|to] mine|yours|his|hers|ours -> as
@@ -26,6 +30,7 @@
   as [JJR&ADJ] as -> $1:JJ
   @absolute_comparative [than] -> to
   ~prefer NOUN|VBG NOUN? [than] NOUN|VBG -> to
+  as [JJR&!more|less] as -> $1:JJ
 "To compare with all the others, use “{replacement}”.": |
   one of the [JJR&ADJ] NNS in the world -> $1:JJS
   ~be the [JJR&ADJ] NOUN in the|my world|class|country|city -> $1:JJS

@@ -20,6 +20,7 @@
   my|her|his [hairs] are|were -> hair
   ~have a lot of [experiences] in VBG -> experience
   ~learn|~memorize|~memorise|~remember|~know new|more|english? [vocabularies] -> vocabulary
+  ~make a? lot|lots of [noises] => noise
 "With an uncountable noun, use “{replacement}”.": |
   how|too|so [many] @mass&NN&HEAD&!time -> much
   ~spend|~have|~take|~waste|~need too|so [many] time -> much
@@ -37,3 +38,4 @@
   !or|more|no [less] NNS&HEAD&MOSTLY_NOUN&!@unit|@either_number|@singular_in_s|@always_plural -> fewer
   the|a|large|small|huge [amount] of @countable|@person&NNS&HEAD -> number
   VERB|PREP [less] people -> fewer
+  !how [much] more NNS&HEAD&!@either_number|@singular_in_s|@uncountable BREAK|than|PREP -> many

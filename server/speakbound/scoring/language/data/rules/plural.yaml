@@ -1,12 +1,16 @@
 "Use a singular noun here: “{phrase}”.": |
-  every|each&!SUBJECT ADJ&!few|other? [NNS&HEAD&!@either_number|@singular_in_s|MOSTLY_VERB|clothes] -> $1:NN
+  every|each&!SUBJECT ADJ&!few|other|@countable|@count_or_mass|@person? [NNS&HEAD&!@either_number|@singular_in_s|MOSTLY_VERB|clothes] -> $1:NN
   BOUNDARY|VERB|PREP|only one [@countable|@person|@time_unit&NNS&HEAD&!VBZ|people] -> $1:NN
   is|was|am|as|become not? a|an ADV? ADJ&!few* [@countable|@person&NNS&HEAD&!people] -> $1:NN
   is|was|am not? a|an ADV? ADJ&!few [people] -> person
   once|twice|times|hours a [@time_unit&NNS] -> $1:NN
+  BOUNDARY the|my first|second|third|last|final|main [reasons|examples] is -> $1:NN
+  BOUNDARY for [examples|instances] ,? @subject_pronoun|you|if|when|people|my -> $1:NN
+  BOUNDARY another|one [reasons|examples] is|why|that -> $1:NN
+  every [people] !POS -> person
 "A number word takes no -s after another number: “{phrase}”.": |
   NUM|several|few&!YEAR [@large_number of] NOUN -> $1:NN
-  NUM&!YEAR [@large_number] !of -> $1:NN
+  NUM&!YEAR|seventeen|eighteen|nineteen [@large_number] !of -> $1:NN
   NUM [percents] -> percent
 "Without a number before it, the word is plural: “{phrase}”.": |
   VERB|PREP|BOUNDARY [hundred|thousand|million] of -> $1:NNS
@@ -20,6 +24,7 @@
   [importants] -> important
   [news|goods] things|friends|ideas|grades|people|places|skills|experiences => $1:adjective_without_s
   [favorites|favourites|specials|olds|youngs|beautifuls|bigs|smalls|publics|socials|positives|negatives] NNS&NOUN -> $1:adjective_without_s
+  ~try|~play|~learn|~visit|in|many|some [others] sports|activities|languages|cultures|subjects|schools|cities|reasons|classes -> other
 "The word before a noun matches its number: “{phrase}”.": |
   !@clause_preposition [this] ADJ|NUM* NNS&HEAD&!@either_number|@singular_in_s|VBZ|@unit -> these
   [this] ADJ|NUM* NNS&!@either_number|@singular_in_s are|were|have|do|MODAL -> these
@@ -27,6 +32,9 @@
   [this] days BREAK|@subject_pronoun|people|many -> these
   PREP&!@clause_preposition [that] NNS&HEAD&!@either_number|@singular_in_s BREAK&!, -> those
   these|those|many|different|all|various|several|two|three [kind|type|sort] of => $1:NNS
+  BOUNDARY|CONJ|SUB|, [this] are -> these
+  BOUNDARY [that] are the|my|some -> those
+  BOUNDARY|all [this] people|students|things|reasons|kids|children|problems|activities|classes -> these
 "This noun is plural here: “{phrase}”.": |
   ~brush @possessive [tooth] -> teeth
   ~wash @possessive [hand] before|after|with -> hands
@@ -51,6 +59,11 @@
   to|with|help|for|from|helping|about [other] BREAK|because|if|when&!,|-|"|“|( -> others
   BOUNDARY some|most|many [of @person&NN&HEAD] -> $2:NNS
   BOUNDARY some|most [school|country|company|university|family] VB|are|were&!NN -> $1:NNS
+  at all [time] BREAK|@subject_pronoun|people|because|and|so -> times
+  we|us as [@person&NN&HEAD&!JJ] -> $1:NNS
+  many|some|several|these|those other|different [thing|reason|student|place|country|subject&HEAD] -> $1:NNS
+  help|respect|meet|with|for|from|to|about other [person&HEAD] -> people
+  ~influence|~teach|~help|~respect|~hurt|~judge|than|on [other] BREAK|PREP|because|the&!,|-|"|“|(|than|of -> others
 "“People” is already plural.": |
   one of the [peoples] -> people
   many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people

@@ -1,7 +1,7 @@
 "The preposition here is “{replacement}”: “{phrase}”.": |
   ~depend|~rely|dependent ADV? [of|from|to|in|at] !part|turn|large|some|a|all|course|least|many|fact|order -> on
   ~depend [of|from|in] a|many|some -> on
-  ~focus|~concentrate|~insist&VERB ADV? [in|at|to|for] DET|VBG|@object_pronoun|what|NOUN&!class|school|order|part|detail|all|a|the|this -> on
+  ~focus|~concentrate|~insist&VERB ADV? [in|at|to|for] DET|VBG|@object_pronoun|what|NOUN&!class|school|home|work|night|times|order|part|detail|all|a|the|this -> on
   ~focus|~concentrate|~insist&VERB [in|to] the|this|a => on
   based [of|off] DET|NOUN|what -> on
   based [in] DET? ADJ? ~story|~experience|~fact|~result|~book|~novel|data|research|evidence|~idea -> on
@@ -137,6 +137,32 @@
   ~apply&VERB [for|in] NUM|many|several|this|that ADJ? ~university|~college&HEAD -> to
   in comparison [in|of|than] -> with
   ~be&SUBJECT_PERSON ADV* familiar|satisfied [about|to|in] DET|NOUN&!VERB -> with
+  ~have|~take|~lose DET? ADJ? control [on] !@weekday|@weekdays -> over
+  dedicated|devoted [on] DET|VBG|NOUN&!a|@weekday => to
+  ~be ADV* thankful|grateful [with] @personal_object|everyone|everybody -> to
+  ~be ADV* thankful|grateful [of] -> for
+  ~be ADV* good|bad [for] @sport BREAK|@subject_pronoun ==> at
+  ~agree|~disagree [for] this|that|the ~statement|~idea|~opinion -> with
+  ~disagree [to] DET|PRON -> with
+  BOUNDARY [on|at] conclusion ,|@subject_pronoun -> in
+  ~be|~stay [on] school|class|college&HEAD BREAK|until|because|all|and -> in
+  success|successful|succeed [on] life|school&HEAD -> in
+  ~ask for help|advice [to] @possessive|@person|others|someone -> from
+  ~spend @possessive|more|much? time [in] social|video media|games -> on
+  ~wait&VERB [to] the|a bus|train|taxi -> for
+  ~make DET? ADJ? impression [to|in] @personal_object|people|others|someone -> on
+  ~be ADV* different [that] NP&!SUBJECT|way|@time_unit|@calendar_period|@day_part BREAK -> from
+  ~play DET? ADV? ADJ role [on|of] @possessive life|lives -> in
+  the same [that] mine|yours|me|him|them|before BREAK -> as
+  ~put more? effort [on] -> into
+  ~keep|~stay away [of] -> from
+  close|next [of] my|the|our house|home|school|city -> to
+  ~take|~have DET? responsibility [of] @possessive ~action|~mistake|~decision -> for
+  ~make DET? ADV? ADJ* impact [in|to] @possessive life|lives|future -> on
+  ~scream|~yell [to] @personal_object BREAK|because|when|they -> at
+  it ~be ADV* easy|hard|difficult [to] me|him|us|them|you BREAK|to -> for
+  ~graduate&VERB [for] high|college|university|school -> from
+  BOUNDARY [for] this way -> in
 "Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
   [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
   [in|at] @weekday @day_part|night|mornings|evenings -> on
@@ -253,6 +279,17 @@
   ~get married [@personal_object] -> to $1
   ~be ADV* famous [its|their] -> for $1
   ~search&VERB [@possessive] ~key|~phone|glasses|~passport everywhere|BREAK -> for $1
+  ~have|~get|~make|~need|with|are|is a lot [NOUN&MOSTLY_NOUN&!@time_unit|JJR] => of $1
+  VERB|PREP lots [NOUN&MOSTLY_NOUN] => of $1
+  ~enroll|~enrol&VERB [a|an|the|this] ADJ|NOUN? ~course|~class|~program|~programme|university|college|school&HEAD -> in $1
+  ~take advantage [@article|@possessive|it|this] !FINITE|MODAL => of $1
+  ~get rid [@article|@possessive|it|this|them] -> of $1
+  ~graduate&VERB [a|the] ADJ? university|college BREAK|in|with -> from $1
+  ~communicate|~interact|~socialize|~socialise&VERB [others|people|friends] => with $1
+  ~care&VERB [@possessive|others] !SUBJECT ==> about $1
+  ~benefit&VERB&!VBN [attending|taking|having|learning|being|going|using|doing] -> from $1
+  ~have|or|is someone|somebody|anyone|anybody|nobody to [talk] . -> $1 to
+  due [NOUN|ADJ&!process|date|dates|course|diligence|respect|care|time|regard|credit] ==> to $1
 "No preposition is needed here: “{phrase}”.": |
   ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|PRON|as ->
   ~discuss [about] a|it|them ->
@@ -307,3 +344,11 @@
   about [of] DET|PRON ->
   from [in] @place_name ->
   to|MODAL answer [to] DET DET? ~question ->
+  ~help|~teach&FINITE [to] many|some|other|poor? people|students|children|others ->
+  to|MODAL help|respect|influence|affect [to] many|some|other|the? people|students|children|others ->
+  MODAL|it|this ~affect|~influence|~impact [in] @possessive !view|opinion ->
+  ~give&FINITE|VB [to] @possessive @person NOUN|a|an&!@time_unit ==>
+  the way [of] people|@subject_pronoun|you VERB&!VBG ->
+  reasons|reason [on|of] why ->
+  ~go|~come [to] back ->
+  lot|much more [of] time|money|work|homework ->

@@ -15,6 +15,9 @@
   between|with|for|to NP and [i|he|she] BREAK&!, -> $1:object_pronoun
   between you and [i] -> me
   ~help|~tell|~ask|~give|~call|~love|~see|~meet|~invite|~teach|~let|~visit|~want&VERB [@subject_pronoun] BREAK|to|DET|about|yesterday&!,|(|all|both|each -> $1:object_pronoun
+  with|for|of|about|to|from [they] because|and|but|if|when|so|is -> them
+  some|most|many|all|both|none|one|each of [they|we] -> $1:object_pronoun
+  with|for|to [my] BREAK|is|because|the&!-|"|“|,|( -> me
 "Before a noun, use “{replacement}”.": |
   with|of|in|for|on|to|about|from [they|he|she|we] own? NOUN&MOSTLY_NOUN -> $1:possessive
   PREP|VERB [you|they|them|him|it] own NOUN => $1:possessive
@@ -23,6 +26,8 @@
   PREP|VERB|BOUNDARY [yours|theirs|hers|ours] NOUN&MOSTLY_NOUN => $1:possessive
   ~do|~try [they|he|she|we|you] best -> $1:possessive
   is|are|with|in [mine] @countable&NOUN&!worker|owner|manager -> my
+  of|in|for|on|with|about|from|by|do|~achieve|~change|~improve|~lose|~finish|~use [they] ADJ? NNS|MOSTLY_NOUN&!VB|@auxiliary -> their
+  of|in|for|on|with|about|to|from [me] life|family|opinion|future|country|house BREAK|PREP|because => my
 "After “of”, use the possessive pronoun: “{phrase}”.": |
   a|an ADJ? friend|colleague|classmate|relative of [me|my] !NOUN|ADJ|NAME|NUM|and -> mine
   a|an ADJ? friend|colleague|classmate|relative of [him] -> his
@@ -51,6 +56,10 @@
   BOUNDARY|SUB|but|so|, @possessive ADJ* @person&NN [he|she] VERB|MODAL|ADV ->
   BOUNDARY|SUB @possessive|some|many|most|these? ADJ* @person&NNS [they] @auxiliary|MODAL|ADV* VERB? WORD&!VERB|MODAL** BREAK|to|CONJ|SUB ->
   BOUNDARY @possessive|this ADJ* NOUN&NN&!@time_unit|@calendar_period|@day_part|way|opinion [it] is|was|has ->
+  BOUNDARY|SUB|but|so|is|, a? lot|lots|most|many|some|all of the? ADJ* @person&NNS [they] VERB|MODAL WORD&!VERB|MODAL** BREAK|CONJ|SUB ->
+  BOUNDARY|SUB|but|so|, some|many|most|these|those? ADJ? @person&NNS [they] MODAL|@auxiliary not? ADV? VERB|ADJ DET|NOUN|to|ADJ|@object_pronoun ->
+  BOUNDARY|SUB|but|so|,|why this|the ADJ? @experience_noun|~program|technology|school&NOUN&!place [it] MODAL not? help|make|give @person|@object_pronoun VB|to|ADJ|DET ->
+  BOUNDARY|because|think @abstract|@place_name|@language&NOUN|NAME&!time [it] is|has|can DET|ADJ|ADV|VB ->
 "The noun before this clause is already its object, so leave out “{original}”.": |
   the|a ADJ* ~book|~car|~movie|~film|~house|~phone|~place|~city|~gift|~song|food|~thing|~laptop|~dress|~bag|~restaurant that|which @subject_pronoun|you @auxiliary|ADV? VERB&!@reporting|~make [it|them] BREAK|@finite_be|yesterday|last|PREP ->
   the|a ADJ* @person who|whom @subject_pronoun|you @auxiliary|ADV? VERB PREP? [him|her|them] BREAK|@finite_be|yesterday|last ->
@@ -58,6 +67,9 @@
 "The clause already has a subject, so leave out “{original}”.": |
   a ADJ* @person who [he|she] lives|works|is|has|studies|speaks DET|ADJ|in|at|NAME|very|NUM ->
   @person&NNS who [they] live|work|are|study|come|speak here|there|in|at|from|NAME|ADJ ->
+  NOUN|, which [it] also|really? makes|helps|means|gives|allows @object_pronoun|that ->
+  NOUN|, which [it] is|was not? a|an|my ADJ? NOUN BREAK|because|for ->
+  something|thing|things that [it] MODAL? ~help @personal_object BREAK|in|a ->
 "Without a noun, use “{replacement}”.": |
   is|are|was|than|as [my] . -> mine
   is|are|was|than|as [your] . -> yours

@@ -6,3 +6,6 @@
   BOUNDARY first of [all] WORD -> $1 ,
   BOUNDARY on the other [hand] WORD -> $1 ,
   BOUNDARY to sum [up] @subject_pronoun|it|there -> $1 ,
+"No comma follows a word that opens a clause.": |
+  BOUNDARY although|because|since|while|whereas [,] PRON|there|DET WORD WORD WORD ->
+  means|think|believe that [,] @subject_pronoun|you|it|there WORD WORD WORD ->

@@ -42,6 +42,12 @@
   BOUNDARY the|this|@possessive ADJ? [NOUN&NN] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
   BOUNDARY the|these|@possessive ADJ? [NOUN&NNS] very|too|so|really|not|quite|always JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 are
   BOUNDARY the|this|@possessive NN&NOUN PREP DET? [NOUN|NAME] very|too|so|really JJ&!VB|VBD|UNKNOWN WORD&!VERB|MODAL** . -> $1 is
+  [it&START] not? up to @personal_object|the|@possessive -> $1 is
+  BOUNDARY|SUB|WH|more|CONJ [you|we|they] not? able to -> $1 are
+  BOUNDARY|CONJ|, [that] why|how|what this|these|some|most|many|students WORD&!VERB|MODAL* VERB|MODAL ==> $1 is
+  BOUNDARY|SUB|but|so [it] not? ADV? important|hard|difficult|easy|better|good|necessary|impossible to|for VB|@personal_object|@person -> $1 is
+  BOUNDARY|because [it] not? a|an ADV? good|bad|great idea|thing|way -> $1 is
+  PRON|NOUN will|would|should|can|could|might|must not? [a|an] ADV? ADJ NOUN BREAK|for|to|because&!, ==> be $1
 "This clause needs a subject: “{replacement}”.": |
   BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear BREAK|PREP|SUB|WH|VERB|ADV&!?|- -> it $1
   because|if [is|was] a|an|the|my|not -> it $1
@@ -55,6 +61,15 @@
   BOUNDARY also|sometimes|maybe|now|then|however ,? [is] not|@degree_adverb* ADJ|a|an WORD** . -> it is
   because|if [is] @possessive|about|ADJ|so -> it is
   when [is] very|too|not|time|raining -> it is
+  BOUNDARY also|sometimes|maybe|now|then|however|so|but|finally ,? [is] not|@degree_adverb|so* @predicate_adjective|better|hard to VB -> it is
+  BOUNDARY ADV? ,? in my opinion|view ,? [is] not? a|an ADV? good|bad|great idea -> it is
+  BOUNDARY ADV? ,? in my opinion|view [is] not|@degree_adverb* ADJ to|for -> it is
+  BOUNDARY [is] not a|an ADV? ADJ NOUN , -> it is
+  , when|if [is] almost|already|not? time to|for -> it is
+  because|if [MODAL] not? be|help|make ADJ|@personal_object|a -> it $1
+  BOUNDARY i think|believe [would|will] be -> it $1
+  BOUNDARY|because [am] VBG|ADJ|not|a|very -> I am
+  it|this|technology MODAL? ~make [easier|harder|difficult|easy|hard|possible|impossible] to|for VB|@personal_object -> it $1
 "To say that something exists, use “there is” or “there are”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are
@@ -76,6 +91,11 @@
   nobody|nothing [~do not VB] -> $3:$1
   ~do|MODAL not [never] -> ever
   BOUNDARY unless PRON [do not] VB ->
+  MODAL not need|have|get|want|make [no] NOUN -> any
+  ~do not VERB to VB&!~be|say|do PREP? [no one] !VERB|MODAL -> anyone
+  ~do not want|need|like to VB&!~be|say|do PREP? [nothing|nobody] !VERB|MODAL -> $1:nonnegative
+  ~do|MODAL not get|feel|be ADJ about|of|with [nothing|nobody] BREAK|CONJ -> $1:nonnegative
+  not VERB WORD&!VERB|CONJ|SUB* [no more] BREAK|because -> anymore
 "“{original}” repeats the meaning of another word: say “{phrase}”.": |
   ~return|~reply|~revert&VERB [back] !NOUN&!pain ->
   ~return&VERB [back] home ->
@@ -83,6 +103,8 @@
   can [be? able to] ->
   [and] etc ->
   BOUNDARY the reason why WORD&!SUB|CONJ|it|this** is|was [because] !of -> that
+  a|the|best way [how] to VB ->
+  ~reason [that] why ->
 "Link the second verb with “who”.": |
   there ~be DET|ADJ|NUM* [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who
   there ~be a lot of [@person&NNS] VB&MOSTLY_VERB&!VBN|like|JJ -> $1 who

@@ -99,6 +99,76 @@
   ~be|VBD [do] to DET|NOUN ==> due
   [its] something|nothing|what|how|called|time|like|up|all !NOUN => it's
   MODAL [effect] !a|change|changes => affect
+  [your] in|at|on|out|with|so|too|just|always|never|still|already|probably !-|NOUN|ADJ -> you're
+  [your&START] in|at|on|out|with|always|never|still|already|probably !- -> you're
+  [your] VBG&!NN|being DET|PRON|WH -> you're
+  what|while|when|if|because [your] doing|saying|thinking|feeling|working|looking|talking|learning !NOUN|FINITE|is|MODAL|VBZ -> you're
+  [your] making|doing|getting|taking|having @article|@possessive|it|something -> you're
+  when|if|until [your] older|younger|done|ready|young|sick|tired|bored|alone|happy|sad BREAK|PRON|PREP -> you're
+  what|while|when|if|because [their] doing|saying|trying|getting|talking|looking !NOUN -> they're
+  [their&START] in|at|on|so|too|just|always|never|still !- -> they're
+  [their] has|have been -> there
+  [theirs&START] a|an|no|always|many|some|nothing|not -> there's
+  ~go|~be|out|over|~live|~stay [their] BREAK|for|to|because&!-|"|“|(|, -> there
+  PREP|also|and [you are&CLITIC] @person|life|words|future|family|goals|time|mind|work|homework&NOUN => your
+  VERB&!@reporting [you are&CLITIC] @person|life|words|future|family|goals|time|mind|work|homework -> your
+  PREP [they are&CLITIC] @person|lives|life|future|family|goals|time|work|homework|phones -> their
+  !DET|ADJ|NUM [dose] not -> does
+  it|he|she|what|how|why|who [dose] !of|is|was|MODAL|to => does
+  !DET|ADJ|NAME|POS [witch&!NAME] is|are|was|MODAL|means|makes|one|@subject_pronoun|you -> which
+  to|MODAL|not|@subject_pronoun|you [fine] a|an? ADJ? out|something|~way|~job|~solution|future -> find
+  and [fine] out -> find
+  something|anything|nothing|a|brand [knew] BREAK|NOUN|PREP|CONJ -> new
+  learn|try|make|meet [knew] -> new
+  @subject_pronoun [new] that|it|what|how|@subject_pronoun|the -> knew
+  a [waist] of time|money -> waste
+  to|MODAL|not|@subject_pronoun|you [waist] DET|time|money|it -> waste
+  friend|friends of [mind] -> mine
+  [gong] to VB -> going
+  not|MODAL [every] VB&MOSTLY_VERB => ever
+  a|much|more|get|be|feel|do|is|have [batter] life|future|job|person|way|idea|grades => better
+  ~act|~get|~feel|~seem [to] JJ&MOSTLY_ADJ&!VB BREAK|CONJ|to|for -> too
+  ~be ADV? [to] hard|long|late|early|far|busy|short|high|fast to|for|BREAK&!- -> too
+  ~be|~go|~get [threw] DET|it|a -> through
+  ~have a? ADJ? [affect|affects] on -> $1:noun
+  would|will|can|could|might|may also|really|not? [effect] @possessive -> affect
+  couple|lot|lots|kind|kinds of [thinks] -> things
+  @subject_pronoun|you&START [what] to VB -> want
+  MODAL|to|not|@subject_pronoun|you [fallow] -> follow
+  MODAL|to|not|@subject_pronoun|you [preform] -> perform
+  MODAL|to [mange] -> manage
+  ~be|a|the|that|good|bad [felling] ADJ|of|like|that|BREAK ==> feeling
+  a|is|so|very [grate] idea|way|thing|opportunity|job|person|time -> great
+  [anther] reason|example|thing|way|person -> another
+  [theses] days|reasons|things|people|students -> these
+  [ether] way|one|be|a|the|you => either
+  school|extracurricular|outdoor|fun|many|these|other|of [activates] BREAK|are|PREP|CONJ|MODAL => activities
+  many|new|other|these|those|of [thins|tings] -> things
+  the|a|my|our|store|business [manger] of|said|told|asked|is|will|and => manager
+  PRON|NOUN [wold] not? VB -> would
+  [fro] DET|PRON|WH|NOUN&!SUBJECT => for
+  BOUNDARY [i] my opinion -> in
+  BOUNDARY there [and] many|millions|thousands|some|lots|several ==> are
+  MODAL [we] VBN&!VB|VBD ==> be
+  VERB|PREP more|less NOUN* [then] they|we|you|i|he|she|it|the|other|regular|usual|before WORD&!VERB|MODAL* MODAL|@auxiliary|BREAK => than
+  [there&START] not? going|gonna to|VB -> they're
+  [their&START] VBG it|@article|@possessive|something -> they're
+  ~try|~do|until [there] hardest|best|last|senior BREAK|to|and|year -> their
+  when|if|because [your] @predicate_adjective BREAK|to|you&!,|- -> you're
+  [your] suppose|supposed to -> you're
+  BOUNDARY [there for] ,|@subject_pronoun|you|VBG -> therefore
+  BOUNDARY [to] many|much times|time -> too
+  to|MODAL [meat] new|people|my|your|with => meet
+  to|MODAL [sing] up for -> sign
+  my|your|their|our [won] NOUN -> own
+  to|MODAL [star] a|the|@possessive|to|VBG => start
+  advice|information|different|away|benefit|learn|come|comes|graduate [form] more|different|others|people|someone|school|high|it|them -> from
+  way|time|able|want|need|have [too] VB&MOSTLY_VERB -> to
+  ~help|~give|~make|~let|~teach|~tell [then] to|a|how|feel|get|more|understand|learn => them
+  that|because|if [is] was|will|would|can ==> it
+  BOUNDARY [it is&CLITIC] can|will|would|should VB -> it
+  [ur] NOUN -> your
+  BOUNDARY|SUB|CONJ [wee] MODAL|@auxiliary|need|want -> we
 "Here “{replacement}” is written this way.": |
   [everyday] BREAK|PREP|CONJ|SUB|@subject_pronoun|@article|you|is -> every day
   [every day] life|activities|lives -> everyday
@@ -129,9 +199,56 @@
   BOUNDARY|PREP|VERB|CONJ [what ever] !happened -> whatever
   [when ever] -> whenever
   [how ever] , -> however
+  [through out] DET|NOUN|ADJ -> throughout
+  ~get|~put|~fall|~divide|~turn [in to] a|an|ADJ|NOUN&!VB|police => into
+  [any one] who|else|has|wants|knows -> anyone
+  [any body] VERB|MODAL|BREAK|else -> anybody
+  [any where] !SUBJECT|DET -> anywhere
+  [some where] else|BREAK|in|to -> somewhere
+  [all most] !of|NNS|ADJ => almost
+  [all ready] VBN|have|know -> already
+  [all ways] VB&MOSTLY_VERB|be|have -> always
+  [life style] -> lifestyle
+  a|@possessive [life time] BREAK|PREP|opportunity -> lifetime
+  the|a|@possessive [work place] -> workplace
+  [team work] is|helps|can|BREAK ==> teamwork
+  the|this|last|next|every [week end] -> weekend
+  [be come] -> become
+  [be cause] @subject_pronoun|you|it|of|the -> because
+  to|MODAL|wanna [hangout] with|BREAK|at|in|and -> hang out
+  to|MODAL|wanna [workout] with|BREAK|at|in|and|every -> work out
+  to|MODAL|wanna [tryout] -> try out
+  in [someway] -> some way
+  [somethings] -> some things
+  !~work|of|for|DET|ADJ|~pay|~do|in|NOUN|PREP|VERB [overtime] ,? @subject_pronoun|it|you -> over time
+  [them|our selfs] -> $1:reflexive
+  [your selves] -> yourselves
+  [then self|selves] !NOUN|-|ADJ -> themselves
+  ~play|for|like|love [basket ball] -> basketball
+  [foot ball] -> football
+  [relation ship] -> relationship
+  [friend ship] -> friendship
+  [adult hood] -> adulthood
+  [child hood] -> childhood
+  [out side] -> outside
+  to|MODAL [comeback] -> come back
+  at [anytime] -> any time
+  ~make|~keep|~find|~call|~push [my|your|them|him|her|our self] ADJ BREAK|CONJ|PREP -> $1:reflexive
 "A plural or a verb ending needs no apostrophe.": |
-  [NN&MOSTLY_NOUN&!CAPITALIZED 's] are|were|have|should|would|do|who|that|to|in => $1:NNS
+  [NN&MOSTLY_NOUN&!CAPITALIZED|@time_unit 's] are|were|have|should|would|do|who|that|to => $1:NNS
   [want|need|make|get|say|help|come|take|give|think|know 's] -> $1:VBZ
+  some|many|most|all|these|those|other [@person&NN&!CAPITALIZED 's] BREAK|PRON|MODAL|PREP|who|that&!, -> $1:NNS
+  !DET|ADJ|NAME [student|teacher|parent|kid|teenager&!CAPITALIZED 's] feel|think|get|go|want|learn|know|act|can|will|need|like -> $1:NNS
+  their|our|students|peoples [life 's] BREAK|PREP|CONJ|SUB -> lives
 "Use an apostrophe to show who something belongs to.": |
   [peoples] lives|life|eyes|opinions|minds|health|behavior|behaviour|feelings|attention|ideas|point|points -> people's
   my|his|her|our [friend|brother|sister|father|mother|teacher|uncle|neighbor|neighbour] car|house|name|birthday|wedding|job|room|phone|advice|office|book !NOUN -> $1 's
+  a|one|another|every|each [persons|students|teachers|friends|kids] ADJ? @possession -> $1:NN 's
+  !and|many|some|~help|~let|~make|~give|~tell|~show|~teach|~offer|~wish|~bring|~ask [others] @possession&NOUN&!lives|work -> others'
+  PREP|~change|~affect|~save|~improve [others] lives -> others'
+  PREP|~change|~affect|~improve [people|children|someone|somebody|everyone] @possession&NOUN BREAK|PREP|CONJ|SUB -> $1 's
+  PREP|VERB|SUB&!VBN [ones] own|@possession -> one's
+  !as in|of [today] society|world|generation -> today's
+  a|my|his|her [master|bachelor] degree -> $1 's
+  a|my|his|her [masters|bachelors] degree -> $1:NN 's
+  other [people] @possession&NOUN BREAK|PREP|CONJ|SUB&!to -> $1 's

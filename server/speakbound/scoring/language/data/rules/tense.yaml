@@ -57,13 +57,17 @@
   BOUNDARY WH? [have|has PRON VBN&!been] WORD&!VERB|since* yesterday ? -> did $2 $3:VB
 "Keep the past tense for events in the same story: “{replacement}”.": |
   BOUNDARY when @subject_pronoun [am|is] WORD&!VERB* ,? NP ADV? VBD&FINITE&!VB -> was
-  BOUNDARY when @subject_pronoun [VB|VBZ&FINITE&!VBD|@auxiliary|@reporting|~look] WORD&!VERB* ,? NP ADV? VBD&FINITE&!VB -> $1:VBD
+  BOUNDARY when @subject_pronoun [VB|VBZ&FINITE&!VBD|@auxiliary|@reporting|~look] WORD&!VERB|WH* ,? NP ADV? VBD&FINITE&!VB -> $1:VBD
   VBD&FINITE&!VB|@reporting WORD&!VERB|MODAL** when i|he|she [am|is] a|young|little|small|NUM -> was
   was|were VBG WORD&!VERB* when NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   BOUNDARY while @subject_pronoun was|were VBG WORD&!VERB* , NP [VB|VBZ&FINITE&!VBD|@auxiliary] -> $1:VBD
   by the time NP VBD WORD* ,? NP [has|have] already? VBN -> had
   BOUNDARY while NP [am|is|are] VBG WORD&!VERB* , NP VBD&FINITE&!VB -> was
   BOUNDARY @subject_pronoun was|were late|absent|sad|angry|upset|tired because @subject_pronoun [miss|lose|forget|fail|oversleep|break] -> $1:VBD
+  BOUNDARY @subject_pronoun [can] not? VB&!@reporting|@takes_embedded_question|@takes_gerund|talk WORD&!VERB|@time_unit|time|of|about|from|than|as* when @subject_pronoun was|were -> could
+  BOUNDARY|, that day|night|morning|evening ,? i|we [@basic_action&VB&FINITE&!VBD] -> $1:VBD
+  BOUNDARY in the past ,? NP [VB|VBZ&FINITE&!VBD|~have|~be|@reporting] -> $1:VBD
+  BOUNDARY at that time ,? i [am|have|want|feel|think|live|work|know] !VBN -> $1:VBD
 "Use the present perfect for something that started in the past and is still true.": |
   [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
   [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN

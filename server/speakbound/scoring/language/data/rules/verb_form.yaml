@@ -19,6 +19,7 @@
   BOUNDARY|WH does|did DET ADJ? NOUN [VBZ|VBD&VERB&!VB|~be] WORD** ? -> $1:VB
   do|does|did not [VBG&VERB] -> $1:VB
   BOUNDARY|WH does|did DET? ADJ? NOUN|NAME|this|that [VBZ&OFTEN_VERB&!~be] WORD&!VERB* ? -> $1:VB
+  something|anything does|did [happened|happens] -> $1:VB
 "After “to”, use the base form: “{phrase}”.": |
   @requires_to|able|how|order|going|~have|supposed&!~prefer|~agree|~tend|~start|~begin|~love to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|JJ|NNS] !NOUN -> $1:VB
   ~want|~need|~decide|~try|~like|~hope|~plan|~have|able|how|order&!NOUN to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|@auxiliary] -> $1:VB
@@ -31,6 +32,7 @@
   can|will|should|must&FINITE VB WORD&!VERB|MODAL|SUB|WH|PRON* and [VBD&!VB|VBN|JJ|NN|@auxiliary|@base_homograph] -> $1:VB
   nice|glad|happy|pleased to [VBG] -> $1:VB
   NOUN|ADJ|about to [VBD&!VB|JJ|NN|@base_homograph|@auxiliary] BREAK|DET|PREP|@object_pronoun => $1:VB
+  ~remember|~forget|~learn|~start|~choose|going|~continue&!NOUN to [VBD&!VB|@base_homograph|@auxiliary] DET|PREP|ADV|PRON|BREAK -> $1:VB
 "After “have”, use the past participle: “{phrase}”.": |
   ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
   SUBJECT&START ~have ADV* [did|was] => $1:VBN
@@ -57,13 +59,17 @@
   BOUNDARY WH [are|is] you|he|she|they come|live|work|like|want WORD* ? -> do:$1
   [is|was|am|were&SUBJECT_PERSON graduated] from|in|last -> graduated
   [was|were increased|decreased|dropped|declined|fluctuated] slowly|steadily|sharply|dramatically|rapidly -> $2
+  @subject_pronoun|you [was|were played] @sport|games -> $2
+  that|which|what|it [is make|help|give] @personal_object ADJ|feel|more -> $2:VBZ
+  MODAL [be have|go|get|make|take|know|want|learn] DET|NOUN|@object_pronoun|more => $2
+  it|that|this [is all? depended] on|upon -> $2 depends
 "After “be”, use the -ing form for an action in progress: “{phrase}”.": |
   @finite_be&SUBJECT_PERSON ADV* [go|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have] !by|NOUN|to -> $1:VBG
   @finite_be&SUBJECT_PERSON ADV* [play|watch|study|learn|cook|eat|do|make|take|drink] NOUN|NAME -> $1:VBG
   have|has|had ADV? been [work|study|try|look|wait|play|watch|talk|live|learn|do|think|teach|rain|go] -> $1:VBG
   it is|was [rain|snow] now|outside|heavily|today|when -> $1:VBG
 "The passive needs the past participle: “{phrase}”.": |
-  ~be&!CLITIC ADV* [VBD&VERB&!VBN|VB|JJ|NN|@auxiliary|@intransitive|went] -> $1:VBN
+  ~be&!CLITIC ADV* [VBD&VERB&!VBN|VB|JJ|NN|@auxiliary|@intransitive|@regular_homograph|went] -> $1:VBN
   ~be ADV* [broke|stole] by|into|yesterday|last -> $1:VBN
   ~be ADV* [@often_passive&VB&!VBN] PREP|BREAK|ADV|last|every&!of|- -> $1:VBN
   ~be ADV* [make] of|in|from|by -> made
@@ -73,6 +79,9 @@
   ~feel|~get ADV* [VB&!NN|JJ|JJR|RB|VBN|like|please|@auxiliary|@intransitive|@rejects_be|@basic_action] BREAK|PREP|CONJ ==> $1:VBN
   ~be ADV* [influence|affect|award|cause|design|force|support|damage|limit|interview|delay|schedule|reward|impact] by|to|for ==> $1:VBN
   ~have|~get @possessive hair|car|phone|computer|photo|eyes|teeth [repair|fix|take|check|wash|test] BREAK|yesterday|last -> $1:VBN
+  ~be not? ADV? [allow|suppose] to -> $1:VBN
+  ~be|~get ADV? [base] on -> based
+  be|been|being|~get|am|are more|well|not|better? [prepare] for|to|BREAK -> prepared
 "The -ing form needs “be” before it: “{phrase}”.": |
   [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
   [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is
@@ -83,11 +92,16 @@
   BOUNDARY @possessive|the [@person&NNS] VBG&VERB WORD&!VERB|MODAL** . -> $1 are
   @subject_pronoun&START always|usually|often|never|sometimes [VBG&VERB] -> $1:VB
   @subject_pronoun|you [have|has] living|working|studying|waiting|learning|trying|playing|teaching here|there|for|since|in|at|to|@language -> $1 been
+  hope|think|day|because [you] not? going|doing|trying|gonna|learning WORD&!@auxiliary|VBZ|MODAL** BREAK -> $1 are
+  BOUNDARY|SUB [nothing|everything|everyone|this] not? going to VB WORD&!FINITE|@finite_be* BREAK|CONJ -> $1 is
+  BOUNDARY|SUB|but|so [people|students] not? going|gonna to? have|get|think|want|feel -> $1 are
+  BOUNDARY|SUB DET? [@person&NN] gonna VB -> $1 is
 "A past participle cannot stand alone: say “{phrase}”.": |
   i|we|they|you&START [never|already|always? been] -> have $1 $2
   he|she|it&START [never|already|always? been] -> has $1 $2
   i|we|they&START [never|already VBN&!VBD|VB] -> have $1 $2
   @subject_pronoun&START [VBN&FINITE&!VBD|VB|been|born] -> $1:VBD
+  NNS that|who [been] -> have been
 "A negative needs “do”, “does” or “did”: “{phrase}”.": |
   i|we|they|you&START [no|not] VB&!JJ|VBN -> do not
   he|she|it&START [no|not VB|VBZ&MOSTLY_VERB|like&!VBN|matter|~be] -> does not $2:VB
@@ -97,6 +111,9 @@
   BOUNDARY DET @person&NN [no|not VB|VBZ&MOSTLY_VERB|like&!~be] -> does not $2:VB
   @subject_pronoun|it|you&START [no|not MODAL|@finite_be] -> $2 not
   [have|has&SUBJECT_PERSON not&!CLITIC] money|time|any|many|enough|much -> do:$1 not have
+  BOUNDARY|SUB DET NN&NOUN [not VB|VBZ&MOSTLY_VERB&!VBN|~be|~have] DET|@object_pronoun WORD&!VERB|MODAL* BREAK|CONJ => does not $2:VB
+  NNS that|who [no|not] have|want|like|know|need -> do not
+  [have|has|had&FINITE no] many|much|enough|any -> do:$1 not have
 "Before an adjective, use “be” instead of “do”: “{phrase}”.": |
   [do|does|did&FINITE] not very? sure|able|afraid|ready|happy|interested|aware|hungry|tired|necessary|important|possible !NOUN -> be:$1
 "A modal verb cannot follow another helping verb: “{phrase}”.": |
@@ -113,6 +130,11 @@
   ~get [marry|divorce|hire|accept|involve|injure|confuse|distract|bore|tire|lose] BREAK|PREP|ADV|CONJ|next|last|WH -> $1:VBN
   ~be|~get ADV? [use] to|for -> used
   ~shop|~store|~bank|library|~office|~museum|~restaurant @finite_be [close] now|today|on|at -> closed
+  ~stay|~remain ADV? [focus|motivate|organize|organise|concentrate|connect|relax] -> $1:VBN
+  ~keep @personal_object&!her ADV? [focus|motivate|engage|entertain|interest] BREAK|PREP|CONJ -> $1:VBN
+  ~be&!is more|very|so|not [focus] BREAK|PREP|CONJ -> focused
+  ~get [rob|fire|punish|arrest|bully|catch|pay|scare|stress|suspend|kick] BREAK|by|out|and|because => $1:VBN
+  ~take|in|more [advance] courses|classes|level|technology -> advanced
 "A past habit takes “used to”.": |
   BOUNDARY|CONJ|because|, @subject_pronoun|people [use] to VB&VERB => used
 "Use the present perfect for a finished action: “{replacement}”.": |

@@ -56,6 +56,7 @@
   would like [that @subject_pronoun|you MODAL? VERB] -> $2:object_pronoun to $4:VB
   ~know&FINITE [to] swim|drive|cook|play|speak|use|read|write|dance|ride -> how to
   not know [to] swim|drive|cook|play|speak|use|read|write|dance|ride -> how to
+  a|one|best|good|only way [from|for VBG&VERB] DET|NOUN|@object_pronoun => to $2:VB
 "This expression is followed by “to” and the base verb: “{phrase}”.": |
   !DET|ADJ|PREP @takes_infinitive&VERB&!~offer|~choose|~plan|~manage|~attempt|~expect|~fail|~promise|~afford [VBG&VERB&!including|regarding|following|according] -> to $1:VB
   ~plan|~promise|~afford|~expect|~manage&VERB [going|buying|visiting|studying|getting|having|being|seeing|finishing|helping|coming|taking|paying] -> to $1:VB
@@ -94,6 +95,11 @@
   SUBJECT ~plan|~hope|~decide|~promise|~refuse|~agree|~intend [VB&OFTEN_VERB&!like|work|@auxiliary|VBN|JJ] !VERB|MODAL|NOUN => to $1
   SUBJECT ~love|~like|~hate [cook|swim|sing|read|write|draw|run|drive|wake|get|wait] BREAK|up|PREP|CONJ -> to $1
   things|homework|work|something|nothing|anything [do|eat|say|drink] BREAK|today -> to $1
+  !~do|that|all|WH|NOUN @subject_pronoun|you ADV? ~need [go|be|do|have|make|take|get|know|learn|think|find] -> to $1
+  it is not? a|an ADV? ADJ idea [VB&OFTEN_VERB&!like|VBN|@auxiliary] DET|NOUN|PREP -> to $1
+  is not? a? good|bad idea [VB&OFTEN_VERB&!like|VBN|@auxiliary] @article|@possessive -> to $1
+  the|my ADJ|principal? thing is [learn|have|make|get|find|know|keep] -> to $1
+  ~have|~need|~get enough|more time [do|study|finish|learn|spend|relax|think|go|make] => to $1
 "To give a purpose, use “to” and the base verb.": |
   [for to] VB&VERB => to
   !@takes_for_gerund [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
@@ -103,6 +109,7 @@
   !@takes_for_gerund [for] VB&OFTEN_VERB&!like|VBN|@auxiliary a|an|the|@possessive => to
   time [for] relax|read|cook BREAK -> to
   [for VBD&!VB|JJ|NN|@auxiliary|granted] BREAK|from|@article -> to $2:VB
+  ~go|~come|~move|~travel WORD&!VERB* [for] study|work|learn|practice|play|watch @school_subject|@sport|@language|business|computer|movies -> to
 "After this verb, use the base form without “to”: “{phrase}”.": |
   ~let NP [to] VB ->
   ~make&VERB @personal_object|@person&!friends [to] VB&VERB ->
@@ -125,3 +132,8 @@
   BOUNDARY [travel|study|work|live|walk|eat] abroad|alone|hard|together is|can|helps|makes|has|gives -> $1:VBG
   BOUNDARY [VB&!NN|JJ|VBD|@auxiliary|@reporting|let|like|imagine|assume|ensure|consider] NP&!PRON can|will|gives|takes|has|requires -> $1:VBG
   ~think|~believe|~know that [be|have|take|go|get|learn|live|make|do] WORD&!VERB|MODAL|SUB|WH|PRON* is -> $1:VBG
+  BOUNDARY [be|been] ADJ|a|an|yourself&!sure|aware|certain|careful WORD&!VERB|MODAL|SUB|WH|CONJ|@subject_pronoun|you|it|there** is ADJ|ADV|DET|something -> being
+  BOUNDARY|, [by] VBG&VERB WORD&!VERB|MODAL|PRON|SUB|WH|@person|NNS|NAME* can|will|could lead|help|make|cause ==>
+  , [have|be] a|an ADJ NOUN is DET|ADJ|ADV -> $1:VBG
+  is|are the key to [have|be|get|make|become|achieve] -> $1:VBG
+  between VBG WORD&!VERB* and|or [stay|go|be|do|take|have] -> $1:VBG

@@ -98,3 +98,12 @@
   BOUNDARY [how many years do you have] ? -> how old are you
   i think [so that] @subject_pronoun|it|the -> that
   BOUNDARY [other] example|reason|thing|problem|advantage|way|benefit|point is|that|why|of|, -> another
+  BOUNDARY [in|on my conclusion] ,|@subject_pronoun|this -> in conclusion
+  BOUNDARY in [summarize|summarise|resume] -> summary
+  BOUNDARY in [conclude] -> conclusion
+  BOUNDARY [to conclusion] -> in conclusion
+  BOUNDARY [most time] ,|@subject_pronoun|the|people -> most of the time
+  ~be [so much] @predicate_adjective|@emotion_cause&!aware|afraid|interested|different|able|available|good|kind|cold|possible !NOUN|ADJ|as -> so
+  !there ~be [no] very|so? @predicate_adjective&!good|different BREAK|PREP|because&!,|- -> not
+  ~feel|~be [a lot] @predicate_adjective&!different|JJR BREAK|PREP -> very
+  !PREP [europe|asia|africa] countries|culture|food -> $1:adjective

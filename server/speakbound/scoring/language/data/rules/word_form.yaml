@@ -31,6 +31,10 @@
   a|an very|more|most [@has_adjective&NN] NOUN -> $1:adjective
   a [really] problem|friend|challenge|pleasure|chance BREAK|PREP -> real
   !there to|MODAL be more? [success|confidence|patience|health|independence|honesty] BREAK|PREP|CONJ|SUB|WH -> $1:adjective
+  be|become|being|feel more [@has_adverb_base] BREAK|and|in|because|when&!,|- !ADV -> $1:adverb_base
+  the [typically|normally|usually] high? NOUN&!JJ|VBG|VBN => $1:adverb_base
+  ~dream|~wish MODAL? ~come [truth] -> true
+  ~stay|~eat|~keep more? [health] BREAK|and|because -> healthy
 "Use the noun here: “{phrase}”.": |
   the|@possessive&!her ADJ? [@has_noun&!NN|poor|strong|safe|true|live|beautiful|healthy|proud|able] of|between|BREAK|is|was&!,|-|"|“|(|/ -> $1:noun
   a|an ADJ? [@has_noun&VB&!NN|JJ] BREAK|PREP|SUB -> $1:noun
@@ -44,12 +48,20 @@
   for|about|of|on|improve|affect|affects @possessive&!her [healthy|safe|happy] BREAK|CONJ&!,|and -> $1:noun
   in @possessive&!her [live] -> life
   the|our|their [economic] is|has|was|will|of|. -> economy
+  !VERB in [live] BREAK|there|@subject_pronoun|you|is|because&!,|- -> life
+  ~make a [different] PREP|BREAK|DET&!,|- -> difference
+  key|keys|way|road|path to [successful] BREAK|in|is&!, -> success
 "Use the verb here: “{phrase}”.": |
   PRON|NOUN MODAL not? ADV? [@has_verb&!weight|effect] !VERB|NOUN|MODAL -> $1:verb
   @requires_to|able|how|order|~have|going|hard|difficult|easy&!~tend|~agree to [@has_verb&!effect|weight|graduation] !NOUN -> $1:verb
   @subject_pronoun ADV? [advice|choice|belief|life|complaint|success|response|loss] DET|PRON|PREP|that -> $1:verb
   ~do not [advice|choice|belief|life|complaint|success|response|loss] -> $1:verb
   never|not|to [loss] DET|NOUN => lose
+  ~help @personal_object|@person&!her [success] BREAK|in -> succeed
+  ~help @possessive|the @person&NNS [success] BREAK|in -> succeed
+  @person&NNS [loss] DET|NOUN|ADJ -> lose
+  you|and|never [loss] @possessive|hope|the => lose
+  when|if you|they|we|i [success] -> succeed
 "An adverb describes how something happens: “{phrase}”.": |
   @manner&VERB&!~grow|~fall|~think|~play|~eat|~run @degree_adverb? so? [@manner_adjective&!complete|active|patient|calm|happy|angry] BREAK|PREP|SUB|WH|every|yesterday|last|today&!,|-|of -> $1:RB
   ~grow|~fall [rapid|sharp|significant|dramatic|steady|gradual|slight|considerable|quick] BREAK|PREP -> $1:RB
@@ -64,6 +76,7 @@
   SUBJECT ~do it|this|that @degree_adverb? [good|perfect|correct] BREAK -> $1:RB
   VERB&!~be|@linking|@takes_adjective|VBG @degree_adverb? [JJ&MOSTLY_ADJ&!RB|VBN|VBG] . ==> $1:RB
   @manner&VERB&!@takes_adjective NP&!@indefinite_pronoun|SUBJECT very [@manner_adjective] . -> $1:RB
+  ~go|~play|~be|~exercise|time [outdoor] BREAK|is|with|because&!,|- -> outdoors
 "Use an adverb before an adjective: “{phrase}”.": |
   ~be [@intensifying_adjective] @predicate_adjective|JJR|wrong|right|amazing !NOUN|ADJ -> $1:RB
   ~be [high] recommended|qualified|educated|skilled|motivated|developed -> highly

@@ -32,7 +32,7 @@
   BOUNDARY where|what|who|how [@possessive|the NOUN @finite_be] ? -> $3 $1 $2
   BOUNDARY WH [@subject_pronoun|you ~do not&CLITIC] WORD&!FINITE** ? -> $2 $3 $1
 "A question needs “do”, “does” or “did”: “{phrase}”.": |
-  BOUNDARY WH time|much|long|often|many? NOUN? [@subject_pronoun|you|it ADV? VERB&FINITE&!~be] WORD&!FINITE|@finite_be|VBN|not** ? -> do:$3 $1 $2 $3:VB
+  BOUNDARY WH time|much|long|often|many? NOUN? [@subject_pronoun|you|it ADV? VERB&FINITE&!~be] WORD&!FINITE|@auxiliary|MODAL|VBN|not** ? -> do:$3 $1 $2 $3:VB
   BOUNDARY what [means NP] ? -> does $2 mean
   BOUNDARY how many NNS [you VB] WORD&!VERB* ? -> do $1 $2
 "“Enough” goes after an adjective and before a noun: “{replacement}”.": |

@@ -68,7 +68,7 @@ place_with_article: usa uk uae netherlands philippines u.s. u.k. u.s.a. maldives
 # Correct words that look like an irregular word with a regular ending.
 regular_homograph: >-
   seed bed singed ringed sited wined hanged lighted costed putted bitted spited rided peoples badger
-  feed teed shed weed heed deed reed beed goods gated fared founded felled sawed
+  feed teed shed weed heed deed reed beed goods gated fared founded felled sawed wetted
 base_homograph: found lay bore wound ground bound rent smelt saw fell
 replaces_article: more most less other next last own little
 duration_modifier: a an few many some several long about almost over

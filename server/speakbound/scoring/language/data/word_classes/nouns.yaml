@@ -14,14 +14,14 @@ mass: >-
   water time food work experience stress energy space sugar salt milk coffee tea oil air noise
   pressure attention help support freedom damage meat sleep rain snow effort trouble education
   confidence power paper interest love respect exercise practice waste plastic fuel land success
-  character
+  character spice
 abstract: >-
   life love nature society happiness education technology health money time pollution poverty
   friendship success freedom honesty science history music
 # The singular needs a determiner.
 countable: >-
   accident account actor adult advantage airport answer apartment app apple appointment architect
-  article artist assignment athlete baby bag ball banana bank bathroom beach bedroom bicycle bike
+  article artist athlete baby bag ball banana bank bathroom beach bedroom bicycle bike
   bird boat book bottle box boy boyfriend bridge brother building bus businessman camera car career
   cat certificate chair challenge chance chart child cinema city classmate classroom clock club coat
   colleague company computer concert conference country cousin cup customer daughter decision degree
@@ -56,7 +56,7 @@ count_or_mass: >-
   opinion relative uncle aunt visitor guest passenger applicant candidate category region nation
   vehicle item paper difficulty responsibility relationship century decade sibling instrument
   activity key subject night figure holiday weekend reason window star size goal cousin piece slice
-  glass kilo kilogram litre liter lesson case note language
+  glass kilo kilogram litre liter lesson case note language assignment
 person: >-
   person man woman child boy girl kid baby adult teenager student teacher professor friend parent
   mother father mom mum dad brother sister son daughter uncle aunt cousin wife husband grandmother
@@ -109,7 +109,7 @@ bare_in_idiom: >-
   place example course way person question account advantage chance reason flat office university
   table benefit opportunity mistake station shop game dress report answer plan challenge topic
   company method solution accident appointment pencil pen loan store test egg pool career program
-  project bank exam essay letter journey mountain flower party country newspaper problem
+  project bank exam essay letter journey mountain flower party country newspaper problem scholarship
 countable_when_modified: >-
   family day room impact increase decrease rise drop number amount future town area personality
   relationship result difference situation environment attitude voice view price subject business
@@ -121,3 +121,7 @@ experience_noun: >-
   presentation meeting party concert video novel ending situation weather
 currency: dollar pound euro rupee yuan peso riyal dirham dinar lakh crore usd gbp rmb
 narrative: story film movie novel book play report article chart graph table series
+# After a word for a person, these nouns show a missing apostrophe: "other people opinions".
+possession: >-
+  advice life future opinion behavior behaviour feeling mind idea attention health character
+  attitude personality mistake decision education grade name

@@ -55,7 +55,7 @@ basic_action: >-
 lasting_state: >-
   live work hope plan continue remain like love intend expect think feel hold speak miss wish enjoy
   study teach look use thank apologize apologise appreciate recommend try keep doubt suspect bet
-  promise
+  promise accept offer require allow charge cover recognize recognise
 introduces_object: be have become buy want need get find give send start
 often_passive: >-
   locate situate allow suppose base build invite accept require consider divide surround compose
