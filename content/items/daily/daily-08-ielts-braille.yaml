@@ -19,7 +19,7 @@ sections:
             - The first books for blind readers simply used ordinary letters, enlarged and pressed into thick paper. Sighted teachers liked them, since they could read them without training. For pupils, however, tracing each outline was laborious, and the volumes were so cumbersome that a child could hardly lift one.
             - Louis Braille, a pupil at a school for the blind in Paris, encountered a code of raised dots devised by Charles Barbier. Its symbols had up to twelve dots, too many to be felt at once. By 1824, aged fifteen, Braille had cut the maximum to six, so that each character fitted beneath a single fingertip. He later extended the system to music.
             - His classmates took to it immediately, but the authorities were sceptical of a script that looked nothing like print, and for a time its use was discouraged. France adopted it officially only in 1854, two years after its inventor's death. It has since been adapted to well over a hundred languages.
-          glosses: [laborious-adjective, cumbersome-adjective, devise-verb]
+          glosses: [laborious-adjective, cumbersome-adjective-heavy, devise-verb]
         questions:
           - type: blank_choice
             taskType: matching_headings

@@ -1,8 +1,11 @@
 import json
+from collections import Counter
 
 import pytest
 
+from speakbound.authoring.selection import load_selected_items
 from speakbound.content.documents.item import Passage
+from speakbound.content.documents.measures import get_sample_group
 from speakbound.content.documents.question import RubricCriterion, Solution
 from speakbound.content.documents.track import Track, TrackLine
 from speakbound.content.enums import ItemFormat, ItemKind
@@ -28,6 +31,15 @@ def test_committed_library_is_valid(app):
     result = app.test_cli_runner().invoke(args=["content", "validate"], catch_exceptions=False)
 
     assert result.exit_code == 0, result.stderr
+
+
+def test_committed_library_has_one_free_sample_in_each_group(app):
+    with app.app_context():
+        items = [item_file.document for item_file in load_selected_items([]).files]
+
+    sample_counts = Counter(get_sample_group(item) for item in items if item.is_free_sample)
+
+    assert sample_counts == {get_sample_group(item): 1 for item in items if item.section}
 
 
 @pytest.mark.parametrize(
