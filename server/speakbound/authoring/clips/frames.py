@@ -6,7 +6,7 @@ from dataclasses import replace
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from PIL import Image
 
-from speakbound.authoring.clips.pose import compute_pose, oscillate
+from speakbound.authoring.clips.pose import compute_pose, sample_sine
 from speakbound.authoring.clips.scene import (
     ARTWORK_DIRECTORY,
     BACKGROUND_ID,
@@ -98,9 +98,9 @@ def _project(coordinate: float, camera_center: float, zoom: float, stage_size: i
 def _apply_motion(state: ActorState, time_ms: int) -> ActorState:
     match state.motion:
         case Motion.FLOAT:
-            return replace(state, y=state.y + oscillate(time_ms, period_ms=2400, amplitude=5))
+            return replace(state, y=state.y + sample_sine(time_ms, period_ms=2400, amplitude=5))
         case Motion.SHAKE:
-            return replace(state, x=state.x + oscillate(time_ms, period_ms=200, amplitude=3))
+            return replace(state, x=state.x + sample_sine(time_ms, period_ms=200, amplitude=3))
         case Motion.SPIN:
             return replace(state, rotation=state.rotation + 15 * round(time_ms / 67))
         case Motion.FALL:

@@ -46,7 +46,7 @@ class Pose:
     is_blinking: bool
 
 
-def oscillate(time_ms: int, period_ms: int, amplitude: float) -> float:
+def sample_sine(time_ms: int, period_ms: int, amplitude: float) -> float:
     return amplitude * math.sin(2 * math.pi * time_ms / period_ms)
 
 
@@ -63,8 +63,8 @@ def compute_pose(name: str, timeline: Timeline, soundtrack: Soundtrack, time_ms:
     is_walking = timeline.get_state(time_ms).is_walking
     return Pose(
         arm_angles=[4 * round(fmean(angles) / 4) for angles in zip(*angle_samples, strict=True)],
-        stride_angle=round(oscillate(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES * is_walking)),
-        head_angle=0 if level is None else round(oscillate(time_ms, SPEECH_PERIOD_MS, 2.4)),
+        stride_angle=round(sample_sine(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES * is_walking)),
+        head_angle=0 if level is None else round(sample_sine(time_ms, SPEECH_PERIOD_MS, 2.4)),
         mouth_opening=bisect(MOUTH_LEVEL_THRESHOLDS, level or 0),
         # The name's checksum offsets the phase, so that characters do not blink together.
         is_blinking=(time_ms + crc32(name.encode())) % BLINK_PERIOD_MS < BLINK_MS,
@@ -75,11 +75,11 @@ def _compute_arm_angles(state: ActorState, time_ms: int, *, is_speaking: bool) -
     gesture = state.gesture
     offsets = [0.0, 0.0, 0.0, 0.0]
     if gesture is Gesture.WAVE:
-        offsets[3] = oscillate(time_ms, WAVE_PERIOD_MS, 36)
+        offsets[3] = sample_sine(time_ms, WAVE_PERIOD_MS, 36)
     elif gesture is Gesture.REST and state.is_walking:
-        swing = oscillate(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES)
+        swing = sample_sine(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES)
         offsets = [-swing, -swing, swing, swing]
     elif is_speaking and gesture not in (Gesture.THINK, Gesture.HANDS_ON_HIPS):
         gesture = Gesture.EXPLAIN if gesture is Gesture.REST and not state.holds else gesture
-        offsets[3] = oscillate(time_ms, SPEECH_PERIOD_MS, 10)
+        offsets[3] = sample_sine(time_ms, SPEECH_PERIOD_MS, 10)
     return [sum(pair) for pair in zip(ARM_ANGLES_BY_GESTURE[gesture], offsets, strict=True)]

@@ -6,7 +6,6 @@ from pathlib import Path
 
 START_TOKEN_ID = 1
 END_TOKEN_ID = 2
-FIRST_BYTE_TOKEN_ID = 3
 # Later ids are reserved control tokens.
 TEXT_TOKEN_COUNT = 32_000
 WORD_PREFIX = "▁"
