@@ -9,7 +9,7 @@ tier: basic
 authoredOn: 2027-01-07
 sections:
   - section: listening
-    title: Module 1
+    title: Listening, module 1
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 1050
     parts:
@@ -507,7 +507,7 @@ sections:
                 explanation: They were collected late, and the collectors often changed the words.
                 evidence: by collectors who often cleaned up the words
   - section: listening
-    title: Module 2
+    title: Listening, module 2
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 690
     parts:

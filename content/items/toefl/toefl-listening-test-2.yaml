@@ -9,7 +9,7 @@ tier: full
 authoredOn: 2027-01-07
 sections:
   - section: listening
-    title: Module 1
+    title: Listening, module 1
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 1050
     parts:
@@ -508,7 +508,7 @@ sections:
                 explanation: 'Moderately weak ties worked best: neither close friends nor near strangers.'
                 evidence: people with whom you share a handful of friends
   - section: listening
-    title: Module 2
+    title: Listening, module 2
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 690
     parts:

@@ -8,7 +8,7 @@ tier: full
 authoredOn: 2027-01-07
 sections:
   - section: reading
-    title: Module 1
+    title: Reading, module 1
     instructions: You can go back to any question in this module.
     durationSeconds: 1200
     parts:
@@ -242,7 +242,7 @@ sections:
                 explanation: Weather had worn away the trunks' outer wood, where the final ring would have been.
                 evidence: Their weathered trunks had lost the outer layers of wood, but the buried roots were intact
   - section: reading
-    title: Module 2
+    title: Reading, module 2
     instructions: You can go back to any question in this module.
     durationSeconds: 600
     parts:
@@ -364,7 +364,7 @@ sections:
                 explanation: Specialists used khipus when reciting histories, so these may hold narratives, although nobody is sure.
                 evidence: these exceptions may contain names or narratives
   - section: listening
-    title: Module 1
+    title: Listening, module 1
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 1050
     parts:
@@ -868,7 +868,7 @@ sections:
                 explanation: A “tidy” forest is one cleared of logs, and its “next generation” is the young trees that need them.
                 evidence: A tidy forest, it turns out, may be a forest with no next generation.
   - section: listening
-    title: Module 2
+    title: Listening, module 2
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 690
     parts:

@@ -8,7 +8,7 @@ tier: full
 authoredOn: 2027-01-07
 sections:
   - section: reading
-    title: Module 1
+    title: Reading, module 1
     instructions: You can go back to any question in this module.
     durationSeconds: 1200
     parts:
@@ -238,7 +238,7 @@ sections:
                 explanation: The dragonfish lights up its prey “without being noticed”, so the prey must not detect that color.
                 evidence: which lets them illuminate prey without being noticed
   - section: reading
-    title: Module 2
+    title: Reading, module 2
     instructions: You can go back to any question in this module.
     durationSeconds: 600
     parts:
@@ -356,7 +356,7 @@ sections:
                 explanation: They stress steel, but the author argues that stairs were the first limit on height.
                 evidence: The first constraint on height was not the strength of masonry but the stamina of human legs.
   - section: listening
-    title: Module 1
+    title: Listening, module 1
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 1050
     parts:
@@ -854,7 +854,7 @@ sections:
                 explanation: If people misreport their own lives, texts alone are not enough. He does not accuse their authors of lying.
                 evidence: we shouldn't expect an ancient author to give us the whole truth about daily life
   - section: listening
-    title: Module 2
+    title: Listening, module 2
     instructions: You will hear each recording once. You cannot return to a question.
     durationSeconds: 690
     parts:

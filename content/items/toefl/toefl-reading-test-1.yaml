@@ -9,7 +9,7 @@ tier: full
 authoredOn: 2027-01-07
 sections:
   - section: reading
-    title: Module 1
+    title: Reading, module 1
     instructions: You can go back to any question in this module.
     durationSeconds: 1200
     parts:
@@ -243,7 +243,7 @@ sections:
                 explanation: In a crisis, a normally mild reaction to milk could kill.
                 evidence: For someone already frail, a digestive upset could be fatal.
   - section: reading
-    title: Module 2
+    title: Reading, module 2
     instructions: You can go back to any question in this module.
     durationSeconds: 600
     parts:
