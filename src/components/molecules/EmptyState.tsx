@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 
+import {useWindowClass} from '../../hooks/useWindowClass';
 import {createStyles} from '../../theme/createStyles';
 import {Button, type ButtonAction} from '../atoms/Button';
 import {Illustration, type IllustrationName} from '../atoms/Illustration';
 import {Column} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
+
+const COMPACT_ILLUSTRATION_WIDTH = 120;
 
 type EmptyStateProps = {
   illustration: IllustrationName;
@@ -23,10 +26,14 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const {isShort} = useWindowClass();
   return (
     <Column gap="lg" justify="center" style={styles.container}>
       <Column gap="sm" align="center">
-        <Illustration name={illustration} />
+        <Illustration
+          name={illustration}
+          width={isShort ? COMPACT_ILLUSTRATION_WIDTH : undefined}
+        />
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

@@ -12,7 +12,7 @@ import {selectDownload} from '../../store/downloadsSlice';
 import {useAppSelector} from '../../store/hooks';
 import {formatPrimaryScore} from '../../utils/formatResult';
 import {filterItems, isNewItem, listTopics} from '../../utils/itemFilters';
-import {getItemGroup, type ItemGroup} from '../../utils/itemGroups';
+import {type ItemGroup, listGroupHeadings} from '../../utils/itemGroups';
 import {Icon} from '../atoms/Icon';
 import {Column} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
@@ -49,7 +49,7 @@ export function CatalogueList({
   const topic = topics.find(other => other === selectedTopic);
   const visibleItems = filterItems(items, {topic});
   const hasMixedExams = items.some(item => item.exam !== items[0]?.exam);
-  const groups = visibleItems.map(item => getItemGroup(item, accessLevel));
+  const headings = listGroupHeadings(visibleItems, accessLevel);
   return (
     <ScreenList
       data={visibleItems}
@@ -57,7 +57,7 @@ export function CatalogueList({
       renderItem={({item, index}) => (
         <CatalogueRow
           item={item}
-          heading={groups[index] === groups[index - 1] ? undefined : groups[index]}
+          heading={headings[index]}
           bestScore={bestScores?.get(item.id)}
           isExamVisible={hasMixedExams}
           isNew={isNewItem(item, now)}

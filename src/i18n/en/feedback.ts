@@ -109,7 +109,8 @@ export const feedback = {
     pending: 'Scoring your recording again with your transcript…',
     rejected: {
       title: 'That text doesn’t match your recording',
-      message: 'Your scores haven’t changed. Type only the words that you really said.',
+      message:
+        'Your scores haven’t changed. Listen again and keep every word that you said, or correct fewer words.',
     },
     failed: {
       title: 'We couldn’t check your transcript',
@@ -119,7 +120,7 @@ export const feedback = {
   },
   revision: {
     title: {speaking: 'A better way to say it', writing: 'Your answer, corrected'},
-    unchanged: 'We found nothing to change. Your wording works as it is.',
+    unchanged: 'We found nothing to change, though we can miss some mistakes.',
     hint: 'Tap a change to see why.',
     review_one: 'Review the change',
     review_other: 'Review {{count}} changes',
@@ -168,7 +169,7 @@ export const feedback = {
     longPauses_other: 'long pauses',
     fillers_one: 'filler',
     fillers_other: 'fillers',
-    runLength: 'words per stretch',
+    runLength: 'words between pauses',
     legend: {pace: 'Pace', speech: 'Speaking', longPause: 'Long pause'},
   },
   question: {

@@ -64,8 +64,9 @@ export const tests = {
     modes: {
       mock: {
         title: 'Mock',
-        description: 'The rules of the real exam. The clock runs even if you leave.',
-        audioDescription: 'Exam rules. Recordings play once, and the clock runs even if you leave.',
+        description: 'As on exam day: the clock runs even if you leave.',
+        audioDescription:
+          'As on exam day: recordings play once, and the clock runs even if you leave.',
         start: 'Start mock',
       },
       exam: {title: 'Exam', start: 'Exam mode'},
@@ -271,7 +272,7 @@ export const tests = {
     wordsOrNumber_one: 'Write {{number}} WORD AND/OR A NUMBER for each answer.',
     wordsOrNumber_other: 'Write NO MORE THAN {{number}} WORDS AND/OR A NUMBER for each answer.',
     numberOnly: 'Write A NUMBER for each answer.',
-    ordering: 'Tap the words in order. You may not need them all.',
+    ordering: 'Tap a word to add it. You may not need them all.',
     decimal: 'Enter an integer or a decimal.',
     fraction: 'Enter a fraction. It doesn’t have to be in lowest terms.',
     minWordCount: 'Write at least {{minWordCount}} words.',

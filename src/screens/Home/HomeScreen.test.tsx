@@ -152,6 +152,7 @@ test('midnight loads the plan of the new date', async () => {
 
   expect(api.getRequests('get', '/progress/dashboard').at(-1).query).toEqual({
     localDate: '2027-03-11',
+    utcOffsetMinutes: -new Date().getTimezoneOffset(),
   });
 });
 

@@ -2,7 +2,7 @@ import {Fragment, type ReactElement} from 'react';
 import {Circle, Polyline} from 'react-native-svg';
 
 import {ChartAxes, getPlotScale} from './ChartAxes';
-import {formatChartValue, formatPoints} from './chartGeometry';
+import {formatChartValue, formatPoints, type Point} from './chartGeometry';
 import type {FigureProps} from './figureProps';
 import {FigureText} from './FigureText';
 import {useSeriesStyles} from './useSeriesStyles';
@@ -36,11 +36,11 @@ export function LineChart({figure, width}: FigureProps): ReactElement {
               strokeLinecap="round"
               strokeLinejoin="round"
             />
-            {points.map(({x, y, value}) => (
+            {points.map(({x, y, value}, index) => (
               <Fragment key={x}>
                 <Circle cx={x} cy={y} r={POINT_RADIUS} fill={color} />
                 {hasValueLabels && (
-                  <FigureText x={x} y={y - VALUE_OFFSET}>
+                  <FigureText x={x} y={y + getLabelOffset(points, index, scale.getY(0))}>
                     {formatChartValue(value)}
                   </FigureText>
                 )}
@@ -51,4 +51,12 @@ export function LineChart({figure, width}: FigureProps): ReactElement {
       })}
     </ChartAxes>
   );
+}
+
+/** The line would cross a label above a local minimum, so that label goes below if it fits. */
+function getLabelOffset(points: Point[], index: number, axisY: number): number {
+  const nearbyPoints = points.slice(Math.max(index - 1, 0), index + 2);
+  const lowestY = Math.max(...nearbyPoints.map(point => point.y));
+  const isBelow = points[index]?.y === lowestY && lowestY + 2 * VALUE_OFFSET < axisY;
+  return isBelow ? VALUE_OFFSET : -VALUE_OFFSET;
 }

@@ -1,10 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
+import {spacing} from '../../../theme/metrics';
 import {joinDetails} from '../../../utils/joinDetails';
 import {Card} from '../../atoms/Card';
 import {Chip} from '../../atoms/Chip';
+import {Divider} from '../../atoms/Divider';
 import {Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import type {SelectProps} from '../../molecules/selectOption';
@@ -38,6 +41,13 @@ export function MatchingQuestion({
     };
   }
 
+  if (question.taskType === 'map_labelling' && hasLetterOptions && !review) {
+    const blanks = question.blanks.map(({label}, index) => ({
+      ...getBlankProps(index),
+      title: `${question.firstNumber + index}  ${label}`,
+    }));
+    return <MapBlanks blanks={blanks} />;
+  }
   return (
     <>
       <QuestionBodyView
@@ -106,9 +116,37 @@ function BlankSelect({marker, isCorrect, ...selectProps}: BlankSelectProps) {
   );
 }
 
+/** One set of letters serves every blank, so that the map stays in view while the audio plays. */
+function MapBlanks({blanks}: {blanks: (SelectProps<number> & {title: string})[]}) {
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const selectedBlank = blanks[selectedIndex];
+
+  function selectLetter(choice: number) {
+    selectedBlank?.onChange(choice);
+    setSelectedIndex(Math.min(selectedIndex + 1, blanks.length - 1));
+  }
+
+  return (
+    <Card padding="md" gap="xs">
+      <Row wrap style={styles.chips}>
+        {blanks.map(({title, options, value}, index) => (
+          <Chip
+            key={index}
+            label={`${title}: ${options.find(option => option.value === value)?.label ?? '?'}`}
+            isSelected={index === selectedIndex}
+            onPress={() => setSelectedIndex(index)}
+          />
+        ))}
+      </Row>
+      <Divider />
+      {selectedBlank && <LetterChips {...selectedBlank} onChange={selectLetter} />}
+    </Card>
+  );
+}
+
 function LetterChips({label, options, value, onChange}: SelectProps<number>) {
   return (
-    <Row role="radiogroup" aria-label={label} wrap gap="sm">
+    <Row role="radiogroup" aria-label={label} wrap style={styles.chips}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -121,3 +159,6 @@ function LetterChips({label, options, value, onChange}: SelectProps<number>) {
     </Row>
   );
 }
+
+// A chip's touch target already separates the rows.
+const styles = StyleSheet.create({chips: {columnGap: spacing.sm}});

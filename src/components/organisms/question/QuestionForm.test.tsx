@@ -235,3 +235,31 @@ test('a table of three columns repeats its headings in each row', async () => {
 
   expect(screen.getAllByText('Price')).toHaveLength(2);
 });
+
+describe('map labelling', () => {
+  const question = {
+    type: 'blank_choice',
+    taskType: 'map_labelling',
+    options: ['A', 'B', 'C'],
+    blanks: ['Office', 'Shop'].map(label => ({label, options: []})),
+    markCount: 2,
+  };
+
+  test('a letter answers the selected blank and selects the next one', async () => {
+    const onChange = await renderForm(question);
+
+    pressAll('radio', 'C', 'A');
+
+    expect(onChange).toHaveBeenLastCalledWith({choice: [2, 0]});
+  });
+
+  test('an earlier blank can be selected and changed', async () => {
+    const onChange = await renderForm(question);
+    pressAll('radio', 'C', 'A');
+
+    pressAll('button', /Office: C/);
+    pressAll('radio', 'B');
+
+    expect(onChange).toHaveBeenLastCalledWith({choice: [1, 0]});
+  });
+});

@@ -10,6 +10,8 @@ import {RichText} from './RichText';
 
 /** A longer prompt at heading size would push the answer area off a small screen. */
 const MAX_HEADING_LENGTH = 90;
+/** A longer prompt is a paragraph, which is hard to read in a heavy weight. */
+const MAX_SEMIBOLD_LENGTH = 180;
 
 export function QuestionPrompt({question}: {question: Question}): ReactElement {
   const {t} = useTranslation('tests');
@@ -24,6 +26,7 @@ export function QuestionPrompt({question}: {question: Question}): ReactElement {
           role={index === 0 ? 'heading' : undefined}
           text={line}
           variant={variant}
+          weight={question.prompt.length > MAX_SEMIBOLD_LENGTH ? 'regular' : undefined}
         />
       ))}
       {instruction !== null && (

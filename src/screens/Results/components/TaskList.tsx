@@ -110,12 +110,12 @@ function TaskCard({
   );
 }
 
-function TaskScore({value, maximum}: {value: number; maximum: number | undefined}) {
+function TaskScore({value, maximum = 0}: {value: number; maximum?: number}) {
   const {t} = useTranslation('feedback');
   return (
     <Row accessible gap="xs" align="baseline">
       <Text variant="heading">{formatBand(value)}</Text>
-      {Boolean(maximum) && (
+      {maximum > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('score.maximum', {maximum})}
         </Text>
