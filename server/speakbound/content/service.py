@@ -22,7 +22,6 @@ from speakbound.media.links import create_media_link, create_media_url, serializ
 from speakbound.media.storage import is_publishable_media
 from speakbound.serialization import JsonObject
 from speakbound.subscriptions.access import can_open_item, get_access_level, require_item_access
-from speakbound.subscriptions.enums import AccessLevel
 
 CATALOGUE_PAGE_SIZE = 100
 
@@ -65,16 +64,6 @@ def get_catalogue_page(user: User, since: datetime | None) -> JsonObject:
         "hasMore": len(rows) > CATALOGUE_PAGE_SIZE,
         "accessLevel": access_level,
     }
-
-
-def serialize_item_summary(
-    item: ContentItem, revision: ContentRevision, access_level: AccessLevel
-) -> JsonObject:
-    """Return the ItemSummary JSON of one item."""
-    is_locked = item.owner_id is None and not can_open_item(access_level, item)
-    return revision.summary_json | _serialize_request_fields(
-        item.published_at, revision.thumbnail_key, is_locked
-    )
 
 
 def render_item_detail(user: User, item_id: UUID) -> str:
