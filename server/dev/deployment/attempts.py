@@ -91,11 +91,3 @@ class RemoteAttempt:
 
 def fetch_evaluation(client: HttpClient, response_id: UUID) -> JsonObject:
     return client.send_request("GET /evals/{response_id}", response_id=response_id)
-
-
-def wait_for_evaluation(client: HttpClient, response_id: UUID) -> JsonObject:
-    wait_until(
-        lambda: fetch_evaluation(client, response_id)["status"] != "pending",
-        f"the evaluation of response_id={response_id} has ended",
-    )
-    return fetch_evaluation(client, response_id)
