@@ -55,10 +55,10 @@ sections:
             rubricCriteria:
               - label: Give a date
                 followUp: What is the earliest date?
-                cues: [<date>, <duration>, immediately, right away]
+                cues: [<date>, <duration>, immediately, right away, as soon as, any time]
               - label: Mention any commitments
                 followUp: Is there anything you need to finish first?
-                cues: [notice, finish, thesis, exams, move, free, available, no commitments]
+                cues: [notice, finish, thesis, exams, move, free, available, no commitments, hand over, contract, resign]
           - type: speaking
             taskType: interview_question
             prompt: What would you do in your first three months?
@@ -79,7 +79,7 @@ sections:
             rubricCriteria:
               - label: Ask a question
                 followUp: Is there anything you would like to know?
-                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are]
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]
               - label: Make it about the work
                 followUp: Would you like to know anything about the role itself?
                 cues: [role, team, project, success, training, challenge]
@@ -94,4 +94,4 @@ sections:
                 cues: [interested, excited, keen, enthusiastic, would love]
               - label: Restate your fit
                 followUp: What should we remember about you?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, fit, contribute]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, fit, contribute, I can, I know, years in, years of, knowledge, qualified]

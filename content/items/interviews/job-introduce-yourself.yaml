@@ -32,13 +32,13 @@ sections:
             rubricCriteria:
               - label: Say what you do now
                 followUp: What are you doing at the moment?
-                cues: [currently, at the moment, I am a, finishing, studying, student, graduated, work as]
+                cues: [currently, at the moment, I am a, I am an, finishing, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
               - label: Give one achievement
                 followUp: What is one thing you have achieved?
-                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
               - label: Connect it to this job
                 followUp: And what brings you to this position?
-                cues: [this role, this job, this position, your team, your company]
+                cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
           - type: speaking
             taskType: interview_question
             prompt: What is your greatest strength?
@@ -47,10 +47,10 @@ sections:
             rubricCriteria:
               - label: Name one strength
                 followUp: Which single strength would you choose?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years in, years of, knowledge, qualified, patient, reliable, organised, creative, calm, hardworking, communication, leadership]
               - label: Prove it with an example
                 followUp: When did that strength make a difference?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]
           - type: speaking
             taskType: interview_question
             prompt: Walk me through your most recent role.
@@ -59,10 +59,10 @@ sections:
             rubricCriteria:
               - label: Describe your responsibilities
                 followUp: What were you responsible for?
-                cues: [responsible, in charge, my job was, duties, managed, handled, my role]
+                cues: [responsible, in charge, my job was, duties, managed, handled, my role, look after, take care, deal with, tasks, I worked on]
               - label: Give a result
                 followUp: What improved because of your work?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Why did you choose your field?
@@ -71,7 +71,7 @@ sections:
             rubricCriteria:
               - label: Tell how it began
                 followUp: When did you first become interested?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, started, began, at school]
+                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, started, began, at school, internship, semester, first year, second year, third year, at my last, at my old, at work, while I was]
               - label: Say what keeps you interested
                 followUp: What do you enjoy about it now?
                 cues: [enjoy, love, like, fascinate, satisfying, excite, motivate]
@@ -83,10 +83,10 @@ sections:
             rubricCriteria:
               - label: Name one or two qualities
                 followUp: Which words would they use?
-                cues: [would say, describe me, reliable, calm, helpful, organised, friendly, honest, creative, careful]
+                cues: [would say, describe me, reliable, calm, helpful, organised, friendly, honest, creative, careful, hardworking, patient, easy to work with, they think I]
               - label: Give evidence
                 followUp: What have they seen that makes them think so?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, review, feedback, told me]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, review, feedback, told me, one time, one day, during, ago, at my last]
           - type: speaking
             taskType: interview_question
             prompt: What has studying or working abroad taught you?
@@ -95,7 +95,7 @@ sections:
             rubricCriteria:
               - label: Name a lesson
                 followUp: What is the main thing you learned?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
               - label: Show how you use it
                 followUp: How does that affect the way you work?
                 cues: [now I, at work, team, meeting, colleagues, customers]

@@ -22,13 +22,13 @@ sections:
             rubricCriteria:
               - label: Say what you do now
                 followUp: What is your situation at present?
-                cues: [currently, I am a, studying, student, graduated, work as]
+                cues: [currently, I am a, I am an, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
               - label: Give one achievement
                 followUp: What have you achieved so far?
-                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
               - label: Connect it to this job
                 followUp: How does that lead you to us?
-                cues: [this role, this job, this position, your team, your company]
+                cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
           - type: speaking
             taskType: interview_question
             prompt: There are many employers in this field. Why us?
@@ -37,10 +37,10 @@ sections:
             rubricCriteria:
               - label: Say something specific about the employer
                 followUp: What have you learned about us?
-                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects]
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
               - label: Link it to yourself
                 followUp: Why does that suit you?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me, I can, I know, years in, years of, knowledge, qualified]
           - type: speaking
             taskType: interview_question
             prompt: Which achievement are you proudest of?
@@ -49,13 +49,13 @@ sections:
             rubricCriteria:
               - label: Set the scene
                 followUp: When was this?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year]
+                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, internship, semester, first year, second year, third year, at my last, at my old, at work, at school, while I was]
               - label: Say what you did
                 followUp: What was your own part?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the result
                 followUp: What was the result?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about working with someone who was not doing their share.
@@ -64,10 +64,10 @@ sections:
             rubricCriteria:
               - label: Say what you did
                 followUp: How did you approach them?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the outcome
                 followUp: What happened after that?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: What would your last supervisor say you need to improve?
@@ -76,10 +76,10 @@ sections:
             rubricCriteria:
               - label: Name a real weakness
                 followUp: What is the weakness, specifically?
-                cues: [tend to, weakness, struggle, difficult, not good at, nervous, too much]
+                cues: [tend to, weakness, struggle, difficult, not good at, nervous, too much, sometimes I, I am too, impatient, shy, perfectionist, need to improve, bad at, lack]
               - label: Describe your remedy
                 followUp: How are you working on it?
-                cues: [now I, working on, practise, started, course, try to]
+                cues: [now I, working on, practise, started, course, try to, these days, I ask, I prepare, I remind, learning, lessons]
           - type: speaking
             taskType: interview_question
             prompt: Suppose you found an error in work that had already gone to a customer. What would you do?
@@ -100,4 +100,4 @@ sections:
             rubricCriteria:
               - label: Ask about the work
                 followUp: Is there anything about the job you are curious about?
-                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are]
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]

@@ -31,10 +31,10 @@ sections:
             rubricCriteria:
               - label: Say something specific about the employer
                 followUp: What do you know about us in particular?
-                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects]
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
               - label: Say what you bring
                 followUp: What would you add to the team?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, contribute, bring]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, contribute, bring, I can, I know, years in, years of, knowledge, qualified]
           - type: speaking
             taskType: interview_question
             prompt: Why should we hire you?
@@ -46,7 +46,7 @@ sections:
                 cues: [you need, you are looking, the role, this job, this position, require, job description]
               - label: Give evidence
                 followUp: What have you done that shows it?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, <number>, <amount>, <duration>, percent, half, double]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, <number>, <amount>, <duration>, percent, half, double, one time, one day, during, ago, at my last]
           - type: speaking
             taskType: interview_question
             prompt: Why are you leaving your current position?
@@ -55,10 +55,10 @@ sections:
             rubricCriteria:
               - label: Stay positive about the past
                 followUp: What has been good about your present job?
-                cues: [learned, grateful, enjoyed, valuable, good experience, appreciate]
+                cues: [learned, grateful, enjoyed, valuable, good experience, appreciate, great, wonderful, happy, thankful, proud]
               - label: Say what you are moving towards
                 followUp: What are you looking for next?
-                cues: [looking for, grow, develop, opportunity, challenge, next step, responsibility]
+                cues: [looking for, grow, develop, opportunity, challenge, next step, responsibility, want to, move into, ready for]
           - type: speaking
             taskType: interview_question
             prompt: Where do you want to be in five years?
@@ -67,10 +67,10 @@ sections:
             rubricCriteria:
               - label: Give a direction
                 followUp: What kind of work would you like to be doing?
-                cues: [become, lead, senior, expert, specialist, manage, responsible for]
+                cues: [become, lead, senior, expert, specialist, manage, responsible for, hope to be, running, head of, promoted]
               - label: Link it to this job
                 followUp: How does this position help you get there?
-                cues: [this role, this job, this position, your company, here]
+                cues: [this role, this job, this position, your company, here, applied, join you, with you]
           - type: speaking
             taskType: interview_question
             prompt: What do you know about our competitors?
@@ -94,4 +94,4 @@ sections:
                 cues: [work best, prefer, feedback, clear, trust, independent, support, collaborate]
               - label: Give an example
                 followUp: When have you worked in a place like that?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, my last]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, my last, one time, one day, during, ago, at my last]

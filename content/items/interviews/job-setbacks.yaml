@@ -31,10 +31,10 @@ sections:
             rubricCriteria:
               - label: Name a real weakness
                 followUp: What do you find difficult?
-                cues: [tend to, weakness, struggle, difficult, not good at, nervous, hard for me]
+                cues: [tend to, weakness, struggle, difficult, not good at, nervous, hard for me, sometimes I, I am too, impatient, shy, perfectionist, need to improve, bad at, lack]
               - label: Describe your remedy
                 followUp: What are you doing about it?
-                cues: [now I, working on, practise, started, course, improve, try to]
+                cues: [now I, working on, practise, started, course, improve, try to, these days, I ask, I prepare, I remind, learning, lessons]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about a mistake you made.
@@ -46,10 +46,10 @@ sections:
                 cues: [wrong, mistake, forgot, my fault, missed, error]
               - label: Say how you put it right
                 followUp: What did you do when you found out?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, apologised, fixed]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, apologised, fixed, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the lesson
                 followUp: What do you do differently now?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
           - type: speaking
             taskType: interview_question
             prompt: Describe a conflict with a colleague.
@@ -58,13 +58,13 @@ sections:
             rubricCriteria:
               - label: Set the scene
                 followUp: What was the conflict about?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, disagreed]
+                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, disagreed, internship, semester, first year, second year, third year, at my last, at my old, at work, at school, while I was]
               - label: Show that you listened
                 followUp: How did you find out their side?
                 cues: [listened, asked, talked, understand, discussed, point of view]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, compromise]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, compromise, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: How do you respond to criticism?
@@ -73,10 +73,10 @@ sections:
             rubricCriteria:
               - label: Give an example
                 followUp: When did you last receive criticism?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, told me]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, told me, one time, one day, during, ago, at my last]
               - label: Show what changed
                 followUp: What did you change afterwards?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, changed]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, changed, I always, these days, showed me, discovered, understood]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about a goal you did not reach.
@@ -88,7 +88,7 @@ sections:
                 cues: [tried to, wanted to, goal, aimed, hoped, target]
               - label: Give the lesson
                 followUp: What did you take from it?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
           - type: speaking
             taskType: interview_question
             prompt: How do you cope when there is too much to do?
@@ -100,4 +100,4 @@ sections:
                 cues: [list, prioritise, deadline, importance, plan, urgent, schedule]
               - label: Give an example
                 followUp: When did you last have to do that?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]

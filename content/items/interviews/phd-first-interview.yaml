@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name your field
                 followUp: What is your subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, I studied, I am studying, specialise, my field]
               - label: Mention a project
                 followUp: Have you done a thesis or a project?
-                cues: [thesis, project, dissertation, research, paper]
+                cues: [thesis, project, dissertation, research, paper, I wrote, experiment, fieldwork]
           - type: speaking
             taskType: interview_question
             prompt: What is the most interesting thing you have found out in your own work?
@@ -34,10 +34,10 @@ sections:
             rubricCriteria:
               - label: Describe the method
                 followUp: How did you study it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork]
+                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
               - label: Give the finding
                 followUp: What was the result?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest]
+                cues: [found, showed, result, discovered, turned out, conclude, suggest, saw that, learned that, finding, proved, significant]
           - type: speaking
             taskType: interview_question
             prompt: Which question would you like to work on next?
@@ -46,10 +46,10 @@ sections:
             rubricCriteria:
               - label: State a question
                 followUp: What exactly would you try to find out?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Say why it matters
                 followUp: Why is that worth knowing?
-                cues: [matter, important, help, because, since, reason, that is why, so that, due to, as it, which means]
+                cues: [matter, important, help, because, since, reason, that is why, so that, due to, as it, which means, save, improve, reduce, prevent, protect, impact]
           - type: speaking
             taskType: interview_question
             prompt: And why would you like to do that with us?
@@ -58,7 +58,7 @@ sections:
             rubricCriteria:
               - label: Name a person or resource
                 followUp: Who here could supervise you?
-                cues: [professor, doctor <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, lab, centre]
+                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, lab, centre, your department, equipment, facility, archive]
               - label: Link it to your research
                 followUp: How does that fit your plans?
-                cues: [my question, my research, my project, my interest, my work]
+                cues: [my question, my research, my project, my interest, my work, my topic, my thesis, my plan, I need, match, fit, want to study]

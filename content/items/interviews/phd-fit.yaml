@@ -31,10 +31,10 @@ sections:
             rubricCriteria:
               - label: Name something specific here
                 followUp: What do we have that others do not?
-                cues: [laboratory, lab, centre, archive, facility, group, trial, professor, doctor <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
+                cues: [laboratory, lab, centre, archive, facility, group, trial, professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, your department, equipment, collection]
               - label: Link it to your research
                 followUp: Why does your work need that?
-                cues: [my question, my research, my project, my interest, my work]
+                cues: [my question, my research, my project, my interest, my work, my topic, my thesis, my plan, I need, match, fit, want to study]
           - type: speaking
             taskType: interview_question
             prompt: Who would you like to work with, and why?
@@ -43,7 +43,7 @@ sections:
             rubricCriteria:
               - label: Name a supervisor
                 followUp: Is there a particular person?
-                cues: [professor, doctor <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
+                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
               - label: Refer to their work
                 followUp: Which piece of their work interests you?
                 cues: [paper, article, study, book, published, research on, work on]
@@ -55,7 +55,7 @@ sections:
             rubricCriteria:
               - label: Name your skills
                 followUp: Which skills do you have already?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years in, years of, knowledge, qualified]
               - label: Show how others gain
                 followUp: How would that help your colleagues?
                 cues: [share, help, teach, contribute, support, collaborate]
@@ -91,7 +91,7 @@ sections:
             rubricCriteria:
               - label: Ask a real question
                 followUp: Is there anything you want to know about studying here?
-                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are]
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]
               - label: Make it about research life
                 followUp: Anything about the group or its students?
                 cues: [students, graduates, group, lab, supervision, project, funding]

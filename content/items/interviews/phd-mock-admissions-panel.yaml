@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name a question that drives you
                 followUp: What do you want to understand?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Refer to your experience
                 followUp: Where did that interest come from?
                 cues: [project, thesis, job, lab, worked, internship]
@@ -34,13 +34,13 @@ sections:
             rubricCriteria:
               - label: State the question
                 followUp: What was the research question?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Describe the method
                 followUp: How did you test it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork]
+                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
               - label: Give the finding
                 followUp: And the outcome?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest]
+                cues: [found, showed, result, discovered, turned out, conclude, suggest, saw that, learned that, finding, proved, significant]
           - type: speaking
             taskType: interview_question
             prompt: If you could start that project again, what would you change?
@@ -52,7 +52,7 @@ sections:
                 cues: [I would, instead, change, more, larger, earlier]
               - label: Explain why
                 followUp: What would that improve?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, bias, reliable]
+                cues: [because, since, reason, that is why, so that, due to, as it, which means, bias, reliable, so I can, so we can, in order to, allow, way to]
           - type: speaking
             taskType: interview_question
             prompt: How would you take that work further here?
@@ -61,10 +61,10 @@ sections:
             rubricCriteria:
               - label: State the next question
                 followUp: What would you ask next?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Give a feasible first step
                 followUp: What would your first study be?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, pilot, start with]
+                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, pilot, start with, tested, data, observed, questionnaire, participants, case study, trial]
           - type: speaking
             taskType: interview_question
             prompt: Whose work in this department is closest to yours?
@@ -73,7 +73,7 @@ sections:
             rubricCriteria:
               - label: Name a person
                 followUp: Who, specifically?
-                cues: [professor, doctor <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
+                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
               - label: Refer to their work
                 followUp: What do you know of their research?
                 cues: [paper, article, study, book, published, research on, work on]
@@ -85,10 +85,10 @@ sections:
             rubricCriteria:
               - label: Say what you did
                 followUp: What was your part in making it work?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the outcome
                 followUp: How did it turn out?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Finally, is there anything you need to know from us?
@@ -97,4 +97,4 @@ sections:
             rubricCriteria:
               - label: Ask a real question
                 followUp: Is there anything about the program you would like explained?
-                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are]
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]

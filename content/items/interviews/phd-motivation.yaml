@@ -32,7 +32,7 @@ sections:
             rubricCriteria:
               - label: Name a question that drives you
                 followUp: What do you want to find out?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Refer to research you have done
                 followUp: What research experience have you had?
                 cues: [project, thesis, dissertation, lab, assistant, paper, internship]
@@ -68,10 +68,10 @@ sections:
             rubricCriteria:
               - label: Describe a specific moment
                 followUp: Was there a particular experience that started it?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year]
+                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, internship, semester, first year, second year, third year, at my last, at my old, at work, at school, while I was]
               - label: Say what you did next
                 followUp: How did you follow that interest?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I joined, I read, I took]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I joined, I read, I took, I found, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
           - type: speaking
             taskType: interview_question
             prompt: What do you expect to be hardest about doctoral work?

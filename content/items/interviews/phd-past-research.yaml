@@ -31,13 +31,13 @@ sections:
             rubricCriteria:
               - label: State the question
                 followUp: What question were you trying to answer?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Describe the method
                 followUp: How did you study it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork]
+                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
               - label: Give the finding
                 followUp: What did you find?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest]
+                cues: [found, showed, result, discovered, turned out, conclude, suggest, saw that, learned that, finding, proved, significant]
           - type: speaking
             taskType: interview_question
             prompt: Which part of that work was your own?
@@ -46,7 +46,7 @@ sections:
             rubricCriteria:
               - label: Name your contribution
                 followUp: What did you do personally?
-                cues: [I designed, I wrote, I built, I collected, I analysed, my idea, I developed, I ran]
+                cues: [I designed, I wrote, I built, I collected, I analysed, my idea, I developed, I ran, I did the, I did all, I was responsible, my part, myself]
               - label: Credit others
                 followUp: Who else was involved?
                 cues: [supervisor, colleague, technician, team, partner, adviser, alone]
@@ -58,10 +58,10 @@ sections:
             rubricCriteria:
               - label: Give your reason
                 followUp: What made it suitable?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means]
+                cues: [because, since, reason, that is why, so that, due to, as it, which means, so I can, so we can, in order to, allow, way to]
               - label: Mention an alternative
                 followUp: What other approach did you consider?
-                cues: [instead, alternative, would have, rather than, another, considered, compared with]
+                cues: [instead, alternative, would have, rather than, another, considered, compared with, thought about, also tried, other method, could have]
           - type: speaking
             taskType: interview_question
             prompt: What is the main limitation of your study?
@@ -70,10 +70,10 @@ sections:
             rubricCriteria:
               - label: Name a limitation
                 followUp: What can your results not tell us?
-                cues: [limitation, small sample, bias, weakness, cannot claim, only, limited]
+                cues: [limitation, small sample, bias, weakness, cannot claim, only, limited, just <number>, too few, too small, too short]
               - label: Say how to overcome it
                 followUp: How could a later study deal with that?
-                cues: [I would, next step, future, larger, address, could]
+                cues: [I would, next step, future, larger, address, could, should, repeat, more data, more participants]
           - type: speaking
             taskType: interview_question
             prompt: Explain your research to someone outside your field.
@@ -82,10 +82,10 @@ sections:
             rubricCriteria:
               - label: Use a comparison or example
                 followUp: Can you give me an everyday picture of it?
-                cues: [is like, imagine, think of, for example, similar to, just as]
+                cues: [is like, imagine, think of it as, for example, similar to, just as]
               - label: Say why it matters
                 followUp: Why should that person care?
-                cues: [matter, important, help, benefit, useful, because, since, reason, that is why, so that, due to, as it, which means]
+                cues: [matter, important, help, benefit, useful, because, since, reason, that is why, so that, due to, as it, which means, save, improve, reduce, prevent, protect, impact]
           - type: speaking
             taskType: interview_question
             prompt: Tell us about a result that surprised you.
@@ -94,7 +94,7 @@ sections:
             rubricCriteria:
               - label: Say what you expected
                 followUp: What had you predicted?
-                cues: [expected, predicted, assumed, thought, hypothesis]
+                cues: [expected, predicted, assumed, thought, hypothesis, was sure, believed, hoped]
               - label: Say how you checked it
                 followUp: How did you make sure it was real?
-                cues: [checked, repeated, tested, verified, replicated, confirmed]
+                cues: [checked, repeated, tested, verified, replicated, confirmed, again, rerun, control]

@@ -31,10 +31,10 @@ sections:
             rubricCriteria:
               - label: State one question
                 followUp: Can you put that as a single question?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem]
+                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
               - label: Outline the approach
                 followUp: How would you answer it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork]
+                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
           - type: speaking
             taskType: interview_question
             prompt: What is new about that?
@@ -43,10 +43,10 @@ sections:
             rubricCriteria:
               - label: Say what is already known
                 followUp: What has earlier work shown?
-                cues: [previous, existing, earlier, so far, literature, most studies]
+                cues: [previous, existing, earlier, so far, literature, most studies, other researchers, already, until now, known]
               - label: Name the gap
                 followUp: What is still missing?
-                cues: [gap, little, unknown, missing, not yet, unclear, new]
+                cues: [gap, little, unknown, missing, not yet, unclear, new, nobody studied, no one studied, first study, first time]
           - type: speaking
             taskType: interview_question
             prompt: What would you do in your first year?
@@ -67,10 +67,10 @@ sections:
             rubricCriteria:
               - label: Name the risk
                 followUp: What is most likely to go wrong?
-                cues: [risk, might fail, go wrong, problem, danger, may not]
+                cues: [risk, might fail, go wrong, problem, danger, may not, might not, could fail, fail]
               - label: Give a fallback
                 followUp: What would you do then?
-                cues: [instead, alternative, backup, plan b, another, switch, could use]
+                cues: [instead, alternative, backup, plan b, another, switch, could use, in that case, I would use, I would try]
           - type: speaking
             taskType: interview_question
             prompt: Who would benefit from your findings?
@@ -79,10 +79,10 @@ sections:
             rubricCriteria:
               - label: Name who benefits
                 followUp: Who would read or use the work?
-                cues: [researchers, governments, patients, farmers, industry, teachers, companies, policy, communities, engineers, historians]
+                cues: [researchers, governments, patients, farmers, industry, teachers, companies, policy, communities, engineers, historians, doctors, nurses, hospitals, students, children, scientists, workers, families, public, society]
               - label: Say how
                 followUp: What could they do differently?
-                cues: [could use, would know, decide, improve, help, allow, design]
+                cues: [could use, would know, decide, improve, help, allow, design, they could, they can, they would, enable, save, reduce]
           - type: speaking
             taskType: interview_question
             prompt: I am not convinced that your approach will work. How do you respond?

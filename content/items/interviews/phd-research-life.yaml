@@ -31,13 +31,13 @@ sections:
             rubricCriteria:
               - label: Describe the setback
                 followUp: What happened?
-                cues: [failed, lost, wrong, broke, error, did not work, mistake]
+                cues: [failed, lost, wrong, broke, error, did not work, mistake, contaminated, damaged, rejected, delayed]
               - label: Say what you did
                 followUp: How did you respond?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the lesson
                 followUp: What do you do differently now?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
           - type: speaking
             taskType: interview_question
             prompt: Describe a paper you read recently and what you thought of it.
@@ -46,7 +46,7 @@ sections:
             rubricCriteria:
               - label: Give its main claim
                 followUp: What did the authors find?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest, argue, claim]
+                cues: [found, showed, result, discovered, turned out, conclude, suggest, argue, claim, saw that, learned that, finding, proved, significant]
               - label: Give your own judgment
                 followUp: Were you persuaded?
                 cues: [convincing, however, although, weakness, I think, I wonder, limitation, impressed]
@@ -61,7 +61,7 @@ sections:
                 cues: [wanted, thought, believed, preferred, view, disagreed]
               - label: Say how it was settled
                 followUp: How did you resolve it?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, compromise, decided]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, compromise, decided, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: What would you do if you found an error in your published work?
@@ -73,7 +73,7 @@ sections:
                 cues: [tell, inform, correction, journal, contact, retract, report]
               - label: Say why
                 followUp: Why is that important?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, trust, honest, integrity]
+                cues: [because, since, reason, that is why, so that, due to, as it, which means, trust, honest, integrity, so I can, so we can, in order to, allow, way to]
           - type: speaking
             taskType: interview_question
             prompt: How do you organize a long project?
@@ -85,7 +85,7 @@ sections:
                 cues: [milestone, plan, schedule, calendar, list, weekly, deadline]
               - label: Show it working
                 followUp: When has that helped you?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, last summer, last spring, last term, when I was, during, in my previous, in my first, at university, one time, <date>, ago, final year]
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, last summer, last spring, last term, when I was, during, in my previous, in my first, at university, one time, <date>, ago, final year, one day, at my last]
           - type: speaking
             taskType: interview_question
             prompt: What teaching experience do you have?
@@ -94,7 +94,7 @@ sections:
             rubricCriteria:
               - label: Describe the experience
                 followUp: Have you taught or helped anyone to learn?
-                cues: [taught, tutor, assistant, mentor, trained, explained]
+                cues: [taught, tutor, assistant, mentor, trained, explained, lecture, seminar, lessons, classes]
               - label: Say what you learned
                 followUp: What did it teach you?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
