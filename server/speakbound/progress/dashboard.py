@@ -1,6 +1,7 @@
 """Everything that Home shows. The first request of a day chooses and stores that day's tasks."""
 
 from dataclasses import replace
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
@@ -8,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from speakbound.accounts.models import User
 from speakbound.attempts.device_clock import ONE_DAY
+from speakbound.attempts.enums import AttemptState
 from speakbound.attempts.models import Attempt
 from speakbound.database import db
 from speakbound.enums import Goal
@@ -34,6 +36,8 @@ from speakbound.serialization import dump_dataclass, load_dataclass
 from speakbound.subscriptions.access import get_access_level
 from speakbound.subscriptions.enums import AccessLevel
 from speakbound.vocabulary.due_cards import has_due_cards
+
+SCORING_TIMEOUT = timedelta(minutes=5)
 
 
 def get_dashboard(user: User, query: DashboardQuery) -> Dashboard:
@@ -104,8 +108,19 @@ def _load_selection(
         if items.keys() == selection.item_ids:
             return selection, items
     selection = _choose_tasks(user, dashboard, access_level)
-    _store_selection(user.id, dashboard, settings_key, selection)
+    # A plan stored before the speaking score arrives would name the wrong skills all day.
+    if not _is_score_pending(user.id):
+        _store_selection(user.id, dashboard, settings_key, selection)
     return selection, load_plan_items(selection.item_ids, access_level)
+
+
+def _is_score_pending(user_id: UUID) -> bool:
+    is_pending = exists().where(
+        Attempt.user_id == user_id,
+        Attempt.state == AttemptState.SUBMITTED,
+        Attempt.submitted_at > datetime.now(UTC) - SCORING_TIMEOUT,
+    )
+    return db.session.scalars(select(is_pending)).one()
 
 
 def _choose_tasks(user: User, dashboard: Dashboard, access_level: AccessLevel) -> TaskSelection:

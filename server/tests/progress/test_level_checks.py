@@ -13,10 +13,11 @@ from speakbound.content.files import list_item_paths, load_item_files
 from speakbound.content.models import ContentItem
 from speakbound.content.revisions import publish_document
 from speakbound.database import db
+from speakbound.enums import Section
 from speakbound.media.storage import get_media_path
 from tests.factories.attempts import build_response_body, build_upload
 from tests.factories.content import LexiconEntryFactory
-from tests.progress.study import get_dashboard
+from tests.progress.study import create_test, get_dashboard
 
 
 def publish_committed_item(slug):
@@ -65,3 +66,15 @@ def test_level_check_gives_a_free_learner_a_first_estimate(
     dashboard = get_dashboard(client)
     assert dashboard["overall"]["score"] is not None
     assert sum(skill["score"] is not None for skill in dashboard["skills"]) == expected_skill_count
+
+
+def test_plan_uses_a_speaking_score_that_arrives_after_the_first_request(client, run_jobs):
+    create_test(section=Section.SPEAKING, is_free_sample=True)
+    submit_answers(client.user, publish_committed_item("ielts-level-check"))
+    get_dashboard(client)
+
+    run_jobs()
+
+    tasks = get_dashboard(client)["plan"]["tasks"]
+    [reason] = [task["reason"] for task in tasks if task["item"] and not task["isDone"]]
+    assert reason != "unmeasured_skill"
