@@ -2,7 +2,7 @@ kind: test
 format: topical
 exam: gre
 section: verbal
-title: Two and three blanks
+title: 'Text Completion: several blanks'
 description: Follow the logic of a text across several blanks.
 topic: Vocabulary
 tier: basic

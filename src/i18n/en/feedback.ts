@@ -71,7 +71,7 @@ export const feedback = {
     fix: 'Fix transcript',
     confirmed: 'Confirmed',
     editConfirmed: 'Transcript confirmed. Edit it again',
-    hint: 'Tap any word to hear it.',
+    hint: 'Tap a word to hear or save it.',
     legend: 'Key:',
     wordLabel: '{{word}}, {{status}}',
     wordStatus: {

@@ -41,7 +41,7 @@ export const progress = {
       start: 'Start first test',
     },
     interview: {
-      message: 'Take a free 10-minute interview to see how you come across and get a study plan.',
+      message: 'Take a short, free interview to see how you come across and get a study plan.',
       start: 'Start first interview',
     },
   },
@@ -94,7 +94,7 @@ export const progress = {
     doneCount: '{{doneCount}} of {{taskCount}} done',
     allDone: 'All done',
     done: 'Done',
-    doneToday: 'Finished today',
+    doneToday: 'Practised today',
     toDo: 'To do',
     reason: {
       date_near: 'A full run before the big day',
@@ -103,7 +103,7 @@ export const progress = {
       lowest_skill: 'Lowest score: {{skill}}',
       weak_task_type: 'Weak spot: {{taskType}}',
       new_material: 'New to you',
-      repetition: 'Try to beat your last result',
+      repetition: 'Beat your last result',
       open_mistakes: 'Questions you missed before',
       due_cards: 'Words due for another look',
       new_words: 'Learn a few words',

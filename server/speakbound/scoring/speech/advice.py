@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from itertools import takewhile
 from math import inf
 
-from speakbound.scoring.language.results import LanguageAssessment, RelevanceLevel
+from speakbound.scoring.language.results import ChangeKind, LanguageAssessment, RelevanceLevel
 from speakbound.scoring.speech.band import get_expected_word_count
 from speakbound.scoring.speech.drills import SENTENCE_BOUNDARY_PATTERN
 from speakbound.scoring.speech.results import (
@@ -102,7 +102,12 @@ def _advise_on_development(
         for sentence in SENTENCE_BOUNDARY_PATTERN.split(feedback.transcript)
         if len(sentence.split()) in SENTENCE_WORD_COUNTS
     ]
-    if sentences and language.vocabulary_range < MIN_WIDE_VOCABULARY_SCORE:
+    has_word_suggestion = any(
+        segment.change and segment.change.kind is ChangeKind.VOCABULARY
+        for segment in language.revision.segments
+    )
+    is_vocabulary_narrow = language.vocabulary_range < MIN_WIDE_VOCABULARY_SCORE
+    if sentences and is_vocabulary_narrow and not has_word_suggestion:
         plainest = min(sentences, key=lambda sentence: len(sentence) / len(sentence.split()))
         sentences.remove(plainest)
         detail = "Say this part again, and swap one everyday word for a more exact one."
