@@ -16,11 +16,11 @@ import {LessonBlocks} from '../../components/organisms/LessonBlocks';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useMediaUri} from '../../hooks/useMediaUri';
+import {useTutorialRecorder} from '../../hooks/useTutorialRecorder';
 import type {RootScreenProps} from '../../navigation/types';
 import {listQuestions} from '../../utils/interviews';
 import {PracticeButton} from './components/PracticeButton';
 import {SampleSentences} from './components/SampleSentences';
-import {useOpenRecorder} from './hooks/useOpenRecorder';
 
 type QuestionProps = {item: Schemas['ItemDetail']; question: Schemas['QuestionView']};
 
@@ -59,7 +59,7 @@ type QuestionPageProps = QuestionProps & {number: number; count: number; onNext:
 
 function QuestionPage({item, question, number, count, onNext}: QuestionPageProps) {
   const {t} = useTranslation(['interviews', 'common']);
-  const openRecorder = useOpenRecorder(item, question.id);
+  const {openRecorder} = useTutorialRecorder(item, question.id);
   const {sampleAnswer, sampleAudio} = question;
   const points = question.rubricCriteria.map(criterion => criterion.label);
   const footer = (

@@ -13,36 +13,23 @@ import {PlayButton} from '../../../components/molecules/PlayButton';
 import {ExampleText} from '../../../components/organisms/words/ExampleText';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useMediaUri} from '../../../hooks/useMediaUri';
+import {useTutorialRecorder} from '../../../hooks/useTutorialRecorder';
 import {useWindowClass} from '../../../hooks/useWindowClass';
-import {
-  selectLatestRecording,
-  selectOpenAttempts,
-  startAttempt,
-} from '../../../store/attemptsSlice';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {selectLatestRecording} from '../../../store/attemptsSlice';
+import {useAppSelector} from '../../../store/hooks';
 
 type SpeakingStepProps = {item: Schemas['ItemDetail']; question: Schemas['QuestionView']};
 
 export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'tutorial'});
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {isShort} = useWindowClass();
   const track = question.audio ?? question.sampleAudio;
   const media = useMediaUri(findMediaLink(item.media, track?.mediaKey), {itemId: item.id});
-  const attemptId = useAppSelector(
-    state => selectOpenAttempts(state).find(({revisionId}) => revisionId === item.revisionId)?.id,
-  );
+  const {attemptId, openRecorder} = useTutorialRecorder(item, question.id);
   const responseId = useAppSelector(
     state => selectLatestRecording(state, attemptId ?? '', question.id)?.id,
   );
-
-  function openRecorder() {
-    navigation.navigate('RecordAnswer', {
-      attemptId: attemptId ?? dispatch(startAttempt({item, mode: 'practice'})).payload.attemptId,
-      questionId: question.id,
-    });
-  }
 
   return (
     <>
@@ -70,7 +57,7 @@ export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement 
         <Button
           icon={Mic}
           label={t(responseId ? 'recordAgain' : 'record')}
-          onPress={openRecorder}
+          onPress={() => openRecorder()}
         />
       </HeroCard>
       {attemptId !== undefined && responseId !== undefined && (
