@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {recordAnswer, startTestAttempt} from '../../../test/attemptActions';
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
+import {createPart, createSection} from '../../../test/factories/content';
 import {createEvaluation} from '../../../test/factories/evaluations';
 import {
   createInterview,
@@ -13,14 +14,18 @@ import {createFakeServices} from '../../../test/fakeServices';
 import {renderScreen} from '../../../test/render';
 import {InterviewReportScreen} from './InterviewReportScreen';
 
-function renderReport({evaluation = createInterviewEvaluation([true, false]), isOnline = true}) {
+function renderReport({
+  evaluation = createInterviewEvaluation([true, false]),
+  isOnline = true,
+  item = createInterview(),
+}) {
   const api = new FakeApiClient();
   acceptAttemptUploads(api);
   api.setResponse('get', '/evals/{response_id}', evaluation);
   const services = createFakeServices();
   services.networkMonitor.setOnline(isOnline);
   const params = store => {
-    const attemptId = startTestAttempt(store, createInterview());
+    const attemptId = startTestAttempt(store, item);
     recordAnswer({store, services}, attemptId, {questionId: FUNDING_QUESTION.id});
     return {attemptId};
   };
@@ -32,6 +37,16 @@ test('shows the points covered and the delivery', async () => {
 
   expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pronunciation: 74 out of 100')).toBeOnTheScreen();
+});
+
+test('an interview without criteria shows only the delivery', async () => {
+  const part = createPart({questions: [{...FUNDING_QUESTION, rubricCriteria: []}]});
+  const item = createInterview({sections: [createSection({section: 'interview', parts: [part]})]});
+
+  await renderReport({item, evaluation: createInterviewEvaluation([])});
+
+  expect(await screen.findByText('Delivery')).toBeOnTheScreen();
+  expect(screen.queryByText('points covered')).toBeNull();
 });
 
 test('an answer with a missed point can be redone', async () => {

@@ -23,11 +23,15 @@ export function ReportSummary({title, exchanges, delivery}: ReportSummaryProps):
       <HeroCard gap="lg">
         <Column gap="sm">
           <Text color="textSecondary">{title}</Text>
-          <Row wrap gap="sm" align="baseline">
-            <Text variant="score">{t('report.pointCount', {coveredCount, count})}</Text>
-            <Text variant="label">{t('report.pointsCovered')}</Text>
-          </Row>
-          <ProgressBar fraction={coveredCount / count} />
+          {count > 0 && (
+            <>
+              <Row wrap gap="sm" align="baseline">
+                <Text variant="score">{t('report.pointCount', {coveredCount, count})}</Text>
+                <Text variant="label">{t('report.pointsCovered')}</Text>
+              </Row>
+              <ProgressBar fraction={coveredCount / count} />
+            </>
+          )}
         </Column>
         <Row>
           {SCORES.map(score => (
