@@ -6,8 +6,11 @@ const DEFAULT_DELAY_MS = 250;
 export function useDebouncedValue<Value>(value: Value, delayMs: number = DEFAULT_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
+    if (value === debouncedValue) {
+      return;
+    }
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [debouncedValue, value, delayMs]);
   return debouncedValue;
 }
