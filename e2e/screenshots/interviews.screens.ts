@@ -44,6 +44,10 @@ test('conversation', async ({page, captureScreen}) => {
   await getButton(page, 'See your report').click();
   await expect(page.getByRole('heading', {name: 'Delivery'})).toBeVisible();
   await captureScreen('interview-report');
+  await getButton(page, 'Feedback').first().click();
+  await page.getByRole('link', {name: 'science'}).click();
+  await expect(getButton(page, 'Add to my words')).toBeVisible();
+  await captureScreen('speaking-feedback-add-word');
 });
 
 test('offline', async ({page, captureScreen, setOffline}) => {

@@ -10,6 +10,7 @@ import {
 } from '../steps/words';
 
 const BOXES = [2, 1, 2, 3, 3, 3, 3, 3, 3, 4, 4, 4, 4, 5, 5, 5];
+const FREE_DECK_CARD_COUNT = 25;
 const DECK_NAME = new RegExp(`^${FREE_DECK_TITLE}`);
 
 test('decks and review', async ({page, createLearner, signInAs, captureScreen}) => {
@@ -35,6 +36,27 @@ test('decks and review', async ({page, createLearner, signInAs, captureScreen}) 
     await getButton(page, name).click();
   }
   await captureScreen('card-summary');
+});
+
+test('finished free deck', async ({page, createLearner, signInAs, captureScreen}) => {
+  const learner = await createLearner();
+  await createCardProgress(learner, Array(FREE_DECK_CARD_COUNT).fill(3));
+  await signInAs(learner);
+  await openWordsTab(page);
+  await expect(page.getByRole('heading', {name: 'You’re all caught up'})).toBeVisible();
+  await captureScreen('words-caught-up');
+
+  await getButton(page, DECK_NAME).evaluate(row => row.scrollIntoView());
+  await captureScreen('words-locked-decks');
+
+  await getButton(page, DECK_NAME).click();
+  await getButton(page, /^postpone/).click();
+  await expect(getButton(page, 'Watch it in a clip')).toBeVisible();
+  await captureScreen('card-clip-link');
+
+  await getButton(page, 'Watch it in a clip').click();
+  await expect(getButton(page, 'See plans')).toBeVisible();
+  await captureScreen('clip-locked');
 });
 
 test('word activities', async ({page, signInLearner, captureScreen}) => {

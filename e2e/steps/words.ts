@@ -2,22 +2,16 @@ import {randomUUID} from 'node:crypto';
 
 import type {Page} from '@playwright/test';
 
+import {findItem} from './account';
 import {getButton} from './tests';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 export const FREE_DECK_TITLE = 'Making plans';
 
-async function fetchFreeDeck({callApi}, since = '2000-01-01T00:00:00Z') {
-  const page = await callApi('GET', `/content?since=${encodeURIComponent(since)}`);
-  const deck = page.items.find(item => item.kind === 'deck' && item.isFreeSample);
-  return deck || !page.hasMore
-    ? callApi('GET', `/items/${deck.id}`)
-    : fetchFreeDeck({callApi}, page.nextSince);
-}
-
 /** Puts the first cards of the free deck in `boxes`, as another phone would. Boxes 1 and 2 are due. */
 export async function createCardProgress(learner, boxes: number[]) {
-  const {cards} = await fetchFreeDeck(learner);
+  const deck = await findItem(learner, item => item.kind === 'deck' && item.isFreeSample);
+  const {cards} = await learner.callApi('GET', `/items/${deck.id}`);
   await learner.callApi('PUT', '/cardprogress', {
     sentAt: new Date(),
     cards: boxes.map((box, index) => ({
