@@ -23,7 +23,7 @@ export const words = {
     idleTitle: 'You’re all caught up',
     idleMessage: 'Your cards come back when it’s time to see them again.',
     firstTitle: 'Learn words that stay',
-    firstMessage: 'Hard words come back tomorrow. Easy ones wait up to 16 days.',
+    firstMessage: 'Hard words come back soon. Easy ones wait up to 16 days.',
   },
   deck: {
     review_one: 'Review {{count}} card',
