@@ -31,8 +31,12 @@ test('plans', async ({page, signInLearner, captureScreen}) => {
     await expect(page.getByText(notice)).toBeVisible();
     await captureScreen(`plans-${scenario}`);
   }
+});
 
-  await setStoredValue(page, BILLING_SCENARIO_KEY, '');
+test('plans after a purchase', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner();
+  await openSettings(page);
+  await getButton(page, 'See plans').click();
   await getButton(page, /^Subscribe/).click();
   await expect(getButton(page, 'Manage in the App Store')).toBeVisible();
   await captureScreen('plans-purchased');

@@ -11,7 +11,7 @@ export const audio = {
     script: 'Script',
     failed: 'The audio didn’t load. Check your connection and press play.',
     playsOnce: 'You will hear this once, as in the exam.',
-    startsIn: 'Read the questions. The audio starts in {{time}}.',
+    startsIn: 'Read the questions. Audio starts in {{time}}.',
     finished: 'The audio has finished.',
   },
   speech: {
