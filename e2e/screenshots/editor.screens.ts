@@ -125,6 +125,7 @@ test('listening test', async ({page, captureScreen}) => {
   await pressButtons(page, 'Close');
   await pasteTranscript(page, `Mina: ${TRANSCRIPT}`);
   await waitForText(page, /0:00–/);
+  await expect(page.getByText('1 to fix').filter({visible: true})).toHaveCount(0);
   await captureScreen('editor-recording');
   await pressButtons(page, /On weekends/);
   await captureScreen('editor-line');
