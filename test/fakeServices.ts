@@ -7,6 +7,8 @@ import {createId} from '../src/utils/createId';
 import {FakeFileStore, FakeKeyValueStore} from './fakeStorage';
 import {FakeDatePickerView, FakeGradientView, FakePagerView, FakeVideoView} from './fakeViews';
 
+export {BILLING_SCENARIO_KEY} from '../dev/services/FakeBilling';
+
 /** A recording lasts as long as the last `elapsedMs` passed to `emitProgress`. */
 class FakeAudioRecorder implements AudioRecorder {
   private readonly fileStore: FakeFileStore;

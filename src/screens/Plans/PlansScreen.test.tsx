@@ -1,10 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {BILLING_SCENARIO_KEY} from '../../../dev/services/FakeBilling';
 import {createSubscription} from '../../../test/factories/accounts';
 import {createCataloguePage, createItemSummary} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
-import {createFakeServices} from '../../../test/fakeServices';
+import {BILLING_SCENARIO_KEY, createFakeServices} from '../../../test/fakeServices';
 import {pressButton, selectRadio} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
 import {useBillingConnection} from '../../root/useBillingConnection';
