@@ -1,7 +1,8 @@
 """Derives an attempt's scores and state from its marks and evaluations.
 
 A task whose evaluation is pending or failed, or whose recording was refused, never arrived or held
-no speech, is left out of the score. Only a task skipped in a mock counts as zero.
+no speech, is left out of the score. A task counts as zero only in a mock, when it was skipped or
+answered with a sentence other than the one to repeat.
 """
 
 from dataclasses import dataclass
@@ -29,6 +30,7 @@ from speakbound.scoring.objective.scales import (
     score_overall,
     score_section,
 )
+from speakbound.scoring.speech.results import UnscorableReason
 from speakbound.serialization import dump_dataclass
 
 # A recording that arrives later is still evaluated, and then counts.
@@ -44,6 +46,7 @@ class TaskOutcome:
     response_id: UUID
     is_pending: bool
     score: float | None
+    is_different_text: bool = False
 
 
 def update_attempt_score(attempt_id: UUID) -> None:
@@ -101,7 +104,12 @@ def _load_task_outcomes(attempt: Attempt, exam: Exam | None) -> dict[UUID, TaskO
     for response, evaluation in rows:
         if evaluation is not None:
             is_pending = evaluation.status is EvaluationStatus.PENDING
-            outcome = TaskOutcome(response.id, is_pending, _get_task_score(evaluation, exam))
+            outcome = TaskOutcome(
+                response.id,
+                is_pending,
+                _get_task_score(evaluation, exam),
+                is_different_text=evaluation.unscorable_reason is UnscorableReason.DIFFERENT_TEXT,
+            )
         else:
             is_pending = is_expecting_uploads and response.refusal_code is None
             outcome = TaskOutcome(response.id, is_pending, None)
@@ -116,6 +124,11 @@ def _get_task_score(evaluation: Evaluation, exam: Exam | None) -> float | None:
     measures = [evaluation.pronunciation, evaluation.accuracy, evaluation.fluency]
     values = [measure for measure in measures if measure is not None]
     return round(fmean(values)) if values else None
+
+
+def _is_task_unanswered(task: QuestionResult, outcomes: dict[UUID, TaskOutcome]) -> bool:
+    outcome = outcomes.get(task.question_id)
+    return outcome.is_different_text if outcome else task.response_id is None
 
 
 def _build_section_result(
@@ -136,7 +149,9 @@ def _build_section_result(
     ]
     # Zeros alone would be the whole score while the answered tasks have none.
     if mode is AttemptMode.MOCK and (task_scores or mark_count):
-        task_scores += [TaskScore(task.task_type, 0) for task in tasks if task.response_id is None]
+        task_scores += [
+            TaskScore(task.task_type, 0) for task in tasks if _is_task_unanswered(task, outcomes)
+        ]
 
     # The GRE reports "No Score" for a measure without a single answer.
     has_no_score = exam is Exam.GRE and not any(result.response_id for result in results)

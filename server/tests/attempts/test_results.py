@@ -11,6 +11,7 @@ from speakbound.database import db
 from speakbound.enums import Exam, InterviewType, Section
 from speakbound.evaluations.enums import EvaluationStatus
 from speakbound.evaluations.models import Evaluation
+from speakbound.scoring.speech.results import UnscorableReason
 from tests.attempts.device import Device
 from tests.factories.content import (
     ContentItemFactory,
@@ -88,6 +89,24 @@ def test_skipped_task_counts_as_zero_only_in_a_mock(client, speaking_item, mode,
     device = Device(client, speaking_item, mode=mode)
 
     submit_recording(device, band_or_score=8)
+
+    assert get_outcome(device) == ("scored", expected)
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected"), [(UnscorableReason.DIFFERENT_TEXT, 4), (UnscorableReason.SILENCE, 8)]
+)
+def test_unscorable_recording_counts_as_zero_only_for_a_different_sentence(
+    client, speaking_item, reason, expected
+):
+    device = Device(client, speaking_item, mode=AttemptMode.MOCK)
+    first, second = device.build_recording(0), device.build_recording(1)
+    device.submit_attempt(first, second)
+    device.upload_audio(first)
+    device.upload_audio(second)
+
+    finish_evaluation(first, band_or_score=8)
+    finish_evaluation(second, unscorable_reason=reason)
 
     assert get_outcome(device) == ("scored", expected)
 
