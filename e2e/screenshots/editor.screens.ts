@@ -73,14 +73,26 @@ test('list and calendar', async ({page, captureScreen}) => {
     .nth(2)
     .click();
   await captureScreen('editor-day');
-  await pressButtons(page, 'Close', /Nothing for/);
-  await captureScreen('editor-day-gap');
   await pressButtons(page, 'Close', 'New item');
   await captureScreen('editor-new-item');
   await pressButtons(page, 'Close', 'Search');
   await page.getByRole('searchbox').fill('xylophone');
   await waitForText(page, 'Nothing matches');
   await captureScreen('editor-no-match');
+});
+
+test('calendar with an uncovered goal', async ({page, captureScreen}) => {
+  // The shipped daily material covers every goal.
+  await page.route('**/editor/calendar*', async route => {
+    const response = await route.fetch();
+    const calendar = await response.json();
+    const items = calendar.items.filter(item => item.goal !== 'visa');
+    await route.fulfill({response, json: {...calendar, items}});
+  });
+  await page.reload();
+  await openEditor(page);
+  await pressButtons(page, /Nothing for/);
+  await captureScreen('editor-day-gap');
 });
 
 test('list states', async ({page, captureScreen}) => {
