@@ -1,5 +1,11 @@
 import {type ReactElement, type Ref, useState} from 'react';
-import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import {createStyles} from '../../../theme/createStyles';
 import {useTheme} from '../../../theme/useTheme';
@@ -23,12 +29,16 @@ type AnswerInputProps = TextInputProps & {
   /** The question number at the start of the field. */
   marker?: string;
   containerStyle?: StyleProp<ViewStyle>;
+  /** Called for a press on the marker, the padding or the `hitSlop` area. */
+  onContainerPress?: () => void;
 };
 
 /** A single-line field for a typed blank or a number. */
 export function AnswerInput({
   marker,
   containerStyle,
+  onContainerPress,
+  hitSlop,
   style,
   ...inputProps
 }: AnswerInputProps): ReactElement {
@@ -39,7 +49,12 @@ export function AnswerInput({
   const [isFocused, setIsFocused] = useState(false);
   const fillStyle = inputProps.value === '' ? blankStyles.empty : statusStyles.selected;
   return (
-    <View
+    // The container takes `hitSlop`, because Android's TextInput ignores it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      hitSlop={hitSlop}
+      onPress={onContainerPress}
       style={[
         blankStyles.slot,
         blankStyles.interactive,
@@ -64,7 +79,7 @@ export function AnswerInput({
         onBlur={() => setIsFocused(false)}
         style={[styles.input, style]}
       />
-    </View>
+    </Pressable>
   );
 }
 

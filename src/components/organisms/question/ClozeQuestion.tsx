@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type TextInput, useWindowDimensions} from 'react-native';
 
 import {createStyles} from '../../../theme/createStyles';
+import {sizes} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {AnswerInput} from './AnswerInput';
 import {getBlankStatus} from './answerStatus';
@@ -16,6 +17,7 @@ const MIN_WORD_LENGTH = 8;
 const WORD_FIELD_INSET = 44;
 const LETTER_WIDTH = 12;
 const LETTER_FIELD_INSET = 8;
+const LETTER_FIELD_HEIGHT = 32;
 
 /** Typed blanks: whole words, or the missing letters of Complete the Words. */
 export function ClozeQuestion({question, response, onChange, review}: QuestionProps): ReactElement {
@@ -52,6 +54,7 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
         value={text}
         enterKeyHint={isLast ? 'done' : 'next'}
         submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+        onContainerPress={() => inputsRef.current[blankIndex]?.focus()}
         onSubmitEditing={focusNextInput}
         onChangeText={nextText => {
           onChange?.({blankTexts: replaceEntry(texts, blankIndex, nextText)});
@@ -72,14 +75,13 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
   }
 
   function getLetterFieldProps(letterCount: number) {
+    const width = letterCount * LETTER_WIDTH * fontScale + LETTER_FIELD_INSET;
     return {
       maxLength: letterCount,
       placeholder: '_'.repeat(letterCount),
       placeholderTextColor: colors.textSecondary,
-      containerStyle: [
-        styles.letterField,
-        {width: letterCount * LETTER_WIDTH * fontScale + LETTER_FIELD_INSET},
-      ],
+      hitSlop: getHitSlop(width, LETTER_FIELD_HEIGHT),
+      containerStyle: [styles.letterField, {width}],
       style: styles.letters,
     };
   }
@@ -87,11 +89,20 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
   return <QuestionBodyView body={question.body} renderBlank={renderBlank} />;
 }
 
-const useStyles = createStyles(({sizes, spacing}) => ({
+/** Returns the insets that extend a `width` by `height` field to the minimum touch target. */
+function getHitSlop(width: number, height: number) {
+  const horizontal = Math.max(sizes.touchTarget - width, 0) / 2;
+  const vertical = Math.max(sizes.touchTarget - height, 0) / 2;
+  return {top: vertical, bottom: vertical, left: horizontal, right: horizontal};
+}
+
+const useStyles = createStyles(({spacing}) => ({
   // The field touches the printed letters and keeps its distance from the next word.
   letterField: {
     minWidth: 0,
-    minHeight: sizes.chip - spacing.xs,
+    minHeight: LETTER_FIELD_HEIGHT,
+    // Keeps the touch targets of adjacent lines from overlapping.
+    marginVertical: spacing.xs,
     marginLeft: sizes.border,
     marginRight: spacing.xs,
     paddingHorizontal: 0,
