@@ -11,6 +11,7 @@ import type {Question} from '../../../components/organisms/question/questionProp
 import {saveAnswer} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {createStyles} from '../../../theme/createStyles';
+import {spacing} from '../../../theme/metrics';
 import {
   type CalculatorKey,
   type CalculatorState,
@@ -27,6 +28,9 @@ const KEY_ROWS: CalculatorKey[][] = [
   [1, 2, 3, 'subtract', 'squareRoot'],
   ['negate', 0, 'decimalPoint', 'add', 'equals'],
 ];
+
+/** Half of the gap between keys, which counts towards each key's touch target. */
+const KEY_HIT_SLOP = spacing.xs / 2;
 
 const KEY_SYMBOLS: Record<FunctionKey, string> = {
   add: '+',
@@ -75,7 +79,7 @@ export function CalculatorPanel({
 
   return (
     <Column role="group" aria-label={t('title')} gap="xs">
-      <Row gap="sm" style={styles.header}>
+      <Row gap="sm">
         <IconButton icon={ChevronDown} label={t('close')} onPress={onClose} />
         {question.type === 'numeric' && !question.isFraction && (
           <Button
@@ -124,6 +128,7 @@ function Key({calculatorKey: key, onPress}: {calculatorKey: CalculatorKey; onPre
     <Pressable
       role="button"
       aria-label={isDigit ? undefined : t(key)}
+      hitSlop={KEY_HIT_SLOP}
       onPress={onPress}
       style={({pressed}) => [
         styles.key,
@@ -144,14 +149,13 @@ function Key({calculatorKey: key, onPress}: {calculatorKey: CalculatorKey; onPre
   );
 }
 
-const useStyles = createStyles(({colors, opacities, radii, sizes, spacing}) => ({
-  header: {marginBottom: spacing.xs},
+const useStyles = createStyles(({colors, opacities, radii, sizes}) => ({
   display: {flex: 1, fontVariant: ['tabular-nums']},
   key: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    height: sizes.touchTarget,
+    height: sizes.touchTarget - 2 * KEY_HIT_SLOP,
     borderWidth: sizes.border,
     borderColor: colors.transparent,
     borderRadius: radii.tile,

@@ -21,6 +21,8 @@ import type {TestPage} from '../../../utils/testPages';
 export interface PageTools {
   onNotesPress: () => void;
   onCalculatorPress?: () => void;
+  /** Gives the toolbar's height to the question. */
+  isToolbarHidden?: boolean;
 }
 
 type QuestionPageProps = PageTools & {
@@ -38,6 +40,7 @@ export const QuestionPage = memo(function QuestionPage({
   isCurrent,
   onNotesPress,
   onCalculatorPress,
+  isToolbarHidden = false,
 }: QuestionPageProps): ReactElement {
   const {t} = useTranslation(['tests', 'taskTypes']);
   const dispatch = useAppDispatch();
@@ -59,19 +62,21 @@ export const QuestionPage = memo(function QuestionPage({
   return (
     <ScreenBody scrollRef={scrollRef} bottomClearance={spacing.lg}>
       <Column gap="sm">
-        <Row gap="sm">
-          <Column flex={1}>
-            <Badge label={t(`taskTypes:${question.taskType}`)} tone={section} />
-          </Column>
-          {onCalculatorPress && (
-            <IconButton
-              icon={Calculator}
-              label={t('runner.calculator.title')}
-              onPress={onCalculatorPress}
-            />
-          )}
-          <IconButton icon={NotebookPen} label={t('runner.notes.title')} onPress={onNotesPress} />
-        </Row>
+        {!isToolbarHidden && (
+          <Row gap="sm">
+            <Column flex={1}>
+              <Badge label={t(`taskTypes:${question.taskType}`)} tone={section} />
+            </Column>
+            {onCalculatorPress && (
+              <IconButton
+                icon={Calculator}
+                label={t('runner.calculator.title')}
+                onPress={onCalculatorPress}
+              />
+            )}
+            <IconButton icon={NotebookPen} label={t('runner.notes.title')} onPress={onNotesPress} />
+          </Row>
+        )}
         {part.questions[0] === question && part.instructions !== '' && (
           <Text variant="labelSmall" weight="regular" color="textSecondary">
             {joinDetails(part.title, part.instructions)}

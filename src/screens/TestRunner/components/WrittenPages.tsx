@@ -85,6 +85,7 @@ export function WrittenPages(props: PageProps): ReactElement {
         ) : (
           <QuestionPager
             {...props}
+            isToolbarHidden={isCalculatorVisible && windowClass.isShort}
             onNotesPress={openNotes}
             onCalculatorPress={runner.section.section === 'quant' ? toggleCalculator : undefined}
           />
