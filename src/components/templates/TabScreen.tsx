@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 
+import {useMaxTitleScale} from '../../hooks/useMaxTitleScale';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
 import {createStyles} from '../../theme/createStyles';
 import {Column, Row} from '../atoms/Layout';
@@ -17,6 +18,7 @@ type TabScreenProps = ScreenBodyProps & {
 export function TabScreen({title, overline, actions, ...bodyProps}: TabScreenProps): ReactElement {
   const styles = useStyles();
   const {clearance} = useTabBarLayout();
+  const maxTitleScale = useMaxTitleScale();
   return (
     <ScreenFrame>
       <Row gap="sm" style={styles.header}>
@@ -26,7 +28,7 @@ export function TabScreen({title, overline, actions, ...bodyProps}: TabScreenPro
               {overline}
             </Text>
           )}
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={maxTitleScale}>
             {title}
           </Text>
         </Column>

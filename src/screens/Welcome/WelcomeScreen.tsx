@@ -16,12 +16,12 @@ import {useStyles} from './styles';
 
 /** The height of the text and buttons on a small phone. The artwork takes the remainder. */
 const RESERVED_HEIGHT = 400;
-const MIN_ARTWORK_SIZE = 160;
+const MIN_ARTWORK_SIZE = 128;
 const MAX_ARTWORK_SIZE = 320;
 
 export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation(['auth', 'common']);
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const styles = useStyles();
 
   return (
@@ -35,7 +35,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactEl
         </Column>
         <FadeIn>
           <WelcomeArtwork
-            size={clamp(height - RESERVED_HEIGHT, MIN_ARTWORK_SIZE, MAX_ARTWORK_SIZE)}
+            size={clamp(height - RESERVED_HEIGHT * fontScale, MIN_ARTWORK_SIZE, MAX_ARTWORK_SIZE)}
           />
         </FadeIn>
         <Column gap="sm">

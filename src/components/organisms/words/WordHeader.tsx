@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useMaxTitleScale} from '../../../hooks/useMaxTitleScale';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {joinDetails} from '../../../utils/joinDetails';
 import type {LexiconEntry} from '../../../utils/wordCards';
@@ -26,12 +27,18 @@ export function WordTitle({
 }: WordTitleProps): ReactElement {
   const {t} = useTranslation();
   const {isNarrow} = useWindowClass();
+  const maxTitleScale = useMaxTitleScale();
   const isLong = (isNarrow ? NARROW_LONG_WORD_PATTERN : LONG_WORD_PATTERN).test(word);
   const largeVariant = isLong ? 'title' : 'score';
   const smallVariant = isLong && isNarrow ? 'heading' : 'title';
   return (
     <Column gap="xxs">
-      <Text role="heading" variant={isLarge ? largeVariant : smallVariant} align={align}>
+      <Text
+        role="heading"
+        variant={isLarge ? largeVariant : smallVariant}
+        align={align}
+        maxFontSizeMultiplier={maxTitleScale}
+      >
         {word}
       </Text>
       <Text

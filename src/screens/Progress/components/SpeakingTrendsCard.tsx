@@ -10,6 +10,7 @@ import {Text} from '../../../components/atoms/Text';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {formatPoints} from '../../../components/organisms/figure/chartGeometry';
 import {useOpenPractice} from '../../../hooks/useOpenPractice';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {sizes} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/useTheme';
 import {formatShortDate} from '../../../utils/formatDate';
@@ -19,6 +20,7 @@ import type {Goal} from '../../../utils/profileOptions';
 import {plotPoints} from '../trendGeometry';
 
 const SPARKLINE = {width: 80, height: 36, inset: 4};
+const NARROW_SPARKLINE = {...SPARKLINE, width: 52};
 /** Keeps a change of a point or two from filling the whole height. */
 const VALUE_MARGIN = 3;
 
@@ -76,7 +78,8 @@ function MeasureRow({trend: {estimate, points}}: {trend: Schemas['SkillTrend']})
 
 function Sparkline({points}: {points: Schemas['EstimatePoint'][]}) {
   const color = useTheme().tones.speaking.foreground;
-  const {width, height, inset} = SPARKLINE;
+  const {isNarrow} = useWindowClass();
+  const {width, height, inset} = isNarrow ? NARROW_SPARKLINE : SPARKLINE;
   const values = points.map(({value}) => value);
   const positions = plotPoints(points, {
     left: inset,
