@@ -51,12 +51,15 @@ def find_effective_subscription(user: User) -> Subscription | None:
 
 
 def get_access_level(user: User) -> AccessLevel:
+    return derive_access_level(user, find_effective_subscription(user))
+
+
+def derive_access_level(user: User, effective_subscription: Subscription | None) -> AccessLevel:
     if user.is_editor:
         return AccessLevel.FULL
-    subscription = find_effective_subscription(user)
-    if subscription is None or not grants_access(subscription):
+    if effective_subscription is None or not grants_access(effective_subscription):
         return AccessLevel.FREE
-    return ACCESS_LEVELS_BY_PLAN[subscription.plan]
+    return ACCESS_LEVELS_BY_PLAN[effective_subscription.plan]
 
 
 def can_open_item(access_level: AccessLevel, item: TieredItem) -> bool:

@@ -102,10 +102,18 @@ def _sync_purchase(
     _expire_replaced_subscriptions(subscription)
     db.session.commit()
 
-    if grants_access(subscription):
-        enqueue_job("attempts.score_awaiting_attempts", str(owner.id))
-        if not purchase.is_acknowledged:
+    if not grants_access(subscription):
+        return
+
+    enqueue_job("attempts.score_awaiting_attempts", str(owner.id))
+    if not purchase.is_acknowledged:
+        try:
             verifier.acknowledge_purchase(purchase)
+        except StoreUnavailableError as error:
+            # The store resends a failed notification, and a claimant's app also acknowledges.
+            if claimant is None:
+                raise
+            logger.warning("subscription_id=%s is unacknowledged: %s", subscription.id, error)
 
 
 def _find_subscription(store: Store, **column_values: str) -> Subscription | None:

@@ -1,7 +1,7 @@
 from speakbound.accounts.models import User
 from speakbound.subscriptions.access import (
+    derive_access_level,
     find_effective_subscription,
-    get_access_level,
     grants_access,
 )
 from speakbound.subscriptions.enums import SubscriptionStatus
@@ -9,8 +9,8 @@ from speakbound.subscriptions.schemas import SubscriptionView
 
 
 def get_status(user: User) -> SubscriptionView:
-    access_level = get_access_level(user)
     subscription = find_effective_subscription(user)
+    access_level = derive_access_level(user, subscription)
     if subscription is None:
         return SubscriptionView(status=SubscriptionStatus.NONE, access_level=access_level)
     return SubscriptionView(

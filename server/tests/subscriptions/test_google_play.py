@@ -4,6 +4,7 @@ from speakbound.subscriptions.enums import Store
 from tests.subscriptions.google_play import OAUTH_URL, PURCHASES_URL, FakeGooglePlay, format_time
 
 TOKEN = "token-1"
+UNACKNOWLEDGED = "ACKNOWLEDGEMENT_STATE_PENDING"
 
 
 @pytest.fixture
@@ -56,13 +57,42 @@ def test_pending_payment_grants_nothing(client, store):
 
 
 def test_new_purchase_is_acknowledged(client, store):
-    store.set_purchase(TOKEN, acknowledgementState="ACKNOWLEDGEMENT_STATE_PENDING")
+    store.set_purchase(TOKEN, acknowledgementState=UNACKNOWLEDGED)
 
     verify_token(client)
 
     assert [call.request.url for call in store.acknowledgement.calls] == [
         f"{PURCHASES_URL}/subscriptions/speakbound.full_1y/tokens/{TOKEN}:acknowledge"
     ]
+
+
+@pytest.mark.parametrize("status", [400, 409, 503])
+def test_failed_acknowledgement_does_not_fail_the_verification(client, store, status):
+    store.set_purchase(TOKEN, acknowledgementState=UNACKNOWLEDGED)
+    store.acknowledgement.status = status
+
+    assert verify_token(client).json["accessLevel"] == "full"
+
+
+@pytest.mark.parametrize("status", [400, 409, 503])
+def test_failed_acknowledgement_leaves_the_notification_for_redelivery(store, status):
+    store.set_purchase(TOKEN, acknowledgementState=UNACKNOWLEDGED)
+    store.acknowledgement.status = status
+
+    assert store.send_notification(TOKEN).status_code == 503
+
+
+def test_resubscription_in_the_play_store_goes_to_the_previous_buyer(client, store):
+    identifiers = {"obfuscatedExternalAccountId": str(client.user_id)}
+    store.set_purchase(
+        TOKEN,
+        externalAccountIdentifiers={},
+        outOfAppPurchaseContext={"expiredExternalAccountIdentifiers": identifiers},
+    )
+
+    store.send_notification(TOKEN)
+
+    assert get_access_level(client) == "full"
 
 
 def test_purchase_belongs_to_its_buyer(create_client, store):

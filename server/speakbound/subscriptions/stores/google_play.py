@@ -8,6 +8,7 @@ from uuid import UUID
 
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.requests_client import AssertionSession
+from joserfc.jwk import RSAKey
 from requests import RequestException, Response
 
 from speakbound.accounts.errors import InvalidIdentityTokenError
@@ -62,7 +63,7 @@ class GooglePlayVerifier:
             subject=None,
             audience=account["token_uri"],
             claims={"scope": OAUTH_SCOPE},
-            key=account["private_key"],
+            key=RSAKey.import_key(account["private_key"]),
             header={"alg": "RS256", "kid": account["private_key_id"]},
             default_timeout=TIMEOUT_SECONDS,
         )
@@ -96,7 +97,11 @@ class GooglePlayVerifier:
         """Google refunds a purchase that stays unacknowledged for three days."""
         product_id = PRODUCT_IDS_BY_PLAN[purchase.plan]
         token = quote(purchase.store_tx_id, safe="")
-        self._send_request("POST", f"subscriptions/{product_id}/tokens/{token}:acknowledge")
+        try:
+            self._send_request("POST", f"subscriptions/{product_id}/tokens/{token}:acknowledge")
+        except InvalidReceiptError as error:
+            # The token is valid. Google also answers 400 if another request acknowledged it first.
+            raise StoreUnavailableError(f"The acknowledgement was refused: {error}") from error
 
     def _send_request(self, method: str, path: str) -> Response:
         try:
@@ -131,8 +136,15 @@ def _parse_purchase(purchase_token: str, resource: JsonObject) -> StorePurchase:
 
 
 def _parse_buyer_id(resource: JsonObject) -> UUID | None:
-    """Google accepts any text as the account id, and has none for a purchase outside the app."""
+    """Google accepts any text as the account id, and has none for a first purchase outside the app.
+
+    A resubscription in the Play Store carries the id of the subscription that expired.
+    """
+    out_of_app_context = resource.get("outOfAppPurchaseContext", {})
+    identifiers = resource.get("externalAccountIdentifiers") or out_of_app_context.get(
+        "expiredExternalAccountIdentifiers", {}
+    )
     try:
-        return UUID(resource["externalAccountIdentifiers"]["obfuscatedExternalAccountId"])
+        return UUID(identifiers["obfuscatedExternalAccountId"])
     except (KeyError, ValueError):
         return None
