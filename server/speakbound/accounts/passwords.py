@@ -3,6 +3,7 @@
 from threading import BoundedSemaphore
 from uuid import UUID
 
+from sqlalchemy import select
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from speakbound.accounts.codes import consume_code
@@ -30,13 +31,13 @@ def sign_up(request: SignUpRequest) -> SessionTokens:
 
 def log_in(request: LoginRequest) -> SessionTokens:
     user = find_user_by_email(request.email)
-    if user is None or not _is_correct_password(user, request.password):
+    if user is None or not _verify_password(user, request.password):
         raise InvalidCredentialsError("The email or password is incorrect.")
     return create_session(user)
 
 
 def change_password(user: User, session_id: UUID, request: PasswordChange) -> None:
-    if not _is_correct_password(user, request.current_password):
+    if not _verify_password(user, request.current_password):
         raise InvalidCredentialsError("currentPassword is incorrect.")
     user.password_hash = _hash_password(request.new_password)
     revoke_user_sessions(user, excluded_session_id=session_id)
@@ -56,6 +57,18 @@ def _hash_password(password: str) -> str:
         return generate_password_hash(password)
 
 
-def _is_correct_password(user: User, password: str) -> bool:
+def _verify_password(user: User, password: str) -> bool:
+    """Return whether `password` is current. If so, it cannot change until the caller commits."""
+    password_hash = user.password_hash
+    if password_hash is None:
+        return False
+    # Returns the connection to the pool, which a burst of sign-ins would otherwise exhaust.
+    db.session.commit()
     with HASHING_SEMAPHORE:
-        return user.password_hash is not None and check_password_hash(user.password_hash, password)
+        if not check_password_hash(password_hash, password):
+            return False
+    # A reset during the check has revoked every session, and must not be followed by a new one.
+    current_hash = db.session.scalar(
+        select(User.password_hash).where(User.id == user.id).with_for_update(key_share=True)
+    )
+    return current_hash == password_hash

@@ -1,5 +1,9 @@
 import pytest
+from sqlalchemy import update
 
+from speakbound.accounts import passwords
+from speakbound.accounts.models import User
+from speakbound.database import db
 from tests.accounts.auth_requests import log_in
 from tests.factories.accounts import UserFactory
 
@@ -63,3 +67,27 @@ def test_successful_logins_do_not_count_as_failures(anonymous_client):
     user = UserFactory()
 
     assert {log_in(anonymous_client, user.email).status_code for _ in range(12)} == {200}
+
+
+def test_password_replaced_during_its_check_is_refused(anonymous_client, monkeypatch):
+    def replace_password(_password_hash, _password):
+        with db.engine.begin() as connection:
+            connection.execute(update(User).values(password_hash="replaced"))
+        return True
+
+    monkeypatch.setattr(passwords, "check_password_hash", replace_password)
+
+    assert log_in(anonymous_client, UserFactory().email).status_code == 401
+
+
+def test_password_check_holds_no_database_connection(anonymous_client, monkeypatch):
+    connection_counts = []
+
+    def record_connection_count(_password_hash, _password):
+        connection_counts.append(db.engine.pool.checkedout())
+
+    monkeypatch.setattr(passwords, "check_password_hash", record_connection_count)
+
+    log_in(anonymous_client, UserFactory().email)
+
+    assert connection_counts == [0]
