@@ -4,8 +4,11 @@ from dataclasses import replace
 from datetime import UTC, date, datetime, timedelta
 
 from speakbound.attempts.schemas import AttemptUpload
+from speakbound.serialization import MAX_YEAR, MIN_YEAR
 
 ONE_DAY = timedelta(days=1)
+EARLIEST_DATE = date(MIN_YEAR, 1, 1)
+LATEST_DATE = date(MAX_YEAR, 12, 31)
 # A smaller offset is more likely the request's time in transit than a wrong clock.
 MIN_CLOCK_OFFSET = timedelta(minutes=2)
 
@@ -17,7 +20,9 @@ def measure_clock_offset(sent_at: datetime) -> timedelta:
 
 
 def correct_local_date(local_date: date, clock_offset: timedelta) -> date:
-    return local_date + round(clock_offset / ONE_DAY) * ONE_DAY
+    # A shift of `date.min` or `date.max` would overflow.
+    clamped_date = min(max(local_date, EARLIEST_DATE), LATEST_DATE)
+    return clamped_date + round(clock_offset / ONE_DAY) * ONE_DAY
 
 
 def correct_device_times(upload: AttemptUpload, earliest_start: datetime) -> AttemptUpload:

@@ -7,15 +7,13 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from speakbound.accounts.models import Profile
-from speakbound.attempts.device_clock import ONE_DAY
+from speakbound.attempts.device_clock import EARLIEST_DATE, ONE_DAY
 from speakbound.database import db
 from speakbound.locks import acquire_transaction_lock
 from speakbound.progress.enums import ActivityKind
 from speakbound.progress.models import ActivityDay
 from speakbound.progress.schemas import ActivityCalendar, CalendarQuery
-from speakbound.serialization import MIN_YEAR
 
-EARLIEST_DATE = date(MIN_YEAR, 1, 1)
 # After a change of offset this large, the shorter route is the one across the date line.
 DATE_LINE_SHIFT_MINUTES = 12 * 60
 

@@ -29,7 +29,8 @@ def track_submission(attempt: Attempt, results: Sequence[QuestionResult]) -> Non
     marked_results = [
         result for result in results if result.mark_count and result.section in tried_sections
     ]
-    if attempt.goal and marked_results:
+    # A mistake review is a test, and no exam has a scale for a tutorial's section.
+    if attempt.kind is ItemKind.TEST and attempt.goal and marked_results:
         _store_question_outcomes(marked_results)
 
 

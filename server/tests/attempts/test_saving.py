@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -174,3 +174,10 @@ def test_attempt_of_another_learner_is_not_found(create_client, device, method, 
     response = other_client.open(device.url + suffix, method=method, json=device.build_json())
 
     assert response.status_code == 404
+
+
+@pytest.mark.parametrize(("local_date", "clock_error_days"), [(date.min, 2), (date.max, -2)])
+def test_extreme_local_date_is_accepted(device, local_date, clock_error_days):
+    sent_at = datetime.now(UTC) + timedelta(days=clock_error_days)
+
+    assert device.save_attempt(local_date=local_date, sent_at=sent_at).status_code == 200

@@ -87,6 +87,7 @@ def test_invalid_question_is_reported_at_its_field(question, expected_path):
         ({"title": ""}, "title"),
         ({"title": "x" * 121}, "title"),
         ({"exam": None}, "exam"),
+        ({"format": None}, "format"),
         ({"exam": Exam.GRE, "section": Section.LISTENING}, "sections.0.section"),
         ({"questions": []}, "sections"),
         (

@@ -1,8 +1,10 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from speakbound.content.enums import ItemKind
 from speakbound.content.models import ContentItem
 from speakbound.database import db
+from speakbound.enums import Exam
 from speakbound.progress.mistakes import REVIEW_QUESTION_COUNT
 from tests.factories.attempts import submit_attempt
 from tests.progress.study import (
@@ -91,3 +93,9 @@ def test_review_ticks_its_task_even_if_mistakes_remain(client):
     submit_attempt(client.user, open_review(client), [WRONG])
 
     assert get_dashboard(client)["plan"]["tasks"][-1]["isDone"]
+
+
+def test_missed_question_of_a_tutorial_is_no_mistake(client):
+    take_test(client, [WRONG], kind=ItemKind.TUTORIAL, exam=Exam.IELTS)
+
+    assert request_review(client).json["code"] == "no_mistakes"

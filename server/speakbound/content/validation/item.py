@@ -110,6 +110,9 @@ def _validate_sections(document: ItemDocument) -> Iterator[FieldError]:
 
 def _validate_test(document: ItemDocument) -> Iterator[FieldError]:
     """Check what scoring relies on: each question is in a section that has a scale for it."""
+    # Only a learner's mistake review has no format.
+    if document.format is None:
+        yield FieldError("format", "Choose a format.")
     if document.exam is None:
         yield FieldError("exam", "Choose the exam.")
         return
