@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 export function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -7,7 +7,8 @@ export function fillFields(valuesByLabel: Record<string, string>) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
 }
 
 export async function selectRadio(name: string | RegExp) {

@@ -6,6 +6,7 @@ import {flushState} from '../src/store/createStore';
 import {createItem, createMediaLink} from './factories/content';
 import {createGloss} from './factories/questions';
 import {FakeApiClient} from './FakeApiClient';
+import {pressButton} from './formActions';
 import {renderScreen} from './render';
 
 /** Renders the runner without a reachable server, which it must not need. */
@@ -35,11 +36,6 @@ export async function reopenRunner({unmount, store, services}, durationSeconds: 
   return renderStoredAttempt({services});
 }
 
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
-
 export async function advanceSeconds(durationSeconds: number) {
   for (let second = 0; second < durationSeconds; second += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1000));
@@ -50,3 +46,5 @@ export async function finishPlayback() {
   const video = await screen.findByTestId('video');
   await act(async () => fireEvent(video, 'end'));
 }
+
+export {pressButton};

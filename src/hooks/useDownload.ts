@@ -11,7 +11,7 @@ import {
   downloadItem,
   estimateDownloadBytes,
 } from '../sync/downloads';
-import {useToast} from './useToast';
+import {useErrorToast} from './useErrorToast';
 
 export interface DownloadState {
   /** `outdated` means that an earlier revision of the item is on the phone. */
@@ -27,7 +27,7 @@ export interface DownloadState {
 /** A download outlives its screen, so a failure becomes a toast unless `isErrorVisible`. */
 export function useDownload(item: Schemas['ItemDetail'], isErrorVisible: boolean): DownloadState {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const download = useAppSelector(state => selectDownload(state, item.id));
   const fraction = useAppSelector(state => selectDownloadProgress(state, item.id));
   const byteCount = useMemo(() => estimateDownloadBytes(item), [item]);
@@ -56,7 +56,7 @@ export function useDownload(item: Schemas['ItemDetail'], isErrorVisible: boolean
     operation.catch(error => {
       setErrorMessage(getErrorMessage(error));
       if (!isErrorVisibleRef.current) {
-        showToast(getErrorMessage(error), 'error');
+        showError(error);
       }
     });
   }

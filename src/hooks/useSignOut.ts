@@ -1,15 +1,14 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 
-import {getErrorMessage} from '../i18n/errorMessages';
 import {signOut} from '../store/accountThunks';
 import {useAppDispatch} from '../store/hooks';
-import {useToast} from './useToast';
+import {useErrorToast} from './useErrorToast';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: () => dispatch(signOut()),
-    onError: error => showToast(getErrorMessage(error), 'error'),
+    onError: showError,
   });
 }

@@ -6,19 +6,18 @@ import Layers from 'lucide-react-native/icons/layers';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LayoutAnimation, Pressable, StyleSheet, View} from 'react-native';
+import {LayoutAnimation, StyleSheet, View} from 'react-native';
 
-import {Icon, type IconComponent} from '../components/atoms/Icon';
-import {Text} from '../components/atoms/Text';
+import type {IconComponent} from '../components/atoms/Icon';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useTabBarLayout} from '../hooks/useTabBarLayout';
-import {useWindowClass} from '../hooks/useWindowClass';
 import {useServices} from '../services/ServicesContext';
 import {createStyles} from '../theme/createStyles';
 import {durations} from '../theme/metrics';
 import {SurfaceProvider} from '../theme/ThemeProvider';
 import {useTheme} from '../theme/useTheme';
+import {TabButton} from './TabButton';
 import type {TabParamList} from './types';
 
 const TABS: {name: keyof TabParamList; icon: IconComponent}[] = [
@@ -85,41 +84,6 @@ function TabBarBackdrop() {
   );
 }
 
-type TabButtonProps = {
-  icon: IconComponent;
-  label: string;
-  isSelected: boolean;
-  onPress: () => void;
-};
-
-function TabButton({icon, label, isSelected, onPress}: TabButtonProps) {
-  const {isNarrow} = useWindowClass();
-  const styles = useStyles();
-  return (
-    <Pressable
-      role="tab"
-      aria-label={label}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={({pressed}) => [styles.tab, pressed && styles.pressed, isSelected && styles.selected]}
-    >
-      <Icon icon={icon} color={isSelected ? 'onAccent' : 'textSecondary'} />
-      {isSelected && (
-        <Text
-          variant={isNarrow ? 'badge' : 'labelSmall'}
-          color="onAccent"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          adjustsFontSizeToFit
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      )}
-    </Pressable>
-  );
-}
-
 const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => ({
   container: {
     position: 'absolute',
@@ -144,18 +108,4 @@ const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => ({
     backgroundColor: colors.overlay,
     boxShadow: shadows.glow,
   },
-  tab: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    width: '14.5%',
-    minWidth: sizes.touchTarget,
-    height: 48,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.surfaceMuted,
-  },
-  pressed: {backgroundColor: colors.surfacePressed},
-  selected: {width: '34%', minWidth: 108, backgroundColor: colors.accent},
-  label: {flexShrink: 1},
 }));

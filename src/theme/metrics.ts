@@ -10,6 +10,8 @@ export const sizes = {
   chip: 36,
   field: 52,
   tile: 44,
+  header: 60,
+  offlineBanner: 48,
   tabBar: 64,
   iconSmall: 16,
   icon: 20,
@@ -19,7 +21,7 @@ export const sizes = {
 } as const;
 
 /** Animation durations in milliseconds. */
-export const durations = {short: 160, medium: 240, long: 700} as const;
+export const durations = {short: 160, medium: 240} as const;
 
 /** Values for the `boxShadow` style. */
 export const shadows = {

@@ -5,8 +5,6 @@ import {MISSING_SCORE} from './formatScore';
 export type Estimate = Schemas['SkillEstimate'];
 export type Skill = Estimate['skill'];
 
-const MAX_SHOWN_COUNT = 99;
-
 /** Formats `value`, by default the estimate's own, on the scale of `estimate`. */
 export function formatEstimate({skill, score}: Estimate, value = score?.value): string {
   if (score === null || value === undefined) {
@@ -14,9 +12,4 @@ export function formatEstimate({skill, score}: Estimate, value = score?.value): 
   }
   const text = formatScaledScore({value, maximum: score.maximum});
   return skill === 'coverage' ? `${text}%` : text;
-}
-
-/** "12" or "99+". */
-export function formatCappedCount(count: number): string {
-  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle} from 'react-native';
+import {ActivityIndicator, Pressable, type StyleProp, View, type ViewStyle} from 'react-native';
 
 import type {ColorName} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
@@ -93,6 +93,7 @@ export function Button({
 const useStyles = createStyles(({opacities, radii, sizes, spacing}) => ({
   target: {
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radii.capsule,

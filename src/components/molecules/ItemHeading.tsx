@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../api/types';
+import {formatItemFormat} from '../../utils/formatItemFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import {Badge} from '../atoms/Badge';
 import {Column} from '../atoms/Layout';
@@ -15,10 +16,10 @@ interface ItemHeadingProps {
 /** The exam, format and title at the top of an item's own screen. */
 export function ItemHeading({item, details}: ItemHeadingProps): ReactElement {
   const {t} = useTranslation();
-  const format = item.format ? t(`format.${item.format}`) : t(`itemKind.${item.kind}`);
+
   return (
     <Column gap="xs">
-      <Badge label={joinDetails(item.exam && t(`exam.${item.exam}`), format)} />
+      <Badge label={joinDetails(item.exam && t(`exam.${item.exam}`), formatItemFormat(item))} />
       <Text role="heading" variant="title">
         {item.title}
       </Text>

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {useOpenItem} from '../../hooks/useOpenItem';
 import {formatDuration} from '../../utils/formatDuration';
+import {formatItemFormat} from '../../utils/formatItemFormat';
 import {joinDetails} from '../../utils/joinDetails';
 import {Badge} from '../atoms/Badge';
 import {Card} from '../atoms/Card';
@@ -43,7 +44,7 @@ export function ItemRow({
   const openItem = useOpenItem();
   const details = joinDetails(
     isExamVisible && item.exam && t(`exam.${item.exam}`),
-    item.format ? t(`format.${item.format}`) : t(`itemKind.${item.kind}`),
+    formatItemFormat(item),
     item.kind === 'deck'
       ? t('wordCount', {count: item.wordCount})
       : item.durationSeconds > 0 && formatDuration(item.durationSeconds),

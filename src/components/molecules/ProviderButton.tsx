@@ -44,7 +44,7 @@ export function ProviderButton({
       ) : (
         <ProviderLogo provider={provider} appleColor={content} />
       )}
-      <Text variant="label" font="system" style={[styles.label, {color: content}]}>
+      <Text variant="label" font="system" align="center" style={[styles.label, {color: content}]}>
         {t(`providers.${provider}`)}
       </Text>
     </Pressable>
@@ -58,7 +58,8 @@ const useStyles = createStyles(({opacities, radii, sizes, spacing}) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderWidth: sizes.border,
     borderRadius: radii.capsule,
   },

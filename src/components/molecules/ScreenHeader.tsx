@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -72,7 +72,7 @@ export function ScreenHeader({
 
 const useStyles = createStyles(({spacing}) => ({
   header: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },

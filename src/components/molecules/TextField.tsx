@@ -1,15 +1,15 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {TextInput, type TextInputProps, View} from 'react-native';
 
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
 import {Icon, type IconComponent} from '../atoms/Icon';
 import {IconButton} from '../atoms/IconButton';
 import {MAX_FONT_SCALE} from '../atoms/Text';
-import {FieldFrame, useFieldStyles, type FieldProps} from './FieldFrame';
+import {FieldFrame, type FieldProps, useFieldStyles} from './FieldFrame';
 
 export type TextFieldProps = FieldProps &
   TextInputProps & {
@@ -92,9 +92,6 @@ const useStyles = createStyles(({colors, fonts, spacing, typography}) => ({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: typography.label.fontSize,
-    // The border of the surrounding box is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 140,

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/formActions';
 import {mockAppState} from '../../../test/recording';
 import {renderWithProviders} from '../../../test/render';
 import {usePlayback} from '../../hooks/usePlayback';
@@ -28,10 +29,6 @@ function Lecture({onRender, retry, uri = 'file:///lecture.m4a', ...props}) {
 
 function getPlayers() {
   return screen.getAllByTestId('video');
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }
 
 async function renderLecture(props = {}) {

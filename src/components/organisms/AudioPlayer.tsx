@@ -1,20 +1,14 @@
 import Captions from 'lucide-react-native/icons/captions';
-import Check from 'lucide-react-native/icons/check';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Playback} from '../../audio/Playback';
 import type {ScriptLine} from '../../audio/scriptLines';
-import {useCountdown} from '../../hooks/useCountdown';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {useWindowClass} from '../../hooks/useWindowClass';
-import {createStyles} from '../../theme/createStyles';
-import {formatTimer} from '../../utils/formatDuration';
 import {Button} from '../atoms/Button';
 import {HeroCard} from '../atoms/HeroCard';
-import {Icon} from '../atoms/Icon';
 import {IconButton} from '../atoms/IconButton';
 import {Column, Row} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
@@ -23,6 +17,8 @@ import {PlaybackTime} from '../molecules/PlaybackTime';
 import {PlaybackToggle} from '../molecules/PlaybackToggle';
 import {PlaybackView} from '../molecules/PlaybackView';
 import {PlaybackWaveform} from '../molecules/PlaybackWaveform';
+import {RestrictedControl} from '../molecules/RestrictedControl';
+import {RestrictedStatus} from '../molecules/RestrictedStatus';
 import {ScriptView} from './ScriptView';
 
 const SCRIPT_WINDOW_FRACTION = 0.19;
@@ -47,7 +43,6 @@ export function AudioPlayer({
 }: AudioPlayerProps): ReactElement {
   const {t} = useTranslation('audio');
   const {height} = useWindowDimensions();
-  const styles = useStyles();
   const hasError = useStoreValue(playback, state => state.hasError);
   const [isScriptVisible, setIsScriptVisible] = useState(
     script === 'expanded' || script === 'fill',
@@ -94,13 +89,9 @@ export function AudioPlayer({
   );
 }
 
-function ScriptToggle({
-  isExpanded,
-  onChange,
-}: {
-  isExpanded: boolean;
-  onChange: (isExpanded: boolean) => void;
-}) {
+type ScriptToggleProps = {isExpanded: boolean; onChange: (isExpanded: boolean) => void};
+
+function ScriptToggle({isExpanded, onChange}: ScriptToggleProps) {
   const {t} = useTranslation('audio');
   const {isNarrow} = useWindowClass();
   const props = {
@@ -113,53 +104,4 @@ function ScriptToggle({
   return isNarrow ? <IconButton {...props} /> : <Button {...props} size="small" />;
 }
 
-/** Offers Play before the track starts or after an interruption, and never Pause or replay. */
-function RestrictedControl({playback}: {playback: Playback}) {
-  const styles = useStyles();
-  const isPlaying = useStoreValue(playback, state => state.isPlaying);
-  const hasEnded = useStoreValue(playback, state => state.hasEnded);
-  if (!isPlaying && !hasEnded) {
-    return <PlaybackToggle playback={playback} />;
-  }
-  return (
-    <View style={styles.indicator}>
-      <Icon icon={hasEnded ? Check : Volume2} color="accentText" />
-    </View>
-  );
-}
-
-function RestrictedStatus({
-  playback,
-  startDeadline,
-}: {
-  playback: Playback;
-  startDeadline: number | null;
-}) {
-  const {t} = useTranslation('audio');
-  const hasStarted = useStoreValue(playback, state => state.hasStarted);
-  const hasEnded = useStoreValue(playback, state => state.hasEnded);
-  const hasSource = useStoreValue(playback, state => state.uri !== null);
-  const remainingSeconds = useCountdown(
-    hasSource && !hasStarted ? startDeadline : null,
-    playback.play,
-  );
-  return (
-    <Text variant="caption" color="textSecondary">
-      {remainingSeconds > 0
-        ? t('player.startsIn', {time: formatTimer(remainingSeconds)})
-        : t(hasEnded ? 'player.finished' : 'player.playsOnce')}
-    </Text>
-  );
-}
-
-const useStyles = createStyles(({colors, radii, sizes}) => ({
-  card: {padding: 14},
-  indicator: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({card: {padding: 14}});

@@ -1,10 +1,10 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createItem, createMediaLink} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderWithProviders} from '../../../test/render';
-import {downloadItem} from '../../sync/downloads';
-import {cancelAllDownloads} from '../../sync/downloads';
+import {cancelAllDownloads, downloadItem} from '../../sync/downloads';
 import {DownloadButton} from './DownloadButton';
 
 const ITEM_ROUTE = '/items/{item_id}';
@@ -19,7 +19,6 @@ beforeEach(() => {
 
 const renderButton = prepareStore =>
   renderWithProviders(<DownloadButton itemId={item.id} />, {api, prepareStore});
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
 
 test('shows the size before the download starts', async () => {
   await renderButton();

@@ -3,10 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useMistakeReview} from '../../hooks/useMistakeReview';
-import {formatCappedCount} from '../../utils/formatEstimate';
 import type {Goal} from '../../utils/profileOptions';
 import {Spinner} from '../atoms/Spinner';
 import {ListRow, type ListRowProps} from '../molecules/ListRow';
+
+const MAX_SHOWN_COUNT = 99;
 
 type MistakeReviewRowProps = Pick<ListRowProps, 'trailing'> & {goal: Goal; mistakeCount: number};
 
@@ -24,7 +25,7 @@ export function MistakeReviewRow({
       title={t('mistakes.title')}
       subtitle={t('mistakes.count', {
         count: mistakeCount,
-        countText: formatCappedCount(mistakeCount),
+        countText: mistakeCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : mistakeCount,
       })}
       trailing={isOpening ? <Spinner /> : trailing}
       onPress={mistakeCount > 0 ? openReview : undefined}

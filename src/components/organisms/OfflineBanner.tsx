@@ -1,10 +1,12 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsSignedIn} from '../../store/sessionSlice';
 import {createStyles} from '../../theme/createStyles';
 import {SurfaceProvider} from '../../theme/ThemeProvider';
 import {Icon} from '../atoms/Icon';
@@ -17,6 +19,7 @@ export function OfflineBanner({isOffline, children}: OfflineBannerProps): ReactE
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const [bannerHeight, setBannerHeight] = useState(0);
   const childInsets = useMemo(
     () => (isOffline ? {...insets, top: insets.top + bannerHeight} : insets),
@@ -35,7 +38,7 @@ export function OfflineBanner({isOffline, children}: OfflineBannerProps): ReactE
               <Icon icon={WifiOff} color="accentText" />
               <Text variant="labelSmall">{t('offlineBanner.title')}</Text>
               <Text variant="caption" color="textSecondary" style={styles.message}>
-                {t('offlineBanner.message')}
+                {t(isSignedIn ? 'offlineBanner.message' : 'offlineBanner.signedOutMessage')}
               </Text>
             </SurfaceProvider>
           </View>

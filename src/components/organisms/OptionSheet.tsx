@@ -1,10 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 
 import {Card} from '../atoms/Card';
 import {Icon} from '../atoms/Icon';
 import {Column} from '../atoms/Layout';
+import {SelectionMark} from '../atoms/SelectionMark';
 import {ListRow} from '../molecules/ListRow';
 import type {SelectProps} from '../molecules/selectOption';
 import {BottomSheet} from './BottomSheet';
@@ -41,12 +40,7 @@ export function OptionSheet<Value>({
                 title={option.label}
                 subtitle={option.description}
                 leading={option.icon && <Icon icon={option.icon} />}
-                trailing={
-                  <Icon
-                    icon={isSelected ? CircleCheck : Circle}
-                    color={isSelected ? 'text' : 'borderStrong'}
-                  />
-                }
+                trailing={<SelectionMark isSelected={isSelected} />}
               />
             </Card>
           );

@@ -60,13 +60,20 @@ test('an error while offline shows the offline state', async () => {
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
 
-test('a plan refusal replaces cached data and leads to Plans', async () => {
-  const {getCurrentRoute} = await renderQuery({
-    data: ['Coral reefs'],
-    error: new ApiError('plan_required', 403),
+describe('a plan refusal', () => {
+  const refusal = {data: ['Coral reefs'], error: new ApiError('plan_required', 403)};
+
+  test('replaces cached data', async () => {
+    await renderQuery(refusal);
+
+    expect(screen.queryByText('Coral reefs')).toBeNull();
   });
 
-  fireEvent.press(screen.getByRole('button', {name: 'See plans'}));
+  test('leads to Plans', async () => {
+    const {getCurrentRoute} = await renderQuery(refusal);
 
-  expect(getCurrentRoute()).toEqual({name: 'Plans', params: {itemId: 'item-1'}});
+    fireEvent.press(screen.getByRole('button', {name: 'See plans'}));
+
+    expect(getCurrentRoute()).toEqual({name: 'Plans', params: {itemId: 'item-1'}});
+  });
 });

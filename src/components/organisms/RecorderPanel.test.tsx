@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/formActions';
 import {emitInput, mockAppState, recordAnswer, startRecording} from '../../../test/recording';
 import {renderWithProviders} from '../../../test/render';
 import {PROGRESS_TIMEOUT_MS} from '../../audio/Recorder';
@@ -28,10 +29,6 @@ async function renderTask(options = {}) {
   return {...view, appState, onRecorded};
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
-}
-
 function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
@@ -53,15 +50,31 @@ test('a recording of exactly 3 s is delivered', async () => {
   expectRecording(onRecorded, 3000, false);
 });
 
-test('a recording under 3 s shows "Too short" and is deleted', async () => {
-  const {services, onRecorded} = await renderTask();
-  const deleteFile = jest.spyOn(services.fileStore, 'deleteFile');
+describe('a recording under 3 s', () => {
+  test('shows "Too short"', async () => {
+    const {services} = await renderTask();
 
-  await recordAnswer(services, 2999);
+    await recordAnswer(services, 2999);
 
-  expect(screen.getByText('Too short')).toBeOnTheScreen();
-  expect(deleteFile).toHaveBeenCalledTimes(1);
-  expect(onRecorded).not.toHaveBeenCalled();
+    expect(screen.getByText('Too short')).toBeOnTheScreen();
+  });
+
+  test('is deleted', async () => {
+    const {services} = await renderTask();
+    const deleteFile = jest.spyOn(services.fileStore, 'deleteFile');
+
+    await recordAnswer(services, 2999);
+
+    expect(deleteFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not delivered', async () => {
+    const {services, onRecorded} = await renderTask();
+
+    await recordAnswer(services, 2999);
+
+    expect(onRecorded).not.toHaveBeenCalled();
+  });
 });
 
 test('recording stops at the maximum length', async () => {
@@ -102,12 +115,20 @@ test('a denied permission offers the system settings', async () => {
   expect(services.microphonePermission.openSettings).toHaveBeenCalled();
 });
 
-test('silent input shows a warning until sound arrives', async () => {
+test('silent input shows a warning', async () => {
   const {services} = await renderTask();
   await startRecording();
 
   await emitInput(services, 3000, SILENCE_LEVEL_DB);
+
   expect(screen.getByText(/We can’t hear you/)).toBeOnTheScreen();
+});
+
+test('sound removes the silence warning', async () => {
+  const {services} = await renderTask();
+  await startRecording();
+  await emitInput(services, 3000, SILENCE_LEVEL_DB);
+
   await emitInput(services, 3100);
 
   expect(screen.queryByText(/We can’t hear you/)).toBeNull();
@@ -173,19 +194,39 @@ test('every player is unmounted before the recorder starts', async () => {
   expect(playerCounts).toEqual([1, 0]);
 });
 
-test('twenty play and record cycles leave audio working and leak no listener', async () => {
-  const {services, appState, onRecorded} = await renderTask();
-  await pressButton('Play question');
-  const initialListenerCount = appState.listeners.size;
-
-  for (let cycle = 0; cycle < 20; cycle += 1) {
-    await recordAnswer(services, 4000);
-    await pressButton('Play question');
+describe('twenty cycles of recording and playback', () => {
+  async function runCycles(services) {
+    for (let cycle = 0; cycle < 20; cycle += 1) {
+      await recordAnswer(services, 4000);
+      await pressButton('Play question');
+    }
   }
 
-  expect(onRecorded).toHaveBeenCalledTimes(20);
-  expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
-  expect(appState.listeners.size).toBe(initialListenerCount);
+  test('deliver every recording', async () => {
+    const {services, onRecorded} = await renderTask();
+
+    await runCycles(services);
+
+    expect(onRecorded).toHaveBeenCalledTimes(20);
+  });
+
+  test('leave playback working', async () => {
+    const {services} = await renderTask();
+
+    await runCycles(services);
+
+    expect(screen.getByTestId('video')).toHaveProp('isPaused', false);
+  });
+
+  test('leak no listener', async () => {
+    const {services, appState} = await renderTask();
+    await pressButton('Play question');
+    const initialListenerCount = appState.listeners.size;
+
+    await runCycles(services);
+
+    expect(appState.listeners.size).toBe(initialListenerCount);
+  });
 });
 
 test('the screen stays awake only while recording', async () => {

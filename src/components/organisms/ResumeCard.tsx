@@ -11,16 +11,10 @@ import {useAppSelector} from '../../store/hooks';
 import type {LocalAttempt} from '../../store/localAttempt';
 import {applyInactiveTime, getTestRemainingMs, resolveSession} from '../../store/runnerSession';
 import {selectRunnerSession} from '../../store/runnerSlice';
-import {formatDuration} from '../../utils/formatDuration';
 import {formatQuestionPosition, formatSectionTitle} from '../../utils/formatSection';
 import {joinDetails} from '../../utils/joinDetails';
 import {getTestPages} from '../../utils/testPages';
-import {Badge} from '../atoms/Badge';
-import {Button, type ButtonAction} from '../atoms/Button';
-import {HeroCard} from '../atoms/HeroCard';
-import {Column, Row} from '../atoms/Layout';
-import {ProgressBar} from '../atoms/ProgressBar';
-import {Text} from '../atoms/Text';
+import {AttemptCard} from '../molecules/AttemptCard';
 
 type ResumeCardProps = {itemId?: string; kind?: Schemas['ItemSummary']['kind']};
 type AttemptProps = {attempt: LocalAttempt; item: Schemas['ItemDetail']};
@@ -96,49 +90,5 @@ function InterviewCard({attempt, item}: AttemptProps) {
         onPress: () => navigation.navigate('MockInterview', {attemptId: attempt.id}),
       }}
     />
-  );
-}
-
-type AttemptCardProps = {
-  badge: string;
-  remainingSeconds?: number;
-  title: string;
-  details: string;
-  fraction: number;
-  action: ButtonAction;
-};
-
-function AttemptCard({
-  badge,
-  remainingSeconds = 0,
-  title,
-  details,
-  fraction,
-  action,
-}: AttemptCardProps) {
-  const {t} = useTranslation('tests');
-  return (
-    <HeroCard gap="sm">
-      <Row justify="space-between" gap="sm" wrap>
-        <Badge label={badge} />
-        {remainingSeconds > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('resume.timeLeft', {duration: formatDuration(remainingSeconds)})}
-          </Text>
-        )}
-      </Row>
-      <Column gap="xxs">
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {details}
-        </Text>
-      </Column>
-      <Row gap="md">
-        <Column flex={1}>
-          <ProgressBar fraction={fraction} />
-        </Column>
-        <Button size="medium" {...action} />
-      </Row>
-    </HeroCard>
   );
 }

@@ -1,27 +1,24 @@
 import BookA from 'lucide-react-native/icons/book-a';
-import {memo, useCallback, useEffect, useRef, useState, type ReactElement} from 'react';
+import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  type LayoutRectangle,
   Pressable,
   ScrollView,
-  View,
-  type LayoutRectangle,
   type StyleProp,
+  View,
   type ViewStyle,
 } from 'react-native';
 
 import type {Playback} from '../../audio/Playback';
 import {findActiveLineIndex, type ScriptLine} from '../../audio/scriptLines';
-import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {useLineScroll} from '../../hooks/useLineScroll';
 import {useStoreValue} from '../../hooks/useStoreValue';
 import {createStyles} from '../../theme/createStyles';
 import {Card} from '../atoms/Card';
 import {IconButton} from '../atoms/IconButton';
 import {Text} from '../atoms/Text';
 import {WordLookupSheet} from './words/WordLookupSheet';
-
-/** Automatic scrolling stays off for this long after the learner drags the script. */
-const MANUAL_SCROLL_TIMEOUT_MS = 4000;
 
 type ScriptViewProps = {
   playback: Playback;
@@ -32,14 +29,10 @@ type ScriptViewProps = {
 /** A script that highlights and centres the current line. Pressing a line plays from it. */
 export function ScriptView({playback, lines, style}: ScriptViewProps): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const activeIndex = useStoreValue(playback, state =>
     findActiveLineIndex(lines, state.positionMs),
   );
-  const scrollRef = useRef<ScrollView>(null);
-  const lineLayouts = useRef(new Map<number, LayoutRectangle>());
-  const viewportHeight = useRef(0);
-  const lastDragTime = useRef(0);
+  const {scrollProps, saveLineLayout} = useLineScroll(activeIndex);
   const [lookupText, setLookupText] = useState<string | null>(null);
 
   const openLookup = useCallback(
@@ -50,35 +43,9 @@ export function ScriptView({playback, lines, style}: ScriptViewProps): ReactElem
     [playback],
   );
 
-  const storeLineLayout = useCallback((index: number, layout: LayoutRectangle) => {
-    lineLayouts.current.set(index, layout);
-  }, []);
-
-  const scrollToActiveLine = useCallback(() => {
-    const layout = lineLayouts.current.get(activeIndex);
-    if (layout && Date.now() - lastDragTime.current > MANUAL_SCROLL_TIMEOUT_MS) {
-      const margin = Math.max((viewportHeight.current - layout.height) / 2, 0);
-      scrollRef.current?.scrollTo({y: Math.max(layout.y - margin, 0), animated: !isMotionReduced});
-    }
-  }, [activeIndex, isMotionReduced]);
-
-  useEffect(scrollToActiveLine, [scrollToActiveLine]);
-
   return (
     <Card padding="none" style={[styles.card, style]}>
-      <ScrollView
-        ref={scrollRef}
-        nestedScrollEnabled
-        contentContainerStyle={styles.content}
-        onLayout={event => {
-          viewportHeight.current = event.nativeEvent.layout.height;
-          // The lines report their layouts in the same frame, in no guaranteed order.
-          requestAnimationFrame(scrollToActiveLine);
-        }}
-        onScrollBeginDrag={() => {
-          lastDragTime.current = Date.now();
-        }}
-      >
+      <ScrollView {...scrollProps} nestedScrollEnabled contentContainerStyle={styles.content}>
         {lines.map((line, index) => (
           <ScriptRow
             key={index}
@@ -87,7 +54,7 @@ export function ScriptView({playback, lines, style}: ScriptViewProps): ReactElem
             playback={playback}
             isActive={index === activeIndex}
             isSpeakerVisible={Boolean(line.speaker) && line.speaker !== lines[index - 1]?.speaker}
-            onLayout={storeLineLayout}
+            onLayout={saveLineLayout}
             onLookUp={openLookup}
           />
         ))}

@@ -1,12 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import {useCallback, useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {type ReactElement, type ReactNode, useCallback, useEffect, useState} from 'react';
+import {AccessibilityInfo, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ToastContext, type ShowToast, type ToastTone} from '../../hooks/useToast';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {type ShowToast, ToastContext, type ToastTone} from '../../hooks/useToast';
+import {heroColors} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
+import {sizes, spacing} from '../../theme/metrics';
 import {SurfaceProvider} from '../../theme/ThemeProvider';
 import {FadeIn} from '../atoms/FadeIn';
 import {Icon} from '../atoms/Icon';
@@ -44,8 +47,12 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
 function ToastView({message, tone}: Toast) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const bannerHeight = useIsOnline() ? 0 : sizes.offlineBanner * fontScale;
+  // It clears the header's actions. At the bottom, a sheet or the keyboard would hide it.
+  const top = insets.top + bannerHeight + sizes.header;
   return (
-    <FadeIn offset={-16} style={[styles.container, {top: insets.top}]}>
+    <FadeIn offset={-spacing.sm} style={[styles.container, {top}]}>
       <View role="alert" style={styles.toast}>
         <SurfaceProvider surface="hero">
           <Icon icon={ICONS_BY_TONE[tone]} tone={tone} />
@@ -58,22 +65,25 @@ function ToastView({message, tone}: Toast) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
+const useStyles = createStyles(({colors, radii, shadows}) => ({
   container: {
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
     alignItems: 'center',
-    paddingTop: spacing.sm,
     pointerEvents: 'none',
   },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    borderWidth: sizes.border,
+    borderColor: heroColors.borderStrong,
     borderRadius: radii.card,
     backgroundColor: colors.overlay,
     boxShadow: shadows.floating,

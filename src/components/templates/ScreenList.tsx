@@ -1,7 +1,8 @@
-import {useContext, type ReactElement, type Ref} from 'react';
-import {FlatList, View, type FlatListProps} from 'react-native';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, useContext, useRef} from 'react';
+import {FlatList, type FlatListProps, View} from 'react-native';
 
-import {useRefreshControl, type RefreshHandler} from '../../hooks/useRefreshControl';
+import {type RefreshHandler, useRefreshControl} from '../../hooks/useRefreshControl';
 import {createStyles} from '../../theme/createStyles';
 import {SkeletonList} from '../molecules/SkeletonList';
 import {BottomClearanceContext} from './ScreenBody';
@@ -9,7 +10,6 @@ import {BottomClearanceContext} from './ScreenBody';
 type Pagination = {hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown};
 
 type ScreenListProps<Item> = Omit<FlatListProps<Item>, 'onRefresh' | 'refreshing'> & {
-  ref?: Ref<FlatList<Item>>;
   onRefresh?: RefreshHandler;
   /** An infinite query, whose next page loads near the end of the list. */
   pagination?: Pagination;
@@ -26,6 +26,8 @@ export function ScreenList<Item>({
   const styles = useStyles();
   const bottomClearance = useContext(BottomClearanceContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   function loadNextPage() {
     if (pagination?.hasNextPage && !pagination.isFetchingNextPage) {
@@ -36,6 +38,7 @@ export function ScreenList<Item>({
   return (
     <View style={[styles.container, style]}>
       <FlatList
+        ref={listRef}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         onEndReached={loadNextPage}

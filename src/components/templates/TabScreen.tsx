@@ -1,4 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useRef} from 'react';
+import {ScrollView} from 'react-native';
 
 import {useMaxTitleScale} from '../../hooks/useMaxTitleScale';
 import {useTabBarLayout} from '../../hooks/useTabBarLayout';
@@ -8,7 +10,7 @@ import {Text} from '../atoms/Text';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 
-type TabScreenProps = ScreenBodyProps & {
+type TabScreenProps = Omit<ScreenBodyProps, 'scrollRef'> & {
   title: string;
   /** A small line above the title. */
   overline?: string;
@@ -19,6 +21,8 @@ export function TabScreen({title, overline, actions, ...bodyProps}: TabScreenPro
   const styles = useStyles();
   const {clearance} = useTabBarLayout();
   const maxTitleScale = useMaxTitleScale();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScreenFrame>
       <Row gap="sm" style={styles.header}>
@@ -34,14 +38,14 @@ export function TabScreen({title, overline, actions, ...bodyProps}: TabScreenPro
         </Column>
         {actions}
       </Row>
-      <ScreenBody {...bodyProps} bottomClearance={clearance} />
+      <ScreenBody {...bodyProps} scrollRef={scrollRef} bottomClearance={clearance} />
     </ScreenFrame>
   );
 }
 
 const useStyles = createStyles(({sizes, spacing}) => ({
   header: {
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },

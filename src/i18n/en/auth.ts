@@ -38,7 +38,7 @@ export const auth = {
     title: 'Create your account',
     submit: 'Create account',
     signInPrompt: 'Have an account?',
-    consent: 'By continuing, you agree to the following:',
+    consent: 'By continuing, you accept our terms and policy.',
   },
   reset: {
     title: 'Reset your password',
@@ -49,6 +49,7 @@ export const auth = {
     submit: 'Save and sign in',
     resendPrompt: 'Nothing yet?',
     resend: 'Send a new code',
+    resending: 'Sending…',
     resent: 'A new code is on its way.',
     changeEmail: 'Use another e-mail',
   },

@@ -90,14 +90,21 @@ export const common = {
     clearSearch: 'Clear search',
     clearValue: 'Clear {{label}}',
   },
-  offlineBanner: {title: 'Offline', message: 'Your answers will sync later.'},
+  offlineBanner: {
+    title: 'Offline',
+    message: 'Your answers will sync later.',
+    signedOutMessage: 'Connect to sign in.',
+  },
   states: {
     error: {title: 'That didn’t load'},
     offline: {
       title: 'No connection',
       message: 'This isn’t saved on your phone yet. It will load when you’re back online.',
     },
-    locked: {title: 'Part of a plan', message: 'Choose a plan that includes this to open it.'},
+    locked: {
+      title: 'This needs a plan',
+      message: 'Choose a plan that includes it and start right away.',
+    },
     crash: {
       title: 'Something went wrong',
       message: 'Your answers and recordings are safe on this phone.',

@@ -50,7 +50,7 @@ export const offline = {
     },
     status: {waiting: 'Waiting', sending: 'Sending', retrying: 'Retrying', refused: 'Not accepted'},
     discardTitle: 'Discard this work?',
-    discardMessage: 'What wasn’t accepted will never be sent or scored. This can’t be undone.',
+    discardMessage: 'We won’t score the part that wasn’t accepted. This can’t be undone.',
     discardConfirm: 'Discard work',
     empty: {
       title: 'Nothing left to send',

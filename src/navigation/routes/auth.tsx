@@ -12,7 +12,7 @@ import {Stack} from '../Stack';
 export type AuthParamList = {
   Welcome: undefined;
   SignIn: {email: string} | undefined;
-  SignUp: undefined;
+  SignUp: {email: string} | undefined;
   PasswordReset: {email: string} | undefined;
 };
 

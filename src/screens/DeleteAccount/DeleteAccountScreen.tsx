@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Layers from 'lucide-react-native/icons/layers';
 import Mic from 'lucide-react-native/icons/mic';
@@ -13,14 +12,9 @@ import {Icon} from '../../components/atoms/Icon';
 import {IconTile} from '../../components/atoms/IconTile';
 import {Column, Row} from '../../components/atoms/Layout';
 import {Text} from '../../components/atoms/Text';
-import {Notice} from '../../components/molecules/Notice';
-import {Dialog} from '../../components/organisms/Dialog';
 import {StackScreen} from '../../components/templates/StackScreen';
-import {useToast} from '../../hooks/useToast';
-import {getErrorMessage} from '../../i18n/errorMessages';
-import {deleteAccount} from '../../store/accountThunks';
-import {useAppDispatch} from '../../store/hooks';
 import {CancellationCard} from './components/CancellationCard';
+import {ConfirmationDialog} from './components/ConfirmationDialog';
 
 const ERASED_DATA = [
   {key: 'profile', icon: User},
@@ -61,31 +55,5 @@ export function DeleteAccountScreen(): ReactElement {
       <CancellationCard />
       {isConfirming && <ConfirmationDialog onCancel={() => setIsConfirming(false)} />}
     </StackScreen>
-  );
-}
-
-function ConfirmationDialog({onCancel}: {onCancel: () => void}) {
-  const {t} = useTranslation('account');
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const deletion = useMutation({
-    mutationFn: () => dispatch(deleteAccount()),
-    onSuccess: () => showToast(t('deletion.deleted'), 'info'),
-  });
-  return (
-    <Dialog
-      isVisible
-      isDestructive
-      icon={Trash}
-      title={t('deletion.confirmTitle')}
-      message={t('deletion.confirmMessage')}
-      confirmLabel={t('deletion.confirm')}
-      cancelLabel={t('deletion.keep')}
-      isLoading={deletion.isPending}
-      onConfirm={deletion.mutate}
-      onCancel={onCancel}
-    >
-      {deletion.isError && <Notice tone="error" message={getErrorMessage(deletion.error)} />}
-    </Dialog>
   );
 }

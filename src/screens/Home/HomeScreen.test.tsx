@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createProfile} from '../../../test/factories/accounts';
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
@@ -11,8 +11,8 @@ import {
 } from '../../../test/factories/progress';
 import {createCardState, createWordsOptions} from '../../../test/factories/words';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {startAttempt} from '../../store/attemptsSlice';
 import {HomeScreen} from './HomeScreen';
 
@@ -79,10 +79,20 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a date chosen on Home starts the countdown', async () => {
+  const {api} = await renderHome();
+  api.setResponse('put', '/profile', ({body}) => createProfile(body));
+  await pressButton('Set a date');
+
+  fireEvent(screen.getByTestId('datePicker'), 'confirm', new Date(2027, 3, 21));
+
+  expect(await screen.findByText('42 days to go')).toBeOnTheScreen();
+});
+
 test('the suggestion gives its reason', async () => {
   await renderHome({plan: createStudyPlan({tasks: []})});
 
-  expect(screen.getByText('Up next · 4 min · Biggest gap: Speaking')).toBeOnTheScreen();
+  expect(screen.getByText('Up next · 4 min · Needs most work: Speaking')).toBeOnTheScreen();
 });
 
 test('the suggestion opens its test', async () => {

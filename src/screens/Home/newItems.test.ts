@@ -22,3 +22,13 @@ test('keeps the items of the goal and those for every goal', () => {
 
   expect(newItems.map(item => item.goal)).toEqual(['visa', null]);
 });
+
+test('lists unlocked items first', () => {
+  const items = [true, false].map(isLocked =>
+    createItemSummary({goal: 'visa', isLocked, publishedAt: PUBLISHED_AT}),
+  );
+
+  const newItems = filterNewItems(items, 'visa', new Date(PUBLISHED_AT));
+
+  expect(newItems.map(item => item.isLocked)).toEqual([false, true]);
+});

@@ -1,10 +1,12 @@
 import type {Schemas} from '../../api/types';
-import {isNewItem} from '../../utils/itemFilters';
+import {isNewItem, sortItems} from '../../utils/itemFilters';
 import type {Goal} from '../../utils/profileOptions';
 
 type Item = Schemas['ItemSummary'];
 
-/** An item with no goal, such as a clip, suits every goal. */
+/** Lists the unlocked items first. An item with no goal, such as a clip, suits every goal. */
 export function filterNewItems(items: Item[], goal: Goal, now: Date): Item[] {
-  return items.filter(item => (item.goal === goal || item.goal === null) && isNewItem(item, now));
+  return sortItems(
+    items.filter(item => (item.goal === goal || item.goal === null) && isNewItem(item, now)),
+  );
 }

@@ -3,7 +3,7 @@ import {i18n} from '../../i18n';
 import {formatDuration} from '../../utils/formatDuration';
 import {joinDetails} from '../../utils/joinDetails';
 
-/** "4 min · Biggest gap: Speaking" */
+/** "4 min · Needs most work: Speaking" */
 export function formatTaskDetails(task: Schemas['PlanTask']): string {
   const {item} = task;
   return joinDetails(

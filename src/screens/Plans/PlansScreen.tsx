@@ -17,6 +17,7 @@ import {LegalLinks} from '../../components/molecules/LegalLinks';
 import {Notice} from '../../components/molecules/Notice';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
+import {useWindowClass} from '../../hooks/useWindowClass';
 import type {RootScreenProps} from '../../navigation/types';
 import type {Plan} from '../../services/Billing';
 import {describeSubscription} from '../../utils/describeSubscription';
@@ -44,6 +45,7 @@ export function PlansScreen({route}: RootScreenProps<'Plans'>): ReactElement {
 
 function PlansContent({subscription, itemId}: {subscription: Subscription; itemId?: string}) {
   const {t} = useTranslation('account');
+  const {isShort} = useWindowClass();
   const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
   const activePlan = getActivePlan(subscription);
   const checkout = useCheckout(activePlan, itemId);
@@ -51,10 +53,14 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
   const headlineKey = subscription.status === 'grace' ? 'grace' : subscription.accessLevel;
   const item = useCatalogue().data?.find(({id}) => id === itemId);
   const isItemExcluded = item?.tier === 'full' && offer !== undefined && !isFullPlan(offer.plan);
-  const hasFooter =
-    checkout.notice !== null ||
-    isItemExcluded ||
-    (offer !== undefined && offer.plan !== activePlan);
+  const isOfferNew = offer !== undefined && offer.plan !== activePlan;
+  const hasNotice = checkout.notice !== null || isItemExcluded;
+  const benefits = <PlanBenefits plan={offer?.plan ?? 'FULL_1Y'} />;
+
+  function selectPlan(plan: Plan) {
+    setSelectedPlan(plan);
+    checkout.clearNotice();
+  }
 
   return (
     <StackScreen
@@ -67,7 +73,7 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
         />
       }
       footer={
-        hasFooter && (
+        (hasNotice || isOfferNew) && (
           <>
             {checkout.notice !== null && <CheckoutNotice name={checkout.notice} />}
             {checkout.notice === null && isItemExcluded && (
@@ -77,7 +83,7 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
                 message={t('plans.needsFullPlan', {title: item.title})}
               />
             )}
-            {offer && (
+            {isOfferNew && (
               <CheckoutFooter checkout={checkout} offer={offer} subscription={subscription} />
             )}
           </>
@@ -86,9 +92,11 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
     >
       <HeroHeadline {...t(`plans.headline.${headlineKey}`, {returnObjects: true})} />
       {activePlan !== null && <CurrentPlanCard subscription={subscription} />}
-      <PlanBenefits plan={offer?.plan ?? 'FULL_1Y'} />
-      <PlanList activePlan={activePlan} selectedPlan={offer?.plan} onSelect={setSelectedPlan} />
-      {activePlan === null && checkout.notice === null && !isItemExcluded && (
+      {!isShort && benefits}
+      <PlanList activePlan={activePlan} selectedPlan={offer?.plan} onSelect={selectPlan} />
+      {/* On a short phone the benefits would otherwise push the prices out of view. */}
+      {isShort && benefits}
+      {activePlan === null && !hasNotice && (
         <Text variant="caption" color="textSecondary" align="center">
           {describeSubscription(subscription).detail}
         </Text>

@@ -4,8 +4,8 @@ import {createProfile} from '../../../test/factories/accounts';
 import {createAttemptSummary} from '../../../test/factories/attempts';
 import {createScoreReport, createTrend} from '../../../test/factories/progress';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {ProgressScreen} from './ProgressScreen';
 
 const PHONEME = {
@@ -84,7 +84,7 @@ test('an estimate says when it has too little evidence', async () => {
 test('a section without results leads to its tests', async () => {
   const {getCurrentRoute} = await renderProgress({skill: 'writing'});
 
-  await pressButton('Find something to practise');
+  await pressButton('Start practising');
 
   expect(getCurrentRoute().params).toEqual({
     screen: 'Practice',

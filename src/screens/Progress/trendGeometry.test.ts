@@ -9,7 +9,7 @@ test.each([
   {values: [130], minimum: 130, maximum: 170, expected: [130, 132, 134, 136]},
   {values: [72, 100], minimum: 0, maximum: 120, expected: [70, 80, 90, 100]},
   {values: [4, 120], minimum: 0, maximum: 120, expected: [0, 30, 60, 90, 120]},
-])('ticks cover $values and stay on the scale', ({values, expected, ...scale}) => {
+])('the ticks for $values are $expected', ({values, expected, ...scale}) => {
   expect(getScoreTicks(values, scale)).toEqual(expected);
 });
 

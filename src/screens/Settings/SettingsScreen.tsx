@@ -34,7 +34,6 @@ export function SettingsScreen(): ReactElement {
 function SettingsContent({profile}: {profile: Profile}) {
   const {t} = useTranslation('account');
   const navigation = useAppNavigation();
-  const {goal, translationLang, examDate, targetScore} = profile;
   return (
     <>
       <AccountCard profile={profile} />
@@ -50,9 +49,7 @@ function SettingsContent({profile}: {profile: Profile}) {
         </ListGroup>
       )}
       <SectionHeading title={t('settings.groups.study')} />
-      {goal && translationLang && (
-        <StudySettings savedSettings={{goal, translationLang, examDate, targetScore}} />
-      )}
+      <StudySettings />
       <SectionHeading title={t('settings.groups.app')} />
       <ReminderSettings />
       <DeviceSettings />

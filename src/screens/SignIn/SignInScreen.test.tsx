@@ -22,27 +22,43 @@ test('valid credentials start a session', async () => {
   await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(true));
 });
 
+test('a malformed address shows an example', async () => {
+  await renderSignIn();
+
+  await submitCredentials('mina');
+
+  expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+});
+
 test('a malformed address is not sent', async () => {
   const {api} = await renderSignIn();
 
   await submitCredentials('mina');
 
-  expect(await screen.findByText('Enter an address like name@example.com.')).toBeOnTheScreen();
+  await screen.findByRole('alert');
   expect(api.getRequests('post', '/auth/login')).toEqual([]);
 });
 
-test.each([
+describe.each([
   [{status: 401, code: 'invalid_credentials'}, /Wrong e-mail or password/],
   [{status: 429, code: 'too_many_requests'}, /Too many tries/],
   ['network_error', /can’t reach Speakbound/],
-])('failure %j shows its message and keeps the password', async (failure, message) => {
-  const {api} = await renderSignIn();
-  api.setError('post', '/auth/login', failure);
+])('failure %j', (failure, message) => {
+  beforeEach(async () => {
+    const {api} = await renderSignIn();
+    api.setError('post', '/auth/login', failure);
+    await submitCredentials();
+  });
 
-  await submitCredentials();
+  test('shows its message', async () => {
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Password')).toHaveDisplayValue('a password');
+  test('keeps the password', async () => {
+    await screen.findByText(message);
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('a password');
+  });
 });
 
 test('a platform credential starts a session', async () => {
@@ -62,4 +78,13 @@ test('closing the platform sheet sends nothing', async () => {
 
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
   expect(api.getRequests('post', '/auth/platform')).toEqual([]);
+});
+
+test('the typed address is passed to the sign-up screen', async () => {
+  const {getCurrentRoute} = await renderSignIn();
+  fillFields({'E-mail': 'mina@example.com'});
+
+  await pressButton('Create an account');
+
+  expect(getCurrentRoute()).toEqual({name: 'SignUp', params: {email: 'mina@example.com'}});
 });

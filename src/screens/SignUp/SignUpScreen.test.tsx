@@ -6,13 +6,25 @@ import {SignUpScreen} from './SignUpScreen';
 
 const renderSignUp = () => renderScreen(SignUpScreen, {isSignedIn: false});
 
+async function submitShortPassword() {
+  fillFields({'E-mail': 'mina@example.com', Password: '1234567'});
+  await pressButton('Create account');
+}
+
+test('a short password shows the minimum length', async () => {
+  await renderSignUp();
+
+  await submitShortPassword();
+
+  expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+});
+
 test('a short password is not sent', async () => {
   const {api} = await renderSignUp();
 
-  fillFields({'E-mail': 'mina@example.com', Password: '1234567'});
-  await pressButton('Create account');
+  await submitShortPassword();
 
-  expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  await screen.findByRole('alert');
   expect(api.getRequests('post', '/auth/signup')).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
 import {addDownload} from '../../store/downloadsSlice';
 import {StorageScreen} from './StorageScreen';
@@ -17,12 +18,10 @@ async function renderWithDownloads() {
   return view;
 }
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
-
 test('without downloads, leads to Practice', async () => {
   const {getCurrentRoute} = await renderScreen(StorageScreen);
 
-  pressButton('Find a test');
+  await pressButton('Find a test');
 
   expect(getCurrentRoute()).toEqual({name: 'Tabs', params: {screen: 'Practice'}});
 });
@@ -36,7 +35,7 @@ test('shows the total size', async () => {
 test('opens a download', async () => {
   const {getCurrentRoute} = await renderWithDownloads();
 
-  pressButton(/^Campus words/);
+  await pressButton(/^Campus words/);
 
   expect(getCurrentRoute()).toEqual({name: 'Deck', params: {itemId: 'deck'}});
 });
@@ -44,8 +43,8 @@ test('opens a download', async () => {
 test('removes one download after confirmation', async () => {
   await renderWithDownloads();
 
-  pressButton('Remove Full mock 1');
-  pressButton('Remove');
+  await pressButton('Remove Full mock 1');
+  await pressButton('Remove');
 
   expect(await screen.findByText('1 download')).toBeOnTheScreen();
   expect(screen.queryByText('Full mock 1')).toBeNull();
@@ -54,8 +53,8 @@ test('removes one download after confirmation', async () => {
 test('removes all downloads after confirmation', async () => {
   await renderWithDownloads();
 
-  pressButton('Remove all');
-  pressButton('Remove');
+  await pressButton('Remove all');
+  await pressButton('Remove');
 
   expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
 });

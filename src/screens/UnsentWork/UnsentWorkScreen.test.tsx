@@ -4,6 +4,7 @@ import {recordAnswer, startTestAttempt} from '../../../test/attemptActions';
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
 import {UnsentWorkScreen} from './UnsentWorkScreen';
 
@@ -24,8 +25,6 @@ function renderWithRecording() {
   return renderScreen(UnsentWorkScreen, {api, services, prepareStore});
 }
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', {name}));
-
 test('offline, lists what is waiting', async () => {
   services.networkMonitor.setOnline(false);
 
@@ -45,18 +44,27 @@ test('empties after reconnection without any action', async () => {
   expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
 });
 
-test.each([
+describe.each([
   [500, /We’ll keep trying/],
   [REFUSAL, /recording is damaged/],
-])('explains the failure %j and retries on request', async (failure, expectedText) => {
-  api.setError('post', AUDIO_ROUTE, failure);
-  await renderWithRecording();
-  await screen.findByText(expectedText);
-  acceptAttemptUploads(api);
+])('the failure %j', (failure, expectedText) => {
+  beforeEach(() => api.setError('post', AUDIO_ROUTE, failure));
 
-  fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  test('is explained', async () => {
+    await renderWithRecording();
 
-  expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is retried on request', async () => {
+    await renderWithRecording();
+    await screen.findByText(expectedText);
+    acceptAttemptUploads(api);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+    expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
+  });
 });
 
 test('discards refused work after confirmation', async () => {

@@ -10,9 +10,9 @@ import {Text} from '../../components/atoms/Text';
 import {ScreenFooter} from '../../components/templates/ScreenFooter';
 import {ScreenFrame} from '../../components/templates/ScreenFrame';
 import type {RootScreenProps} from '../../navigation/types';
+import {createStyles} from '../../theme/createStyles';
 import {clamp} from '../../utils/clamp';
 import {WelcomeArtwork} from './components/WelcomeArtwork';
-import {useStyles} from './styles';
 
 /** The height of the text and buttons on a small phone. The artwork takes the remainder. */
 const RESERVED_HEIGHT = 400;
@@ -56,3 +56,13 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactEl
     </ScreenFrame>
   );
 }
+
+const useStyles = createStyles(({spacing}) => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
+}));

@@ -1,4 +1,3 @@
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -7,23 +6,19 @@ import type {Schemas} from '../../../api/types';
 import {Badge} from '../../../components/atoms/Badge';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
-import {TextButton} from '../../../components/atoms/TextButton';
 import {ScoreRing} from '../../../components/molecules/ScoreRing';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useWindowClass} from '../../../hooks/useWindowClass';
-import {createStyles} from '../../../theme/createStyles';
 import {formatEstimate} from '../../../utils/formatEstimate';
 import {formatBand} from '../../../utils/formatScore';
 import {joinDetails} from '../../../utils/joinDetails';
 import {formatTargetScore, getGoalKind} from '../../../utils/profileOptions';
 import {getCountdown} from '../countdown';
+import {SetDateButton} from './SetDateButton';
 
 type GoalOverviewProps = {dashboard: Schemas['Dashboard']; now: Date};
 
 export function GoalOverview({dashboard, now}: GoalOverviewProps): ReactElement {
   const {t} = useTranslation('progress');
-  const navigation = useAppNavigation();
-  const styles = useStyles();
   const {isNarrow} = useWindowClass();
   const {goal, overall} = dashboard;
   const countdown = getCountdown(useProfile().data?.examDate ?? null, now);
@@ -41,12 +36,8 @@ export function GoalOverview({dashboard, now}: GoalOverviewProps): ReactElement 
           <EstimateCaption dashboard={dashboard} />
         </Column>
         {(countdown.state === 'none' || countdown.state === 'past') && (
-          <TextButton
-            icon={CalendarPlus}
-            color="accentText"
+          <SetDateButton
             label={t(countdown.state === 'none' ? 'countdown.setDate' : 'countdown.setNewDate')}
-            style={styles.dateButton}
-            onPress={() => navigation.navigate('Settings')}
           />
         )}
       </Column>
@@ -68,19 +59,17 @@ export function GoalOverview({dashboard, now}: GoalOverviewProps): ReactElement 
 function EstimateCaption({dashboard: {goal, overall}}: {dashboard: Schemas['Dashboard']}) {
   const {t} = useTranslation('progress');
   const {score, target} = overall;
-  const estimateLabel = t(overall.hasEnoughEvidence ? 'estimate.label' : 'estimate.early');
-  const label = overall.skill === 'delivery' ? t('skill.delivery') : estimateLabel;
+  const label = t(overall.hasEnoughEvidence ? 'estimate.label' : 'estimate.early');
+  const summaryKey = overall.skill === 'delivery' ? 'summaryDelivery' : 'summary';
   return (
     <Text variant="caption" color="textSecondary">
       {joinDetails(
-        score ? t('estimate.summary', {label, score: formatEstimate(overall)}) : t('estimate.none'),
+        score
+          ? t(`estimate.${summaryKey}`, {label, score: formatEstimate(overall), max: score.maximum})
+          : t('estimate.none'),
         score?.band != null && t('estimate.summaryBand', {band: formatBand(score.band)}),
         target !== null && t('estimate.summaryTarget', {score: formatTargetScore(goal, target)}),
       )}
     </Text>
   );
 }
-
-const useStyles = createStyles(({spacing}) => ({
-  dateButton: {alignSelf: 'flex-start', marginVertical: -spacing.md},
-}));

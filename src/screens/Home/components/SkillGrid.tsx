@@ -14,6 +14,7 @@ import {SECTION_ICONS} from '../../../components/atoms/SectionTile';
 import {Text} from '../../../components/atoms/Text';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useMaxTitleScale} from '../../../hooks/useMaxTitleScale';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {sizes} from '../../../theme/metrics';
 import {type Estimate, formatEstimate, type Skill} from '../../../utils/formatEstimate';
@@ -65,6 +66,7 @@ function SkillCard({estimate}: {estimate: Estimate}) {
   const {t} = useTranslation('progress');
   const navigation = useAppNavigation();
   const {isNarrow} = useWindowClass();
+  const maxScoreScale = useMaxTitleScale();
   const {skill, score} = estimate;
   const scoreText = formatEstimate(estimate);
   const spokenScore = isRough(estimate) ? t('estimate.roughLabel', {score: scoreText}) : scoreText;
@@ -86,7 +88,7 @@ function SkillCard({estimate}: {estimate: Estimate}) {
         <IconTile {...SKILL_TILES[skill]} size={isNarrow ? sizes.chip : sizes.tile} />
         <Column flex={1}>
           {!isNarrow && name}
-          <Text variant="heading">
+          <Text variant="heading" maxFontSizeMultiplier={maxScoreScale}>
             {isRough(estimate) ? t('estimate.rough', {score: scoreText}) : scoreText}
           </Text>
         </Column>

@@ -1,11 +1,9 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../../components/atoms/Card';
-import {Icon} from '../../../components/atoms/Icon';
 import {Column, Row} from '../../../components/atoms/Layout';
+import {SelectionMark} from '../../../components/atoms/SelectionMark';
 import {Text} from '../../../components/atoms/Text';
 import type {Tone} from '../../../theme/colors';
 import {createStyles} from '../../../theme/createStyles';
@@ -46,11 +44,7 @@ export function LanguageCard({language, isSelected, onPress}: LanguageCardProps)
             {t(`languageNativeName.${language}`)}
           </Text>
         </Column>
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          size={sizes.iconLarge}
-          color={isSelected ? 'text' : 'borderStrong'}
-        />
+        <SelectionMark isSelected={isSelected} />
       </Row>
     </Card>
   );

@@ -3,18 +3,16 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {useRequestResetCode, useResetPassword} from '../../../api/auth';
+import {useResetPassword} from '../../../api/auth';
 import {Button} from '../../../components/atoms/Button';
 import {Column} from '../../../components/atoms/Layout';
 import {TextButton} from '../../../components/atoms/TextButton';
 import {PasswordField} from '../../../components/molecules/CredentialFields';
 import {FormTextField} from '../../../components/molecules/FormTextField';
-import {LinkPrompt} from '../../../components/molecules/LinkPrompt';
 import {Notice} from '../../../components/molecules/Notice';
 import {AuthScreen} from '../../../components/templates/AuthScreen';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
-import {useToast} from '../../../hooks/useToast';
-import {getErrorMessage} from '../../../i18n/errorMessages';
+import {ResendPrompt} from './ResendPrompt';
 
 const CODE_LENGTH = 6;
 
@@ -56,25 +54,5 @@ export function NewPasswordForm({email, onChangeEmail}: NewPasswordFormProps): R
         <TextButton label={t('reset.changeEmail')} color="textSecondary" onPress={onChangeEmail} />
       </Column>
     </AuthScreen>
-  );
-}
-
-function ResendPrompt({email}: {email: string}) {
-  const {t} = useTranslation('auth');
-  const showToast = useToast();
-  const codeRequest = useRequestResetCode();
-
-  function resendCode() {
-    codeRequest.mutate(
-      {email},
-      {
-        onSuccess: () => showToast(t('reset.resent'), 'success'),
-        onError: error => showToast(getErrorMessage(error), 'error'),
-      },
-    );
-  }
-
-  return (
-    <LinkPrompt prompt={t('reset.resendPrompt')} label={t('reset.resend')} onPress={resendCode} />
   );
 }

@@ -12,20 +12,12 @@ import {MONTH_COUNTS_BY_PLAN} from '../planOffers';
 
 type CheckoutFooterProps = {checkout: Checkout; offer: PlanOffer; subscription: Subscription};
 
-export function CheckoutFooter({
-  checkout,
-  offer,
-  subscription,
-}: CheckoutFooterProps): ReactElement | null {
+export function CheckoutFooter({checkout, offer, subscription}: CheckoutFooterProps): ReactElement {
   const {t} = useTranslation('account');
   const {store} = useServices().billing;
   const activePlan = getActivePlan(subscription);
   const activeStore = activePlan === null ? null : subscription.store;
   const price = offer.displayPrice;
-
-  if (offer.plan === activePlan) {
-    return null;
-  }
   // One store cannot replace the other's subscription, so the learner would pay twice.
   if (activeStore !== null && activeStore !== store) {
     return <Notice message={t('plans.otherStore', {store: t(`store.${activeStore}`)})} />;

@@ -11,6 +11,7 @@ import type {Plan} from '../../../services/Billing';
 import {isFullPlan} from '../planOffers';
 
 const BENEFITS = [
+  {key: 'material', needsFullPlan: false},
   {key: 'feedback', needsFullPlan: false},
   {key: 'mocks', needsFullPlan: true},
   {key: 'interviews', needsFullPlan: true},

@@ -1,12 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../components/atoms/Badge';
 import {Card} from '../../../components/atoms/Card';
-import {Icon} from '../../../components/atoms/Icon';
 import {Column, Row} from '../../../components/atoms/Layout';
+import {SelectionMark} from '../../../components/atoms/SelectionMark';
 import {Text} from '../../../components/atoms/Text';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import type {PlanOffer} from '../../../services/Billing';
@@ -30,7 +28,7 @@ export function PlanCard({offer, badge, isSelected, onPress}: PlanCardProps): Re
       onPress={onPress}
     >
       <Row gap={isNarrow ? 'sm' : 'md'}>
-        <Icon icon={isSelected ? CircleCheck : Circle} size={sizes.iconLarge} />
+        <SelectionMark isSelected={isSelected} />
         <Column flex={1} gap="xxs">
           {badge !== undefined && <Badge label={badge} />}
           <Text variant="label">{t(`planName.${offer.plan}`)}</Text>

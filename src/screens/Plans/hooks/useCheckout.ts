@@ -22,6 +22,8 @@ export interface Checkout {
   isRestoring: boolean;
   purchasePlan: (plan: Plan) => void;
   restorePurchases: () => void;
+  /** Removes the outcome of the last request, except that a payment is pending or unconfirmed. */
+  clearNotice: () => void;
 }
 
 export function useCheckout(activePlan: Plan | null, itemId: string | undefined): Checkout {
@@ -67,6 +69,9 @@ export function useCheckout(activePlan: Plan | null, itemId: string | undefined)
   }
 
   function restorePurchases() {
+    if (isBusy) {
+      return;
+    }
     setNotice(null);
     restore.mutate(undefined, {
       onSuccess: count =>
@@ -77,6 +82,12 @@ export function useCheckout(activePlan: Plan | null, itemId: string | undefined)
     });
   }
 
+  function clearNotice() {
+    if (notice !== 'pending' && notice !== 'unconfirmed') {
+      setNotice(null);
+    }
+  }
+
   const isPaymentApproved = notice === 'pending' && activePlan === purchase.variables;
   return {
     notice:
@@ -84,7 +95,8 @@ export function useCheckout(activePlan: Plan | null, itemId: string | undefined)
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
     purchasePlan,
-    restorePurchases: () => !isBusy && restorePurchases(),
+    restorePurchases,
+    clearNotice,
   };
 }
 

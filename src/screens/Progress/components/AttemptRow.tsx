@@ -11,6 +11,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {getItemRouteName} from '../../../navigation/itemRoutes';
 import {formatRelativeDate} from '../../../utils/formatDate';
 import {formatPrimaryScore} from '../../../utils/formatResult';
+import {MISSING_SCORE} from '../../../utils/formatScore';
 import {joinDetails} from '../../../utils/joinDetails';
 
 type AttemptProps = {attempt: Schemas['AttemptSummary']};
@@ -50,7 +51,12 @@ export function AttemptRow({attempt}: AttemptProps): ReactElement {
 function AttemptOutcome({attempt}: AttemptProps) {
   const {t} = useTranslation('progress');
   if (attempt.state === 'scored') {
-    return <Text variant="label">{formatPrimaryScore(attempt, attempt.format)}</Text>;
+    const score = formatPrimaryScore(attempt, attempt.format);
+    return score === MISSING_SCORE ? (
+      <Badge tone="neutral" label={t('attempts.noScore')} />
+    ) : (
+      <Text variant="label">{score}</Text>
+    );
   }
   // A lesson is practised question by question and has no end.
   if (attempt.kind === 'tutorial' && attempt.format === null) {

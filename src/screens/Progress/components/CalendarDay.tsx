@@ -1,10 +1,9 @@
-import {format} from 'date-fns/format';
 import {isSameDay} from 'date-fns/isSameDay';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CheckCircle} from '../../../components/atoms/CheckCircle';
-import {Column, Row} from '../../../components/atoms/Layout';
+import {Column} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {formatLocalDate} from '../../../store/localAttempt';
@@ -46,19 +45,5 @@ export function CalendarDay({
         {hasNumber ? number : undefined}
       </CheckCircle>
     </Column>
-  );
-}
-
-export function WeekdayLabels({days}: {days: Date[]}): ReactElement {
-  return (
-    <Row aria-hidden>
-      {days.map(day => (
-        <Column key={day.getTime()} flex={1}>
-          <Text variant="caption" color="textSecondary" align="center">
-            {format(day, 'EEEEE')}
-          </Text>
-        </Column>
-      ))}
-    </Row>
   );
 }

@@ -12,6 +12,7 @@ import {EmptyState} from '../../../components/molecules/EmptyState';
 import {Notice} from '../../../components/molecules/Notice';
 import {formatEstimate} from '../../../utils/formatEstimate';
 import {formatBand} from '../../../utils/formatScore';
+import {joinDetails} from '../../../utils/joinDetails';
 import {countDaysBetween} from '../trendGeometry';
 import {TrendChart} from './TrendChart';
 
@@ -41,13 +42,14 @@ export function EstimateCard({trend, onPractise}: EstimateCardProps): ReactEleme
           <Text variant="caption" color="textSecondary">
             {t(hasEnoughEvidence ? 'estimate.latest' : 'estimate.early')}
           </Text>
-          <Row gap="sm" align="baseline">
+          <Row wrap gap="sm" align="baseline">
             <Text variant="title">{formatEstimate(trend.estimate)}</Text>
-            {score.band !== null && (
-              <Text variant="labelSmall" color="textSecondary">
-                {t('estimate.band', {band: formatBand(score.band)})}
-              </Text>
-            )}
+            <Text variant="labelSmall" weight="regular" color="textSecondary">
+              {joinDetails(
+                skill !== 'coverage' && t('estimate.maximum', {max: score.maximum}),
+                score.band !== null && t('estimate.band', {band: formatBand(score.band)}),
+              )}
+            </Text>
           </Row>
         </Column>
         <ChangeBadge trend={trend} />

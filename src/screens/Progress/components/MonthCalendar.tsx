@@ -16,8 +16,9 @@ import {IconButton} from '../../../components/atoms/IconButton';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {sizes} from '../../../theme/metrics';
-import {CalendarDay, WeekdayLabels} from './CalendarDay';
+import {CalendarDay} from './CalendarDay';
 import {CardFallback} from './CardFallback';
+import {WeekdayLabels} from './WeekdayLabels';
 
 // Every month gets as many rows as the longest, so that the arrows stay in place.
 const WEEK_COUNT = 6;

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Card} from '../../../components/atoms/Card';
 import {Row} from '../../../components/atoms/Layout';
@@ -10,7 +11,7 @@ export function ReportSkeleton(): ReactElement {
   const chip = <Skeleton width={84} height={sizes.chip} radius="capsule" />;
   return (
     <>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.chips}>
         {chip}
         {chip}
         {chip}
@@ -24,3 +25,5 @@ export function ReportSkeleton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({chips: {minHeight: sizes.touchTarget}});

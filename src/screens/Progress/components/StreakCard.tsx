@@ -13,9 +13,10 @@ import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
 import {useNow} from '../../../hooks/useNow';
-import {CalendarDay, WeekdayLabels} from './CalendarDay';
+import {CalendarDay} from './CalendarDay';
 import {CardFallback} from './CardFallback';
 import {MonthCalendar} from './MonthCalendar';
+import {WeekdayLabels} from './WeekdayLabels';
 
 export function StreakCard(): ReactElement {
   const {t} = useTranslation('progress');
@@ -35,12 +36,12 @@ export function StreakCard(): ReactElement {
           <Text role="heading" variant="label">
             {streakLength > 0 ? t('streak.length', {count: streakLength}) : t('streak.none')}
           </Text>
+          {bestStreakLength > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {t('streak.best', {count: bestStreakLength})}
+            </Text>
+          )}
         </Column>
-        {bestStreakLength > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {t('streak.best', {count: bestStreakLength})}
-          </Text>
-        )}
         <IconButton
           icon={CalendarDays}
           label={t('streak.calendar')}

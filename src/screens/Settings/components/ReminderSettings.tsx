@@ -1,22 +1,18 @@
-import {useMutation} from '@tanstack/react-query';
 import {set} from 'date-fns/set';
 import {startOfToday} from 'date-fns/startOfToday';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {Notice} from '../../../components/molecules/Notice';
 import {SwitchRow} from '../../../components/molecules/SwitchRow';
-import {useToast} from '../../../hooks/useToast';
-import {getErrorMessage} from '../../../i18n/errorMessages';
-import {useServices} from '../../../services/ServicesContext';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {type ReminderTime, selectReminderTime} from '../../../store/preferencesSlice';
-import {cancelReminder, scheduleReminder} from '../../../store/reminderThunks';
+import {useAppSelector} from '../../../store/hooks';
+import {selectReminderTime} from '../../../store/preferencesSlice';
+import {useReminderUpdate} from '../useReminderUpdate';
 import {DateRow} from './DateRow';
 
 const DEFAULT_REMINDER_TIME = {hour: 19, minute: 0};
@@ -56,26 +52,4 @@ export function ReminderSettings(): ReactElement {
       )}
     </>
   );
-}
-
-function useReminderUpdate() {
-  const {reminderScheduler} = useServices();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const [isBlocked, setIsBlocked] = useState(false);
-
-  async function enableReminder(time: ReminderTime) {
-    const isAllowed = await reminderScheduler.requestPermission();
-    setIsBlocked(!isAllowed);
-    if (isAllowed) {
-      await dispatch(scheduleReminder(time));
-    }
-  }
-
-  const {mutate: saveReminder} = useMutation({
-    mutationFn: (time: ReminderTime | null) =>
-      time === null ? dispatch(cancelReminder()) : enableReminder(time),
-    onError: error => showToast(getErrorMessage(error), 'error'),
-  });
-  return {saveReminder, isBlocked};
 }

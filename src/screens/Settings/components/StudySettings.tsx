@@ -5,20 +5,22 @@ import Languages from 'lucide-react-native/icons/languages';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {type ProfileUpdate, useUpdateProfile} from '../../../api/profile';
 import {GOAL_TILES} from '../../../components/atoms/goalTiles';
 import {ListGroup} from '../../../components/molecules/ListGroup';
-import {useToast} from '../../../hooks/useToast';
-import {getErrorMessage} from '../../../i18n/errorMessages';
+import {useStudySettings} from '../../../hooks/useStudySettings';
 import {getGoalKind, GOALS, LANGUAGES, serializeExamDate} from '../../../utils/profileOptions';
 import {DateRow} from './DateRow';
 import {SelectRow} from './SelectRow';
 import {TargetScoreRow} from './TargetScoreRow';
 
-export function StudySettings({savedSettings}: {savedSettings: ProfileUpdate}): ReactElement {
+export function StudySettings(): ReactElement | null {
   const {t} = useTranslation(['account', 'common']);
-  const [{goal, translationLang, examDate, targetScore}, saveSettings] =
-    useStudySettings(savedSettings);
+  const {settings, saveSettings} = useStudySettings();
+  if (settings === null) {
+    return null;
+  }
+
+  const {goal, translationLang, examDate, targetScore} = settings;
   const goalKind = getGoalKind(goal);
 
   return (
@@ -68,20 +70,4 @@ export function StudySettings({savedSettings}: {savedSettings: ProfileUpdate}): 
       )}
     </ListGroup>
   );
-}
-
-/** Shows a change while it is being saved, and `savedSettings` again if the save fails. */
-function useStudySettings(savedSettings: ProfileUpdate) {
-  const showToast = useToast();
-  const profileUpdate = useUpdateProfile();
-  const settings = profileUpdate.isPending ? profileUpdate.variables : savedSettings;
-
-  function saveSettings(changes: Partial<ProfileUpdate>) {
-    profileUpdate.mutate(
-      {...settings, ...changes},
-      {onError: error => showToast(getErrorMessage(error), 'error')},
-    );
-  }
-
-  return [settings, saveSettings] as const;
 }

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Dialog} from '../../../components/organisms/Dialog';
-import {useToast} from '../../../hooks/useToast';
-import {getErrorMessage} from '../../../i18n/errorMessages';
+import {useErrorToast} from '../../../hooks/useErrorToast';
 import {type Download, sumDownloadBytes} from '../../../store/downloadsSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {deleteDownload} from '../../../sync/downloads';
@@ -18,13 +17,11 @@ export function RemoveDownloadsDialog({
 }: RemoveDownloadsDialogProps): ReactElement {
   const {t} = useTranslation(['offline', 'common']);
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   function removeDownloads() {
     onClose();
-    Promise.all(downloads.map(({itemId}) => dispatch(deleteDownload(itemId)))).catch(error =>
-      showToast(getErrorMessage(error), 'error'),
-    );
+    Promise.all(downloads.map(({itemId}) => dispatch(deleteDownload(itemId)))).catch(showError);
   }
 
   return (
