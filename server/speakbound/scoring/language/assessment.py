@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Sequence
+from statistics import fmean
 
 import numpy as np
 
@@ -43,6 +44,7 @@ def assess_language(
     words = split_words(text)
     repetitiveness = lexical_measures.measure_repetitiveness(words)
     is_repetitive = repetitiveness >= lexical_measures.MIN_REPETITIVE_FRACTION
+    plausibility = measure_order_plausibility(text)
     relevance = assess_relevance(text, prompt, sample_answer) if prompt else None
     advice = []
     if relevance and relevance.level == RelevanceLevel.OFF_TOPIC:
@@ -52,8 +54,8 @@ def assess_language(
     return LanguageAssessment(
         revision=revision,
         word_count=len(words),
-        grammar_accuracy=_score_grammar(text, revision.error_count, len(words)),
-        vocabulary_range=_score_vocabulary(text, repetitiveness),
+        grammar_accuracy=round(plausibility * _score_grammar(revision.error_count, len(words))),
+        vocabulary_range=round(plausibility * (1 - repetitiveness) * _score_vocabulary(text)),
         repetitiveness=repetitiveness,
         is_repetitive=is_repetitive,
         relevance=relevance,
@@ -61,14 +63,13 @@ def assess_language(
     )
 
 
-def _score_grammar(text: str, error_count: int, word_count: int) -> int:
+def _score_grammar(error_count: int, word_count: int) -> float:
     if word_count == 0:
         return 0
-    accuracy = math.exp(-_ACCURACY_DECAY_PER_ERROR_RATE * error_count / word_count)
-    return round(100 * accuracy * measure_order_plausibility(text))
+    return 100 * math.exp(-_ACCURACY_DECAY_PER_ERROR_RATE * error_count / word_count)
 
 
-def _score_vocabulary(text: str, repetitiveness: float) -> int:
+def _score_vocabulary(text: str) -> float:
     words = [
         token.word
         for sentence in analyze_text(text)
@@ -81,4 +82,4 @@ def _score_vocabulary(text: str, repetitiveness: float) -> int:
     )
     # A few words are always diverse, but they cannot show a range.
     length_factor = math.sqrt(min(len(words) / _MIN_WORD_COUNT_FOR_FULL_RANGE, 1.0))
-    return round(float(diversity + sophistication) / 2 * length_factor * (1 - repetitiveness))
+    return fmean([diversity, sophistication]) * length_factor

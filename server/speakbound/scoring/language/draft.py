@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate, groupby
 
-from speakbound.scoring.language.edits import MECHANICS_KINDS, STYLE_KINDS, Edit
+from speakbound.scoring.language.edits import MECHANICS_KINDS, STYLE_KINDS, Edit, breaks_contraction
 from speakbound.scoring.language.results import (
     ChangeKind,
     CharacterSpan,
@@ -51,10 +51,7 @@ class Draft:
             indices = _get_piece_indices(offsets, edit.span)
             if any(index in replacement_by_index for index in indices):
                 continue
-            if edit.kind not in _KINDS_IGNORING_PROTECTION and any(
-                self._pieces[index].is_protected
-                for index in _get_piece_indices(offsets, edit.evidence)
-            ):
+            if not self._can_apply(edit, offsets):
                 continue
             prefix = self.text[offsets[indices.start] : edit.span.start]
             suffix = self.text[edit.span.end : offsets[indices.stop]]
@@ -80,6 +77,18 @@ class Draft:
             else:
                 segments.append(RevisionSegment("".join(piece.original for piece in pieces), None))
         return segments
+
+    def _can_apply(self, edit: Edit, offsets: list[int]) -> bool:
+        if edit.kind in _KINDS_IGNORING_PROTECTION:
+            return True
+        pieces = [self._pieces[index] for index in _get_piece_indices(offsets, edit.evidence)]
+        # A segment shows one reason, so a synonym would appear to be part of the correction.
+        if edit.kind == ChangeKind.VOCABULARY and any(
+            piece.edit and piece.edit.kind not in STYLE_KINDS for piece in pieces
+        ):
+            return False
+        is_protected = any(piece.is_protected for piece in pieces)
+        return not is_protected and not breaks_contraction(edit, self.text)
 
 
 def _get_piece_indices(offsets: list[int], span: CharacterSpan) -> range:

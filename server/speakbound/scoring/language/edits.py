@@ -18,6 +18,10 @@ STYLE_KINDS = frozenset(
 MECHANICS_KINDS = frozenset(
     {ChangeKind.SPELLING, ChangeKind.CAPITALIZATION, ChangeKind.PUNCTUATION}
 )
+_NEGATIVE_CLITICS = ("n't", "n’t")
+_NEGATIVE_CLITIC_HOST = re.compile(
+    r"\b(is|are|was|were|do|does|did|have|has|had|ca|could|wo|would|should|must)\Z", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -57,7 +61,7 @@ def replace_tokens(
         replacement, end = last.next.text, last.next.end
     elif not replacement or replacement[0] in ",.;":
         start = first.previous.end
-    elif first.has_label("CLITIC") and not replacement.startswith(("'", "’", "n't", "n’t")):
+    elif first.has_label("CLITIC") and not replacement.startswith(("'", "’", *_NEGATIVE_CLITICS)):
         replacement = f" {replacement}"
     if last.next.has_label("CLITIC") and last.next.word == "not" and replacement == "am":
         replacement, end = "am not", last.next.end
@@ -71,6 +75,12 @@ def replace_match(match: re.Match[str], replacement: str, kind: ChangeKind, reas
     """Return an edit of the group named "target" in `match`."""
     span = CharacterSpan(*match.span("target"))
     return Edit(span, replacement, kind, reason, span)
+
+
+def breaks_contraction(edit: Edit, text: str) -> bool:
+    """Return whether `edit` would attach "n't" to a word that cannot take it, as in "donen't"."""
+    is_before_clitic = text.startswith(_NEGATIVE_CLITICS, edit.span.end)
+    return is_before_clitic and not _NEGATIVE_CLITIC_HOST.search(edit.replacement)
 
 
 def capitalize_first(text: str) -> str:

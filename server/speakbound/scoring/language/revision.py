@@ -21,7 +21,12 @@ from speakbound.scoring.language.edits import Edit
 from speakbound.scoring.language.limits import validate_text_length
 from speakbound.scoring.language.patterns.rule_table import load_rule_table
 from speakbound.scoring.language.results import ChangeKind, CharacterSpan, TextMode, TextRevision
-from speakbound.scoring.language.style import disfluencies, repeated_words, sentence_length
+from speakbound.scoring.language.style import (
+    choppy_sentences,
+    disfluencies,
+    repeated_words,
+    run_ons,
+)
 
 Stage = Callable[[str], Iterable[Edit]]
 
@@ -40,6 +45,7 @@ def _create_table_stage(kind: ChangeKind) -> Stage:
 
 
 _SPELLING_STAGES: list[Stage] = [
+    mechanics.find_wrong_apostrophes,
     mechanics.find_missing_spaces,
     _create_sentence_stage(spelling.find_spelling_errors),
     _create_table_stage(ChangeKind.SPELLING),
@@ -92,9 +98,9 @@ _DISFLUENCY_STAGES: list[Stage] = [disfluencies.find_fillers, disfluencies.find_
 _STYLE_STAGES: list[Stage] = [
     _create_table_stage(ChangeKind.VOCABULARY),
     repeated_words.find_repeated_words,
-    sentence_length.find_choppy_sentences,
-    _create_sentence_stage(sentence_length.find_comma_splices),
-    _create_sentence_stage(sentence_length.find_run_ons),
+    choppy_sentences.find_choppy_sentences,
+    _create_sentence_stage(run_ons.find_comma_splices),
+    _create_sentence_stage(run_ons.find_run_ons),
 ]
 
 

@@ -1,9 +1,10 @@
-"""How much a text's word order resembles English, according to the trigram model."""
+"""How much a text's word order resembles English."""
 
 from statistics import fmean
 
 import numpy as np
 
+from speakbound.scoring.language.analysis.lexicon import is_function_word
 from speakbound.scoring.language.analysis.ngram_model import (
     SENTENCE_START,
     get_log_probability,
@@ -13,6 +14,8 @@ from speakbound.scoring.language.analysis.tokenizer import split_sentences, spli
 
 # The mean context gain is about 0.6 for learner essays and -0.6 for their shuffled words.
 _MEAN_GAIN_RANGE = (-0.4, -0.1)
+# About half of the words in speech and essays are function words. A list of words has none.
+_FUNCTION_WORD_FRACTION_RANGE = (0.05, 0.2)
 _MIN_PLAUSIBILITY = 0.1
 _MIN_WORD_COUNT = 15
 
@@ -34,8 +37,13 @@ def split_sentence_words(text: str) -> list[list[str]]:
 
 
 def measure_order_plausibility(text: str) -> float:
-    """Return a score multiplier: 1 for English, even with errors, and 0.1 for shuffled words."""
+    """Return a score multiplier: 1 for English, even with errors, and 0.1 for unordered words."""
     gains = list_context_gains(split_sentence_words(text))
     if len(gains) < _MIN_WORD_COUNT:
         return 1.0
-    return float(np.interp(fmean(gains), _MEAN_GAIN_RANGE, (_MIN_PLAUSIBILITY, 1.0)))
+    function_word_fraction = fmean(map(is_function_word, split_words(text)))
+    multipliers = (_MIN_PLAUSIBILITY, 1.0)
+    return min(
+        float(np.interp(fmean(gains), _MEAN_GAIN_RANGE, multipliers)),
+        float(np.interp(function_word_fraction, _FUNCTION_WORD_FRACTION_RANGE, multipliers)),
+    )

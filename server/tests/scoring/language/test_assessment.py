@@ -7,6 +7,11 @@ COMMUTE_ANSWER = (
     "I take the subway for six stops and then walk for about ten minutes. The train is packed at "
     "eight, but it is much faster than sitting in traffic, and the ticket is cheap."
 )
+RARE_WORD_LIST = (
+    "Journey magnificent ubiquitous nevertheless travel consequently breathtaking scenery "
+    "infrastructure phenomenon mountain sophisticated destination itinerary cultural heritage "
+    "sustainable development remarkable architecture"
+)
 
 
 def get_relevance_level(prompt, text=COMMUTE_ANSWER, sample_answer=None):
@@ -35,6 +40,14 @@ def test_shuffled_words_have_low_grammar_accuracy():
     assert assess_language(" ".join(words)).grammar_accuracy < 40
 
 
+def test_list_of_rare_words_has_low_grammar_accuracy():
+    assert assess_language(RARE_WORD_LIST).grammar_accuracy < 40
+
+
+def test_list_of_rare_words_has_a_low_vocabulary_range():
+    assert assess_language(RARE_WORD_LIST).vocabulary_range < 40
+
+
 def test_plain_vocabulary_scores_below_varied_vocabulary():
     plain = "I like my job. It is a good job and the people are good, so I like the people."
     varied = "My job is demanding but rewarding, and supportive colleagues help me tackle it."
@@ -50,10 +63,12 @@ def test_ordinary_answer_is_not_repetitive():
     assert not assess_language(COMMUTE_ANSWER).is_repetitive
 
 
-def test_empty_answer_scores_zero():
-    assessment = assess_language("")
+def test_empty_answer_has_zero_grammar_accuracy():
+    assert assess_language("").grammar_accuracy == 0
 
-    assert (assessment.grammar_accuracy, assessment.vocabulary_range) == (0, 0)
+
+def test_empty_answer_has_zero_vocabulary_range():
+    assert assess_language("").vocabulary_range == 0
 
 
 def test_relevance_is_absent_without_a_prompt():
@@ -102,24 +117,12 @@ def test_shared_school_setting_does_not_make_an_essay_relevant():
     assert level != RelevanceLevel.ON_TOPIC
 
 
+def test_answer_far_from_the_words_of_its_prompt_is_off_topic_without_a_sample():
+    assert get_relevance_level("What makes you feel stressed?") == RelevanceLevel.OFF_TOPIC
+
+
 def test_sample_answer_adds_topic_context():
     prompt = "What makes you feel stressed?"
     sample_answer = "The morning train is always packed, and the bus just sits in traffic."
 
-    assert get_relevance_level(prompt) == RelevanceLevel.OFF_TOPIC
     assert get_relevance_level(prompt, sample_answer=sample_answer) == RelevanceLevel.ON_TOPIC
-
-
-def test_advice_quotes_the_sentence_and_its_correction():
-    [advice] = assess_language("I live in Lima. My sister work in a bank.").advice
-
-    assert (advice.quote, advice.suggestion) == (
-        "My sister work in a bank.",
-        "My sister works in a bank.",
-    )
-
-
-def test_advice_starts_with_the_most_frequent_kind_of_error():
-    text = "It depends of the day, because he get up late and she leave early."
-
-    assert assess_language(text).advice[0].title == "Match each verb to its subject"

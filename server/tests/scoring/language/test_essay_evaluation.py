@@ -23,6 +23,15 @@ PROMPT = (
     "reduce traffic. To what extent do you agree or disagree?"
 )
 TASK = EssayTask(prompt=PROMPT)
+UNRELATED_TASK = EssayTask(prompt="Should every child learn to play a musical instrument?")
+STATUS_BY_UNSCORABLE_TEXT = {
+    "": EssayStatus.TOO_SHORT,
+    "I agree with this.": EssayStatus.TOO_SHORT,
+    PROMPT: EssayStatus.TOO_SHORT,
+    "Creo que los autobuses deberían ser gratuitos porque necesitamos ahorrar.": (
+        EssayStatus.NOT_ENGLISH
+    ),
+}
 
 
 def list_failed_checks(evaluation):
@@ -48,21 +57,25 @@ def test_weak_essay_gets_a_low_band():
 def test_advice_quotes_the_essay():
     advice = evaluate_essay(WEAK_ESSAY, TASK).advice
 
-    assert [item.quote in WEAK_ESSAY for item in advice] == [True, True, True]
+    assert [item.quote.strip("…") in WEAK_ESSAY for item in advice] == [True, True, True]
 
 
 @pytest.mark.parametrize(
     ("exam", "maximum_score"), [(EssayExam.IELTS, 9), (EssayExam.TOEFL, 5), (EssayExam.GRE, 6)]
 )
-def test_range_contains_the_score_within_the_scale(exam, maximum_score):
+def test_maximum_score_is_that_of_the_exam(exam, maximum_score):
+    assert evaluate_essay(STRONG_ESSAY, EssayTask(exam)).maximum_score == maximum_score
+
+
+@pytest.mark.parametrize("exam", EssayExam)
+def test_range_contains_the_score_within_the_scale(exam):
     evaluation = evaluate_essay(STRONG_ESSAY, EssayTask(exam))
 
-    assert evaluation.maximum_score == maximum_score
     assert (
         evaluation.score_range.low
         < evaluation.band_or_score
         <= evaluation.score_range.high
-        <= maximum_score
+        <= evaluation.maximum_score
     )
 
 
@@ -77,12 +90,12 @@ def test_ielts_chart_description_has_the_task_achievement_criterion():
     assert evaluation.criteria[0].name == "Task Achievement"
 
 
-def test_fluent_essay_on_another_topic_is_off_topic_with_a_low_band():
-    task = EssayTask(prompt="Should every child learn to play a musical instrument?")
+def test_fluent_essay_on_another_topic_is_off_topic():
+    assert evaluate_essay(STRONG_ESSAY, UNRELATED_TASK).status == EssayStatus.OFF_TOPIC
 
-    evaluation = evaluate_essay(STRONG_ESSAY, task)
 
-    assert (evaluation.status, evaluation.band_or_score) == (EssayStatus.OFF_TOPIC, 3)
+def test_off_topic_essay_gets_a_low_band():
+    assert evaluate_essay(STRONG_ESSAY, UNRELATED_TASK).band_or_score == 3
 
 
 def test_shuffled_words_get_a_low_band():
@@ -146,20 +159,11 @@ def test_length_is_judged_against_the_minimum_of_the_task():
     assert evaluate_essay(text, EssayTask(minimum_words=400)).band_or_score < short_task_band
 
 
-@pytest.mark.parametrize(
-    ("text", "expected_status"),
-    [
-        ("", EssayStatus.TOO_SHORT),
-        ("I agree with this.", EssayStatus.TOO_SHORT),
-        (PROMPT, EssayStatus.TOO_SHORT),
-        (
-            "Creo que los autobuses deberían ser gratuitos porque necesitamos ahorrar.",
-            EssayStatus.NOT_ENGLISH,
-        ),
-    ],
-    ids=["empty", "short", "copied", "spanish"],
-)
-def test_unscorable_text_gets_no_score(text, expected_status):
-    evaluation = evaluate_essay(text, TASK)
+@pytest.mark.parametrize(("text", "expected_status"), STATUS_BY_UNSCORABLE_TEXT.items())
+def test_status_says_why_a_text_is_unscorable(text, expected_status):
+    assert evaluate_essay(text, TASK).status == expected_status
 
-    assert (evaluation.status, evaluation.band_or_score) == (expected_status, None)
+
+@pytest.mark.parametrize("text", STATUS_BY_UNSCORABLE_TEXT)
+def test_unscorable_text_gets_no_score(text):
+    assert evaluate_essay(text, TASK).band_or_score is None

@@ -1,8 +1,6 @@
 """Verbs that share the subject of an earlier verb."""
 
-from speakbound.scoring.language.analysis.tokens import Token
-
-_COMPLEMENT_START = ("@article", "@possessive", "@object_pronoun", "some", "many")
+from speakbound.scoring.language.analysis.tokens import OBJECT_START_LABELS, Token
 
 
 def find_coordinated_verbs(verb: Token) -> list[Token]:
@@ -28,6 +26,6 @@ def find_coordinated_verbs(verb: Token) -> list[Token]:
 
 
 def _is_certain_verb(token: Token) -> bool:
-    if token.has_label("@basic_action") or token.next.has_label(*_COMPLEMENT_START):
+    if token.has_label("@basic_action") or token.next.has_label(*OBJECT_START_LABELS):
         return True
     return token.has_label("MOSTLY_VERB") and not token.has_label("NN", "NNS")

@@ -1,6 +1,7 @@
 """Comparison of alternative wordings with the trigram model."""
 
 from itertools import islice, takewhile
+from operator import itemgetter
 
 from speakbound.scoring.language.analysis.ngram_model import (
     SENTENCE_END,
@@ -11,6 +12,12 @@ from speakbound.scoring.language.analysis.tokenizer import split_words
 from speakbound.scoring.language.analysis.tokens import Token, join_tokens, list_tokens
 
 _CONTEXT_TOKEN_COUNT = 3
+
+
+def choose_most_fluent(first: Token, last: Token, replacements: list[str]) -> tuple[str, float]:
+    """Return the likeliest of `replacements` for the tokens `first` to `last`, and its gain."""
+    gains = {text: compute_fluency_gain(first, last, text) for text in replacements}
+    return max(gains.items(), key=itemgetter(1))
 
 
 def compute_fluency_gain(first: Token, last: Token, replacement: str) -> float:

@@ -1,9 +1,10 @@
-"""A second opinion on words that the tagger read as verbs but that can also be nouns."""
+"""Detection of words that are tagged as verbs but may be nouns."""
 
 from speakbound.scoring.language.analysis.ngram_model import get_log_probability
-from speakbound.scoring.language.analysis.tokens import Token
+from speakbound.scoring.language.analysis.tokens import OBJECT_START_LABELS, Token
 
 _MIN_VERB_PRIOR = 0.1
+# The log10 factor by which the first noun of a compound raises the probability of the second.
 _MIN_COMPOUND_GAIN = 1.3
 
 
@@ -19,7 +20,7 @@ def may_be_noun(verb: Token, subject_start: Token) -> bool:
         return True
     if following.has_label("that", "which") and following.next.has_label("@auxiliary"):
         return True
-    if following.has_label("@article", "@possessive", "@object_pronoun", "many", "some"):
+    if following.has_label(*OBJECT_START_LABELS):
         return False
     if previous.has_label("@person", "@place_name") and verb.has_label("MOSTLY_VERB"):
         return False

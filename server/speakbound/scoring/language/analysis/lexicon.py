@@ -48,9 +48,7 @@ class WordEntry:
 def get_entry(word: str) -> WordEntry:
     """Return the entry of the lowercase `word`. An unknown word is classified by its suffix."""
     # "Like" is the only function word whose open-class reading is common.
-    if not word[0].isalpha() or (
-        word in load_inverted_table("closed_class_tags") and word != "like"
-    ):
+    if not word[0].isalpha() or (is_function_word(word) and word != "like"):
         return WordEntry({}, {"NOUN": 1.0}, (word, *_get_class_labels(word, {})))
     lemma_by_tag = get_lemmas(word)
     labels = {word}
@@ -66,6 +64,10 @@ def get_entry(word: str) -> WordEntry:
         labels.add("OFTEN_VERB")
     labels |= _get_class_labels(word, lemma_by_tag)
     return WordEntry(lemma_by_tag, prior_by_tag, tuple(labels))
+
+
+def is_function_word(word: str) -> bool:
+    return word in load_inverted_table("closed_class_tags")
 
 
 def get_lemmas(word: str) -> dict[str, str]:

@@ -5,6 +5,8 @@ from collections.abc import Iterator
 from speakbound.scoring.language.analysis.lexicon import get_entry
 
 BOUNDARY_WORD = "<boundary>"
+# A word that one of these follows is probably a verb.
+OBJECT_START_LABELS = ("@article", "@possessive", "@object_pronoun", "many", "some")
 
 
 class Token:

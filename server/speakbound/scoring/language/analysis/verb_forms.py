@@ -7,6 +7,11 @@ from speakbound.scoring.language.analysis.tokens import Token
 _PRESENT_BE_BY_NUMBER = {Number.FIRST_SINGULAR: "am", Number.SINGULAR: "is"}
 
 
+def is_present_form(verb: Token) -> bool:
+    """False for a form that may also be past, as in "he put" and "she read"."""
+    return verb.has_label("VB", "VBP", "VBZ") and not verb.has_label("VBD", "MODAL", "be")
+
+
 def conjugate_present(lemma: str, number: Number) -> str:
     if lemma == "be":
         return _PRESENT_BE_BY_NUMBER.get(number, "are")

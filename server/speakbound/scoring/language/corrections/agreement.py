@@ -7,9 +7,16 @@ from speakbound.scoring.language.analysis.coordination import find_coordinated_v
 from speakbound.scoring.language.analysis.noun_phrases import Number
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
-from speakbound.scoring.language.analysis.verb_forms import conjugate_past, conjugate_present
+from speakbound.scoring.language.analysis.verb_forms import (
+    conjugate_past,
+    conjugate_present,
+    is_present_form,
+)
 from speakbound.scoring.language.edits import Edit, get_medial_text, replace_token
 from speakbound.scoring.language.results import ChangeKind
+
+_UNREAL_CONDITION_TRIGGERS = {"if", "~wish", "though", "suppose", "imagine", "rather", "unless"}
+_MANDATIVE_TRIGGERS = {"@mandative", "@mandative_modifier", "lest"}
 
 
 def find_agreement_errors(sentence: Sentence) -> Iterator[Edit]:
@@ -34,8 +41,7 @@ def find_agreement_errors(sentence: Sentence) -> Iterator[Edit]:
 def _get_agreeing_form(verb: Token, number: Number) -> str:
     if verb.has_label("was", "were"):
         return conjugate_past("be", number)
-    # "He put" and "she read" may be in the past tense.
-    if verb.has_label("VBD", "MODAL", "be") or not verb.has_label("VB", "VBP", "VBZ"):
+    if not is_present_form(verb):
         return verb.word
     if verb.has_label("VBZ") and number == Number.SINGULAR:
         return verb.word
@@ -52,17 +58,9 @@ def _follows_question_auxiliary(clause: Clause) -> bool:
 
 def _may_be_subjunctive(clause: Clause) -> bool:
     if clause.verb.word == "were":
-        triggers: tuple[str, ...] = (
-            "if",
-            "~wish",
-            "though",
-            "suppose",
-            "imagine",
-            "rather",
-            "unless",
-        )
+        triggers = _UNREAL_CONDITION_TRIGGERS
     elif clause.verb.has_label("VB") and clause.first.previous.has_label("that", "VERB", "lest"):
-        triggers = ("@mandative", "@mandative_modifier", "lest")
+        triggers = _MANDATIVE_TRIGGERS
     else:
         return False
     return any(token.has_label(*triggers) for token in clause.first.iterate_preceding())

@@ -1,4 +1,4 @@
-"""Capitalization and spacing of written text."""
+"""Capitalization, apostrophes and spacing in written text."""
 
 import re
 from collections.abc import Iterator
@@ -12,6 +12,15 @@ _LOWERCASE_SENTENCE_START = re.compile(
     r"(?:\A\s*+|(?<=[a-z][.!?])\s++)(?P<target>[a-z]++)(?![\w.])"
 )
 _MISSING_SPACE = re.compile(r"(?<=[a-z]{2})(?P<target>[,;](?=[A-Za-z])|[.!?](?=[A-Z][a-z ]))")
+# Many keyboard layouts have an accent where the English one has the apostrophe.
+_WRONG_APOSTROPHE = re.compile(
+    r"(?<=[A-Za-z])(?P<target>[`´‘\"](?=(?:t|s|m|re|ve|ll|d)\b)|(?<=n)[,;](?=t\b))"
+)
+
+
+def find_wrong_apostrophes(text: str) -> Iterator[Edit]:
+    for match in _WRONG_APOSTROPHE.finditer(text):
+        yield replace_match(match, "'", ChangeKind.PUNCTUATION, "Use an apostrophe here.")
 
 
 def find_missing_spaces(text: str) -> Iterator[Edit]:

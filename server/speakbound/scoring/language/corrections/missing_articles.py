@@ -4,7 +4,7 @@ import math
 from collections.abc import Iterator
 
 from speakbound.scoring.language.analysis.countability import is_countable_singular
-from speakbound.scoring.language.analysis.fluency import compute_fluency_gain
+from speakbound.scoring.language.analysis.fluency import choose_most_fluent
 from speakbound.scoring.language.analysis.noun_phrases import NounPhrase
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
@@ -24,9 +24,8 @@ def find_missing_articles(sentence: Sentence) -> Iterator[Edit]:
             continue
         first = phrase.first
         candidates = [f"{article} {get_medial_text(first)}" for article in _list_articles(phrase)]
-        gains = {text: compute_fluency_gain(first, first, text) for text in candidates}
-        replacement = max(gains, key=gains.__getitem__)
-        if gains[replacement] >= _get_min_fluency_gain(phrase):
+        replacement, gain = choose_most_fluent(first, first, candidates)
+        if gain >= _get_min_fluency_gain(phrase):
             reason = f"“{phrase.head.word}” is countable, so the singular needs an article."
             edit = replace_token(first, replacement, ChangeKind.ARTICLE, reason)
             yield edit.add_evidence(first.previous, phrase.head)
@@ -83,9 +82,8 @@ def _may_be_verb(phrase: NounPhrase) -> bool:
 
 
 def _get_min_fluency_gain(phrase: NounPhrase) -> float:
-    may_be_idiom = phrase.head.has_label("@bare_in_idiom") and not _has_descriptive_adjective(
-        phrase
-    )
+    head = phrase.head
+    may_be_idiom = head.has_label("@bare_in_idiom") and not _has_descriptive_adjective(phrase)
     if may_be_idiom or not _is_listed_as_countable(phrase):
         return _MIN_UNCERTAIN_FLUENCY_GAIN
     return -math.inf if _is_introduced(phrase) else _MIN_FLUENCY_GAIN

@@ -7,7 +7,11 @@ from speakbound.scoring.language.analysis.coordination import find_coordinated_v
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.time_expressions import match_past_time
 from speakbound.scoring.language.analysis.tokens import Token, join_tokens, list_tokens
-from speakbound.scoring.language.analysis.verb_forms import conjugate_past, get_verb_number
+from speakbound.scoring.language.analysis.verb_forms import (
+    conjugate_past,
+    get_verb_number,
+    is_present_form,
+)
 from speakbound.scoring.language.edits import Edit, replace_tokens
 from speakbound.scoring.language.results import ChangeKind
 
@@ -99,7 +103,7 @@ def _convert_to_past(verb: Token, reason: str) -> Edit | None:
         last = verb.next if verb.next.word == "not" else verb
         replacement = "could" if last is verb else "couldn't"
         return replace_tokens(verb, last, replacement, ChangeKind.TENSE, reason)
-    if verb.has_label("VBD", "MODAL", "be") or not verb.has_label("VB", "VBP", "VBZ"):
+    if not is_present_form(verb):
         return None
     last, lemma = verb, verb.get_lemma("VERB")
     participle = verb.skip_forward("ADV")

@@ -6,7 +6,11 @@ from speakbound.scoring.language.analysis.clauses import Clause
 from speakbound.scoring.language.analysis.inflection import inflect_lemma
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
-from speakbound.scoring.language.analysis.verb_forms import conjugate_present, get_verb_number
+from speakbound.scoring.language.analysis.verb_forms import (
+    conjugate_present,
+    get_verb_number,
+    is_present_form,
+)
 from speakbound.scoring.language.edits import Edit, replace_tokens
 from speakbound.scoring.language.results import ChangeKind
 
@@ -17,13 +21,8 @@ _QUANTITIES = ("NUM", "@duration_modifier", "the")
 
 def find_perfect_tense_errors(sentence: Sentence) -> Iterator[Edit]:
     for clause in sentence.clauses:
-        verb = clause.verb
-        is_present = verb.has_label("VB", "VBP", "VBZ") and not verb.has_label("VBD", "MODAL")
-        if (
-            is_present
-            and (marker := _find_duration(clause))
-            and (edit := _convert_to_perfect(verb))
-        ):
+        marker = _find_duration(clause) if is_present_form(clause.verb) else None
+        if marker and (edit := _convert_to_perfect(clause.verb)):
             yield edit.add_evidence(marker, marker.next)
 
 

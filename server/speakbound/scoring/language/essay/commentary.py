@@ -8,6 +8,7 @@ from speakbound.scoring.language.analysis.tokenizer import split_sentences
 from speakbound.scoring.language.essay.checks import format_count
 from speakbound.scoring.language.essay.inspection import EssayInspection
 from speakbound.scoring.language.essay.model import Trait
+from speakbound.scoring.language.excerpts import quote_sentence
 from speakbound.scoring.language.lexical_measures import find_most_repeated_phrase
 from speakbound.scoring.language.results import (
     EssayCheck,
@@ -46,7 +47,7 @@ def build_essay_advice(essay: EssayInspection, checks: list[EssayCheck]) -> list
         return []
     failures = {check.kind: check.message for check in checks if not check.is_passed}
     sentences = split_sentences(essay.text)
-    middle_quote = advice.quote_text(essay.text, sentences[len(sentences) // 2].start)
+    middle_quote = quote_sentence(essay.text, sentences[len(sentences) // 2].start)
     items = []
     if essay.relevance_level == RelevanceLevel.OFF_TOPIC:
         items.append(advice.build_relevance_advice(essay.text))

@@ -5,10 +5,11 @@ from statistics import fmean
 import numpy as np
 
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
-from speakbound.scoring.language.essay import features
 from speakbound.scoring.language.essay.checks import build_checks
 from speakbound.scoring.language.essay.commentary import build_comments, build_essay_advice
+from speakbound.scoring.language.essay.constructions import extract_construction_features
 from speakbound.scoring.language.essay.exams import SCALE_BY_EXAM, ExamScale, get_criterion_names
+from speakbound.scoring.language.essay.features import build_size_features, extract_features
 from speakbound.scoring.language.essay.inspection import EssayInspection, inspect_essay
 from speakbound.scoring.language.essay.model import MIN_LANGUAGE_SCORE, Trait, load_essay_model
 from speakbound.scoring.language.results import (
@@ -103,10 +104,8 @@ def _build_unscored_evaluation(
 def _predict_language_scores(essay: EssayInspection) -> tuple[float, dict[Trait, float]]:
     """Return the overall score as written, and the trait scores with size relative to the task."""
     text, requirements = essay.own_text, essay.requirements
-    values = features.extract_features(
-        text, essay.own_revision
-    ) | features.extract_construction_features(text)
-    relative_size = features.build_size_features(
+    values = extract_features(text, essay.own_revision) | extract_construction_features(text)
+    relative_size = build_size_features(
         essay.own_word_count * _TRAINING_MINIMUM_WORDS / requirements.minimum_words,
         essay.paragraph_count * _TRAINING_MINIMUM_PARAGRAPHS / requirements.minimum_paragraphs,
     )

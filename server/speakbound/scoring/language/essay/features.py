@@ -1,4 +1,4 @@
-"""The features from which the essay model predicts raters' scores."""
+"""The dense features of the essay model: errors, vocabulary, phrasing, syntax and size."""
 
 import math
 import re
@@ -12,13 +12,11 @@ from speakbound.scoring.language.analysis.sentences import (
     list_content_tokens,
 )
 from speakbound.scoring.language.analysis.tokenizer import split_words
-from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
 from speakbound.scoring.language.analysis.word_frequency import get_spoken_zipf_frequency
 from speakbound.scoring.language.edits import MECHANICS_KINDS
 from speakbound.scoring.language.essay.structure import count_paragraphs
 from speakbound.scoring.language.results import ChangeKind, TextRevision
-from speakbound.scoring.language.tables import load_inverted_table
 from speakbound.scoring.language.word_order import list_context_gains, split_sentence_words
 
 Features = dict[str, float]
@@ -31,7 +29,6 @@ _MAX_SURPRISING_GAIN = -0.5
 _MIN_IDIOMATIC_GAIN = 2.0
 _SPACE_BEFORE_PUNCTUATION = re.compile(r"\w [,.]")
 _COUNTED_LABELS = ("NOUN", "ADJ", "ADV", "PREP", "PRON", "MODAL", "CONJ", "SUB", "DET", ",")
-_FORM_LABELS = ("VBG", "VBZ", "VB", "VBD", "VBN")
 
 
 def extract_features(text: str, revision: TextRevision) -> Features:
@@ -55,30 +52,6 @@ def build_size_features(word_count: float, paragraph_count: float) -> Features:
         "log_word_count": math.log(word_count),
         "paragraph_count": min(paragraph_count, _MAX_COUNTED_PARAGRAPHS),
     }
-
-
-def extract_construction_features(text: str) -> Features:
-    """Return unit-length counts of n-grams over function words and tags, which carry no topic."""
-    counts: Counter[str] = Counter()
-    for sentence in analyze_text(text):
-        symbols = ["^", *map(_get_symbol, sentence.tokens)]
-        for length in (1, 2, 3):
-            counts.update(map(" ".join, lexical_measures.list_ngrams(symbols, length)))
-    weights = {ngram: 1 + math.log(count) for ngram, count in counts.items()}
-    norm = math.hypot(*weights.values())
-    return {ngram: weight / norm for ngram, weight in weights.items()}
-
-
-def _get_symbol(token: Token) -> str:
-    if token.word in load_inverted_table("closed_class_tags") or token.has_label(
-        "~be", "@auxiliary"
-    ):
-        return token.word
-    if token.tag == "VERB":
-        return next((form for form in _FORM_LABELS if token.has_label(form)), "VB")
-    if token.tag == "NOUN":
-        return "NNS" if token.has_label("NNS") else "NN"
-    return token.word if token.has_label(",", ".") else token.tag
 
 
 def _extract_error_features(revision: TextRevision, word_count: int) -> Features:

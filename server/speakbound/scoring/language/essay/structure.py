@@ -40,12 +40,10 @@ def remove_redundant_sentences(text: str, prompt: str) -> str:
     parts, offset = [], 0
     for span in split_sentences(text):
         words = split_words(text[span.start : span.end])
-        is_covered = _count_covered_words(words, seen_phrases) >= _MIN_REDUNDANT_FRACTION * len(
-            words
-        )
-        if len(words) >= _MIN_DUPLICATE_WORD_COUNT and (
-            is_covered or tuple(words) in seen_sentences
-        ):
+        covered_count = _count_covered_words(words, seen_phrases)
+        is_covered = covered_count >= _MIN_REDUNDANT_FRACTION * len(words)
+        is_redundant = is_covered or tuple(words) in seen_sentences
+        if is_redundant and len(words) >= _MIN_DUPLICATE_WORD_COUNT:
             parts.append(text[offset : span.start])
             offset = span.end
         seen_phrases.update(list_ngrams(words, _COPIED_PHRASE_LENGTH))

@@ -5,13 +5,13 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
 
+from speakbound.scoring.language.analysis.lexicon import is_function_word
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
 from speakbound.scoring.language.analysis.tokenizer import tokenize_sentence
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.interview.entities import PREDICATE_BY_ENTITY
 from speakbound.scoring.language.interview.negation import NEGATORS, find_negated_tokens
-from speakbound.scoring.language.tables import load_inverted_table
 
 _MAX_CONTENT_WORD_GAP = 5
 _MAX_FUNCTION_WORD_GAP = 2
@@ -72,9 +72,10 @@ def _parse_terms(part: str) -> Iterator[CueTerm]:
         if phrase_groups := _get_phrase_groups(token):
             yield CueTerm(phrase_groups)
         elif token.word[0].isalnum() and not _get_phrase_groups(token.previous):
-            is_function_word = token.word in load_inverted_table("closed_class_tags")
             yield CueTerm(
-                _get_word_keys(token.word), is_function_word, token.has_label(*_OPTIONAL_WORDS)
+                _get_word_keys(token.word),
+                is_function_word(token.word),
+                token.has_label(*_OPTIONAL_WORDS),
             )
 
 

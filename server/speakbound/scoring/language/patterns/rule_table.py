@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from functools import cache
 from itertools import chain
 
-from speakbound.scoring.language.analysis.fluency import compute_fluency_gain
+from speakbound.scoring.language.analysis.fluency import choose_most_fluent
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
 from speakbound.scoring.language.edits import Edit, replace_tokens
@@ -51,9 +51,8 @@ class RuleTable:
         target = list(chain(*groups[rule.target]))
         first, last = target[0], target[-1]
         candidates = [expand_template(template, groups[rule.target]) for template in rule.templates]
-        gains = {text: compute_fluency_gain(first, last, text) for text in candidates}
-        replacement = max(candidates, key=gains.__getitem__)
-        if replacement == format_group(target) or gains[replacement] < rule.min_fluency_gain:
+        replacement, gain = choose_most_fluent(first, last, candidates)
+        if replacement == format_group(target) or gain < rule.min_fluency_gain:
             return None
         reason = format_reason(rule, groups, replacement)
         edit = replace_tokens(first, last, replacement, self._kind, reason)

@@ -36,8 +36,9 @@ def find_repeated_words(text: str) -> Iterator[Edit]:
 def _compile_replaceable_phrases() -> re.Pattern[str]:
     phrases = "|".join(load_table("safe_synonyms"))
     fixed_expressions = "|".join(load_table("word_classes/modifiers")["fixes_adjective"].split())
+    # Without the ASCII flag, "İ" would match "i" and its lowercase form is not in the table.
     return re.compile(
-        rf"(?<![\w-])(?P<target>(?P<article>an? )?(?P<phrase>{phrases}))"
+        rf"(?<![\w-])(?P<target>(?P<article>an? )?(?P<phrase>(?a:{phrases})))"
         rf"(?![\w-]| (?:{fixed_expressions})\b)",
         re.IGNORECASE,
     )

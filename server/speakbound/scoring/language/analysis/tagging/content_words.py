@@ -1,7 +1,7 @@
 """Choice between the noun, verb, adjective and adverb readings of a word."""
 
 from speakbound.scoring.language.analysis.tagging.lookahead import has_later_verb, is_nominal
-from speakbound.scoring.language.analysis.tokens import Token
+from speakbound.scoring.language.analysis.tokens import OBJECT_START_LABELS, Token
 
 # Multipliers of a tag's prior.
 _CERTAIN = 1000.0
@@ -9,9 +9,8 @@ _LIKELY = 20.0
 _PLAUSIBLE = 5.0
 _NEUTRAL = 1.0
 _UNLIKELY = 0.05
+_VERY_UNLIKELY = 0.0025
 _EXCLUDED = 0.0001
-
-_OBJECT_START = ("@article", "@possessive", "@object_pronoun", "many", "some")
 
 
 def choose_open_class_tag(token: Token, has_clause_verb: bool) -> str:
@@ -44,7 +43,7 @@ def _weigh_verb(token: Token, has_clause_verb: bool) -> float:
         return _CERTAIN
     if token.has_label("VBN") and context.has_label("~have", "~be"):
         return _NEUTRAL if token.has_label("@participial_adjective") else _CERTAIN
-    object_weight = _LIKELY if token.next.has_label(*_OBJECT_START) else _NEUTRAL
+    object_weight = _LIKELY if token.next.has_label(*OBJECT_START_LABELS) else _NEUTRAL
     if token.has_label("VBG"):
         return object_weight * _weigh_present_participle(token, context)
     return object_weight * _weigh_verb_by_context(token, context, has_clause_verb)
@@ -72,14 +71,14 @@ def _weigh_verb_by_context(token: Token, context: Token, has_clause_verb: bool) 
     is_imperative = (
         context.has_label("BOUNDARY") and token.has_label("VB") and not has_later_verb(token)
     )
-    return _NEUTRAL if is_imperative or token.next.has_label(*_OBJECT_START) else _UNLIKELY
+    return _NEUTRAL if is_imperative or token.next.has_label(*OBJECT_START_LABELS) else _UNLIKELY
 
 
 def _weigh_verb_after_nominal(token: Token, has_clause_verb: bool) -> float:
     following = token.next
     is_adverb = token.has_label("RB") and following.has_label("VBD")
     if is_adverb or following.has_label("@auxiliary", "MODAL", "of", "POS"):
-        return _UNLIKELY * _UNLIKELY
+        return _VERY_UNLIKELY
     if token.previous.has_label("PRON", "ADV", "which") or token.has_label("VBD"):
         return _PLAUSIBLE if has_clause_verb else _LIKELY
     if has_clause_verb or has_later_verb(token) or following.has_label(",", "CONJ", "(", ")"):

@@ -1,9 +1,12 @@
 """Tags of function words, numbers, names and punctuation."""
 
+import re
+
 from speakbound.scoring.language.analysis.tagging.lookahead import has_later_verb, is_nominal
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.tables import load_inverted_table
 
+_YEAR = re.compile(r"1\d{3}|20\d{2}")
 _ROUND_QUANTITIES = ("1000", "1200", "1500")
 
 
@@ -46,12 +49,7 @@ def disambiguate_function_word(token: Token, has_clause_verb: bool) -> str:
 
 
 def _is_year(word: str) -> bool:
-    return (
-        len(word) == 4
-        and word.isdecimal()
-        and word.startswith(("1", "20"))
-        and word not in _ROUND_QUANTITIES
-    )
+    return _YEAR.fullmatch(word) is not None and word not in _ROUND_QUANTITIES
 
 
 def _is_verb_like(like: Token, has_clause_verb: bool) -> bool:

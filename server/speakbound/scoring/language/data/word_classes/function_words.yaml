@@ -3,6 +3,7 @@ ambiguous_function_word: like that this these those her can will may might more 
 article: a an the
 possessive: my your his her its our their
 subject_pronoun: i he she we they
+clause_pronoun: i he she we they it you this
 personal_subject: i he she we you they everyone everybody someone somebody nobody
 object_pronoun: me him us them it you her myself yourself himself herself ourselves themselves
 personal_object: me him us them you her
