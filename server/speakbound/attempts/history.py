@@ -30,6 +30,10 @@ def get_attempt_page(user: User, query: AttemptQuery) -> JsonObject:
         statement = statement.where(Attempt.state == query.state)
     if query.item_id:
         statement = statement.where(Attempt.item_id == query.item_id)
+    if query.goal:
+        statement = statement.where((Attempt.goal == query.goal) | Attempt.goal.is_(None))
+    if query.section:
+        statement = statement.where((Attempt.section == query.section) | Attempt.section.is_(None))
     if query.cursor:
         last = get_own_attempt(user, query.cursor)
         statement = statement.where(

@@ -90,6 +90,10 @@ class AttemptQuery:
     cursor: UUID | None = None
     state: AttemptState | None = None
     item_id: UUID | None = None
+    # Also matches the attempts with no goal, whose items suit every goal.
+    goal: Goal | None = None
+    # Also matches the attempts with no section, whose items have several.
+    section: Section | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1,6 +1,7 @@
 """Finds a word, or the word that it inflects, in the lexicon and the dictionary."""
 
 from collections.abc import Collection, Sequence
+from typing import NamedTuple
 
 from sqlalchemy import select
 
@@ -16,6 +17,12 @@ from speakbound.dictionary.suggestions import correct_spelling
 
 # "Meeting" outranks "meet", but "saw" yields to the far commoner "see".
 EXACT_MATCH_WEIGHT = 20
+
+
+class SenseQuery(NamedTuple):
+    word: str
+    # That of one of the word's dictionary senses. Any other text selects the main entry.
+    definition: str
 
 
 def look_up_word(query: str) -> DictionaryLookup:
@@ -37,17 +44,19 @@ def look_up_word(query: str) -> DictionaryLookup:
     )
 
 
-def define_words(queries: Collection[str]) -> dict[str, LexiconEntryView | None]:
-    """Return the main entry of each of `queries`, or None for an unknown word."""
+def define_words(queries: Collection[SenseQuery]) -> dict[SenseQuery, LexiconEntryView | None]:
+    """Return each query's own sense, or else its main entry, or None for an unknown word."""
     if not queries:
         return {}
-    words = [normalize_query(query) for query in queries]
+    words = [normalize_query(query.word) for query in queries]
     lexicon_entries = _find_lexicon_entries(words)
     dictionary_entries = _find_dictionary_entries(words)
-    return {
-        query: _choose_main_entry(word, lexicon_entries, _rank_entries(word, dictionary_entries))
-        for query, word in zip(queries, words, strict=True)
-    }
+    entries_by_query = {}
+    for query, word in zip(queries, words, strict=True):
+        ranked_entries = _rank_entries(word, dictionary_entries)
+        sense = _find_sense(query.definition, ranked_entries)
+        entries_by_query[query] = sense or _choose_main_entry(word, lexicon_entries, ranked_entries)
+    return entries_by_query
 
 
 def _find_lexicon_entries(words: list[str]) -> Sequence[LexiconEntry]:
@@ -79,8 +88,18 @@ def _choose_main_entry(
         )
     if not ranked_entries:
         return None
-    entry = ranked_entries[0]
-    sense = DictionarySense(**entry.senses[0])
+    return _build_sense_view(ranked_entries[0], DictionarySense(**ranked_entries[0].senses[0]))
+
+
+def _find_sense(definition: str, entries: list[DictionaryEntry]) -> LexiconEntryView | None:
+    for entry in entries:
+        for sense in entry.senses:
+            if sense["definition"] == definition:
+                return _build_sense_view(entry, DictionarySense(**sense))
+    return None
+
+
+def _build_sense_view(entry: DictionaryEntry, sense: DictionarySense) -> LexiconEntryView:
     return LexiconEntryView(
         key="",
         word=entry.headword,

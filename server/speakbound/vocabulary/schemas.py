@@ -6,7 +6,7 @@ from marshmallow import ValidationError, validates_schema
 from marshmallow.validate import Length, Range
 
 from speakbound.content.schemas import LexiconEntryView
-from speakbound.content.validation.lexicon import MAX_WORD_LENGTH
+from speakbound.content.validation.lexicon import MAX_TEXT_LENGTH, MAX_WORD_LENGTH
 from speakbound.serialization import JsonObject
 
 BOX_COUNT = 5
@@ -48,6 +48,8 @@ class SavedWordChange(SyncedChange):
     sentence: str = field(default="", metadata={"validate": Length(max=MAX_SENTENCE_LENGTH)})
     # The sense that the learner saw, if it came from the lexicon.
     lexicon_key: str = field(default="", metadata={"validate": Length(max=MAX_LEXICON_KEY_LENGTH)})
+    # The sense that the learner chose, if it came from the dictionary.
+    definition: str = field(default="", metadata={"validate": Length(max=MAX_TEXT_LENGTH)})
     is_removed: bool = False
 
 

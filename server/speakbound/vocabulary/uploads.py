@@ -12,7 +12,7 @@ from speakbound.attempts.device_clock import correct_local_date, measure_clock_o
 from speakbound.content.lexicon import load_lexicon
 from speakbound.content.models import Flashcard
 from speakbound.database import db
-from speakbound.dictionary.lookup import define_words
+from speakbound.dictionary.lookup import SenseQuery, define_words
 from speakbound.locks import acquire_transaction_lock
 from speakbound.progress.activity import record_activity
 from speakbound.progress.enums import ActivityKind
@@ -57,12 +57,14 @@ def _store_words(
 ) -> list[SavedWord]:
     rows = _load_rows(SavedWord, user_id, changes)
     entries_by_key = load_lexicon({change.lexicon_key for change in changes})
-    entries_by_word = define_words(
-        {change.word for change in changes if change.lexicon_key not in entries_by_key}
+    entries_by_query = define_words(
+        {_get_sense_query(change) for change in changes if change.lexicon_key not in entries_by_key}
     )
     for change in changes:
         if supersedes_row(change, rows.get(change.card_id)):
-            entry = entries_by_key.get(change.lexicon_key) or entries_by_word[change.word]
+            entry = (
+                entries_by_key.get(change.lexicon_key) or entries_by_query[_get_sense_query(change)]
+            )
             row = rows.setdefault(change.card_id, SavedWord(user_id=user_id))
             row.word = change.word
             row.sentence = change.sentence
@@ -70,6 +72,10 @@ def _store_words(
             row.entry_json = dump_dataclass(entry) if entry else None
             _record_change(row, change, next(sequences))
     return list(rows.values())
+
+
+def _get_sense_query(change: SavedWordChange) -> SenseQuery:
+    return SenseQuery(change.word, change.definition)
 
 
 def _store_cards(

@@ -28,6 +28,19 @@ def test_lexicon_key_selects_the_sense(client):
     assert word["entry"]["definition"] == "Moving water."
 
 
+@pytest.mark.parametrize(
+    ("definition", "expected_definition"),
+    [("Stop working.", "Stop working."), ("No sense of this word.", "From the lexicon.")],
+)
+def test_definition_selects_a_dictionary_sense(client, tmp_path, definition, expected_definition):
+    create_dictionary(tmp_path)
+    LexiconEntryFactory(word="go", definition="From the lexicon.")
+
+    word = save_word(client, build_saved_word("go", definition=definition))
+
+    assert word["entry"]["definition"] == expected_definition
+
+
 def test_unknown_word_is_kept_with_its_sentence(client):
     word = save_word(client, build_saved_word("hygge", sentence="We call it hygge."))
 
@@ -43,7 +56,7 @@ def test_removal_reaches_other_phones(client):
     ]
 
 
-def test_word_and_its_review_can_share_an_upload(client):
+def test_review_can_refer_to_a_word_of_the_same_upload(client):
     word = build_saved_word()
 
     [card] = upload_changes(client, build_review(word["cardId"]), words=[word]).json["cards"]
