@@ -11,11 +11,10 @@ from speakbound.authoring.spoken_text import normalize_spoken_text
 from speakbound.config import get_config
 from speakbound.content.documents.track import Track
 from speakbound.media.storage import get_media_path
-from speakbound.scoring.speech.audio import SAMPLE_RATE, decode_audio
+from speakbound.scoring.speech.audio import SAMPLES_PER_MS, decode_audio
 from speakbound.scoring.speech.recognition import recognize_segments
 
 MAX_TRACK_SECONDS = 3600
-SAMPLES_PER_MS = SAMPLE_RATE // 1000
 
 
 @dataclass(frozen=True)

@@ -4,7 +4,8 @@ from textwrap import shorten
 import click
 from flask.cli import AppGroup
 
-from speakbound.authoring.audio_build import build_item_audio, list_unreferenced_media
+from speakbound.authoring.audio_build import build_item_audio
+from speakbound.authoring.pruning import GitUnavailableError, list_prunable_media
 from speakbound.authoring.selection import (
     exit_on_problems,
     expand_paths,
@@ -104,9 +105,13 @@ def verify_media(paths: tuple[Path, ...], min_error_rate: float) -> None:
 @paths_argument
 @click.option("--dry-run", is_flag=True, help="List the files without deleting them.")
 def prune_media(paths: tuple[Path, ...], dry_run: bool) -> None:
-    """Delete the files in content/media that neither the library nor an item in PATHS uses."""
+    """Delete the media that Git does not track and no item in the library or in PATHS uses."""
     item_files = require_selected_items(()) + (require_selected_items(paths) if paths else [])
-    for path in list_unreferenced_media(item_file.document for item_file in item_files):
+    try:
+        prunable_paths = list_prunable_media(item_file.document for item_file in item_files)
+    except GitUnavailableError as error:
+        raise click.ClickException(str(error)) from error
+    for path in prunable_paths:
         click.echo(path)
         if not dry_run:
             path.unlink()

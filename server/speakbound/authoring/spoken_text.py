@@ -6,7 +6,7 @@ import unicodedata
 from num2words import num2words
 
 from speakbound.scoring.objective.normalization import MONTH_NAMES
-from speakbound.scoring.speech.numerals import NUMERAL_PATTERN, UNITS_BY_CURRENCY, read_numeral
+from speakbound.scoring.speech.numerals import NUMERAL_PATTERN, read_numeral
 
 YEAR_RANGE = range(1100, 2100)
 MIN_CODE_DIGIT_COUNT = 5
@@ -35,6 +35,12 @@ ABBREVIATION_PATTERN = re.compile(
 )
 UNIT_PATTERN = re.compile(rf"(\d[\d,.]*) ?({'|'.join(NAMES_BY_UNIT)})\b")
 PHONE_NUMBER_PATTERN = re.compile(r"\b\d{3,5}(?: \d{3,6})+\b|\b(?:\d{3}-)+\d{4}\b")
+SPELLED_WORD_PATTERN = re.compile(r"\b[A-Z](?:-[A-Z])+\b")
+# Capitals mixed with digits, as in a postcode.
+CODE_PATTERN = re.compile(r"\b(?=\d*[A-Z])(?=[A-Z]*\d)[A-Z\d]{2,}\b")
+INITIALISM_PATTERN = re.compile(r"\b[A-Z]{2,4}\b")
+DAY_MONTH_PATTERN = re.compile(rf"\b(?:[Tt]he )?(\d\d?)(?:st|nd|rd|th)? (?:of )?({MONTH})\b")
+MONTH_DAY_PATTERN = re.compile(rf"\b({MONTH}) (\d\d?)\b")
 PHRASE_RULES = [
     (r"(?<=\d) ?– ?(?=[\d$£€])", " to "),
     (r"°C\b", " degrees Celsius"),
@@ -53,12 +59,10 @@ def normalize_spoken_text(text: str) -> str:
     text = ABBREVIATION_PATTERN.sub(lambda match: READINGS_BY_ABBREVIATION[match[0]], text)
     for pattern, replacement in PHRASE_RULES:
         text = re.sub(pattern, replacement, text)
-    text = re.sub(r"\b[A-Z](?:-[A-Z])+\b", lambda match: _spell_out(match[0], ", "), text)
-    text = re.sub(
-        r"\b(?=\d*[A-Z])(?=[A-Z]*\d)[A-Z\d]{2,}\b", lambda match: _spell_out(match[0], ", "), text
-    )
+    for spelled_pattern in (SPELLED_WORD_PATTERN, CODE_PATTERN):
+        text = spelled_pattern.sub(lambda match: _spell_out(match[0], ", "), text)
     text = _expand_numbers(text)
-    text = re.sub(r"\b[A-Z]{2,4}\b", lambda match: _spell_out(match[0], " "), text)
+    text = INITIALISM_PATTERN.sub(lambda match: _spell_out(match[0], " "), text)
     # After a single letter, a full stop would be read as that of an initial, with no pause.
     text = re.sub(r"(?<=\b[A-Z])\. ", "; ", text)
 
@@ -79,21 +83,12 @@ def _spell_out(characters: str, separator: str) -> str:
 
 def _expand_numbers(text: str) -> str:
     text = PHONE_NUMBER_PATTERN.sub(_read_phone_number, text)
-    text = re.sub(
-        r"([$£€])([\d.]+ (?:thousand|million|billion))",
-        lambda match: f"{match[2]} {UNITS_BY_CURRENCY[match[1]][0]}s",
-        text,
-    )
     text = UNIT_PATTERN.sub(_read_measurement, text)
-    text = re.sub(
-        rf"\b(?:[Tt]he )?(\d\d?)(?:st|nd|rd|th)? (?:of )?({MONTH})\b",
-        lambda match: f"the {num2words(match[1], to='ordinal')} of {match[2]}",
-        text,
+    text = DAY_MONTH_PATTERN.sub(
+        lambda match: f"the {num2words(match[1], to='ordinal')} of {match[2]}", text
     )
-    text = re.sub(
-        rf"\b({MONTH}) (\d\d?)\b",
-        lambda match: f"{match[1]} {num2words(match[2], to='ordinal')}",
-        text,
+    text = MONTH_DAY_PATTERN.sub(
+        lambda match: f"{match[1]} {num2words(match[2], to='ordinal')}", text
     )
     return NUMERAL_PATTERN.sub(_read_number, text)
 

@@ -50,14 +50,11 @@ class Utterance:
     voice: Voice
 
 
-def synthesize_line(text: str, voice: Voice) -> FloatArray:
-    """Return `text` spoken at the standard loudness, with no silence at either end."""
-    utterance = Utterance(text, voice)
-    return synthesize_utterances([utterance])[utterance]
-
-
 def synthesize_utterances(utterances: Iterable[Utterance]) -> dict[Utterance, FloatArray]:
-    """Like `synthesize_line` for many lines, which share Festival's half-second start-up."""
+    """Return each line at the standard loudness, with no silence at either end.
+
+    The lines of one call share Festival's half-second start-up.
+    """
     with TemporaryDirectory() as directory:
         paths = {
             utterance: Path(directory, f"{index}.wav") for index, utterance in enumerate(utterances)

@@ -30,6 +30,7 @@ SCENE = {
         {"speaker": "Ada", "text": "Hello.", "isThumbnail": True},
     ],
 }
+VIDEO_PATH = "media/clips/greeting.mp4"
 SCENE_PATHS = sorted((Config.content_directory / "scenes").glob("*.yaml"))
 
 
@@ -52,14 +53,19 @@ def render_scene(library, scene=SCENE):
     return library.run_command("media", "render", scene_path)
 
 
-def test_video_is_streamable_h264_with_aac(library):
+def test_video_has_codecs_that_phones_play(library):
     render_scene(library)
 
-    path = library.directory / "media/clips/greeting.mp4"
-    with av.open(str(path)) as container:
+    with av.open(str(library.directory / VIDEO_PATH)) as container:
         assert [stream.codec_context.name for stream in container.streams] == ["h264", "aac"]
         assert container.streams.video[0].codec_context.pix_fmt == "yuv420p"
-    assert path.read_bytes().index(b"moov") < path.read_bytes().index(b"mdat")
+
+
+def test_video_index_precedes_its_data(library):
+    render_scene(library)
+
+    video_bytes = (library.directory / VIDEO_PATH).read_bytes()
+    assert video_bytes.index(b"moov") < video_bytes.index(b"mdat")
 
 
 def test_item_gets_the_line_times(library):

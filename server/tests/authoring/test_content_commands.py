@@ -20,6 +20,7 @@ from tests.factories.content import (
 )
 
 PASSAGE = Passage(paragraphs=["The meeting moved to the library."])
+UNBUILT_TRACK = Track(lines=[TrackLine(text="Hi.")])
 SPONSOR_CRITERION = RubricCriterion(label="Sponsor", cues=["scholarship"], follow_up="Who pays?")
 
 
@@ -108,12 +109,15 @@ def test_guessable_answer_keys_are_reported(library, expected_message):
     assert expected_message in list_problems(library)
 
 
-def test_unbuilt_audio_is_a_problem_only_for_the_whole_library(library):
-    path = library.write_item(
-        "talk", kind=ItemKind.AUDIO, audio=Track(lines=[TrackLine(text="Hi.")])
-    )
+def test_unbuilt_audio_is_no_problem_in_a_selected_file(library):
+    path = library.write_item("talk", kind=ItemKind.AUDIO, audio=UNBUILT_TRACK)
 
     assert list_problems(library, path) == ""
+
+
+def test_unbuilt_audio_is_a_problem_in_the_whole_library(library):
+    library.write_item("talk", kind=ItemKind.AUDIO, audio=UNBUILT_TRACK)
+
     assert "audio.mediaKey" in list_problems(library)
 
 
@@ -124,12 +128,9 @@ def test_draft_finds_its_source_beside_it(library):
     )
     section = build_section(Section.READING, [question], source="text")
 
-    assert (
-        list_problems(
-            library, library.write_item("test", subdirectory="drafts", sections=[section])
-        )
-        == ""
-    )
+    path = library.write_item("test", subdirectory="drafts", sections=[section])
+
+    assert list_problems(library, path) == ""
 
 
 def test_count_takes_each_mark_as_a_question(library):

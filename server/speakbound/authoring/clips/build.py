@@ -11,10 +11,11 @@ import yaml
 from av.video.reformatter import Colorspace
 from PIL import Image
 
-from speakbound.authoring.audio_build import FAST_START_OPTIONS, add_aac_stream, compute_waveform
+from speakbound.authoring.audio_build import compute_waveform
 from speakbound.authoring.clips.frames import FrameRenderer
 from speakbound.authoring.clips.scene import STAGE_HEIGHT, STAGE_WIDTH, load_scene
 from speakbound.authoring.clips.soundtrack import Soundtrack, build_soundtrack
+from speakbound.authoring.encoding import FAST_START_OPTIONS, add_aac_stream
 from speakbound.content.errors import FileProblem, InvalidContentError
 from speakbound.content.files import list_item_paths
 from speakbound.errors import FieldError
@@ -35,6 +36,8 @@ JPEG_QUALITY = 85
 # A beat's still frame is taken this far through it, when most of its actions have ended.
 STILL_FRACTION = 0.75
 STORYBOARD_COLUMN_COUNT = 4
+# Wide enough that no script line is folded.
+YAML_LINE_WIDTH = 1000
 
 
 def build_clip(scene_path: Path) -> Soundtrack:
@@ -115,6 +118,6 @@ def _update_item(path: Path, soundtrack: Soundtrack, video_key: str, thumbnail_k
     }
     item = yaml.safe_load(path.read_bytes()) | {"thumbnailKey": thumbnail_key, "video": video}
     item_yaml = yaml.safe_dump(
-        item, allow_unicode=True, default_flow_style=None, sort_keys=False, width=1000
+        item, allow_unicode=True, default_flow_style=None, sort_keys=False, width=YAML_LINE_WIDTH
     )
     write_file_atomically(path, BytesIO(item_yaml.encode()))

@@ -23,8 +23,14 @@ from speakbound.authoring.clips.timeline import ActorState, Timeline
 
 # From back to front. Separate layers keep a moving mouth from redrawing the whole character.
 CHARACTER_LAYERS = ("hair", "body", "head", "arms")
+FLOAT_PERIOD_MS, FLOAT_DISTANCE = 2400, 5
+SHAKE_PERIOD_MS, SHAKE_DISTANCE = 200, 3
+# A spin advances in steps, so that its frames share cached sprites.
+SPIN_STEP_MS, SPIN_STEP_DEGREES = 67, 15
 FALL_DISTANCE = 135
 FALL_UNITS_PER_MS = 0.15
+# The hip drops by HIP_STEP_DISTANCE for each HIP_STEP_DEGREES of the stride angle.
+HIP_STEP_DEGREES, HIP_STEP_DISTANCE = 8, 2
 
 templates = Environment(
     loader=FileSystemLoader(ARTWORK_DIRECTORY),
@@ -62,7 +68,8 @@ class FrameRenderer:
         pose = compute_pose(name, self._timelines[name], self._soundtrack, time_ms)
         context = {"appearance": appearance, "state": state, "pose": pose}
         # The templates' origin is the hip, which is lowest when the legs are furthest apart.
-        hip_y = abs(pose.stride_angle) // 8 * 2 - appearance.leg_length
+        hip_drop = abs(pose.stride_angle) // HIP_STEP_DEGREES * HIP_STEP_DISTANCE
+        hip_y = hip_drop - appearance.leg_length
         return [
             f'<g transform="translate(0 {hip_y})">'
             f"{templates.get_template(f'{layer}.svg.jinja').render(context)}</g>"
@@ -98,11 +105,12 @@ def _project(coordinate: float, camera_center: float, zoom: float, stage_size: i
 def _apply_motion(state: ActorState, time_ms: int) -> ActorState:
     match state.motion:
         case Motion.FLOAT:
-            return replace(state, y=state.y + sample_sine(time_ms, period_ms=2400, amplitude=5))
+            return replace(state, y=state.y + sample_sine(time_ms, FLOAT_PERIOD_MS, FLOAT_DISTANCE))
         case Motion.SHAKE:
-            return replace(state, x=state.x + sample_sine(time_ms, period_ms=200, amplitude=3))
+            return replace(state, x=state.x + sample_sine(time_ms, SHAKE_PERIOD_MS, SHAKE_DISTANCE))
         case Motion.SPIN:
-            return replace(state, rotation=state.rotation + 15 * round(time_ms / 67))
+            step_count = round(time_ms / SPIN_STEP_MS)
+            return replace(state, rotation=state.rotation + step_count * SPIN_STEP_DEGREES)
         case Motion.FALL:
             return replace(state, y=state.y + time_ms * FALL_UNITS_PER_MS % FALL_DISTANCE)
         case Motion.NONE:

@@ -31,7 +31,12 @@ MOUTH_LEVEL_THRESHOLDS = (0.025, 0.08, 0.135)
 STRIDE_PERIOD_MS = 667
 STRIDE_DEGREES = 22
 WAVE_PERIOD_MS = 533
+WAVE_DEGREES = 36
 SPEECH_PERIOD_MS = 1600
+SPEECH_FOREARM_DEGREES = 10
+SPEECH_NOD_DEGREES = 2.4
+ARM_STEP_DEGREES = 4
+LEADING_FOREARM_INDEX = 3
 BLINK_PERIOD_MS = 3400
 BLINK_MS = 130
 
@@ -61,10 +66,14 @@ def compute_pose(name: str, timeline: Timeline, soundtrack: Soundtrack, time_ms:
         for offset_ms in SMOOTHING_OFFSETS_MS
     ]
     is_walking = timeline.get_state(time_ms).is_walking
+    nod_degrees = 0 if level is None else SPEECH_NOD_DEGREES
     return Pose(
-        arm_angles=[4 * round(fmean(angles) / 4) for angles in zip(*angle_samples, strict=True)],
+        arm_angles=[
+            ARM_STEP_DEGREES * round(fmean(angles) / ARM_STEP_DEGREES)
+            for angles in zip(*angle_samples, strict=True)
+        ],
         stride_angle=round(sample_sine(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES * is_walking)),
-        head_angle=0 if level is None else round(sample_sine(time_ms, SPEECH_PERIOD_MS, 2.4)),
+        head_angle=round(sample_sine(time_ms, SPEECH_PERIOD_MS, nod_degrees)),
         mouth_opening=bisect(MOUTH_LEVEL_THRESHOLDS, level or 0),
         # The name's checksum offsets the phase, so that characters do not blink together.
         is_blinking=(time_ms + crc32(name.encode())) % BLINK_PERIOD_MS < BLINK_MS,
@@ -75,11 +84,13 @@ def _compute_arm_angles(state: ActorState, time_ms: int, *, is_speaking: bool) -
     gesture = state.gesture
     offsets = [0.0, 0.0, 0.0, 0.0]
     if gesture is Gesture.WAVE:
-        offsets[3] = sample_sine(time_ms, WAVE_PERIOD_MS, 36)
+        offsets[LEADING_FOREARM_INDEX] = sample_sine(time_ms, WAVE_PERIOD_MS, WAVE_DEGREES)
     elif gesture is Gesture.REST and state.is_walking:
         swing = sample_sine(time_ms, STRIDE_PERIOD_MS, STRIDE_DEGREES)
         offsets = [-swing, -swing, swing, swing]
     elif is_speaking and gesture not in (Gesture.THINK, Gesture.HANDS_ON_HIPS):
         gesture = Gesture.EXPLAIN if gesture is Gesture.REST and not state.holds else gesture
-        offsets[3] = sample_sine(time_ms, SPEECH_PERIOD_MS, 10)
+        offsets[LEADING_FOREARM_INDEX] = sample_sine(
+            time_ms, SPEECH_PERIOD_MS, SPEECH_FOREARM_DEGREES
+        )
     return [sum(pair) for pair in zip(ARM_ANGLES_BY_GESTURE[gesture], offsets, strict=True)]

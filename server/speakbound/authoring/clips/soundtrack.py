@@ -8,9 +8,8 @@ from speakbound.authoring.audio_build import assemble_track
 from speakbound.authoring.clips.scene import SceneDocument
 from speakbound.authoring.synthesis import Utterance, synthesize_utterances
 from speakbound.content.documents.track import Track, TrackLine
-from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
+from speakbound.scoring.speech.audio import SAMPLE_RATE, SAMPLES_PER_MS, FloatArray
 
-SAMPLES_PER_MS = SAMPLE_RATE // 1000
 LEVEL_WINDOW_MS = 70
 
 

@@ -9,6 +9,8 @@ import numpy as np
 from numpy.typing import NDArray
 
 SAMPLE_RATE = 16_000
+SAMPLES_PER_MS = SAMPLE_RATE // 1000
+PCM_FULL_SCALE = 2**15
 # Resampling one frame that declares a few hertz, or a few gigahertz, would allocate gigabytes.
 MIN_SOURCE_SAMPLE_RATE = 8_000
 MAX_SOURCE_SAMPLE_RATE = 96_000
@@ -31,7 +33,7 @@ def decode_audio(source: Path | BinaryIO, max_seconds: float) -> FloatArray:
     """Return mono samples in [-1, 1] at SAMPLE_RATE. The format is detected from the content."""
     chunks = list(_iterate_limited_chunks(source, max_seconds))
     samples = np.concatenate(chunks, dtype=np.float32)
-    samples /= 2**15
+    samples /= PCM_FULL_SCALE
     return samples
 
 

@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from speakbound.scoring.speech.audio import (
-    SAMPLE_RATE,
+    SAMPLES_PER_MS,
     AudioTooLongError,
     FloatArray,
     UnreadableAudioError,
@@ -51,7 +51,7 @@ def evaluate_samples(
     if all(token.is_filler for token in transcription.tokens):
         raise UnscorableRecordingError(UnscorableReason.NO_SPEECH)
 
-    builder = FeedbackBuilder(task, transcription, len(samples) * 1000 // SAMPLE_RATE, networks)
+    builder = FeedbackBuilder(task, transcription, len(samples) // SAMPLES_PER_MS, networks)
     if task.reference_text:
         return builder.score_reading(task.reference_text)
     if corrected_transcript:

@@ -13,7 +13,7 @@ import numpy as np
 import onnxruntime
 from moonshine_voice import get_model_path
 
-from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
+from speakbound.scoring.speech.audio import SAMPLES_PER_MS, FloatArray
 from speakbound.scoring.speech.beam_search import BeamSearch
 from speakbound.scoring.speech.vocabulary import (
     END_TOKEN_ID,
@@ -24,11 +24,16 @@ from speakbound.scoring.speech.vocabulary import (
 
 STATE_SIZE = 288
 FRAME_SAMPLES = 384
-FRAME_MS = 1000 * FRAME_SAMPLES // SAMPLE_RATE
+FRAME_MS = FRAME_SAMPLES // SAMPLES_PER_MS
 TARGET_RMS = 0.07
+MIN_RMS = 1e-6
 MAX_TOKENS_PER_SECOND = 8
 MIN_TOKEN_LIMIT = 4
-EMPTY_CACHE = np.zeros((1, 8, 0, 36), dtype=np.float32)
+ATTENTION_HEAD_COUNT = 8
+# The axes are batch, head, token and feature.
+EMPTY_CACHE = np.zeros(
+    (1, ATTENTION_HEAD_COUNT, 0, STATE_SIZE // ATTENTION_HEAD_COUNT), dtype=np.float32
+)
 MIN_PROBABILITY = 1e-7
 
 
@@ -45,7 +50,7 @@ class MoonshineModel:
 
     def encode_audio(self, samples: FloatArray) -> FloatArray:
         """Return one state vector for each FRAME_SAMPLES of `samples`."""
-        normalized = (samples - samples.mean()) * (TARGET_RMS / max(float(samples.std()), 1e-6))
+        normalized = (samples - samples.mean()) * (TARGET_RMS / max(float(samples.std()), MIN_RMS))
         inputs = {
             "input_values": normalized[np.newaxis],
             "attention_mask": np.ones((1, len(samples)), dtype=np.int64),

@@ -7,7 +7,7 @@ from pathlib import Path
 
 from moonshine_voice import ModelArch, Transcriber
 
-from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
+from speakbound.scoring.speech.audio import SAMPLES_PER_MS, FloatArray
 from speakbound.scoring.speech.moonshine import load_moonshine_model
 from speakbound.scoring.speech.segmentation import find_sound_segments
 
@@ -37,7 +37,7 @@ def recognize_segments(
             text = " ".join(line.text for line in transcript.lines)
         else:
             text = model.decode_text(states)
-        yield RecognizedSegment(sample_range.start * 1000 // SAMPLE_RATE, states, text)
+        yield RecognizedSegment(sample_range.start // SAMPLES_PER_MS, states, text)
 
 
 @cache

@@ -94,7 +94,7 @@ def test_typed_answer_is_wrong(accepted_text, word_limit, answer):
         ("the 21st of July", False),
     ],
 )
-def test_date_within_one_word_and_a_number(answer, expected):
+def test_date_counts_as_one_word_plus_the_free_number(answer, expected):
     question = ClozeQuestionFactory(accepted_text="21 July", word_limit=1, allows_number=True)
 
     assert score_response(question, blank_texts=[answer]) == [expected]
@@ -182,7 +182,7 @@ def test_ordering_compares_the_words_of_the_tiles(choice, expected):
 
 @settings(derandomize=True, deadline=None, database=None)
 @given(st.sampled_from([QuestionType.CLOZE, QuestionType.NUMERIC]), st.lists(st.text(), max_size=3))
-def test_arbitrary_text_is_wrong_and_raises_no_error(question_type, blank_texts):
+def test_arbitrary_text_is_wrong(question_type, blank_texts):
     question = ClozeQuestionFactory(type=question_type, accepted_text="7193.25", word_limit=1)
 
     assert score_response(question, blank_texts=blank_texts) == [False]

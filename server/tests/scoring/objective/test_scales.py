@@ -79,11 +79,21 @@ def test_next_score_counts_the_marks_to_the_next_band(app):
     assert find_next_score(get_section_scale(Exam.IELTS, Section.LISTENING), 32, 40) == (8, 3)
 
 
-@pytest.mark.parametrize(("exam", "section"), EXAM_SECTIONS)
-def test_every_scale_rises_from_its_minimum_to_its_maximum(app, exam, section):
-    scale = get_section_scale(exam, section)
+def list_scaled_values(scale):
+    return [score_section(scale, correct_count, 80).value for correct_count in range(81)]
 
-    values = [score_section(scale, correct_count, 80).value for correct_count in range(81)]
+
+@pytest.mark.parametrize(("exam", "section"), EXAM_SECTIONS)
+def test_more_marks_never_lower_the_score(app, exam, section):
+    values = list_scaled_values(get_section_scale(exam, section))
 
     assert values == sorted(values)
+
+
+@pytest.mark.parametrize(("exam", "section"), EXAM_SECTIONS)
+def test_scores_span_the_whole_scale(app, exam, section):
+    scale = get_section_scale(exam, section)
+
+    values = list_scaled_values(scale)
+
     assert (values[0], values[-1]) == (scale.minimum, scale.maximum)
