@@ -643,7 +643,7 @@
       Did they find anything in the field?
       A few artifacts, mostly tools.
     - Each artifact is cleaned and numbered.
-  translations: {zh: 文物, hi: पुरावशेष, es: artefacto, ar: قطعة أثرية, ko: 유물}
+  translations: {zh: 文物, hi: पुरावशेष, es: objeto arqueológico, ar: قطعة أثرية, ko: 유물}
 - key: ascetic-adjective
   word: ascetic
   partOfSpeech: adjective
@@ -849,7 +849,7 @@
       Are you available on Monday?
       Only in the morning.
     - No seats were available.
-  translations: {zh: 有空的, hi: उपलब्ध, es: disponible, ar: متاح, ko: 시간이 되는}
+  translations: {zh: 有空的；可用的, hi: उपलब्ध, es: disponible, ar: متاح, ko: "시간이 되는, 이용 가능한"}
 - key: avarice-noun
   word: avarice
   partOfSpeech: noun

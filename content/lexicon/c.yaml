@@ -402,7 +402,7 @@
       Why can't you come?
       Something has come up at work.
     - Call me if a problem comes up.
-  translations: {zh: 突然发生, hi: अचानक आ पड़ना, es: surgir, ar: يطرأ, ko: 생기다}
+  translations: {zh: 突然发生, hi: अचानक आ पड़ना, es: surgir, ar: يطرأ, ko: 갑자기 생기다}
 - key: come-up-with-phrase
   word: come up with
   partOfSpeech: phrase
@@ -497,7 +497,7 @@
       The music next door is so loud.
       Let's complain to the manager.
     - She complained about the cold.
-  translations: {zh: 投诉, hi: शिकायत करना, es: quejarse, ar: يشتكي, ko: 불평하다}
+  translations: {zh: 抱怨；投诉, hi: शिकायत करना, es: quejarse, ar: يشتكي, ko: 불평하다}
 - key: compliment-noun
   word: compliment
   partOfSpeech: noun
@@ -932,7 +932,7 @@
       What are those circles on the moon?
       They're craters.
     - The meteor left a crater a mile wide.
-  translations: {zh: 陨石坑；火山口, hi: गड्ढा, es: cráter, ar: فوّهة, ko: '분화구, 운석 구덩이'}
+  translations: {zh: 陨石坑；火山口, hi: क्रेटर, es: cráter, ar: فوّهة, ko: '분화구, 운석 구덩이'}
 - key: credulous-adjective
   word: credulous
   partOfSpeech: adjective

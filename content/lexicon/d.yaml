@@ -383,7 +383,7 @@
       Does it still hurt?
       The pain is diminishing.
     - The river diminishes to a stream in summer.
-  translations: {zh: 减少, hi: घटना, es: disminuir, ar: يتضاءل, ko: 줄어들다}
+  translations: {zh: 减少, hi: कम होना, es: disminuir, ar: يتضاءل, ko: 줄어들다}
 - key: directions-noun
   word: directions
   partOfSpeech: noun
@@ -678,7 +678,7 @@
       Where shall I drop you off?
       At the station, please.
     - The bus drops off passengers here.
-  translations: {zh: 让……下车, hi: छोड़ देना, es: dejar, ar: يوصل, ko: 내려 주다}
+  translations: {zh: 让……下车, hi: गाड़ी से छोड़ना, es: dejar, ar: يوصل, ko: 내려 주다}
 - key: drought-noun
   word: drought
   partOfSpeech: noun

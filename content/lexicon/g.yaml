@@ -67,7 +67,7 @@
       How's your new roommate?
       Great. We really get along.
     - She gets along with everyone.
-  translations: {zh: 相处融洽, hi: पटना, es: llevarse bien, ar: ينسجم, ko: 잘 지내다}
+  translations: {zh: 相处融洽, hi: आपस में अच्छी बनना, es: llevarse bien, ar: ينسجم, ko: 잘 지내다}
 - key: get-off-phrase
   word: get off
   partOfSpeech: phrase

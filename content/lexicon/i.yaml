@@ -234,7 +234,7 @@
       You like hiking too?
       We have a lot in common.
     - The brothers have little in common.
-  translations: {zh: 共同, hi: एक जैसा, es: en común, ar: مشترك, ko: 공통으로}
+  translations: {zh: 共同, hi: साझा, es: en común, ar: مشترك, ko: 공통으로}
 - key: incentive-noun
   word: incentive
   partOfSpeech: noun

@@ -17,7 +17,7 @@
       Does the professor speak quickly?
       Yes, I can hardly keep up.
     - I read daily to keep up with the course.
-  translations: {zh: 跟上, hi: साथ बने रहना, es: seguir el ritmo, ar: يواكب, ko: 따라가다}
+  translations: {zh: 跟上, hi: कदम मिलाकर चलना, es: seguir el ritmo, ar: يواكب, ko: 따라가다}
 - key: kernel-noun
   word: kernel
   partOfSpeech: noun

@@ -258,7 +258,7 @@
       Is the recipe hard?
       It takes only a modicum of skill.
     - He showed a modicum of respect.
-  translations: {zh: 一点点, hi: थोड़ी मात्रा, es: mínimo, ar: قدر يسير, ko: 약간}
+  translations: {zh: 一点点, hi: थोड़ी मात्रा, es: pizca, ar: قدر يسير, ko: 약간}
 - key: modify-verb
   word: modify
   partOfSpeech: verb
@@ -385,7 +385,7 @@
       Who paid for the library?
       One munificent donor.
     - The museum received a munificent gift.
-  translations: {zh: 慷慨的, hi: दानशील, es: munífico, ar: سخي, ko: 아낌없이 주는}
+  translations: {zh: 慷慨的, hi: दानशील, es: muy generoso, ar: سخي, ko: 아낌없이 주는}
 - key: mutation-noun
   word: mutation
   partOfSpeech: noun

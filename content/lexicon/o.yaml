@@ -203,7 +203,7 @@
       Your sister talks to everyone.
       She's very outgoing.
     - You needn't be outgoing to make friends.
-  translations: {zh: 外向的, hi: मिलनसार, es: extrovertido, ar: منفتح, ko: 외향적인}
+  translations: {zh: 外向的, hi: मिलनसार, es: extrovertido, ar: اجتماعي, ko: 외향적인}
 - key: outgrow-verb
   word: outgrow
   partOfSpeech: verb
@@ -262,7 +262,7 @@
       How's your first week?
       Honestly, I'm overwhelmed.
     - She felt overwhelmed by all the forms.
-  translations: {zh: 不堪重负的, hi: बोझ से दबा, es: abrumado, ar: مُثقل, ko: 벅찬}
+  translations: {zh: 不堪重负的, hi: बोझ से दबा, es: abrumado, ar: مُثقل, ko: 감당하기 벅찬}
 - key: owe-verb
   word: owe
   partOfSpeech: verb

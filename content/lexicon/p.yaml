@@ -284,7 +284,7 @@
       How will you get home?
       My cousin will pick me up.
     - Pick up your tickets at the desk.
-  translations: {zh: 接, hi: लेने आना, es: recoger, ar: يُقلّ, ko: 데리러 가다}
+  translations: {zh: 接（人）；取（物）, hi: लेने आना, es: recoger, ar: يُقلّ, ko: 데리러 가다}
 - key: pigment-noun
   word: pigment
   partOfSpeech: noun
@@ -624,7 +624,7 @@
       Why can't I take this class?
       Algebra is a prerequisite.
     - The course has no prerequisites.
-  translations: {zh: 先修条件, hi: पूर्व शर्त, es: requisito previo, ar: متطلب سابق, ko: 선수 과목}
+  translations: {zh: 先决条件, hi: पूर्व शर्त, es: requisito previo, ar: متطلب سابق, ko: "선행 조건, 선수 과목"}
 - key: prescient-adjective
   word: prescient
   partOfSpeech: adjective

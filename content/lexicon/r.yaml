@@ -237,7 +237,7 @@
       They found your passport.
       Oh, I'm so relieved!
     - We were relieved to hear from him.
-  translations: {zh: 如释重负的, hi: निश्चिंत, es: aliviado, ar: مرتاح, ko: 안도한}
+  translations: {zh: 如释重负的, hi: राहत महसूस करता हुआ, es: aliviado, ar: مرتاح, ko: 안도한}
 - key: reluctant-adjective
   word: reluctant
   partOfSpeech: adjective
@@ -267,7 +267,7 @@
       Remind me to buy stamps.
       I'll send you a message.
     - She reminded us about the test.
-  translations: {zh: 提醒, hi: याद दिलाना, es: recordar, ar: يذكّر, ko: 상기시키다}
+  translations: {zh: 提醒, hi: याद दिलाना, es: recordar algo a alguien, ar: يذكّر, ko: 상기시키다}
 - key: remnant-noun
   word: remnant
   partOfSpeech: noun

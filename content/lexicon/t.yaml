@@ -7,7 +7,7 @@
       Did he give permission?
       We had his tacit approval.
     - There was a tacit agreement to avoid politics.
-  translations: {zh: 心照不宣的, hi: मौन, es: tácito, ar: ضمني, ko: 암묵적인}
+  translations: {zh: 心照不宣的, hi: अनकहा, es: tácito, ar: ضمني, ko: 암묵적인}
 - key: take-over-phrase
   word: take over
   partOfSpeech: phrase
@@ -355,7 +355,7 @@
       What gives you these headaches?
       Bright light triggers them.
     - Heavy rain triggered a landslide.
-  translations: {zh: 引发, hi: उत्प्रेरित करना, es: desencadenar, ar: يثير, ko: 촉발하다}
+  translations: {zh: 引发, hi: शुरू कर देना, es: desencadenar, ar: يثير, ko: 촉발하다}
 - key: try-on-phrase
   word: try on
   partOfSpeech: phrase

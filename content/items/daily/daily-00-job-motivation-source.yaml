@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Name what drives you
                 followUp: Which part of your work do you enjoy most?
-                cues: [enjoy, motivates, love, I like, satisfying, care about, drives me, proud]
+                cues: [enjoy, motivates, love, I like, satisfying, care about, drives me, proud, keeps me going, rewarding, energy, excites, happiest, passion, satisfaction, inspires, driven by, matters to me]
               - label: Give an example
                 followUp: When did you last feel that?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]
               - label: Link it to the job
                 followUp: Where would you find that in this job?
-                cues: [this role, this job, this position, your company, your team, here]
+                cues: [this role, this job, this position, your company, your team, here, in your, you offer, job description, with you, your customers, your product, why I applied, this work]

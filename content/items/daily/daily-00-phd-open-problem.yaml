@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: State the problem
                 followUp: Which question is still unanswered?
-                cues: [problem, question, challenge, do not know, unknown, gap, whether, how to]
+                cues: [problem, question, challenge, do not know, unknown, gap, whether, how to, understand, unsolved, mystery, puzzle, cannot explain, cannot predict, still no, issue, why]
               - label: Say why it is hard
                 followUp: Why has nobody solved it yet?
-                cues: [difficult, hard, because, lack, obstacle, limited, expensive, complex]
+                cues: [difficult, hard, because, lack, obstacle, limited, expensive, complex, scarce, noisy, cannot measure, cannot observe, no data, not enough, rare, impossible, complicated, too many]
               - label: Say why it matters
                 followUp: What would a solution change?
-                cues: [would allow, would help, would change, would mean, could, matters, important, benefit, improve]
+                cues: [would allow, would help, would change, would mean, matters, important, benefit, improve, could help, could save, could change, could lead, enable, impact, lives, patients, essential, crucial, consequences, transform]

@@ -24,7 +24,7 @@ sections:
             rubricCriteria:
               - label: Name your identity or study papers
                 followUp: What do you have from your university?
-                cues: [passport, admission, offer, acceptance, transcript, certificate, diploma, confirmation, form]
+                cues: [passport, admission, offer, acceptance, transcript, certificate, diploma, confirmation, form, I-20, CAS, DS-160, degree, test score, identity card, ID, photograph, application]
               - label: Name your financial papers
                 followUp: What do you have that shows your funding?
-                cues: [bank, statement, scholarship, loan, sponsor, financial, tax, salary, funding]
+                cues: [bank, statement, scholarship, loan, sponsor, financial, tax, salary, funding, affidavit, pay slip, savings, proof of funds, receipt]

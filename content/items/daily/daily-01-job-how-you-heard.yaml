@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the source
                 followUp: Where did you first see it?
-                cues: [website, online, friend, colleague, recruiter, fair, advert, posting, LinkedIn, professor, told me, saw, found]
+                cues: [website, online, friend, colleague, recruiter, fair, advert, LinkedIn, professor, told me, saw, found, job posting, job board, ad, Indeed, social media, careers page, newsletter, referred, recommended, classmate, agency, came across]
               - label: Say what interested you
-                followUp: What made you read further?
-                cues: [attention, interested, liked, attracted, stood out, appealed, wanted, excited, because]
+                followUp: What made you want to know more?
+                cues: [attention, interested, liked, attracted, stood out, appealed, wanted, excited, because, caught my eye, drew me, matches, fits, suits, chance to, opportunity, impressed, admire]

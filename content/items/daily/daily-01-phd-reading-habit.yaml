@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say how you find papers
                 followUp: How do new papers reach you?
-                cues: [alert, journal, search, follow, newsletter, conference, database, Scholar, recommend, reading group, preprint]
+                cues: [alert, journal, search, follow, newsletter, conference, database, Scholar, recommend, reading group, preprint, arXiv, PubMed, feed, subscribe, social media, citations, references, mailing list, colleagues, supervisor, seminar, reviews]
               - label: Say how you read them
                 followUp: What do you do with a paper once you find it?
-                cues: [abstract, skim, notes, summary, choose, select, discuss, figures, write, carefully]
+                cues: [abstract, skim, notes, summary, choose, select, discuss, figures, write, carefully, scan, highlight, annotate, conclusion, in depth, in detail, Zotero, spreadsheet, summarize, critically, in full]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say when
                 followUp: When was that?
-                cues: [<date>, ago, when I, during, after, in school, final year, <duration>]
+                cues: [<date>, ago, when I, in school, final year, <duration>, as a child, as a teenager, high school, first year, second year, third year, after graduating, after my degree, during my, while I]
               - label: Say what prompted it
                 followUp: What made you start looking?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, realised, wanted, suggested, inspired, interested, needed, advised]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, realised, wanted, suggested, inspired, interested, needed, advised, encouraged, recommended, convinced, dream, noticed, heard about, told me, not offered, not available, gave me the idea, due to, as it, thanks to, therefore]

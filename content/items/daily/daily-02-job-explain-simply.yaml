@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Say who needed the explanation
                 followUp: Who were you explaining it to?
-                cues: [customer, client, manager, colleague, student, owner, friend, patient, team, audience, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]
+                cues: [customer, client, manager, colleague, student, owner, friend, patient, audience, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, sales team, marketing team, visitor, guest, neighbor, director, investors, user, someone who, non-technical, grandma]
               - label: Describe your method
                 followUp: How did you make it simpler?
-                cues: [compared, example, drew, picture, diagram, showed, simple, step, analogy, plain]
+                cues: [compared, example, drew, picture, diagram, showed, simple, step, analogy, plain, sketch, story, metaphor, everyday, jargon, broke it down, demonstrated, chart, slides, video, slowly, it is like]
               - label: Show that it worked
                 followUp: How did you know they understood?
-                cues: [understood, able to, thanked, as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [understood, able to, thanked, as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, got it, made sense, by herself, by himself, on her own, on his own, approved, clear to, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, percent, went well, right decision, better]

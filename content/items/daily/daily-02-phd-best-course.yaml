@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the course
                 followUp: Which course was it?
-                cues: [course, seminar, class, module, lab, workshop, statistics, methods]
+                cues: [course, seminar, class, module, lab, workshop, statistics, methods, thesis, project, econometrics, theory, design, analysis, elective, training]
               - label: Say what it taught you
                 followUp: What can you do because of it?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, able to, skill, how to, helped me]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, able to, skill, how to, helped me, understand, trained me, gave me, forced me, first time, think critically, practice]

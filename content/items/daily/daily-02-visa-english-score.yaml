@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the test or the alternative
                 followUp: How did the university check your English?
-                cues: [IELTS, TOEFL, PTE, Duolingo, Cambridge, test, exam, waiver, waived, interview, taught in English, <name>]
+                cues: [IELTS, TOEFL, PTE, Duolingo, Cambridge, test, exam, waiver, waived, interview, taught in English, Pearson, Oxford, English certificate, not need, exempt]
               - label: Give the result
                 followUp: What was the result?
-                cues: [<number>, scored, passed, band, accepted, exempt, waived, not required]
+                cues: [<number>, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]

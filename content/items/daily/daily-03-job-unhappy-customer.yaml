@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Show that you listened
                 followUp: How did you find out what they needed?
-                cues: [listened, asked, apologized, understand, let him, let her, heard]
+                cues: [listened, asked, apologized, understand, let him, let her, heard, said sorry, calm, hear him out, hear her out, acknowledged, patiently, let them, took notes]
               - label: Say what you did
                 followUp: What did you do about it?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, refund, replaced]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, refund, replaced, exchanged, discount, voucher, I sent, I arranged, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, thanked, happy, satisfied]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, thanked, happy, satisfied, calmed down, came back, review, smiled, stayed with us, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

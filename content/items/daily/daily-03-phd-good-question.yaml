@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give your standards
                 followUp: How do you tell a good question from a weak one?
-                cues: [specific, answerable, testable, clear, matter, feasible, original, new, important, focused, narrow]
+                cues: [specific, answerable, testable, clear, matter, feasible, original, new, important, focused, narrow, precise, novel, relevant, gap, measurable, realistic, can be answered, interesting, significant, falsifiable, well defined]
               - label: Apply them
                 followUp: Can you give me an example?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>, my project, my thesis, my research, my study, my work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, my project, my thesis, my research, my study, my work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what the subject is about
                 followUp: What do people in that field do?
-                cues: [is about, study of, deals with, means, how to, learn how, involves, focus, looks at]
+                cues: [is about, study of, deals with, means, how to, learn how, involves, focus, looks at, basically, in simple words, teaches you, we study, we learn, science of, concerned with, way of]
               - label: Give an everyday example
                 followUp: Where would I see that in daily life?
-                cues: [for example, for instance, such as, like, imagine, used in, when you, helps]
+                cues: [for example, for instance, such as, imagine, used in, when you, think of, let's say, suppose, every day, everyday, daily life, when someone, when people, just like]

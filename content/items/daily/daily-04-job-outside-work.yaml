@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name an interest
                 followUp: How do you spend a free weekend?
-                cues: [I like, enjoy, love, play, hobby, free time, I go, read, cook, volunteer]
+                cues: [I like, enjoy, love, play, hobby, free time, I go, read, cook, volunteer, run, hike, swim, paint, draw, dance, sing, gym, yoga, football, music, photography, cycling, garden, bake, spend time, spare time, fan of]
               - label: Say what it gives you
                 followUp: What do you like about it?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, relax, helps me, fun, makes me, keeps me]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, relax, helps me, fun, makes me, keeps me, clears my, switch off, unwind, energy, stress, calm, teaches me, gives me, fit, healthy, recharge, due to, as it, thanks to, therefore]

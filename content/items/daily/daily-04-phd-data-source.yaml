@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the source
                 followUp: What material will you work with?
-                cues: [data, records, archive, interviews, survey, samples, experiment, texts, corpus, simulation, literature]
+                cues: [data, records, archive, interviews, survey, samples, experiment, texts, corpus, simulation, literature, dataset, database, fieldwork, measurements, documents, satellite, sensors, questionnaires, patients, participants, census, library]
               - label: Explain your access
                 followUp: How will you get access to it?
-                cues: [permission, public, openly, access, available, collect, apply, agreement, recruit, generate, request]
+                cues: [permission, openly, access, available, collect, apply, agreement, recruit, generate, request, open source, free, download, license, approval, partner, contact, already have, gather, myself, consent]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what you do
                 followUp: Are you working or studying at the moment?
-                cues: [work, job, student, study, employed, unemployed, intern, business, company, graduated, not working]
+                cues: [job, student, study, unemployed, intern, business, graduated, not working, I work, I am a, I am an, I run, freelance, self-employed, teacher, engineer, nurse, developer, assistant, between jobs]
               - label: Say for how long
                 followUp: How long have you been doing that?
-                cues: [<duration>, <date>, since, ago, final year]
+                cues: [<duration>, <date>, since, ago, final year, started, joined, second year, third year, recently]

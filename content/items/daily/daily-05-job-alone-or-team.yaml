@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State your preference
                 followUp: Which suits you better?
-                cues: [prefer, I like, enjoy, depends, best, rather, better]
+                cues: [prefer, I like, enjoy, depends, best, rather, better, both, comfortable, happiest, team player, more productive, suits me, favor, mix]
               - label: Give an example
                 followUp: When have you worked that way?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

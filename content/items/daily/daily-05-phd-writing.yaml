@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name what you wrote
                 followUp: What is the longest piece you have written?
-                cues: [thesis, paper, report, dissertation, essay, article, chapter, review, proposal]
+                cues: [thesis, paper, report, dissertation, essay, article, chapter, review, proposal, abstract, manuscript, poster, grant application, coursework, co-authored]
               - label: Say what you learned
                 followUp: How has your writing changed?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, improved, feedback, revise, better]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, improved, feedback, revise, better, concise, structure, outline, rewriting, editing, discovered, understood, reviewers]

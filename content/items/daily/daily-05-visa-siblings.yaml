@@ -17,11 +17,11 @@ sections:
             taskType: interview_question
             prompt: Do you have any brothers or sisters?
             respSec: 45
-            sampleAnswer: Yes, I have two. My older sister is a nurse and lives in Canada, and my younger brother is still at school in Accra, where he lives with our parents.
+            sampleAnswer: Yes, I have two. My older sister works as a nurse in Canada, and my younger brother is still at school in Accra, where he lives with our parents.
             rubricCriteria:
               - label: Answer directly
                 followUp: How many do you have?
-                cues: [<number>, brother, sister, only child, no siblings, no brothers, do not have]
+                cues: [brother, sister, only child, no siblings, no brothers, do not have, I have <number>, <number> of us, none, oldest, youngest]
               - label: Say where your family is
                 followUp: Where does your family live?
-                cues: [lives, works, studies, at home, at school, <name>, with my parents]
+                cues: [lives, studies, at home, at school, <name>, with my parents, works in, works at, abroad, same city, hometown, in my country, together, based in]

@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Say what was unknown
                 followUp: What information was missing?
-                cues: [did not know, not sure, missing, unclear, unknown, uncertain, did not have, no data, without, incomplete]
+                cues: [did not know, not sure, missing, unclear, unknown, uncertain, did not have, no data, without, incomplete, no information, no idea, not available, could not reach, not clear, lacked, no time to, not confirmed, only had]
               - label: Explain your reasoning
                 followUp: How did you make the choice?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, compared, estimated, risk, based on]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, compared, estimated, risk, based on, assumed, guessed, judged, weighed, safest, worst case, experience, relied on, figured, due to, as it, thanks to, therefore]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Admit the gap
                 followUp: What do you say at that moment?
-                cues: [do not know, admit, honest, not sure, acknowledge, say so]
+                cues: [do not know, admit, honest, not sure, acknowledge, say so, no idea, cannot answer, not thought, not considered, not pretend, truth, frankly, openly, not have answer]
               - label: Say how you follow up
                 followUp: What do you do afterwards?
-                cues: [check, find out, look up, read, follow up, get back, reason, test, ask]
+                cues: [check, find out, look up, read, follow up, get back, test, ask, reason about, look into, write it down, take a note, email, later, afterwards, best guess, think aloud, come back]

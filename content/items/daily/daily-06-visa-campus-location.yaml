@@ -23,5 +23,5 @@ sections:
                 followUp: Which town or city is it in?
                 cues: [<name>, city, town, state, region]
               - label: Locate it
-                followUp: What is it close to?
-                cues: [near, close to, north, south, east, west, center, centre, downtown, outside, miles, kilometers, <duration>, next to]
+                followUp: What is it near?
+                cues: [near, close to, north, south, east, west, center, centre, downtown, outside, miles, kilometers, <duration>, next to, suburb, coast, far from, edge of, middle of, not far, km, near the]

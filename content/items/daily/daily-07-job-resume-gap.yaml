@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Explain the time briefly
                 followUp: What were you doing during that time?
-                cues: [care, family, health, study, travel, moved, looking for, laid off, break, time off, no gaps, <duration>]
+                cues: [care, family, health, study, travel, moved, looking for, laid off, break, time off, no gaps, took <duration>, <duration> off, maternity, baby, illness, military, redundant, unemployed, closed, pandemic, exams, visa, continuously, not have gaps, no breaks]
               - label: Show that you are ready
                 followUp: How have you kept your skills fresh?
-                cues: [ready, course, practice, volunteer, learned, freelance, project, training, prepared, current job, worked, no gaps]
+                cues: [ready, course, practice, volunteer, learned, freelance, project, training, prepared, current job, no gaps, up to date, certificate, eager, available, kept my skills, part-time, keen, fully recovered, continuously, not have gaps]

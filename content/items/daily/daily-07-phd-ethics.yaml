@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Identify a risk
                 followUp: Who could be harmed?
-                cues: [risk, privacy, harm, bias, misuse, sensitive, safety, animals, personal, vulnerable]
+                cues: [risk, privacy, harm, bias, misuse, sensitive, safety, animals, personal, vulnerable, confidential, identify, children, discrimination, consent, dual use, unfair, distress, conflict of interest, environment, danger]
               - label: Name a safeguard
                 followUp: How would you prevent that?
-                cues: [consent, anonymous, approval, secure, protect, remove, review, encrypt, limit, guidelines, transparent]
+                cues: [consent, anonymous, approval, secure, protect, remove, review, encrypt, limit, guidelines, transparent, anonymize, pseudonym, ethics committee, ethics board, permission, withdraw, audit, store safely, training, minimize]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State the relationship
                 followUp: How do you know your sponsor?
-                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, employer, government, university, foundation, myself, my own]
+                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, employer, government, foundation, myself, my own, grandparents, guardian, friend, scholarship]
               - label: Give their reason
                 followUp: Why did they offer?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, wants, believes, value, important, always, promised, merit, saving]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, wants, believes, value, important, promised, merit, saving for, proud, my future, invest, responsibility, duty, tradition, hopes, my grades, supported me, no children, due to, as it, thanks to, therefore]

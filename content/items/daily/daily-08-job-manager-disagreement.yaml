@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: State the disagreement
                 followUp: What did you disagree about?
-                cues: [wanted, disagreed, thought, planned, decided, asked me, believed]
+                cues: [wanted, disagreed, thought, planned, decided, asked me, believed, did not agree, insisted, preferred, different view, different opinion, felt, concerned, worried]
               - label: Say how you raised it
                 followUp: How did you make your case?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, privately]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, privately, one-to-one, in private, meeting, raised, presented, evidence, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, accepted]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, accepted, compromise, went with, changed her mind, changed his mind, final decision, respected, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the source
                 followUp: Which sources are you considering?
-                cues: [scholarship, fellowship, assistantship, grant, studentship, savings, employer, stipend, award, loan]
+                cues: [scholarship, fellowship, assistantship, grant, studentship, savings, employer, stipend, award, loan, government, self-funded, my own money, family, teaching assistant, research assistant, funded position, sponsor, council, foundation]
               - label: Give its status
                 followUp: Is that confirmed yet?
-                cues: [applied, apply, decision, confirmed, awarded, waiting, considered, secured, deadline, hope]
+                cues: [applied, apply, decision, confirmed, awarded, waiting, considered, secured, deadline, hope, submitted, pending, hear back, results in, shortlisted, guaranteed, approved, received, already have, offered, not yet]

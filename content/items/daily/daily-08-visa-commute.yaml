@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say how you will travel
                 followUp: Will you walk or use transport?
-                cues: [walk, bus, train, bike, bicycle, cycle, subway, metro, tram, drive, shuttle, on foot]
+                cues: [walk, bus, train, bike, bicycle, cycle, subway, metro, tram, drive, shuttle, on foot, car, scooter, public transport, underground, ride, tube]
               - label: Say how far it is
                 followUp: How long will the journey take?
-                cues: [<duration>, minutes, miles, kilometers, near, close, on campus, next to]
+                cues: [<duration>, minutes, miles, kilometers, near, close, on campus, next to, stops, blocks, not far, across the street, km, opposite, short]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe a habit
                 followUp: What do you do regularly?
-                cues: [read, course, tutorial, follow, podcast, practice, conference, videos, workshop, every week]
+                cues: [read, course, tutorial, follow, podcast, practice, conference, videos, workshop, every week, newsletter, blog, webinar, meetup, side project, certification, YouTube, subscribe, every day, community, mentor]
               - label: Give a recent example
                 followUp: What is the last thing you learned?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>, I learned]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, I learned, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe your records
                 followUp: What do you write down or keep?
-                cues: [notebook, notes, script, record, document, protocol, version, code, cite, log]
+                cues: [notebook, notes, script, record, document, protocol, version, code, cite, log, Git, GitHub, write down, every step, comments, metadata, readme, diary, seeds, parameters, preregister]
               - label: Say how others can use them
                 followUp: How would someone else get the same result?
-                cues: [share, publish, repository, reproduce, repeat, available, colleague, classmate, appendix, open]
+                cues: [share, publish, repository, reproduce, repeat, available, colleague, classmate, appendix, open source, open access, upload, online, public, rerun, replicate, download, supplementary, anyone can, release]

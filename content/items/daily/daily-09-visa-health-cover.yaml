@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the arrangement
                 followUp: What health cover will you have?
-                cues: [insurance, health plan, surcharge, policy, health service, cover]
+                cues: [insurance, health plan, surcharge, policy, health service, insured, NHS, coverage, medical plan, student plan]
               - label: Say how it is paid for
                 followUp: Who pays for that?
-                cues: [pay, paid, included, <amount>, budget, scholarship, fees]
+                cues: [pay, paid, included, <amount>, budget, scholarship, fees, bought, buy, part of the tuition, savings, premium, free]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give your reason
                 followUp: Why couldn't you agree?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, deadline, risk, policy, priority]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, deadline, risk, policy, priority, not have time, too busy, overloaded, against the rules, not allowed, impossible, unsafe, capacity, already had, would have, due to, as it, thanks to, therefore]
               - label: Offer an alternative
                 followUp: What did you offer instead?
-                cues: [instead, offered, suggested, alternative, later, another, proposed]
+                cues: [instead, offered, suggested, alternative, later, another, proposed, next week, next day, referred, someone else, pointed, compromise, part of it, could do, recommended]

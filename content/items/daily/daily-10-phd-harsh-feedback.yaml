@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Report the criticism
                 followUp: What exactly were you told?
-                cues: [said, told me, wrote, commented, criticized, pointed out, feedback, rejected]
+                cues: [said, told me, wrote, commented, criticized, pointed out, feedback, rejected, reviewer, examiner, called it, too vague, unclear, weak, not convincing, complained, criticism]
               - label: Say what you changed
                 followUp: What did you change afterwards?
-                cues: [reorganized, rewrote, revised, changed, added, removed, improved, fixed, learned, taught me, realised, lesson, since then, now I, next time, I now, showed me]
+                cues: [reorganized, rewrote, revised, changed, added, removed, improved, fixed, learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, redid, restructured, repeated, started again, collected more, narrowed, cut, corrected, resubmitted, went back]

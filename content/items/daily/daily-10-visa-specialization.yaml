@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the area
                 followUp: Which part interests you most?
-                cues: [focus, specialize, interested, concentrate, track, area, major]
+                cues: [focus, specialize, interested, concentrate, track, area, major, go deeper, pathway, branch, option, would choose, work on, specialty, expert in]
               - label: Give your reason
                 followUp: Why that area?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, experience, worked, project, enjoyed]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, experience, project, enjoyed, demand, shortage, my job, my internship, need, career, growing, fascinates, due to, as it, thanks to, therefore]

@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Describe their difficulty
                 followUp: What were they finding hard?
-                cues: [noticed, struggling, difficult, trouble, new, problem, behind, asked me]
+                cues: [noticed, struggling, difficult, trouble, problem, behind, asked me, new colleague, new employee, new to, nervous, mistakes, did not know, could not, slow, confused, afraid, weak]
               - label: Say how you helped
                 followUp: What did you do about it?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, taught, helped]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, taught, helped, coached, sat with, practiced, shared, guided, walked through, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]
               - label: Show their progress
                 followUp: What could they do afterwards?
-                cues: [on her own, on his own, on their own, able to, confident, better, as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [on her own, on his own, on their own, able to, confident, better, as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, faster, promoted, by herself, by himself, no longer, independently, passed, fewer mistakes, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision]

@@ -20,8 +20,8 @@ sections:
             sampleAnswer: Yes, I presented a poster at a regional student conference last May. One visitor asked whether my bird counts had all been taken at the same time of day. They hadn't, so I went back and added time to the analysis. That short conversation improved the whole project.
             rubricCriteria:
               - label: Describe the occasion
-                followUp: Where did you present, and to whom?
-                cues: [conference, seminar, class, poster, defense, meeting, workshop, department, audience]
+                followUp: Where was that, and who was in the audience?
+                cues: [conference, seminar, class, poster, defense, meeting, workshop, department, audience, symposium, talk, webinar, colloquium, committee, congress, competition, lab group, classmates, viva]
               - label: Say what you gained
                 followUp: What did you take from it?
-                cues: [asked, question, feedback, suggested, improved, learned, taught me, realised, lesson, since then, now I, next time, I now, showed me]
+                cues: [question, feedback, suggested, improved, learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, someone asked, visitor asked, they asked, confidence, comments, ideas, contacts, helped me, gained, collaboration]

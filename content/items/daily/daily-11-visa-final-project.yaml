@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give the topic
                 followUp: What was the subject?
-                cues: [was about, project on, thesis on, topic, studied, looked at, focused, research]
+                cues: [was about, project on, thesis on, topic, studied, looked at, focused, research, dealt with, was on, title, subject, dissertation on, project about, explored]
               - label: Say what you did
                 followUp: What did you do yourself?
-                cues: [tested, found, built, designed, wrote, compared, analyzed, interviewed, made, showed, developed]
+                cues: [tested, found, built, designed, wrote, compared, analyzed, interviewed, made, showed, developed, created, collected, measured, surveyed, calculated, modelled, simulated, presented, trained]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe your routine
                 followUp: How do you organize your day?
-                cues: [hours, plan, routine, schedule, list, desk, calendar, breaks, focus]
+                cues: [hours, plan, routine, schedule, list, desk, calendar, breaks, focus, same time, workspace, separate room, timer, notifications, distractions, priorities, goals, start at]
               - label: Say how you keep in touch
                 followUp: How does your team know what you are doing?
-                cues: [update, message, call, meeting, check in, chat, email, share, communicate]
+                cues: [update, message, call, meeting, check in, chat, email, share, communicate, Slack, Zoom, video, stand-up, in touch, report, reachable, respond]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name it plainly
                 followUp: Which part might worry us?
-                cues: [grade, weak, lack, limited, little experience, no publications, score, gap, background]
+                cues: [grade, weak, lack, limited, little experience, no publications, score, gap, background, not published, not much, never, no experience, low, GPA, different field, not strong, only one]
               - label: Give newer evidence
                 followUp: What have you done about it since?
-                cues: [since then, course, improved, working on, practice, studied, learned, recently, now I]
+                cues: [since then, course, improved, working on, practice, learned, recently, now I, taught myself, currently, enrolled, manuscript, submitted, make up for, catch up, certificate, later grades, internship, preparing]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Answer directly
                 followUp: Will you travel alone?
-                cues: [alone, by myself, on my own, with me, nobody, no one, together, accompany, just me]
+                cues: [alone, by myself, on my own, with me, nobody, no one, together, accompany, just me, only me, not coming, coming with, traveling with, going with, not married, single]
               - label: Say where your family will be
                 followUp: Where will your family be while you study?
-                cues: [stay, remain, join, visit, at home, live, come with, will be in, <name>, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]
+                cues: [stay, remain, join, visit, at home, live, come with, will be in, family is in, parents are in, back home, are here, follow later, coming too, not coming]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe your check
                 followUp: What exactly do you check?
-                cues: [check, compare, review, test, proofread, checklist, verify, read again]
+                cues: [check, compare, review, test, proofread, checklist, verify, read again, double-check, go over, go through, reread, second look, second pair, validate, reconcile, read aloud]
               - label: Give an example
                 followUp: When did that catch a mistake?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>, I found, caught, noticed]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, I found, caught, noticed, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

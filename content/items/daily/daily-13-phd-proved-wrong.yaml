@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State what you expect
                 followUp: What does your hypothesis predict?
-                cues: [hypothesis, expect, predict, I think, I argue, my claim, my idea, assume]
+                cues: [hypothesis, expect, predict, I think, I argue, my claim, my idea, assume, I believe, I propose, my theory, I suspect, should increase, should reduce, should see, leads to, causes]
               - label: Describe a contrary result
                 followUp: Which result would count against it?
-                cues: [if, unless, no difference, no effect, contradict, opposite, counterexample]
+                cues: [unless, no difference, no effect, contradict, opposite, counterexample, if I found, if we found, if the results, if the data, would conclude, would show, would mean, would reject, disprove, falsify, stayed the same, no change, no correlation, not differ, be wrong]

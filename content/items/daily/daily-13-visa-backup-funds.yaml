@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a real fallback
                 followUp: What other resources do you have?
-                cues: [savings, deposit, loan, insurance, property, scholarship, fund, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, no other, do not have, university]
+                cues: [savings, deposit, loan, insurance, property, scholarship, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, no other, do not have, emergency fund, backup, second sponsor, assistantship, financial aid, land, set aside, reserve]
               - label: Say what you would do first
                 followUp: What would your first step be?
-                cues: [ask, talk, discuss, tell, speak, contact, meet, explain, consult, email, call, apply, use, sell, pause, return]
+                cues: [ask, talk, discuss, tell, speak, contact, meet, explain, consult, email, call, apply, sell, pause, return, use my savings, inform, go to the office, defer, take a break, turn to, borrow]

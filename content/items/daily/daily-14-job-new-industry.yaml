@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a skill that transfers
                 followUp: Which of your skills would carry over?
-                cues: [experience, skill, similar, applies, transfer, same, background, already]
+                cues: [experience, skill, similar, applies, transfer, same, background, already, in common, relevant, useful here, carry over, bring, used to, also requires, my last job, my previous job]
               - label: Say how you will learn the rest
                 followUp: How will you learn what is new?
-                cues: [learn, course, reading, training, started, study, ask, shadow]
+                cues: [learn, course, reading, training, started, study, ask, shadow, pick up, catch up, research, mentor, podcasts, certificate, up to speed, talk to people]

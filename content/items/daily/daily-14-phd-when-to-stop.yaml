@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give your rule
                 followUp: What tells you that it is time to stop?
-                cues: [deadline, limit, progress, evidence, criteria, <duration>, results, cost, fail]
+                cues: [deadline, limit, progress, evidence, criteria, <duration>, results, cost, fail, milestone, attempts, not working, no improvement, stuck, dead end, worth, assumption, checkpoint, time box]
               - label: Seek another view
                 followUp: Who would you discuss it with?
-                cues: [supervisor, adviser, advisor, colleague, mentor, group, professor, second opinion, team]
+                cues: [supervisor, adviser, advisor, colleague, mentor, group, professor, second opinion, team, peers, someone else, advice, postdoc, lab meeting, discuss, expert, fresh eyes]

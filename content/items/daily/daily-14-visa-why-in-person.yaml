@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name an in-person part
                 followUp: Which part of the course needs you on campus?
-                cues: [laboratory, lab, studio, fieldwork, practical, equipment, seminar, workshop, group, in person, placement, library]
+                cues: [laboratory, lab, studio, fieldwork, practical, equipment, seminar, workshop, group, in person, placement, library, hands-on, face to face, clinical, on campus, internship, network, hospital, not offered online, machines]
               - label: Say why it matters
                 followUp: Why is that important for you?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, need, skill, experience, learn]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, need, skill, experience, learn, impossible, cannot, not recognized, not accept, only way, essential, important, due to, as it, thanks to, therefore]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what helps you
                 followUp: What does a good manager do for you?
-                cues: [clear, feedback, trust, support, priorities, goals, freedom, guidance, listen, honest]
+                cues: [clear, feedback, trust, support, priorities, goals, freedom, guidance, listen, honest, direction, expectations, autonomy, independence, communication, open, respect, available, coaching, space, fair]
               - label: Say what you give back
                 followUp: What can a manager expect from you?
-                cues: [in return, I make sure, I tell, I told, I keep, deliver, update, responsibility, reliable, I ask]
+                cues: [in return, I make sure, I tell, I told, I keep, deliver, update, responsibility, reliable, I ask, for my part, on my side, in exchange, I give, I offer, I report, commit, meet deadlines, ownership, informed, count on me]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Start with a conversation
                 followUp: Who would you speak to first?
-                cues: [ask, talk, discuss, tell, speak, contact, meet, explain, consult, email, call]
+                cues: [ask, talk, discuss, tell, speak, contact, meet, explain, consult, email, call, sit down, raise it, listen, face to face, bring it up, openly, calmly]
               - label: Name a fair basis
                 followUp: How should the question be decided?
-                cues: [contribution, guidelines, who did, criteria, policy, agreement, role, convention, fair]
+                cues: [contribution, guidelines, who did, criteria, policy, agreement, role, convention, fair, rules, how much work, each person did, records, standards, norms, effort, credit, mediate, neutral]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the requirements
                 followUp: What did the university ask for?
-                cues: [degree, grade, test, portfolio, diploma, experience, references, essay, interview, score]
+                cues: [degree, grade, test, portfolio, diploma, experience, references, essay, interview, score, GPA, IELTS, TOEFL, GRE, GMAT, bachelor, average, recommendation, personal statement, marks]
               - label: Say how you met them
                 followUp: How did you meet those requirements?
-                cues: [I have, I had, submitted, scored, I got, passed, completed, sent, graduated]
+                cues: [submitted, scored, I got, passed, completed, sent, graduated, I have a degree, I have a bachelor, I hold, mine was, my score, my average, my GPA, achieved, met, provided, uploaded]

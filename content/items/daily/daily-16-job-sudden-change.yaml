@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Describe the change
                 followUp: What changed?
-                cues: [new, changed, switched, moved, replaced, reorganized, left, cancelled]
+                cues: [changed, switched, moved, replaced, reorganized, cancelled, new system, new manager, new software, new team, new role, merged, restructured, remote, transferred, introduced, bought by, closed, pandemic]
               - label: Say how you adapted
                 followUp: What did you do about it?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, practiced, learned]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, practiced, learned, training, tutorials, adjusted, routine, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, got used to, comfortable, faster, confident, back to normal, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

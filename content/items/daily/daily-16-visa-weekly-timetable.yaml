@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give the figure
                 followUp: About how many hours is it?
-                cues: [<number>, <duration>]
+                cues: [<duration>, <number> classes, <number> courses, <number> credits, <number> lectures, <number> a week, about <number>, around <number>]
               - label: Describe the other work
                 followUp: What will you do outside class?
-                cues: [reading, assignments, homework, project, library, lab, research, independent, prepare, study]
+                cues: [reading, assignments, homework, project, library, lab, research, independent, prepare, study, essays, revision, coursework, group work, on my own, exercises, thesis, tutorials]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name what you would borrow
                 followUp: Which idea or method would you take from it?
-                cues: [method, model, theory, technique, tool, concept, approach, framework, idea]
+                cues: [method, model, theory, technique, tool, concept, approach, framework, idea, statistics, machine learning, computer science, psychology, economics, sociology, physics, biology, mathematics, linguistics, anthropology, borrow, perspective]
               - label: Say what it would add
                 followUp: How would that help your project?
-                cues: [help, allow, explain, understand, improve, measure, estimate, let me, show]
+                cues: [help, allow, explain, understand, improve, measure, estimate, let me, enable, reveal, predict, insight, detect, interpret, make it possible, tell me, add, analyze]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say who knows
                 followUp: Who have you told?
-                cues: [manager, employer, boss, teacher, professor, school, company, supervisor, principal, not told]
+                cues: [manager, employer, boss, teacher, professor, school, company, supervisor, principal, not told, they know, knows, aware, informed, I told, director, dean, not working]
               - label: Describe the arrangement
                 followUp: What have you agreed with them?
-                cues: [resign, quit, leave, notice, reference, recommendation, return, contract, graduate, finish, support]
+                cues: [resign, quit, leave, notice, reference, recommendation, return, contract, graduate, finish, support, sabbatical, unpaid, keep my job, hold my position, rehire, agreed, approved, last day, letter, take me back]

@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Say what you measured
                 followUp: What information did you look at?
-                cues: [counted, data, measured, survey, figures, numbers, analyzed, tracked, records, sales]
+                cues: [counted, data, measured, survey, figures, numbers, analyzed, tracked, records, sales, statistics, metrics, analytics, spreadsheet, logs, traffic, ratings, test results, collected, compared]
               - label: Give the finding
                 followUp: What did it show?
-                cues: [found, showed, noticed, discovered, percent, turned out, saw]
+                cues: [found, showed, noticed, discovered, percent, turned out, saw, realized, revealed, most of, pattern, learned that, clear that, twice as, higher, lower]
               - label: Name the decision
                 followUp: What did you change afterwards?
-                cues: [decided, suggested, changed, moved, stopped, recommended, chose, switched]
+                cues: [decided, suggested, changed, moved, stopped, recommended, chose, switched, proposed, cut, dropped, added, removed, increased, focused, replaced, redesigned, shifted]

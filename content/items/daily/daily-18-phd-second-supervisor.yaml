@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name an alternative
                 followUp: Who else could supervise you?
-                cues: [<name>, another, other faculty, professor, doctor, group, co-supervisor]
+                cues: [<name>, another, other faculty, professor, doctor, group, co-supervisor, someone else, second choice, other supervisors, other researchers, colleague, Dr, also works on]
               - label: Say how the project would adapt
                 followUp: Would your project have to change?
-                cues: [shift, adapt, adjust, change, same, similar, focus, flexible, overlap]
+                cues: [shift, adapt, adjust, change, same, similar, focus, flexible, overlap, modify, reshape, reframe, related, close to, still, emphasis, broaden, open to, fits]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Answer directly
                 followUp: Are there any differences?
-                cues: [same, different, spelling, match, identical, changed, no difference, middle name]
+                cues: [same, different, spelling, match, identical, changed, no difference, middle name, exactly, consistent, spelled, maiden name, surname, order, initial, mistake]
               - label: Point to a document
                 followUp: Which document shows the correct name?
-                cues: [passport, letter, statement, certificate, document, receipt, transcript, copy, report, record, proof, contract, papers, email, with me]
+                cues: [passport, letter, statement, certificate, document, receipt, transcript, copy, report, record, proof, contract, papers, email, with me, affidavit, diploma, identity card, ID, you can check, show you]

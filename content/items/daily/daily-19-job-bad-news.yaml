@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: State the news
                 followUp: What was the bad news?
-                cues: [late, delay, cancelled, failed, could not, problem, lost, mistake, rejected, over budget]
+                cues: [late, delay, cancelled, failed, could not, problem, lost, mistake, rejected, over budget, bad news, miss the deadline, not ready, out of stock, broken, damaged, postponed, not get, let go, error, price rise]
               - label: Say how you told them
                 followUp: How did you tell them?
-                cues: [called, told, met, explained, in person, immediately, directly, honest]
+                cues: [called, told, met, explained, in person, immediately, directly, honest, phoned, face to face, sat down, apologized, informed, right away, privately, straight]
               - label: Offer a way forward
                 followUp: What did you offer instead?
-                cues: [offered, options, suggested, solution, plan, alternative, proposed]
+                cues: [offered, options, suggested, solution, plan, alternative, proposed, refund, discount, new date, instead, next steps, recommended, arranged, replacement, helped]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give a principle
                 followUp: What determines how much you need?
-                cues: [power, saturation, effect, representative, pattern, consistent, precision, cover, stable, earlier studies, nothing new]
+                cues: [power, saturation, effect, representative, pattern, consistent, precision, cover, stable, earlier studies, nothing new, significant, confidence interval, sample size, converge, repeat, replicate, same themes, no new, robust, several sources, stopping rule]
               - label: Give an estimate or a check
                 followUp: Roughly how much do you expect to need?
-                cues: [<number>, pilot, estimate, preliminary, trial, review]
+                cues: [pilot, estimate, preliminary, trial, review, about <number>, around <number>, at least <number>, <number> interviews, <number> participants, <number> samples, calculate, supervisor, committee, simulation, check]

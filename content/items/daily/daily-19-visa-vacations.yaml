@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give a plan
                 followUp: Where will you spend that time?
-                cues: [go home, return, stay, visit, travel, course, dissertation, research, internship, study]
+                cues: [go home, return, stay, visit, travel, course, dissertation, research, internship, study, work on campus, summer school, rest, spend, explore, volunteer, see my family, thesis]
               - label: Say when
                 followUp: When is your longest break?
-                cues: [<date>, <duration>, summer, winter, spring, between]
+                cues: [<date>, <duration>, summer, winter, spring, between, Christmas, Easter, New Year, short break, long break, after exams, end of the year]

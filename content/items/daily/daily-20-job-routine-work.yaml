@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe your method
                 followUp: How do you keep your concentration?
-                cues: [break, blocks, checklist, routine, automate, target, timer, batch, schedule, music, goal]
+                cues: [break, blocks, checklist, routine, automate, target, timer, batch, schedule, music, goal, script, template, macro, shortcut, chunks, game, challenge myself, podcast, alternate, first thing, rhythm, split]
               - label: Show why the task matters
                 followUp: Why is that work worth doing well?
-                cues: [important, matters, needs, depends, mistakes, customer, purpose, quality, accurate]
+                cues: [important, matters, needs, depends, mistakes, customer, purpose, quality, accurate, rely on, essential, necessary, errors, affects, bigger picture, someone uses, value, consequences]

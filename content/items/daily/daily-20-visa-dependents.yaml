@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the dependents
                 followUp: Who else does your sponsor support?
-                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, nobody, no one, only me, just me]
+                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, nobody, no one, only me, just me, siblings, grandparents, no other, not anyone, dependents]
               - label: Say how both are covered
                 followUp: How can they afford your studies as well?
-                cues: [salary, income, savings, separate, earns, covers, enough, <amount>, set aside]
+                cues: [salary, income, savings, separate, earns, covers, enough, <amount>, set aside, pension, rent, afford, sufficient, business, own job, supports herself, supports himself, left over]

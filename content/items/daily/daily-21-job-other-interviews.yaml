@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say where you stand
                 followUp: How far along are you with them?
-                cues: [stage, interview, applied, offer, process, only, no other, not interviewing, talking]
+                cues: [stage, interview, applied, offer, process, only, no other, not interviewing, talking, exploring, conversations, applications, few others, waiting to hear, second round, not applied, just you]
               - label: Return to this role
                 followUp: How does this job compare?
-                cues: [this position, this role, this job, your company, here, first choice, your team]
+                cues: [this position, this role, this job, your company, here, first choice, your team, top choice, priority, favorite, prefer you, yours, this one, this opportunity, with you]

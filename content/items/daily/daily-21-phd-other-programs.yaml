@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Answer openly
                 followUp: Have you applied anywhere else?
-                cues: [applied, applying, considering, <number>, only, no other]
+                cues: [applied, applying, considering, only, no other, <number> others, <number> other, <number> programs, <number> universities, a few, also looking, interview, offer, just this]
               - label: Say what is distinctive here
                 followUp: How does our program compare?
-                cues: [here, your program, this program, your department, this department, your group, first choice]
+                cues: [here, your program, this program, your department, this department, your group, first choice, yours, your lab, your faculty, your university, top choice, best fit, stands out, unique, you have, you offer, prefer]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give a name or a role
                 followUp: Who leads the program?
-                cues: [<name>, professor, doctor, director, lecturer, do not remember, do not know]
+                cues: [<name>, professor, doctor, director, lecturer, do not remember, do not know, Dr, Mr, Ms, head of, coordinator, not recall, not sure]
               - label: Say what they do
                 followUp: What do they teach?
-                cues: [teaches, research, works on, course, specializes, leads, module, expert]
+                cues: [teaches, research, works on, specializes, leads, module, expert, course on, course in, in charge, runs, known for, wrote, published, lectures, field is]

@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Name the behavior
                 followUp: What was the problem?
-                cues: [kept, late, mistakes, errors, problem, noticed, missing, was not, quality]
+                cues: [kept, late, mistakes, errors, problem, noticed, missing, was not, quality, rude, interrupted, missed, careless, forgot, ignored, complained, poor, sloppy, behind, did not]
               - label: Say how you raised it
                 followUp: How did you tell them?
-                cues: [privately, in private, spoke, explained, example, asked, described, told]
+                cues: [privately, in private, spoke, explained, example, asked, described, told, one-to-one, took aside, coffee, sat down, talked, specific, politely, gently, alone]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, changed, thanked]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, changed, thanked, stopped, apologized, grateful, better, never again, appreciated, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision]

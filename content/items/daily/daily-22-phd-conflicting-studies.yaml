@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Compare the studies
                 followUp: What differences would you look for?
-                cues: [methods, sample, data, defined, assumptions, conditions, measure, context, sources, design]
+                cues: [methods, sample, data, defined, assumptions, conditions, measure, context, sources, design, population, participants, setting, statistics, variables, procedure, differ, how they, analysis, bias]
               - label: Propose a next step
                 followUp: How would you settle it?
-                cues: [test, replicate, reanalyze, experiment, contact, repeat, new study, more evidence, third]
+                cues: [test, replicate, reanalyze, experiment, contact, repeat, new study, more evidence, third, meta-analysis, reproduce, rerun, my own study, follow-up, write to, authors, combine, other studies, pool]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what you will owe
                 followUp: How much will you owe?
-                cues: [<amount>, loan, no debt, no loan, not borrow, not have debt, nothing]
+                cues: [<amount>, loan, no debt, no loan, not borrow, not have debt, nothing, owe, borrowed, debt-free, not owe, no debts, not have loan, not take loan]
               - label: Name the source of the money
                 followUp: Where will that money come from?
-                cues: [salary, income, job, savings, earn, scholarship, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]
+                cues: [salary, income, job, savings, earn, scholarship, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, installments, once I work, when I work, employer, government, business]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the tool
                 followUp: Which one do you know best?
-                cues: [<name>, I use, spreadsheet, software, system, work with]
+                cues: [<name>, I use, spreadsheet, software, system, work with, Excel, Python, SQL, Word, Photoshop, mostly, mainly, rely on, program, app]
               - label: Say what you do with it
                 followUp: What have you used it for?
-                cues: [built, created, made, analyze, design, manage, track, write, prepare, report]
+                cues: [built, created, analyze, design, track, write, prepare, report, use it to, use it for, use them for, automate, clean, calculate, edit, draw, plan, organize, dashboards, code, model]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Choose the core and say why
                 followUp: Why is that part essential?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, core, central, essential, most important]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, core, central, essential, most important, main question, heart, foundation, depends on, key, most original, most valuable, priority, due to, as it, thanks to, therefore]
               - label: Say what goes
                 followUp: What would you leave out?
-                cues: [drop, cut, leave out, remove, postpone, skip, later, give up, reduce]
+                cues: [drop, cut, leave out, remove, postpone, skip, later, give up, reduce, sacrifice, future work, can wait, lose, abandon, set aside, narrow, do without, fewer]

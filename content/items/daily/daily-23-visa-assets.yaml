@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what there is
                 followUp: Is your home owned or rented?
-                cues: [house, apartment, flat, land, farm, shop, rent, no property, do not own]
+                cues: [house, apartment, flat, land, farm, shop, rent, no property, do not own, home, plot, building, office, store, villa, car, not have property]
               - label: Say whose it is
                 followUp: Whose name is it in?
-                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, my name, myself, mine, landlord, rent, I own, we own]
+                cues: [mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, my name, myself, mine, landlord, rent, I own, we own, belongs to, owned by, his name, her name, their name, inherited, grandparents]

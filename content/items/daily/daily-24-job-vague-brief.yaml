@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Clarify the purpose
                 followUp: What would you ask?
-                cues: [ask, clarify, question, purpose, goal, confirm]
+                cues: [ask, clarify, question, purpose, goal, confirm, go back to, find out, what they want, what they need, expected, more details, make sure I understand]
               - label: Check early
                 followUp: How do you know you are on the right track?
-                cues: [outline, draft, check, summary, sample, feedback, show, repeat, write down]
+                cues: [outline, draft, check, summary, sample, feedback, show, repeat, write down, first version, prototype, own words, in writing, example, right track, early, run it by, email]

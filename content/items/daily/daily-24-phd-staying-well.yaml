@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name what restores you
                 followUp: What do you do away from work?
-                cues: [walk, run, sport, music, sing, friends, family, cook, exercise, read, sleep, play, break, swim]
+                cues: [walk, run, sport, music, sing, friends, family, cook, exercise, read, sleep, play, break, swim, gym, yoga, meditate, hike, cycle, paint, dance, football, garden, film, day off, rest, bake, nature]
               - label: Show that it works
                 followUp: When has that helped you?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>, helps me, clears]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, helps me, clears, come back, fresh, refreshed, calmer, energy, afterwards, feel better, new ideas, next day, focus, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say where you are now
                 followUp: What stage have you reached?
-                cues: [worked, finished, graduated, completed, experience, <duration>, saved, final year]
+                cues: [finished, graduated, completed, experience, <duration>, saved, final year, I have worked, I have been working, just got my, so far, reached, currently, junior, stuck, no children]
               - label: Say what the course opens up
                 followUp: What will it let you do next?
-                cues: [need, next step, move into, qualify, promotion, career, become, requires]
+                cues: [need, next step, move into, qualify, promotion, career, become, requires, promoted, senior, open doors, advance, progress, move up, switch, allow me, let me, specialize, opportunities]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name one thing
                 followUp: Which part did you enjoy less?
-                cues: [least, did not like, did not enjoy, hard, difficult, frustrating, repetitive, slow, rarely, lack, tiring, boring, stressful, disliked, too much, long hours, commute]
+                cues: [least, did not like, did not enjoy, hard, difficult, frustrating, repetitive, slow, rarely, lack, tiring, boring, stressful, disliked, too much, long hours, commute, not enough, no room, no chance, limited, paperwork, bureaucracy, unclear, downside, night shifts, routine, wish, missed, too many]
               - label: Show a constructive response
                 followUp: How did you deal with it?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, still, anyway, learned, managed]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, learned, taught me, made the best, dealt with, raised it, volunteered, grateful, coped, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]

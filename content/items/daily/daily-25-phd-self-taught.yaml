@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe how you learned
                 followUp: How did you go about it?
-                cues: [book, manual, tutorial, videos, practiced, documentation, online, exercises, read]
+                cues: [book, manual, tutorial, videos, practiced, documentation, online, exercises, read, YouTube, course, forums, textbook, small projects, trial and error, every day, examples, app]
               - label: Say how you checked
                 followUp: How did you know you had it right?
-                cues: [check, compared, tested, reproduced, feedback, verified, asked, applied]
+                cues: [check, compared, tested, reproduced, feedback, verified, asked, applied, exam, quiz, certificate, solutions, reviewed, same results, showed it, expert, competition, native speaker]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say who you would ask
                 followUp: Who could help you?
-                cues: [professor, adviser, advisor, tutor, teacher, lecturer, classmates, office, supervisor]
+                cues: [professor, adviser, advisor, tutor, teacher, lecturer, classmates, office, supervisor, friends, other students, teaching assistant, instructor, mentor, staff, support center, writing center]
               - label: Name a practical step
                 followUp: What would you change in your studying?
-                cues: [tutoring, study group, practice, extra, office hours, more time, workshop, library, schedule, review]
+                cues: [tutoring, study group, practice, extra, office hours, more time, workshop, library, schedule, review, study harder, work harder, more hours, revise, videos, recordings, timetable, exercises, fewer courses, notes]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a measure
                 followUp: What do you look at?
-                cues: [number, track, measure, feedback, target, results, goal, rate, deadline, satisfied, quality]
+                cues: [number, track, measure, feedback, target, results, goal, rate, deadline, satisfied, quality, metrics, KPI, sales, on time, impact, outcome, happy, come back, reviews, errors, revenue]
               - label: Say why it matters
                 followUp: Why that measure?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, shows, tells me, matters]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, shows, tells me, matters, means that, proves, sign that, reflects, the point, what counts, real value, due to, as it, thanks to, therefore]

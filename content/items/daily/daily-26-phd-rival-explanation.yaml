@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Offer an alternative
                 followUp: What would a skeptic suggest?
-                cues: [might, could, alternative, another, possible, perhaps, chance, bias]
+                cues: [might, alternative, another, possible, perhaps, chance, bias, could be, could also, could have, could explain, may be, may have, maybe, confounding, coincidence, artifact, error, reverse, due to]
               - label: Say how to tell them apart
                 followUp: How could you rule that out?
-                cues: [compared, control, test, checked, experiment, rule out, measure, evidence]
+                cues: [compared, control, test, checked, experiment, rule out, measure, evidence, randomize, repeat, replicate, larger sample, adjust for, separate, distinguish, follow-up, more data, hold constant]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name employers
                 followUp: Which organizations are they?
-                cues: [<name>, companies, banks, hospitals, government, firms, universities, schools, ministry, agencies]
+                cues: [<name>, companies, banks, hospitals, government, firms, ministry, agencies, industry, sector, startups, factories, organizations, consultancies, manufacturers, NGOs, private schools, public schools, research institutes]
               - label: Name the role
                 followUp: What job would you apply for?
-                cues: [analyst, engineer, manager, teacher, researcher, designer, developer, consultant, specialist, position, role, work as]
+                cues: [analyst, engineer, manager, teacher, researcher, designer, developer, consultant, specialist, position, role, work as, scientist, officer, nurse, accountant, architect, lecturer, technician, planner, adviser, lawyer, hire as, jobs as]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Check the facts
                 followUp: How would you make sure you had understood?
-                cues: [ask, clarify, understand, check, policy, question]
+                cues: [ask, clarify, understand, check, policy, question, make sure, find out, talk to, concerns, rules, facts, misunderstanding, confirm, why]
               - label: Hold your position
                 followUp: What if it really was wrong?
-                cues: [refuse, decline, say no, would not, not do, report, raise, escalate]
+                cues: [refuse, decline, say no, would not, not do, report, raise, escalate, will not, cannot do, not agree, HR, compliance, object, speak up, resign, stand by, go higher, not sign]

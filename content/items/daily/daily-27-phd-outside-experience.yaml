@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe the experience
                 followUp: What did you do?
-                cues: [worked, job, volunteered, internship, company, industry, cared, taught, business]
+                cues: [worked, job, volunteered, internship, company, industry, cared, taught, business, startup, hospital, school, army, factory, engineer, nurse, consultant, charity, coached, years in]
               - label: Connect it to research
                 followUp: How will that help your project?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, research question, skill, helped me, prepared, gave me]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, research question, skill, helped me, prepared, gave me, useful, same way, transfer, apply, deadlines, real problems, discipline, in a PhD, my topic, led me]

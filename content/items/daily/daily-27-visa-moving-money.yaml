@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say how tuition is paid
                 followUp: How will the university be paid?
-                cues: [transfer, wire, directly, portal, online, bank, scholarship, already paid]
+                cues: [transfer, wire, directly, portal, online, bank, scholarship, already paid, draft, cheque, pay the university, pay the fees, pay the tuition, website]
               - label: Cover daily expenses
                 followUp: How will you pay for everyday things?
-                cues: [account, card, every month, monthly, stipend, allowance, send]
+                cues: [account, card, every month, monthly, stipend, allowance, send, cash, app, pocket money, each semester, each term, withdraw, each month]

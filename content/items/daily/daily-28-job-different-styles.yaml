@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe the difference
                 followUp: How did your styles differ?
-                cues: [whereas, while, preferred, different, but he, but she, but they, unlike]
+                cues: [whereas, while, preferred, different, but he, but she, but they, unlike, opposite, on the other hand, in contrast, but I, he liked, she liked, last minute, however]
               - label: Say how you adjusted
                 followUp: What did you change?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, adapted, adjusted, we agreed]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I used, I tried, I took, I found, adapted, adjusted, we agreed, compromise, middle, we split, we divided, we decided, learned to, I gave, I ran, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I introduced, I reviewed, I trained, I discussed]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say where you would use them
                 followUp: Which tasks would you use them for?
-                cues: [use them, use it, code, grammar, search, summarize, translate, brainstorm, do not use, editing]
+                cues: [use them, use it, code, grammar, search, summarize, translate, brainstorm, do not use, editing, proofread, polish, debug, draft, literature, routine, transcribe, helpful for, useful for, assistant, avoid]
               - label: Name a safeguard
                 followUp: How would you guard against errors?
-                cues: [check, test, verify, policy, disclose, responsible, original, rules, not rely, not trust, cannot verify, do not use, myself]
+                cues: [check, test, verify, policy, disclose, responsible, original, rules, not rely, not trust, cannot verify, do not use, myself, double-check, read the source, confidential, acknowledge, declare, transparent, own judgment, my own, never upload, cite, review]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the language of your studies
                 followUp: Which language were your classes in?
-                cues: [taught in, in English, classes were, medium, language, <name>]
+                cues: [taught in, in English, classes were, medium, language, in Spanish, in Chinese, in Arabic, in Hindi, in Korean, in French, in Portuguese, instruction, lectures were, never studied]
               - label: Say how you use English
                 followUp: Where do you use English now?
-                cues: [at work, read, textbooks, course, practice, speak, write, lessons, every day, presentations]
+                cues: [at work, read, textbooks, practice, speak, write, lessons, every day, presentations, English course, clients, colleagues, emails, meetings, films, movies, podcasts, watch, listen, thesis, tutor]

@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Say what was at stake
                 followUp: What could have gone wrong?
-                cues: [risk, lose, fail, might, danger, uncertain]
+                cues: [risk, lose, fail, danger, uncertain, could have, no guarantee, gamble, at stake, never done, never tried, go wrong, cost me, gave up, quit, not sure]
               - label: Say how you limited it
                 followUp: How did you protect against that?
-                cues: [tested, trial, pilot, backup, small, reserve, plan, research, prepared, asked]
+                cues: [tested, trial, pilot, backup, reserve, research, prepared, asked, started small, small group, plan B, fallback, savings, safety net, advice, step by step, limited, in case, prototype]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, paid off, worth it, learned, highest, did not work, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

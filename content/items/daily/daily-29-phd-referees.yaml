@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a quality
                 followUp: Which quality would they mention first?
-                cues: [would say, thorough, curious, independent, careful, persistent, reliable, creative, organized, describe me]
+                cues: [would say, thorough, curious, independent, careful, persistent, reliable, creative, organized, describe me, hardworking, determined, rigorous, motivated, meticulous, patient, stubborn, proactive, would call, would describe, dedicated, detail]
               - label: Give the evidence
                 followUp: What did they see you do?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>, when, told me, mentions]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, told me, mentions, when my, when we, when our, when the, wrote in, she saw, he saw, my thesis, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give your share
                 followUp: How much of it is yours?
-                cues: [<amount>, percent, half, nothing, all of it, no savings, not contributing]
+                cues: [<amount>, percent, half, nothing, all of it, no savings, not contributing, third, quarter, small part, my share, some of it, none, not paying, no money]
               - label: Say where the money came from
                 followUp: Where did that money come from?
-                cues: [salary, saved, job, work, business, inherited, gift, scholarship, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]
+                cues: [salary, saved, job, work, business, inherited, gift, scholarship, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, savings, earned, freelance, sold, tutoring, bonus, sponsor, loan]

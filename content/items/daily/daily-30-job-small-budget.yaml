@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: State the limit
                 followUp: What were you short of?
-                cues: [only, budget, limited, <amount>, short of, not enough, no money, few]
+                cues: [budget, limited, <amount>, short of, not enough, no money, only had, only <number>, few people, tight, understaffed, no equipment, no budget, small team, little time, little money, lacked, half the]
               - label: Explain your choice
                 followUp: What did you put first?
-                cues: [decided, chose, focused, prioritized, borrowed, instead, reused, cut, free]
+                cues: [decided, chose, focused, prioritized, borrowed, instead, reused, cut, free, volunteers, second-hand, open source, ourselves, myself, essential, cheaper, simplified, shared, dropped, most important]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State the assumption
                 followUp: What do most people in your field assume?
-                cues: [assume, assumption, believe, usually, common, standard, accepted, traditional]
+                cues: [assume, assumption, believe, usually, common, standard, accepted, traditional, most people, most researchers, taken for granted, widely, conventional, many think, treat, supposed, the idea that]
               - label: Give grounds for doubt
                 followUp: What makes you doubt it?
-                cues: [because, evidence, data, found, suggests, for example, fails, ignores]
+                cues: [because, evidence, data, found, suggests, for example, fails, ignores, however, in reality, in practice, studies show, not true, not hold, not always, overlooks, in my experience, observed, counterexample]

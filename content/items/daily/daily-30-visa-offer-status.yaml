@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State any conditions
                 followUp: Did the university ask for anything more?
-                cues: [condition, unconditional, no conditions, required, had to, asked, not any]
+                cues: [condition, unconditional, no conditions, required, asked, not any, conditional, needed to, wanted me to, depended on, as long as, provided that, subject to, only thing, no requirements]
               - label: Give the present status
                 followUp: Is your place confirmed now?
-                cues: [confirmed, met, submitted, sent, accepted, completed, paid, waiting]
+                cues: [confirmed, met, submitted, sent, accepted, completed, waiting, paid the deposit, fulfilled, done, passed, uploaded, pending, final, received, satisfied, unconditional]

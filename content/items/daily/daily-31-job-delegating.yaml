@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Explain your choice of person
                 followUp: Why did you choose that person?
-                cues: [because, good at, strength, experience, wanted to learn, skill, knew]
+                cues: [because, good at, strength, experience, wanted to learn, skill, knew, best at, interested in, keen, suited, talented, background, chance to, had time, trusted, careful, right person]
               - label: Say how you followed up
                 followUp: How did you keep track of it?
-                cues: [review, check, deadline, explained, update, meeting, support, follow up]
+                cues: [review, check, deadline, explained, update, meeting, support, follow up, followed, progress, feedback, available, catch up, instructions, looked over, monitored, questions]

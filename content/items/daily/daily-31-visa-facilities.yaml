@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a facility
                 followUp: Which building or resource matters most to you?
-                cues: [laboratory, lab, library, studio, center, centre, workshop, greenhouse, computer, clinic, archive, room]
+                cues: [laboratory, lab, library, studio, center, centre, workshop, greenhouse, computer, clinic, archive, room, equipment, database, cluster, microscope, simulator, hospital, observatory, software, gym]
               - label: Say what it is for
                 followUp: What will you do there?
-                cues: [project, research, practice, experiment, course, thesis, learn, assignments, design]
+                cues: [project, research, practice, experiment, thesis, learn, assignments, design, coursework, dissertation, essays, train, analyze, test, build, read, prepare]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give a definition
                 followUp: What exactly do you mean by it?
-                cues: [I mean, define, refers to, means, definition, understand it as, is the ability]
+                cues: [I mean, define, refers to, means, definition, understand it as, is the ability, in other words, that is, by which, I use the term, describes, is when, is how, the extent, the degree, the capacity]
               - label: Make it observable
                 followUp: How would you recognize or measure it?
-                cues: [measure, count, indicator, observe, test, score, identify, for example, calculate]
+                cues: [measure, count, indicator, observe, test, score, identify, for example, calculate, scale, questionnaire, survey, index, rate, track, record, quantify, assess, number of, percentage]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State your present plan
                 followUp: What do you intend to do next?
-                cues: [plan, intend, want to, hope to, will work, return, going to]
+                cues: [plan, intend, want to, hope to, will work, return, going to, no plans, not planning, not intend, not now, not at the moment, maybe, perhaps, last degree, start working, get a job]
               - label: Give the reason
                 followUp: Why is that the right step?
-                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, need, enough, depends, requires]
+                cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, need, enough, depends, requires, sufficient, all I need, experience first, not necessary, not need, career, my goal, waiting for me, due to, as it, thanks to, therefore]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe what you do
                 followUp: What do you do in the first few weeks?
-                cues: [listen, ask, promise, deliver, honest, help, reliable, get to know, on time]
+                cues: [listen, ask, promise, deliver, honest, help, reliable, get to know, on time, keep my word, do what I say, open, transparent, admit, respect, lunch, coffee, consistent, share credit, introduce myself]
               - label: Give an example
                 followUp: When have you done that?
-                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, during, ago, <date>]
+                cues: [for example, for instance, such as, once, one time, recently, when I, in my last, in my previous, in my first, at university, ago, <date>, during my, during our, I remember, a case, there was a time, last time, at my last, at my previous, in my current, in my internship, while I]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Investigate it
                 followUp: How would you find out what happened?
-                cues: [check, repeat, investigate, look, examine, verify, test]
+                cues: [check, repeat, investigate, look, examine, verify, test, redo, rerun, measure again, find out, go back, make sure, trace, understand why, calibrate]
               - label: Be open about it
                 followUp: What would you tell your readers?
-                cues: [report, keep, include, mention, explain, transparent, document, disclose]
+                cues: [report, keep, include, mention, explain, transparent, document, disclose, not delete, not remove, not hide, not ignore, not throw, publish, note it, discuss, honest, tell my supervisor, with and without, flag]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the benefit
                 followUp: What will you get for the money?
-                cues: [training, experience, skills, career, qualification, specialize, job, salary, learn]
+                cues: [training, experience, skills, career, qualification, specialize, job, salary, learn, investment, pay off, opportunities, network, promotion, reputation, internship, quality, earn, knowledge]
               - label: Show that you weighed it
                 followUp: How did you decide you could afford it?
-                cues: [compared, cheaper, budget, calculated, discussed, scholarship, saved, considered, afford]
+                cues: [compared, cheaper, budget, calculated, discussed, scholarship, saved, considered, afford, worked out, thought about, checked, similar price, less expensive, recover, pay back, planned, other options, value for money]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a piece of work
                 followUp: Which part of your studies was most practical?
-                cues: [project, course, thesis, assignment, internship, lab, class, placement]
+                cues: [project, course, thesis, assignment, internship, lab, class, placement, degree, dissertation, module, presentation, case study, research, competition, studied]
               - label: Link it to the job
                 followUp: How would you use that here?
-                cues: [this role, this job, this position, your company, your team, here]
+                cues: [this role, this job, this position, your company, your team, here, same skills, you need, you use, job description, relevant, directly, apply, with you, this work]

@@ -17,11 +17,11 @@ sections:
             taskType: interview_question
             prompt: What would you do if another group published your idea first?
             respSec: 90
-            sampleAnswer: After a bad afternoon, I'd read their paper closely and compare it with my own plan. They will probably have used different material or left some question open. Then I'd talk to my supervisor about how to extend their result. I might even write to them, since we clearly care about the same problem.
+            sampleAnswer: After a bad afternoon, I'd study their paper closely and compare it with my own plan. They will probably have used different material or left some question open. Then I'd talk to my supervisor about how to extend their result. I might even write to them, since we clearly care about the same problem.
             rubricCriteria:
               - label: Study their work
                 followUp: What would you do first?
-                cues: [read, compare, study, look at, examine, analyze]
+                cues: [read, compare, look at, examine, analyze, study their, study it, go through, check, see what, understand what, review]
               - label: Find your contribution
                 followUp: What could you still add?
-                cues: [extend, build on, different, gap, replicate, confirm, adjust, new angle, collaborate, open]
+                cues: [extend, build on, different, gap, replicate, confirm, adjust, new angle, collaborate, left open, limitations, another angle, next step, new direction, refocus, go further, improve, complement, follow-up, what remains, unanswered]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give the figure or admit the gap
                 followUp: Do you know roughly how many?
-                cues: [<number>, not sure, do not know, not certain]
+                cues: [<number>, not sure, do not know, not certain, no idea, not remember, cannot say]
               - label: Say where your information is from
                 followUp: Where did you learn about the program?
-                cues: [website, session, said, told me, brochure, email, handbook, read, letter, not see, not checked, not told, heard, online]
+                cues: [website, session, said, told me, brochure, email, handbook, read, letter, not see, not checked, not told, heard, saw online, page, webinar, open day, adviser, according to, mentioned, look it up, find out, can check, never asked]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Refer to your experience
                 followUp: What have you done that prepares you for it?
-                cues: [experience, managed, worked, <duration>, skills, degree, internship, already]
+                cues: [experience, skills, degree, internship, already, I managed, I led, I have worked, for <duration>, background, last job, previous role, graduated, have done, so far]
               - label: Say why you want this level
                 followUp: What do you want from this step?
-                cues: [I want, ready, choice, grow, learn, next step, focus, enjoy]
+                cues: [I want, ready, choice, grow, learn, next step, focus, enjoy, challenge, stretch, responsibility, develop, hands-on, suits, fits, matches, step up, looking for]

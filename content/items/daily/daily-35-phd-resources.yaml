@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name what you need
                 followUp: What could you not do without?
-                cues: [need, equipment, access, computing, travel, software, archive, laboratory, participants]
+                cues: [need, equipment, access, computing, travel, software, archive, laboratory, participants, GPU, cluster, data, funding, microscope, samples, materials, license, assistant, require, server]
               - label: Say where it would come from
                 followUp: Is that available here?
-                cues: [facility, department, your lab, available, apply, grant, library, collaborate, borrow, university]
+                cues: [facility, department, your lab, available, apply, grant, library, collaborate, borrow, university, partner, already has, you have, provide, supervisor, scholarship, shared, free, rent, cloud, center]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name an activity
                 followUp: What do you enjoy doing?
-                cues: [play, read, cook, watch, enjoy, I like, music, sport, walk, swim, volunteer, I go]
+                cues: [play, read, cook, watch, enjoy, I like, music, sport, walk, swim, volunteer, I go, run, jog, gym, paint, draw, dance, sing, hike, cycle, football, games, photography, yoga, hobby, travel, spend time]
               - label: Add a detail
                 followUp: When do you do that, or with whom?
-                cues: [friends, every, weekend, evening, usually, lately, club, <date>, <duration>, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin]
+                cues: [friends, every, weekend, evening, usually, lately, club, mother, father, parents, brother, sister, wife, husband, partner, son, daughter, children, uncle, aunt, grandmother, grandfather, family, cousin, once a week, twice a week, often, morning, after work, team, favorite, for years, since I, on Sundays, on Saturdays]

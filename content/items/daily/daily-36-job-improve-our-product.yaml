@@ -21,10 +21,10 @@ sections:
             rubricCriteria:
               - label: Report an observation
                 followUp: What did you notice as a user?
-                cues: [noticed, tried, used, saw, found, when I, reviews]
+                cues: [noticed, tried, used, saw, found, when I, reviews, confusing, slow, hard to, difficult to, missing, took me, as a customer, as a user, could not find, does not have]
               - label: Suggest a change
                 followUp: What would you do about it?
-                cues: [would try, suggest, add, would make, could, improve, simplify, change]
+                cues: [would try, suggest, add, would make, improve, simplify, change, could add, could make, could offer, would be better, would be helpful, recommend, introduce, redesign, remove, option, should]
               - label: Allow for what you cannot see
                 followUp: How would you check that it is a good idea?
-                cues: [data, test, ask, may have, might, feedback, research, check]
+                cues: [data, test, may have, might, feedback, research, check, ask users, ask customers, ask your team, good reason, do not know, from outside, perhaps, maybe, could be wrong, not sure]

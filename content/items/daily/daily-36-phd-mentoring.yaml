@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Choose a suitable task
                 followUp: What would you give them to do?
-                cues: [small, task, question, project, simple, manageable, interest, reading]
+                cues: [small, task, question, project, simple, manageable, interest, reading, well defined, easy, basic, their level, own piece, replicate, clear goal, achievable, background, start with]
               - label: Describe your support
                 followUp: How would you support them?
-                cues: [meet, show, explain, feedback, side by side, check, teach, encourage, guide]
+                cues: [meet, show, explain, feedback, side by side, check, teach, encourage, guide, mentor, supervise, pair, train, available, weekly, walk through, patient, answer questions, demonstrate]

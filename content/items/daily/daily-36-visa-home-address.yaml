@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name the place
                 followUp: Which town or city is that?
-                cues: [<name>, city, town, village, apartment, house, dormitory]
+                cues: [<name>, city, town, village, apartment, house, dormitory, capital, suburb, district, with my parents, with my family, hostel]
               - label: Say for how long
                 followUp: When did you move there?
-                cues: [<duration>, <date>, since, all my life, whole life, born, ago]
+                cues: [<duration>, <date>, since, all my life, whole life, born, ago, always, grew up, moved, childhood]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State your first view
                 followUp: What did you think at first?
-                cues: [I thought, I believed, at first, I wanted, initially, I assumed, I was sure]
+                cues: [I thought, I believed, at first, I wanted, initially, I assumed, I was sure, used to think, used to believe, originally, was against, convinced that, skeptical, my view, I preferred, in the beginning]
               - label: Say what convinced you
                 followUp: What changed your mind?
-                cues: [showed, explained, evidence, data, pointed out, convinced, trial, realized]
+                cues: [showed, explained, evidence, data, pointed out, convinced, trial, realized, numbers, results, demonstrated, proved, argued, persuaded, example, tried it, saw that, listened, research]

@@ -17,11 +17,11 @@ sections:
             taskType: interview_question
             prompt: Which theory or model guides your work, and why?
             respSec: 90
-            sampleAnswer: I use a network model of how innovations spread. It suggests that farmers adopt a new crop when people they trust have done so, which tells me to map friendships as well as prices. Its weakness is that it can overlook who has access to credit, so I'll record that separately.
+            sampleAnswer: I use a network model of how innovations spread. It suggests that farmers adopt a new crop when people they trust have done so, which tells me to map friendships as well as prices. Its weakness is that it can overlook who has access to credit, so I'll measure that separately.
             rubricCriteria:
               - label: Explain the idea
                 followUp: What does that theory claim?
-                cues: [suggests, explains, predicts, assumes, says, argues, treats, describes, idea is]
+                cues: [suggests, explains, predicts, assumes, says, argues, treats, describes, idea is, according to, states, holds that, proposes, claims, based on, sees, views, the idea that, means that]
               - label: Note a limit
                 followUp: What does it leave out?
-                cues: [weakness, limit, overlook, ignore, does not explain, cannot, however, drawback, leaves out]
+                cues: [weakness, limit, overlook, ignore, does not explain, cannot, however, drawback, leaves out, not account, not capture, not cover, simplifies, criticized, neglects, fails, misses, downside, breaks down, not perfect, although]

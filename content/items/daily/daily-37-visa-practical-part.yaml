@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what is included
                 followUp: What practical work is in the course?
-                cues: [internship, no internship, placement, project, training, laboratory, fieldwork, thesis, does not include]
+                cues: [internship, no internship, placement, project, training, laboratory, fieldwork, thesis, does not include, co-op, practicum, work experience, clinical, capstone, rotation, not part, only classes]
               - label: Say how it fits the course
                 followUp: Is it required, and when does it happen?
-                cues: [required, optional, credit, semester, term, year, summer, compulsory, <duration>]
+                cues: [required, optional, credit, semester, term, summer, compulsory, <duration>, final year, first year, second year, last year, mandatory, elective, graded, at the end, must, part of the course, counts toward]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: State your assumptions
                 followUp: What are you assuming?
-                cues: [assume, suppose, say, if, might, perhaps, imagine]
+                cues: [assume, suppose, perhaps, imagine, let's say, guess, estimate, maybe, probably, on average, per hour, an hour, if it, if there]
               - label: Reach a figure
                 followUp: So what is your estimate?
-                cues: [roughly <number>, about <number>, around <number>, <number> total, <number> cups, hundred, thousand]
+                cues: [roughly <number>, about <number>, around <number>, <number> total, <number> cups, hundred, thousand, approximately <number>, <number> a day, <number> per day, comes to, gives <number>, makes <number>]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a difference
                 followUp: What will be new for you?
-                cues: [difference, different, new, independent, language, culture, expected, unlike]
+                cues: [difference, different, independent, language, culture, expected, unlike, new system, more freedom, less structured, informal, compared with, bigger, pace, teaching style, in my country]
               - label: Give your approach
                 followUp: What will you do to settle in?
-                cues: [plan to, join, ask, talk, attend, learn, practice, meet]
+                cues: [plan to, join, ask, talk, attend, practice, meet, learn from, observe, mentor, orientation, get to know, seek advice, routine, listen, take part, reach out, read]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Mention the university's steps
                 followUp: What does the university ask you to do first?
-                cues: [orientation, register, enroll, check in, international office, induction, adviser, student card]
+                cues: [orientation, register, enroll, check in, international office, induction, adviser, student card, welcome week, report to, ID card, student ID, sign up, choose classes, admissions office, student services]
               - label: Mention settling in
                 followUp: Where will you go from the airport?
-                cues: [move into, residence, apartment, room, housing, dormitory, hotel, accommodation, bank account]
+                cues: [move into, residence, apartment, room, housing, dormitory, hotel, accommodation, bank account, unpack, settle, SIM card, phone, groceries, shopping, rest, host family, keys, roommate]

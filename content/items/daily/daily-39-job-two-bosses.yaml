@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Find the real urgency
                 followUp: How would you compare the two tasks?
-                cues: [deadline, impact, what happens, urgent, important, consequence, customer]
+                cues: [deadline, impact, what happens, urgent, important, consequence, customer, due, priority, can wait, how long, at stake, business, blocked, why they need, cost of delay, critical]
               - label: Keep both informed
                 followUp: What would you tell the two managers?
-                cues: [both, together, propose, tell, explain, inform, agree, let them know]
+                cues: [both, together, propose, tell, explain, inform, agree, let them know, transparent, communicate, same email, three of us, meeting, update, each of them, escalate, aware]

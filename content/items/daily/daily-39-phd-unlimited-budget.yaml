@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Say what you want to discover
                 followUp: What question would that answer?
-                cues: [find out, understand, discover, whether, why, question, answer, test, learn]
+                cues: [find out, understand, discover, whether, why, question, test, learn how, learn why, explore, investigate, map, cure, solve, explain, what causes, know how, how the]
               - label: Name a feasible first step
                 followUp: What part of that could you do in a doctorate?
-                cues: [start with, first step, realistically, smaller, pilot, begin, for now, in my PhD]
+                cues: [start with, first step, realistically, smaller, pilot, begin, for now, in my PhD, small scale, small version, to start, first I, prototype, in the meantime, one region, one site, in practice, feasible]

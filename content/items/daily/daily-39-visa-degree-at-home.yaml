@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Answer directly
                 followUp: Do employers there accept it?
-                cues: [recognized, accept, valid, approved, valued, equivalent, not sure]
+                cues: [recognized, accept, valid, approved, valued, equivalent, not sure, accredited, respected, recognition, highly regarded, counts, well known, do not know]
               - label: Say how you know
                 followUp: How did you check that?
-                cues: [checked, asked, website, council, ministry, employer, list, told me, graduates, advertisements]
+                cues: [checked, asked, website, council, ministry, employer, list, told me, graduates, advertisements, confirmed, contacted, alumni, agreement, government, board, friend, colleague, job ads, looked up, embassy]

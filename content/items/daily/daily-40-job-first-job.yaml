@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Describe the job
                 followUp: What was the work?
-                cues: [worked, job, intern, volunteer, helped, tutor, assistant, I was a]
+                cues: [intern, volunteer, helped, tutor, assistant, I was a, first job, I worked, waiter, waitress, cashier, shop, store, restaurant, café, delivered, sold, part-time, trainee]
               - label: Give the lesson
                 followUp: What did you take from it?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, I still]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, I still, understood, discovered, importance of, how important, took away, to this day]

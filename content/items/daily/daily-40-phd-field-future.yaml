@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Point to a present trend
                 followUp: What is already changing?
-                cues: [already, recently, trend, growing, increasingly, now, new, more and more]
+                cues: [already, recently, trend, growing, increasingly, more and more, right now, today, currently, these days, at the moment, nowadays, starting to, becoming, last few years, rise of, getting cheaper, emerging]
               - label: Make a prediction
-                followUp: What will that lead to?
-                cues: [I expect, will be, will become, likely, predict, I think, will change]
+                followUp: What will follow from that?
+                cues: [I expect, will become, likely, predict, will change, going to, will have, will need, will move, will replace, will make, will allow, will focus, will see, will use, probably, in ten years, in the future, next decade, I believe]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a challenge
                 followUp: What will you find difficult?
-                cues: [away from, miss, weather, cold, language, food, alone, culture, budget, homesick, accent, hardest]
+                cues: [away from, miss, weather, cold, language, food, alone, culture, budget, homesick, accent, hardest, lonely, difficult, far from, cooking, winter, money, adapt, get used to, making friends, on my own, challenge]
               - label: Say how you will manage
                 followUp: How will you deal with it?
-                cues: [plan to, join, call, practice, learn, prepare, friends, ask, started]
+                cues: [plan to, join, call, practice, learn, prepare, friends, ask, started, keep in touch, video, club, community, buy, budget, keep busy, roommate, sport, take classes]

@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Give an honest horizon
                 followUp: What length of time do you have in mind?
-                cues: [<duration>, long term, long time, years, as long as]
+                cues: [<duration>, long term, long time, as long as, foreseeable future, build a career, settle, no plans to leave, not planning to leave, at least, indefinitely]
               - label: Say what would keep you
                 followUp: What makes you stay in a job?
-                cues: [learning, grow, responsibility, contribute, challenge, team, develop, results]
+                cues: [learning, grow, responsibility, contribute, challenge, develop, results, good team, colleagues, progress, promotion, opportunities, valued, interesting, culture, meaningful, career]

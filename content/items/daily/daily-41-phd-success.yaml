@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Name a contribution
                 followUp: What would you like to have added to the field?
-                cues: [answer, contribution, method, finding, knowledge, publish, useful, understand, solve]
+                cues: [answer, contribution, method, finding, knowledge, publish, understand, solve, others use, others can, cited, build on, impact, results, discover, advance, original, make a difference, tool]
               - label: Name your own growth
                 followUp: What would you be able to do by then?
-                cues: [independent, able to, skills, become, learned, confident, on my own, grow]
+                cues: [independent, able to, skills, become, learned, confident, on my own, grow, expert, better researcher, lead my own, by myself, mature, develop, capable, ready to, think critically, know how]

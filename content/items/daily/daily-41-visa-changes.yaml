@@ -21,7 +21,7 @@ sections:
             rubricCriteria:
               - label: Answer directly
                 followUp: Is everything on the form still correct?
-                cues: [changed, nothing, same, no changes, still correct, not changed, new, up to date]
+                cues: [changed, nothing, same, no changes, still correct, not changed, up to date, new job, new address, new passport, moved, as before, still true, accurate, update, only difference]
               - label: Support your answer
                 followUp: Have you checked it, or brought anything new?
-                cues: [letter, statement, certificate, document, receipt, transcript, copy, report, record, proof, contract, papers, email, with me, checked, reviewed, read, form]
+                cues: [letter, statement, certificate, document, receipt, transcript, copy, report, record, proof, contract, papers, email, with me, checked, reviewed, read, the form is, went through, looked at, show you, confirm, evidence]

@@ -516,59 +516,59 @@ sections:
                 explanation: “Yet” opposes the belief that vivid means truthful. Retelling adds details, which carries a memory away from the facts.
       - passage:
           paragraphs:
-            - Children acquire their first language with a speed that has suggested to many linguists that much of grammar must be innate. The emergence of a sign language in Nicaragua has often been cited in support of this view. When schools for deaf children expanded there around 1980, pupils who had previously relied on gestures improvised at home began to develop a common system. Younger children who entered later did not merely copy it. They made it more systematic, for example by breaking a single gesture for rolling downhill into separate signs for the manner and the path of motion, elements that could then be recombined.
-            - That the learners supplied structure absent from what they saw is hard to dispute. What this shows about innate grammar is less clear. Deaf children who remain isolated presumably have the same biological endowment, yet their home gestures, though orderly in some respects, never become a full language. And in laboratory studies, initially random artificial vocabularies grow more regular as they are passed from one adult learner to the next, apparently because regular forms are easier to remember. Such findings do not establish that children bring nothing special to the task. They do suggest that some of what has been credited to the individual mind may be the cumulative product of transmission through many minds.
+            - Eyewitnesses who identify a suspect with great confidence are sometimes wrong, and many psychologists once concluded that confidence says little about accuracy. Wrongful convictions have often been cited in support of this view, since in case after case a mistaken witness had testified without hesitation. Yet the records of those cases frequently show that the same witness was hesitant at the first lineup. Certainty came later. A witness who is told that she has picked the right man, for example, may afterward recall having had a better view of him than she originally reported, and may forget that she ever wavered.
+            - That confidence can be inflated after the fact is hard to dispute. Whether it is therefore worthless is less clear. In experiments in which the lineup is fairly composed and confidence is recorded at once, witnesses who are very sure prove correct far more often than those who are not. Some researchers accordingly urge courts to treat initial confidence as a dependable guide. The experiments, however, secure conditions that police practice does not always meet. Where the suspect stands out from the others in a lineup, even a first identification can be both confident and mistaken. The findings thus vindicate not so much the witness as a particular procedure for questioning one.
         questions:
           - type: mcq
             taskType: reading_comprehension
-            prompt: The author's attitude toward the claim that the Nicaraguan case demonstrates innate grammar is best described as
+            prompt: The author's attitude toward the proposal that courts rely on a witness's initial confidence is best described as
             options:
-              - measured skepticism
+              - qualified acceptance
               - outright dismissal
-              - enthusiastic support
+              - unreserved enthusiasm
               - studied indifference
-              - reluctant acceptance
+              - puzzled disbelief
             solutions:
               - answerKey: [0]
-                explanation: The author doubts what the case proves while allowing that children may bring something special.
-                evidence: What this shows about innate grammar is less clear.
+                explanation: The author accepts the experimental results, but only where the lineup is conducted properly.
+                evidence: The findings thus vindicate not so much the witness as a particular procedure for questioning one.
           - type: mcq
             taskType: reading_comprehension
-            prompt: The author mentions isolated deaf children in order to suggest that
+            prompt: The author mentions the records of wrongful convictions in order to suggest that
             options:
-              - gestures invented at home lack any kind of regular structure
-              - adults learn artificial vocabularies faster than children
-              - biological capacity alone does not produce a language
-              - formal teaching created the Nicaraguan language
-              - some children have a greater gift for language than others
+              - mistaken witnesses usually know that their testimony is false
+              - hesitant witnesses are more accurate than confident ones
+              - those cases do not show early confidence to be uninformative
+              - juries pay too little attention to testimony given in court
+              - experiments on memory have little bearing on actual trials
             solutions:
               - answerKey: [2]
-                explanation: They have the same biology but no community, and no full language results. Their gestures are said to be partly orderly.
-                evidence: Deaf children who remain isolated presumably have the same biological endowment
+                explanation: The cases were cited against confidence in general, but the mistaken witnesses were often unsure at first. Nothing suggests that they lied.
+                evidence: the same witness was hesitant at the first lineup
           - type: multi
             taskType: reading_comprehension
             prompt: The author would agree with which of the following statements?
             options:
-              - The later pupils changed the system that they encountered.
-              - Limits on memory can make a communication system more regular.
-              - Laboratory studies prove that children and adults learn language in the same way.
+              - A witness's certainty can grow without any gain in accuracy.
+              - The makeup of a lineup affects how much a witness's confidence reveals.
+              - Recording confidence immediately is enough to make it reliable.
             solutions:
               - answerKey: [0, 1]
-                explanation: The first is “hard to dispute” and the second is the reason offered for the laboratory result. The author denies that the studies establish the third.
-                evidence: apparently because regular forms are easier to remember
+                explanation: The first is “hard to dispute”. The case of a suspect who stands out supports the second and contradicts the third.
+                evidence: Where the suspect stands out from the others in a lineup, even a first identification can be both confident and mistaken.
           - type: mcq
             taskType: reading_comprehension
-            prompt: The example of rolling downhill illustrates
+            prompt: The example of the witness who is told that she has picked the right man illustrates
             options:
-              - the influence of spoken language on signing
-              - the loss of detail that comes with copying
-              - the difficulty of expressing motion by gesture
-              - the division of a whole into reusable parts
-              - the resemblance of signs to their meanings
+              - the tendency of memories to fade with time
+              - the advantage of having had a clear view
+              - the reluctance of witnesses to accuse anyone
+              - the power of feedback to reshape recollection
+              - the difficulty of composing a fair lineup
             solutions:
               - answerKey: [3]
-                explanation: One gesture became two signs that could be combined in new ways.
-                evidence: separate signs for the manner and the path of motion, elements that could then be recombined
+                explanation: Being told that she was right changes what she remembers of her view and of her own doubt.
+                evidence: may afterward recall having had a better view of him than she originally reported
       - questions:
           - type: multi
             taskType: sentence_equivalence

@@ -33,7 +33,7 @@ audio:
     - speaker: Lecturer
       text: The moss also makes its surroundings acidic, and that discourages most of its competitors.
     - speaker: Lecturer
-      text: The few plants that do live alongside it are so short of nutrients that some of them, such as the sundew, have taken to catching insects.
+      text: The few plants that do grow alongside it are so short of nutrients that some of them, such as the sundew, have taken to catching insects.
     - speaker: Lecturer
       text: Now, because so little rots, a bog is a kind of archive.
     - speaker: Lecturer

@@ -10,17 +10,31 @@ sections:
   - section: listening
     title: Listening
     durationSeconds: 1920
-    instructions: There are four parts and 40 questions. Read the questions before each recording and answer as you listen. Use the time that is left to check your spelling.
+    instructions: There are four parts and 40 questions. The narrator gives you time to read the questions. Answer as you listen, and use the time that is left to check your spelling.
     parts:
       - title: Part 1
         instructions: You will hear a woman phoning a removal company.
-        previewSeconds: 30
         audio:
           voices:
             Agent: male_1
             Customer: female_1
             Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: This listening test has four parts, with ten questions in each. In the exam, you hear each part only once.
+            - speaker: Narrator
+              text: There will be time to look at the questions before you listen, and time to check your answers afterwards.
+            - speaker: Narrator
+              text: Answer while you listen. If you miss a question, go on to the next one.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 1. You will hear a woman calling a removal company.
+            - speaker: Narrator
+              text: You have thirty seconds to look at questions 1 to 6.
+              pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 1 to 6.
+              pauseAfterSeconds: 2
             - speaker: Agent
               text: Good morning, Swift and Steady Removals. How can I help?
             - speaker: Customer
@@ -37,11 +51,19 @@ sections:
               text: It's spelt M-O-R-W-I-C-K.
               spokenText: It's spelt, M-O-R-W-I-C-K.
             - speaker: Agent
+              text: And what's the best number to reach you on?
+            - speaker: Customer
+              text: My mobile, the one I'm calling from. I work in a pharmacy, so I can't always answer, but you can leave a message.
+            - speaker: Agent
               text: Thank you. And where are you moving from?
             - speaker: Customer
               text: A flat here in town, in Victoria Square. It's on the ground floor, so there aren't any stairs.
             - speaker: Agent
-              text: That's good news. And where are you going?
+              text: That's good news. How many bedrooms has it got?
+            - speaker: Customer
+              text: Two, although the second one's really just a study. And there's a shed, with a bicycle and a few garden tools in it.
+            - speaker: Agent
+              text: Fine. And where are you going?
             - speaker: Customer
               text: To a village called Milton, about forty miles away. The house is on the corner of Church Lane, but the postal address is number two, Meadow Road.
             - speaker: Agent
@@ -57,7 +79,11 @@ sections:
             - speaker: Customer
               text: I get the keys on the twelfth of May, but I want to do some painting while the place is empty. So I'd like to move on the sixteenth.
             - speaker: Agent
-              text: The sixteenth is fine. Now, apart from the usual beds and sofas, is there anything especially heavy or delicate?
+              text: You wouldn't prefer the nineteenth? Most people ask for a Saturday.
+            - speaker: Customer
+              text: I did think about it, but my brother's offered to help, and he'll be abroad by then.
+            - speaker: Agent
+              text: Then we'll keep to the Wednesday. Now, apart from the usual beds and sofas, is there anything especially heavy or delicate?
             - speaker: Agent
               text: A piano, for instance?
             - speaker: Customer
@@ -69,11 +95,18 @@ sections:
             - speaker: Customer
               text: I can manage the bed myself. But I'd like your people to do the wardrobe, because it won't go through the door as it is.
             - speaker: Agent
+              text: And the dining table?
+            - speaker: Customer
+              text: The legs just fold underneath, so you can leave that in one piece.
+            - speaker: Agent
               text: No problem at all.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The conversation will continue shortly. You have thirty seconds to look at questions 7 to 10.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the conversation, for questions 7 to 10.
+              pauseAfterSeconds: 2
             - speaker: Agent
               text: Right. We offer three levels of service, so let me take you through them.
             - speaker: Agent
@@ -85,6 +118,10 @@ sections:
             - speaker: Agent
               text: You'd just have to buy your own tape.
             - speaker: Customer
+              text: And how many boxes would I need?
+            - speaker: Agent
+              text: About forty, for a flat like yours. We drop them off a fortnight ahead, and collect them when you've finished with them.
+            - speaker: Customer
               text: I see. I'm working right up to the day before, so I'm not sure I'll have time to pack everything.
             - speaker: Agent
               text: Then you might prefer our Standard service. It's normally five hundred and sixty, but as you're moving in the middle of the week, I can do it for five hundred and twenty.
@@ -95,7 +132,11 @@ sections:
             - speaker: Agent
               text: That's the room that takes people longest, with all the plates and glasses.
             - speaker: Customer
-              text: That would be a real help. And what's the third one?
+              text: What about the shed?
+            - speaker: Agent
+              text: That would be up to you, I'm afraid. And we aren't allowed to carry paint, so you'd have to take that yourself.
+            - speaker: Customer
+              text: Well, even one room would be a real help. And what's the third service?
             - speaker: Agent
               text: That's Complete, at seven hundred and fifty. We pack everything, and we unpack it at the other end.
             - speaker: Agent
@@ -108,6 +149,10 @@ sections:
               text: The one exception is plants. We're happy to carry them, but it's at your own risk.
             - speaker: Customer
               text: I'll take those in the car, then. I think Standard sounds right for me.
+            - speaker: Customer
+              text: What time would the van arrive?
+            - speaker: Agent
+              text: At about eight. With luck, we'd have everything in the new house by three.
             - speaker: Agent
               text: Lovely. I'll put all that in an email, and you can let me know by the end of the week.
             - speaker: Customer
@@ -116,6 +161,10 @@ sections:
               text: Just ten per cent when you confirm the booking. The rest is due on the day, once you've checked that everything has arrived safely.
             - speaker: Customer
               text: That seems fair. Thank you, you've been very helpful.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 1 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: cloze
             taskType: form_completion
@@ -182,16 +231,28 @@ sections:
                 evidence: The one exception is plants.
       - title: Part 2
         instructions: You will hear a guide welcoming visitors to an open-air museum at a former slate quarry.
-        previewSeconds: 30
         audio:
           voices:
             Guide: female_1
-            Narrator: male_1
+            Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 2. You will hear a guide welcoming visitors to an open-air museum at a former slate quarry.
+            - speaker: Narrator
+              text: You have forty seconds to look at questions 11 to 15.
+              pauseAfterSeconds: 40
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 11 to 15.
+              pauseAfterSeconds: 2
             - speaker: Guide
               text: Good morning, everyone, and welcome to Greystone Quarry Museum. My name's Megan, and before you go off to explore, I'll give you a little background.
             - speaker: Guide
               text: Slate was dug out of this hillside for a hundred and fifty years, and at one time it was used on roofs all over the country.
+            - speaker: Guide
+              text: At its busiest, the quarry employed nearly nine hundred men, and the village that you drove through this morning was built to house them.
+            - speaker: Guide
+              text: Boys started here at fourteen, and it took them about five years to learn the trade.
+              pauseAfterSeconds: 1
             - speaker: Guide
               text: Visitors often assume that the quarry shut because the rock ran out, but there's enough up there for another century.
             - speaker: Guide
@@ -201,25 +262,41 @@ sections:
             - speaker: Guide
               text: After that, the site stood empty for twenty years. The council wanted to use it as a rubbish dump, and a hotel company looked at it and went away again.
             - speaker: Guide
+              text: Meanwhile, the roofs were falling in, and some of the machinery was sold for scrap.
+            - speaker: Guide
               text: It only became a museum because a group of men who'd once worked here raised the money to buy it. Some of their grandchildren are on our staff today.
+            - speaker: Guide
+              text: The council did help later on, by repairing the road, and we're very grateful for that.
+              pauseAfterSeconds: 1
             - speaker: Guide
               text: We try to offer something new each season. Our underground tour, which opened two years ago, is still very popular, and so is the film about village life.
             - speaker: Guide
               text: But this year, for the first time, you can pick up a hammer and try splitting a piece of slate yourself. If it doesn't break, you can take it home.
             - speaker: Guide
+              text: We're also hoping to open a gallery of old photographs, but that won't be ready until next spring.
+              pauseAfterSeconds: 1
+            - speaker: Guide
               text: If you're going on the underground tour, we'll provide a helmet and a lamp, and there's no need to book.
             - speaker: Guide
               text: But I do notice that several of you are in short sleeves. It's only nine degrees down there, even on a day like this, so please fetch a jacket from your car.
+            - speaker: Guide
+              text: The tour takes about fifty minutes, and there are over a hundred steps, so it isn't suitable for very young children.
+              pauseAfterSeconds: 1
             - speaker: Guide
               text: Now, a word about your tickets. Do hold on to them, because they'll get you in again as often as you like for the next twelve months.
             - speaker: Guide
               text: They also cover a ride on our little steam train, which leaves every half hour.
             - speaker: Guide
+              text: It follows the line that once carried the slate down to the harbour, and you get a wonderful view of the valley.
+            - speaker: Guide
               text: I'm afraid the car park belongs to the council, so you do have to pay for that separately. The guidebook is three pounds, and we no longer give a discount in the café.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The talk will continue shortly. You have thirty seconds to look at questions 16 to 20.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the talk, for questions 16 to 20.
+              pauseAfterSeconds: 2
             - speaker: Guide
               text: Right, if you'd like to look at your maps, I'll point out a few things. We're at the visitor centre, at the bottom of the map.
             - speaker: Guide
@@ -230,18 +307,30 @@ sections:
             - speaker: Guide
               text: Walk up to where the paths cross, and turn left. The workshop's the first building you come to, on your right-hand side.
             - speaker: Guide
+              text: The building opposite it is just a store, and that isn't open to the public.
+              pauseAfterSeconds: 1
+            - speaker: Guide
               text: If you carry on along that same path, right to the end, you'll reach the workers' cottages.
             - speaker: Guide
               text: Each one's furnished in the style of a different period, and you're welcome to go inside.
+            - speaker: Guide
+              text: It's hard to believe that a family of eight once shared two of those tiny rooms.
+              pauseAfterSeconds: 1
             - speaker: Guide
               text: The quarry also had its own hospital, which tells you something about how dangerous the job was.
             - speaker: Guide
               text: To get there, turn right at the crossing. The path goes towards the lake and then bends to the north, and the hospital's at the very end of it.
             - speaker: Guide
+              text: You'll pass the manager's office on the way. It's much the grander of the two, so people often go in there by mistake.
+              pauseAfterSeconds: 1
+            - speaker: Guide
               text: A lot of you will want to see the slate splitting. That used to be in the shed just outside this visitor centre, but we needed more room.
             - speaker: Guide
               text: So now you go straight up the main path, as far as the water wheel. As you face the wheel, there's a building on either side, and you want the one on the left.
               spokenText: So now you go straight up the main path, as far as the wawder wheel. As you face the wheel, there's a building on either side, and you want the one on the left.
+            - speaker: Guide
+              text: There's a demonstration every hour, and it's worth arriving early to get a seat.
+              pauseAfterSeconds: 1
             - speaker: Guide
               text: For the train, the platform's up in the north-west corner, and you can't miss that. Just follow the smoke.
             - speaker: Guide
@@ -250,6 +339,10 @@ sections:
               text: Take the path towards the lake again, and just at the point where it bends, you'll see the shelter on your right, at the water's edge.
             - speaker: Guide
               text: Please don't feed the ducks, however hungry they claim to be. Enjoy your visit.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 2 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: mcq
             taskType: multiple_choice
@@ -361,13 +454,20 @@ sections:
                 evidence: just at the point where it bends, you'll see the shelter on your right, at the water's edge
       - title: Part 3
         instructions: You will hear two design students, Amy and Ravi, discussing a project on food packaging.
-        previewSeconds: 30
         audio:
           voices:
             Amy: female_1
             Ravi: male_1
             Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 3. You will hear two design students, Amy and Ravi, discussing a project on food packaging.
+            - speaker: Narrator
+              text: You have forty seconds to look at questions 21 to 25.
+              pauseAfterSeconds: 40
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 21 to 25.
+              pauseAfterSeconds: 2
             - speaker: Amy
               text: So, Ravi, we've got to hand in the plan for our packaging project on Monday. Did you read that article about older people and food containers?
               spokenText: So, Ravi, we've got to hand in the plan for our packaging project on Monday. Did you reed that article about older people and food containers?
@@ -377,6 +477,10 @@ sections:
               text: But I had no idea that some of them just stop buying certain foods, because they can't open them.
             - speaker: Amy
               text: That shocked me too. It means that bad design is actually affecting their diet.
+            - speaker: Ravi
+              text: There was one woman in it who saved up all her jars until her son came to visit.
+            - speaker: Amy
+              text: And she didn't like to ask the neighbours, because it made her feel old. I think we should quote her in our introduction.
             - speaker: Ravi
               text: So why don't the manufacturers do something? I can't believe it's the cost.
             - speaker: Ravi
@@ -392,11 +496,19 @@ sections:
             - speaker: Amy
               text: We were helpless, whereas someone who's had stiff hands for years has worked out all sorts of tricks.
             - speaker: Ravi
+              text: Like running a lid under the hot tap, you mean?
+            - speaker: Amy
+              text: Exactly. Everyone in the class worked hard at it, but none of us thought of anything like that.
+            - speaker: Ravi
               text: Which is why we need to watch real people. Now, we still have to choose one type of pack.
             - speaker: Ravi
               text: I was keen on jam jars at first.
             - speaker: Amy
               text: But there are lots of gadgets for jars already. And another group's doing milk cartons.
+            - speaker: Ravi
+              text: What about medicine bottles? My grandfather's always complaining about those.
+            - speaker: Amy
+              text: They're meant to be difficult, though, to keep children out. And anyway, it has to be food.
             - speaker: Ravi
               text: Then let's go for those plastic trays that sliced cheese comes in, where you peel back the film. Nobody seems to have solved that.
             - speaker: Amy
@@ -408,11 +520,16 @@ sections:
             - speaker: Ravi
               text: But she said we'd only shown the final design, and she wanted to see the ideas we'd rejected along the way.
             - speaker: Amy
+              text: And I threw all those sketches away, because I thought they looked untidy.
+            - speaker: Amy
               text: Right, so this time we keep everything.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The discussion will continue shortly. You have thirty seconds to look at questions 26 to 30.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the discussion, for questions 26 to 30.
+              pauseAfterSeconds: 2
             - speaker: Ravi
               text: Shall we work out the stages, then? First we need some volunteers.
             - speaker: Ravi
@@ -422,6 +539,10 @@ sections:
             - speaker: Amy
               text: I'm sure they'd help if I asked.
             - speaker: Ravi
+              text: We wouldn't need all of them, would we?
+            - speaker: Amy
+              text: No, ten or twelve should be plenty. But they'll each have to sign a consent form, so we'd better get that approved this week.
+            - speaker: Ravi
               text: Perfect. Then we watch them opening the packs that are on sale now.
             - speaker: Ravi
               text: Should we bring them into the studio?
@@ -429,6 +550,10 @@ sections:
               text: They'd behave more naturally in their own kitchens. And we won't be able to write fast enough, so we should record them with a camera.
             - speaker: Amy
               text: Just their hands, so that nobody feels embarrassed.
+            - speaker: Ravi
+              text: And we mustn't help them, however much we want to.
+            - speaker: Amy
+              text: No. Though if anyone reaches for a sharp knife, I'm going to stop them.
             - speaker: Ravi
               text: Good. After that I'd like to get some hard numbers.
             - speaker: Ravi
@@ -443,6 +568,10 @@ sections:
               text: Do we do them on the computer?
             - speaker: Amy
               text: People can't open a picture. We'll have to make real ones that they can hold, even if they're a bit rough.
+            - speaker: Ravi
+              text: I've got a few ideas already. One is simply a much bigger tab, with a hole that you can put your finger through.
+            - speaker: Amy
+              text: And it should be a different colour. Half the problem is finding which corner you're supposed to pull.
             - speaker: Ravi
               text: OK. And we take those back to the same volunteers, and ask them to give each one a score.
             - speaker: Amy
@@ -459,6 +588,10 @@ sections:
               text: Fine. And I'll go shopping on my way home, and buy every kind of sliced cheese I can find.
             - speaker: Ravi
               text: I hope you like sandwiches, because we'll be eating them for weeks.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 3 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: mcq
             taskType: multiple_choice
@@ -561,11 +694,19 @@ sections:
                 evidence: It's better to make them put the three in order, from best to worst.
       - title: Part 4
         instructions: You will hear a lecture about the history of standard time.
-        previewSeconds: 45
         audio:
           voices:
             Lecturer: male_1
+            Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 4. You will hear a lecture about the history of standard time.
+            - speaker: Narrator
+              text: You have one minute to look at questions 31 to 40.
+              pauseAfterSeconds: 60
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 31 to 40.
+              pauseAfterSeconds: 2
             - speaker: Lecturer
               text: Good afternoon. In this course we've been examining things that seem natural but were in fact invented, and today I want to add the time of day to that list.
             - speaker: Lecturer
@@ -573,9 +714,14 @@ sections:
             - speaker: Lecturer
               text: Noon was simply the moment when the sun was highest, and public clocks, which weren't very reliable, were regularly corrected with the help of a sundial.
             - speaker: Lecturer
+              text: Few people owned a watch, and most had little need of one. They started work when it grew light, and the church bell told them anything else that they needed to know.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: Since the earth turns from west to east, this meant that clocks in Bristol, for instance, were about ten minutes behind those in London.
             - speaker: Lecturer
               text: And nobody minded. When the journey took the best part of a day, ten minutes was neither here nor there.
+            - speaker: Lecturer
+              text: A traveller simply reset his watch when he arrived, much as we do after a long flight.
             - speaker: Lecturer
               text: The first people to be inconvenienced were the guards on the coaches that carried the mail, who had a strict schedule to keep.
             - speaker: Lecturer
@@ -585,11 +731,19 @@ sections:
             - speaker: Lecturer
               text: Passengers missed their trains, which was annoying. Far more seriously, where two trains shared a single track, a disagreement between two watches could lead to a collision.
             - speaker: Lecturer
+              text: Remember that a driver had no way of contacting anyone once he'd left the station. His safety depended largely on everybody keeping to the timetable.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: So in the eighteen forties, British railway companies began to use London time at all their stations.
             - speaker: Lecturer
               text: At first, the correct time had to be physically carried down the line. But from the eighteen fifties, a signal could be sent from the observatory at Greenwich by telegraph, and it arrived almost instantly.
             - speaker: Lecturer
+              text: Post offices and jewellers began to display the result in their windows, and people would stop in the street to set their watches.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: Not everybody welcomed this. Many towns regarded it as interference from the capital, and their objection had less to do with convenience than with pride.
+            - speaker: Lecturer
+              text: Why, they asked, should a company in London tell an ancient city when it was noon?
             - speaker: Lecturer
               text: Some reached a compromise, and you can still see a clock in Bristol that has two minute hands, one for each system.
             - speaker: Lecturer
@@ -606,6 +760,8 @@ sections:
             - speaker: Lecturer
               text: Now, a single time was all very well for a small country, but it wouldn't do for North America, where the railways were using around fifty different standards.
             - speaker: Lecturer
+              text: A large station might have several clocks on the wall, one for each company, and a passenger who was changing trains had to do some careful arithmetic.
+            - speaker: Lecturer
               text: The solution there was to divide the continent into broad zones, exactly one hour apart.
             - speaker: Lecturer
               text: This was introduced in eighteen eighty-three, and what's remarkable is that it was done by the companies themselves. The national government didn't make it law for another thirty-five years.
@@ -614,19 +770,31 @@ sections:
             - speaker: Lecturer
               text: France argued that the line ought to be neutral. But Greenwich was chosen, for the practical reason that most of the world's ships already used charts that were based on it.
             - speaker: Lecturer
+              text: The French didn't vote for the proposal, and they carried on with Paris time until nineteen eleven.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: If you look at a map of time zones today, however, you'll see that the boundaries are far from straight, and that's because they're determined by politics as much as by geography.
             - speaker: Lecturer
               text: China is wide enough for five zones, but it uses just one, in order to encourage a sense of unity.
             - speaker: Lecturer
+              text: As a result, there are cities in the far west where the winter sun doesn't rise until about ten in the morning.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: And in twenty eleven, Samoa moved from one side of the date line to the other, leaving out a whole day in December.
             - speaker: Lecturer
               text: Its purpose was to make trade easier, since it had been sharing only part of its working week with Australia and New Zealand.
+            - speaker: Lecturer
+              text: When it was Friday in Samoa, it was already Saturday in Sydney, and the offices there were shut.
+              pauseAfterSeconds: 1
             - speaker: Lecturer
               text: So what has all this done to us? Some historians argue that the deepest change was in our values.
             - speaker: Lecturer
               text: Once everyone's clock agreed, there was no longer any excuse for being late, and punctuality came to be seen as a sign of good character.
             - speaker: Lecturer
               text: Next week, we'll see how that idea was taught in schools and enforced in factories.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 4 has finished, and there are no more recordings. Use the remaining time to check all your answers.
         questions:
           - type: cloze
             taskType: note_completion

@@ -10,17 +10,31 @@ sections:
   - section: listening
     title: Listening
     durationSeconds: 1920
-    instructions: There are four parts and 40 questions. Read the questions before each recording and answer as you listen. Use the time that is left to check your spelling.
+    instructions: There are four parts and 40 questions. The narrator gives you time to read the questions. Answer as you listen, and use the time that is left to check your spelling.
     parts:
       - title: Part 1
         instructions: You will hear a man phoning a language school about having a student to stay in his home.
-        previewSeconds: 30
         audio:
           voices:
             Officer: female_1
             Caller: male_1
             Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: This listening test has four parts, with ten questions in each. In the exam, you hear each part only once.
+            - speaker: Narrator
+              text: There will be time to look at the questions before you listen, and time to check your answers afterwards.
+            - speaker: Narrator
+              text: Answer while you listen. If you miss a question, go on to the next one.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 1. You will hear a man calling a language school about having a student to stay in his home.
+            - speaker: Narrator
+              text: You have thirty seconds to look at questions 1 to 7.
+              pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 1 to 7.
+              pauseAfterSeconds: 2
             - speaker: Officer
               text: Good afternoon, Harbour Language School, accommodation office.
             - speaker: Caller
@@ -30,7 +44,13 @@ sections:
             - speaker: Officer
               text: Wonderful. We're always short of hosts in the summer.
             - speaker: Officer
-              text: Could I start by filling in a form with you? What's your name?
+              text: Have you ever done anything like this before?
+            - speaker: Caller
+              text: Not really. But our son stayed with a family in Spain when he was at college, and they were so kind to him that we'd like to do the same for somebody else.
+            - speaker: Officer
+              text: That's a very good reason. Could I start by filling in a form with you?
+            - speaker: Officer
+              text: What's your name?
             - speaker: Caller
               text: Peter Rushby. That's R-U-S-H-B-Y.
             - speaker: Officer
@@ -43,6 +63,10 @@ sections:
               text: Oh, yes. And how long would it take a student to get to us?
             - speaker: Caller
               text: It's a good forty minutes on foot. But there's a bus from the end of our road, and that only takes fifteen.
+            - speaker: Officer
+              text: Does it run in the evenings? We organise quite a lot of social events.
+            - speaker: Caller
+              text: Yes, every twenty minutes, until about eleven.
             - speaker: Officer
               text: That's fine. Now, who else lives in the house?
               spokenText: That's fine. Now, who else livs in the house?
@@ -57,10 +81,16 @@ sections:
             - speaker: Caller
               text: Our old dog died last year, sadly. We do have a rabbit, but it lives outside in the garden.
               spokenText: Our old dog died last year, sadly. We do have a rabbit, but it livs outside in the garden.
+            - speaker: Caller
+              text: And the cat from next door sometimes sits on our wall, but we never let it in.
             - speaker: Officer
               text: I'll put that down anyway. And could you tell me about the room?
             - speaker: Caller
               text: It's quite large, with a desk and plenty of cupboards. The student would have to share our bathroom, I'm afraid, but the room does have its own balcony.
+            - speaker: Officer
+              text: Is there a television?
+            - speaker: Caller
+              text: Only the one downstairs. But there's a good internet connection all over the house, because I need it for my work.
             - speaker: Officer
               text: That sounds lovely. And when would it be available?
             - speaker: Caller
@@ -69,8 +99,11 @@ sections:
               text: Perfect. That's our busiest time.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The conversation will continue shortly. You have thirty seconds to look at questions 8 to 10.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the conversation, for questions 8 to 10.
+              pauseAfterSeconds: 2
             - speaker: Caller
               text: Could I ask what we'd be expected to provide?
             - speaker: Officer
@@ -84,11 +117,19 @@ sections:
             - speaker: Officer
               text: It's conversation. They just want somebody who'll sit and talk to them.
             - speaker: Caller
-              text: Well, we're good at that. And may I ask about payment?
+              text: Well, we're good at that. What about washing their clothes?
+            - speaker: Officer
+              text: You can either do it with your own, or show them how the machine works. They should have clean sheets and towels once a week.
+            - speaker: Caller
+              text: Fine. And may I ask about payment?
             - speaker: Officer
               text: Certainly. Last year it was a hundred and seventy pounds a week, and that's still the figure on our website, but it's just gone up to a hundred and ninety.
             - speaker: Officer
               text: It's paid straight into your bank account every Friday.
+            - speaker: Caller
+              text: Is it the same all year round?
+            - speaker: Officer
+              text: Yes, it is. Some schools pay twenty pounds more in August, but we prefer to keep things simple.
             - speaker: Caller
               text: That seems reasonable. How long do they usually stay?
             - speaker: Officer
@@ -97,6 +138,10 @@ sections:
               text: Good idea. And what sort of age are they?
             - speaker: Officer
               text: Most are in their twenties, although we had a gentleman of seventy-four last year. They're all adults, so they'll need a key, and they can come and go as they please.
+            - speaker: Caller
+              text: And suppose we just don't get on with each other?
+            - speaker: Officer
+              text: It's rare, but it does happen. You'd ring me, and I'd find the student another family within a few days.
             - speaker: Caller
               text: That suits us. So what happens next?
             - speaker: Officer
@@ -113,6 +158,10 @@ sections:
               text: We'd enjoy that. Thank you very much.
             - speaker: Officer
               text: Thank you for calling. I'll be in touch next week to fix a date for the visit.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 1 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: cloze
             taskType: form_completion
@@ -175,18 +224,31 @@ sections:
                 evidence: we're having a picnic instead
       - title: Part 2
         instructions: You will hear the manager of a community workshop talking to new members.
-        previewSeconds: 30
         audio:
           voices:
             Manager: male_1
-            Narrator: female_1
+            Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 2. You will hear the manager of a community workshop talking to new members.
+            - speaker: Narrator
+              text: You have forty seconds to look at questions 11 to 15.
+              pauseAfterSeconds: 40
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 11 to 15.
+              pauseAfterSeconds: 2
             - speaker: Manager
               text: Hello, everyone, and welcome to the Tram Shed. I'm Owen, the manager, and I'm going to tell you how the workshop runs before I let you loose on the machines.
+            - speaker: Manager
+              text: As you can guess from the name, this is where the city's trams used to be repaired. The building had been empty for years when we took it over, and volunteers did nearly all the work on it.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: When we opened six years ago, we imagined that most of our members would be people starting small businesses, or perhaps students from the art college.
             - speaker: Manager
               text: We do have some of each. But by far the largest group turned out to be people who live in flats, and simply have nowhere at home to make a noise or a mess.
+            - speaker: Manager
+              text: We now have just over three hundred members, and the oldest is eighty-six. He's building a canoe, and he'll be delighted to tell you about it.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: We don't have many rules, but there's one that I'm very strict about.
             - speaker: Manager
@@ -194,23 +256,36 @@ sections:
             - speaker: Manager
               text: If something went wrong, there'd be nobody to help you.
             - speaker: Manager
+              text: There's a board by the door that shows who's in, so please remember to put your name on it, and to rub it off when you leave.
+              pauseAfterSeconds: 1
+            - speaker: Manager
               text: Now, several of you have asked about our courses, so I'll run through this term's programme.
             - speaker: Manager
               text: Furniture repair is on Monday evenings. We used to supply old chairs for people to practise on, but we've run out, so you'll need to come along with something of your own that needs mending.
             - speaker: Manager
+              text: A stool or a small table is ideal. All the glue and polish are provided, and there's nothing more to pay.
+              pauseAfterSeconds: 1
+            - speaker: Manager
               text: Pottery is on Tuesdays. I'm sorry to say that all twelve places went on the first morning, although you can put your name down for next term.
+            - speaker: Manager
+              text: We've got a new teacher for that, and she's obviously very popular.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: Then there's welding. Most of our courses are included in your membership, but gas and steel have become so expensive that we do have to ask for thirty pounds towards this one.
             - speaker: Manager
-              text: You don't need any previous experience, by the way.
+              text: You don't need any previous experience, by the way. It's on Wednesdays as usual, and by the end of term you'll have made a garden gate.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: And lastly, there's screen printing. That's being taught by Maria, as it always has been.
             - speaker: Manager
               text: But please ignore what it says in the leaflet, because she can't do Thursdays any more, and it'll now be on Saturday mornings.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The talk will continue shortly. You have thirty seconds to look at questions 16 to 20.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the talk, for questions 16 to 20.
+              pauseAfterSeconds: 2
             - speaker: Manager
               text: Right, let me explain where everything is. You've each got a plan of the building, and we're standing in reception, just inside the main door.
             - speaker: Manager
@@ -220,14 +295,23 @@ sections:
             - speaker: Manager
               text: That's right next to reception. If you stand with your back to the main door, it's the room on your left.
             - speaker: Manager
+              text: The one on the other side is my office, and you're welcome to knock if you've got a problem.
+              pauseAfterSeconds: 1
+            - speaker: Manager
               text: For the wood shop, go out into the corridor and follow it round to the east side of the building.
             - speaker: Manager
               text: There are two rooms along that side, and you want the second one you come to, the one that's further from here.
+            - speaker: Manager
+              text: The first is for metalwork, and we keep the two apart because sparks and sawdust are a dangerous mixture.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: The pottery studio's at the back of the building, on the north side, where there's a row of three rooms.
               spokenText: The pottery studio's at the back of the building, on the north side, where there's a roe of three rooms.
             - speaker: Manager
               text: It was in the middle one until recently, but the kiln made the rooms on both sides too hot. So we've moved it into the corner, next to the fire exit.
+            - speaker: Manager
+              text: Please don't touch anything on the shelves in there, as the pots are very fragile until they've been fired.
+              pauseAfterSeconds: 1
             - speaker: Manager
               text: That middle room, straight across the courtyard from where we are now, has become the textile room.
             - speaker: Manager
@@ -242,6 +326,10 @@ sections:
               text: And speaking of the kitchen, tea and coffee are free as well. In my experience, you'll learn as much from chatting to other members in there as you will on any course.
             - speaker: Manager
               text: So, if there are no questions, let's go and get you some safety glasses.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 2 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: mcq
             taskType: multiple_choice
@@ -349,13 +437,20 @@ sections:
                 evidence: The tool library's immediately to the south of that.
       - title: Part 3
         instructions: You will hear two engineering students, Mei and Jack, discussing a water filter that they have built.
-        previewSeconds: 30
         audio:
           voices:
             Mei: female_1
             Jack: male_1
             Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 3. You will hear two engineering students, Mei and Jack, discussing a water filter that they have built.
+            - speaker: Narrator
+              text: You have forty seconds to look at questions 21 to 26.
+              pauseAfterSeconds: 40
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 21 to 26.
+              pauseAfterSeconds: 2
             - speaker: Mei
               text: Jack, I've done the drawing of our sand filter for the report. Could we check the labels together?
             - speaker: Jack
@@ -367,26 +462,38 @@ sections:
               spokenText: That's what we pour the wawder onto, so that it doesn't disturb the sand. The textbook calls it a diffuser, but ours was only an old metal tray, so I think we should just put tray.
             - speaker: Jack
               text: Fine. Then there's a few centimetres of standing water, and then this dark line on the surface of the sand.
+            - speaker: Jack
+              text: What's that supposed to be?
             - speaker: Mei
               text: That's the living layer. It looks like mud, but it's largely made up of bacteria, the useful kind, which help to remove the harmful organisms.
+            - speaker: Jack
+              text: I thought it was mostly algae.
+            - speaker: Mei
+              text: It might be in a big outdoor filter, but ours was in the dark, so hardly any could grow.
             - speaker: Jack
               text: Right. Then the sand itself, and at the very bottom, the layer that stops the sand from getting into the pipe.
             - speaker: Jack
               text: Did we use charcoal for that in the end?
             - speaker: Mei
               text: No, we talked about it, but we used gravel.
+            - speaker: Mei
+              text: Don't you remember? We spent a whole afternoon washing it in the car park.
             - speaker: Jack
               text: Of course. And the pipe comes out at the bottom and goes up the side.
             - speaker: Jack
               text: You should say what it's made of, because we changed it.
+            - speaker: Jack
+              text: The one in the textbook is plastic, and we started off with a piece of rubber hose.
             - speaker: Mei
-              text: Yes, the rubber one kept bending, so we replaced it with copper. I'll add that.
+              text: Yes, but that kept bending, so we replaced it with copper. I'll add that.
             - speaker: Jack
               text: Good. Now, in the introduction we have to say why we chose this type of filter.
             - speaker: Jack
               text: I've put that it's fast.
             - speaker: Mei
               text: But it isn't, really, compared with the others. And it doesn't remove salt or most chemicals.
+            - speaker: Jack
+              text: I suppose not. It did take most of an hour to fill one bucket.
             - speaker: Mei
               text: For me, the point was that you can build one almost anywhere, from things that you find locally.
             - speaker: Jack
@@ -394,17 +501,24 @@ sections:
             - speaker: Jack
               text: I was going to say that it's portable, but I nearly broke my back trying to move it.
             - speaker: Mei
+              text: Well, there's about seventy kilos of wet sand in it. You're supposed to choose a spot and leave it there.
+            - speaker: Mei
               text: Just those two reasons, then.
               pauseAfterSeconds: 2
             - speaker: Narrator
-              text: You now have thirty seconds to read the remaining questions in this part.
+              text: The discussion will continue shortly. You have thirty seconds to look at questions 27 to 30.
               pauseAfterSeconds: 30
+            - speaker: Narrator
+              text: Here is the rest of the discussion, for questions 27 to 30.
+              pauseAfterSeconds: 2
             - speaker: Jack
               text: So, the results. The first week's were terrible.
             - speaker: Jack
               text: The water coming out was hardly any cleaner than the pond water going in. I was convinced that we had a leak.
             - speaker: Mei
               text: And I thought we hadn't washed the sand properly. But it was just that the living layer hadn't had time to grow.
+            - speaker: Jack
+              text: And to think that I nearly took the whole thing apart. It's lucky that the technician told us to be patient.
             - speaker: Mei
               text: By the fourth week, it was removing over ninety per cent of the organisms we tested for.
             - speaker: Jack
@@ -414,7 +528,11 @@ sections:
             - speaker: Mei
               text: We can't just hide it, and it's too late to do the test again. I think we show it, and say what we think happened.
             - speaker: Jack
-              text: You mean that I used a bottle that hadn't been sterilised. All right, that's only honest.
+              text: You mean that I used a bottle that hadn't been sterilised. Won't we lose marks for that?
+            - speaker: Mei
+              text: I doubt it. The tutor's always saying that she gets suspicious when results are too perfect.
+            - speaker: Jack
+              text: All right, it's only honest.
             - speaker: Jack
               text: What do we say is the main weakness of the study? That we only ran it for six weeks?
             - speaker: Mei
@@ -422,6 +540,8 @@ sections:
               spokenText: That's about normal for a student project. And I think pond wawder was a realistic choice.
             - speaker: Mei
               text: But the lab was twenty degrees the whole time, and we filled the filter at exactly the same hour every day. No real household would be like that.
+            - speaker: Mei
+              text: People go away for a few days, or they have visitors and need twice as much. We've no idea how it would cope.
             - speaker: Jack
               text: Yes, that's the big one. It reminds me of that guest speaker, the one who'd installed filters in villages.
             - speaker: Jack
@@ -432,7 +552,9 @@ sections:
             - speaker: Jack
               text: Exactly. It had never occurred to me that a filter could work perfectly, and people could still get ill because of what happened afterwards.
             - speaker: Mei
-              text: We should put that in the conclusion. So, what's left?
+              text: We should put that in the conclusion. We could recommend a separate container, with a lid and a tap.
+            - speaker: Jack
+              text: Good idea. So, what's left?
             - speaker: Mei
               text: I can finish the graphs tonight, and I've still got to add up what we spent.
             - speaker: Jack
@@ -441,6 +563,10 @@ sections:
               text: That's worth mentioning. I'll put it in a table at the end.
             - speaker: Jack
               text: And I'll rewrite the introduction. If we swap tomorrow and check each other's work, we can hand it in a day early for once.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 3 has finished. You have thirty seconds to check your answers.
+              pauseAfterSeconds: 30
         questions:
           - type: cloze
             taskType: diagram_labelling
@@ -556,11 +682,19 @@ sections:
                 evidence: people could still get ill because of what happened afterwards
       - title: Part 4
         instructions: You will hear a zoology lecture about a bird called the common swift.
-        previewSeconds: 45
         audio:
           voices:
             Lecturer: female_1
+            Narrator: male_2
           lines:
+            - speaker: Narrator
+              text: Part 4. You will hear a zoology lecture about a bird called the common swift.
+            - speaker: Narrator
+              text: You have one minute to look at questions 31 to 40.
+              pauseAfterSeconds: 60
+            - speaker: Narrator
+              text: Please listen carefully, and complete questions 31 to 40.
+              pauseAfterSeconds: 2
             - speaker: Lecturer
               text: We've been looking at animals that are adapted to extreme environments, and today's environment is the open air.
             - speaker: Lecturer
@@ -570,9 +704,19 @@ sections:
             - speaker: Lecturer
               text: In fact, the swift is much nearer to the hummingbirds.
             - speaker: Lecturer
+              text: The resemblance to swallows is a good example of something that we discussed last week, when unrelated animals face the same problem and arrive at the same solution.
+            - speaker: Lecturer
+              text: If you want to tell them apart, a swallow is pale underneath, whereas a swift is dark brown almost all over, and looks black against the sky.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: Let's begin with its body. The wings are long, narrow and curved, which makes for very efficient gliding.
             - speaker: Lecturer
+              text: The whole bird weighs only about forty grams, which is less than a hen's egg, and yet it's been timed at over a hundred kilometres an hour in level flight.
+            - speaker: Lecturer
               text: The legs, on the other hand, are tiny. A swift can't perch on a branch or a wire as other birds do, but its sharp claws are ideal for gripping walls.
+            - speaker: Lecturer
+              text: Its scientific name actually means without feet, because people once believed that it had none.
+              pauseAfterSeconds: 1
             - speaker: Lecturer
               text: The beak looks small, but the mouth opens extremely wide. And the eyes are set deep in the head, with a row of stiff feathers in front of them, which are thought to reduce glare, rather like the peak of a cap.
               spokenText: The beak looks small, but the mouth opens extremely wide. And the eyes are set deep in the head, with a roe of stiff feathers in front of them, which are thought to reduce glare, rather like the peak of a cap.
@@ -583,11 +727,16 @@ sections:
             - speaker: Lecturer
               text: When it's collecting food for its young, it packs hundreds of these creatures into a ball, which it carries in its throat.
             - speaker: Lecturer
+              text: You can sometimes see the bulge quite clearly from the ground, and a pair may deliver thousands of insects to the nest in a single day.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: To drink, it skims the surface of a lake or a river. And to wash, it's been seen to fly slowly through rain.
             - speaker: Lecturer
               text: Even the material for the nest is caught in the air. The bird gathers feathers, dry grass and scraps of paper, and since it can't collect mud as a swallow does, it sticks them together with saliva.
             - speaker: Lecturer
               text: Naturalists had long suspected that swifts stay up all night as well, but it was difficult to prove.
+            - speaker: Lecturer
+              text: On summer evenings, groups of them can be seen climbing higher and higher, until they disappear from view.
             - speaker: Lecturer
               text: Then researchers in Sweden fitted some with miniature devices that recorded their movements. They found that certain individuals didn't land at all for ten months.
             - speaker: Lecturer
@@ -604,21 +753,34 @@ sections:
             - speaker: Lecturer
               text: They need to be ready, because they get no lessons from their parents. They set off for Africa almost immediately, and it'll be several years before they breed.
             - speaker: Lecturer
+              text: Those that survive the first year can reach a surprising age for so small a bird, and a few are known to have passed twenty.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: I'd like to finish with conservation. In Britain, the number of swifts has fallen by more than half since the nineteen nineties.
             - speaker: Lecturer
               text: A decline in insects is probably part of the explanation. But there's another factor, which is easier to put right.
+            - speaker: Lecturer
+              text: It has to do with the way we look after our buildings.
             - speaker: Lecturer
               text: Swifts originally nested in cliffs and hollow trees, but for centuries they've depended on small gaps under our roofs, and they return to the same gap every year.
             - speaker: Lecturer
               text: You might think that the main threat would be demolition, but more often it's renovation. The owner seals up the holes, without ever knowing that the birds were there.
             - speaker: Lecturer
+              text: When the pair come back the following May, they'll fly at the spot again and again, and they may not breed at all that year.
+              pauseAfterSeconds: 1
+            - speaker: Lecturer
               text: One solution is a special hollow brick, which can be built into a new house for very little money, and which lasts much longer than a wooden box.
+            - speaker: Lecturer
+              text: Builders sometimes worry about mess, but swifts leave very little, and most owners hardly notice them.
             - speaker: Lecturer
               text: The difficulty is that swifts are slow to discover new sites, since they prefer to nest where others are nesting already.
             - speaker: Lecturer
               text: So conservation groups attract them by playing recordings of their calls, and this has often proved successful.
             - speaker: Lecturer
               text: Next time, we'll turn to a very different environment, the deep sea.
+              pauseAfterSeconds: 2
+            - speaker: Narrator
+              text: Part 4 has finished, and there are no more recordings. Use the remaining time to check all your answers.
         questions:
           - type: cloze
             taskType: table_completion

@@ -33,7 +33,7 @@ sections:
             prompt: Do you usually mind waiting?
             prepSec: 0
             respSec: 20
-            sampleAnswer: It depends on whether I know how long it'll be. If I'm told it's an hour, I'll happily read a book. It's the uncertainty that gets on my nerves.
+            sampleAnswer: It depends on whether I know how long it'll be. If I'm told it's an hour, I'm happy to read a book. It's the uncertainty that gets on my nerves.
       - title: Second cue card
         instructions: You have one minute to prepare. Then talk about the topic on the card for up to two minutes.
         questions:

@@ -58,7 +58,7 @@ sections:
             prompt: Should schools spend more time on practical skills?
             prepSec: 0
             respSec: 60
-            sampleAnswer: On balance, I think they should. Plenty of people leave school able to solve an equation but with no idea how to cook a meal or read a rental contract, and we can't assume they'll learn those things at home. There's also the question of motivation. Some children who struggle with academic subjects turn out to be brilliant in a workshop, and that confidence tends to spill over into other lessons. Admittedly, the timetable is already crowded, so rather than adding new subjects, I'd build practical tasks into the existing ones. You could teach percentages through a household budget, for instance.
+            sampleAnswer: On balance, I think they should. Plenty of people leave school able to solve an equation but with no idea how to cook a meal or check a rental contract, and we can't assume they'll learn those things at home. There's also the question of motivation. Some children who struggle with academic subjects turn out to be brilliant in a workshop, and that confidence tends to spill over into other lessons. Admittedly, the timetable is already crowded, so rather than adding new subjects, I'd build practical tasks into the existing ones. You could teach percentages through a household budget, for instance.
           - type: speaking
             taskType: discussion
             prompt: Can online videos replace a teacher who is in the room?

@@ -87,7 +87,7 @@ sections:
             taskType: interview_question
             prompt: Is there anything else you would like us to know?
             respSec: 90
-            sampleAnswer: Only that this conversation has made me more interested in the job. The stock problem you described is very close to my experience, and I'd enjoy working on it. Thank you for your time.
+            sampleAnswer: Only that this conversation has made me more interested in the job. The stock problem you described is very similar to my experience, and I'd enjoy working on it. Thank you for your time.
             rubricCriteria:
               - label: Confirm your interest
                 followUp: How do you feel about the position now?

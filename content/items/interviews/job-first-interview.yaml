@@ -3,7 +3,7 @@ format: level_check
 interviewType: job
 section: interview
 title: Your first job interview
-description: Four common questions that show how clearly you answer today.
+description: Six common questions that show how clearly you answer today.
 topic: Work
 tier: basic
 authoredOn: 2027-01-07
@@ -52,6 +52,18 @@ sections:
                 cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
+            prompt: How do you cope when there is too much to do?
+            respSec: 90
+            sampleAnswer: I write everything down and sort it by deadline and importance. If it still doesn't fit, I tell people early. Last month I had two reports due on the same day, so I asked which could wait, and one was moved without any trouble.
+            rubricCriteria:
+              - label: Describe your method
+                followUp: How do you decide what comes first?
+                cues: [list, prioritise, deadline, importance, plan, urgent, schedule]
+              - label: Give an example
+                followUp: When did you last have to do that?
+                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]
+          - type: speaking
+            taskType: interview_question
             prompt: Which skill would you most like to develop?
             respSec: 90
             sampleAnswer: I'd like to get better at presenting my ideas, because I get nervous in front of clients. I've joined a speaking club, and I practice there every second week.
@@ -62,3 +74,15 @@ sections:
               - label: Say what you are doing
                 followUp: Have you taken any steps yet?
                 cues: [practise, joined, course, started, working on, reading, lessons, learning, every week, training]
+          - type: speaking
+            taskType: interview_question
+            prompt: Do you have any questions for us?
+            respSec: 90
+            sampleAnswer: Yes, I have two. What would a successful first year look like in this role? And could you tell me about a recent decision that the team's analysis changed?
+            rubricCriteria:
+              - label: Ask a question
+                followUp: Is there anything you would like to know?
+                cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]
+              - label: Make it about the work
+                followUp: Would you like to know anything about the role itself?
+                cues: [role, team, project, success, training, challenge]

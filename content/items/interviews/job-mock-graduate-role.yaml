@@ -27,7 +27,7 @@ sections:
                 followUp: What have you achieved so far?
                 cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
               - label: Connect it to this job
-                followUp: How does that lead you to us?
+                followUp: How does that bring you to us?
                 cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
           - type: speaking
             taskType: interview_question

@@ -63,7 +63,7 @@ sections:
             taskType: interview_question
             prompt: Where do you want to be in five years?
             respSec: 90
-            sampleAnswer: I'd like to become the person a team relies on for its hardest forecasts, and perhaps lead one or two junior analysts. To get there, I first need to learn your business thoroughly, and this role would give me that foundation.
+            sampleAnswer: I'd like to become the person a team relies on for its hardest forecasts, and perhaps to lead one or two junior analysts. To get there, I first need to learn your business thoroughly, and this role would give me that foundation.
             rubricCriteria:
               - label: Give a direction
                 followUp: What kind of work would you like to be doing?

@@ -3,7 +3,7 @@ format: level_check
 interviewType: phd
 section: interview
 title: Your first PhD interview
-description: Four common questions that show how clearly you answer today.
+description: Six common questions that show how clearly you answer today.
 topic: Education
 tier: basic
 authoredOn: 2027-01-07
@@ -62,3 +62,27 @@ sections:
               - label: Link it to your research
                 followUp: How does that fit your plans?
                 cues: [my question, my research, my project, my interest, my work, my topic, my thesis, my plan, I need, match, fit, want to study]
+          - type: speaking
+            taskType: interview_question
+            prompt: What kind of supervision suits you?
+            respSec: 90
+            sampleAnswer: I prefer to work independently and meet every week or two with something written. Direct criticism helps me. With my last supervisor, I sent a one-page summary before each meeting, and that worked well for both of us.
+            rubricCriteria:
+              - label: Describe your preference
+                followUp: How often would you want to meet?
+                cues: [prefer, independent, weekly, every week, regular, feedback]
+              - label: Draw on experience
+                followUp: What has worked for you before?
+                cues: [last supervisor, my supervisor, my thesis, worked well, for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last]
+          - type: speaking
+            taskType: interview_question
+            prompt: What do you expect to be hardest about doctoral work?
+            respSec: 90
+            sampleAnswer: Probably the long periods without a result, because I like visible progress. In my thesis, I managed that by setting weekly goals and meeting other students every Friday. I'd build the same routine here.
+            rubricCriteria:
+              - label: Name a real difficulty
+                followUp: Which part worries you most?
+                cues: [hardest, difficult, challenge, without a result, uncertainty, isolation, writing, failure]
+              - label: Say how you will handle it
+                followUp: How will you deal with it?
+                cues: [manage, routine, plan, goals, ask, support, schedule, cope]

@@ -78,7 +78,7 @@ sections:
             sampleAnswer: Plant breeders would know whether root depth is worth selecting for. Governments could also use the results, because some already pay farmers to store carbon and need better evidence about how long it stays.
             rubricCriteria:
               - label: Name who benefits
-                followUp: Who would read or use the work?
+                followUp: Who would use the work?
                 cues: [researchers, governments, patients, farmers, industry, teachers, companies, policy, communities, engineers, historians, doctors, nurses, hospitals, students, children, scientists, workers, families, public, society]
               - label: Say how
                 followUp: What could they do differently?

@@ -3,7 +3,7 @@ format: level_check
 interviewType: visa
 section: interview
 title: Your first visa interview
-description: Four common questions that show how clearly you answer today.
+description: Ten common questions that show how clearly you answer today.
 topic: Education
 tier: basic
 authoredOn: 2027-01-07
@@ -40,6 +40,30 @@ sections:
                 cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal]
           - type: speaking
             taskType: interview_question
+            prompt: How many hours of classes will you have each week?
+            respSec: 45
+            sampleAnswer: About twelve hours, divided among three courses. The handbook also recommends around twenty-five hours of reading and assignments, so I expect to be on campus most weekdays.
+            rubricCriteria:
+              - label: Give the figure
+                followUp: About how many hours is it?
+                cues: [<duration>, <number> classes, <number> courses, <number> credits, <number> lectures, <number> a week, about <number>, around <number>]
+              - label: Describe the other work
+                followUp: What will you do outside class?
+                cues: [reading, assignments, homework, project, library, lab, research, independent, prepare, study, essays, revision, coursework, group work, on my own, exercises, thesis, tutorials]
+          - type: speaking
+            taskType: interview_question
+            prompt: Which English test did you take, and what was your score?
+            respSec: 45
+            sampleAnswer: I took the academic IELTS last October and scored seven overall. The university asks for six point five. I have the report here if you'd like to see it.
+            rubricCriteria:
+              - label: Name the test or the alternative
+                followUp: How did the university check your English?
+                cues: [IELTS, TOEFL, PTE, Duolingo, Cambridge, test, exam, waiver, waived, interview, taught in English, Pearson, Oxford, English certificate, not need, exempt]
+              - label: Give the result
+                followUp: What was the result?
+                cues: [<number>, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]
+          - type: speaking
+            taskType: interview_question
             prompt: Who is supporting you financially?
             respSec: 45
             sampleAnswer: My father is. He has set aside sixty thousand dollars from his savings, which covers both years.
@@ -52,6 +76,42 @@ sections:
                 cues: [<amount>]
           - type: speaking
             taskType: interview_question
+            prompt: What does your sponsor do?
+            respSec: 45
+            sampleAnswer: My mother runs a pharmacy, and my father works as an accountant for a shipping firm. Together they earn about fifty-five thousand dollars a year. I have their tax returns with me.
+            rubricCriteria:
+              - label: Name their work
+                followUp: What kind of work is that?
+                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, employed, retired]
+              - label: Give their income
+                followUp: Roughly how much do they earn in a year?
+                cues: [<amount>]
+          - type: speaking
+            taskType: interview_question
+            prompt: Have you traveled abroad before?
+            respSec: 45
+            sampleAnswer: Yes. I went to Malaysia for a conference in May last year. I stayed for five days and then came back to work.
+            rubricCriteria:
+              - label: Say where, or that you have not
+                followUp: Which countries have you visited?
+                cues: [<name>, went to, visited, never, first time, first trip, not traveled]
+              - label: Give the purpose and length
+                followUp: Why did you go, and for how long?
+                cues: [<duration>, holiday, vacation, conference, business, never, first time, first trip, not traveled]
+          - type: speaking
+            taskType: interview_question
+            prompt: Do you have relatives in the country where you will study?
+            respSec: 45
+            sampleAnswer: Yes, my aunt lives in Chicago, where she works as a nurse. She isn't paying for my studies. My parents and my sister all live at home.
+            rubricCriteria:
+              - label: Answer plainly
+                followUp: Does any member of your family live there?
+                cues: [aunt, uncle, cousin, brother, sister, no relatives, nobody, no one, no family, not have]
+              - label: Say where your close family lives
+                followUp: Where do your parents live?
+                cues: [parents live, family live, family is, return, go back, come back, back home, home country, my country, my city, hometown, at home]
+          - type: speaking
+            taskType: interview_question
             prompt: Where do you see yourself once the course is over?
             respSec: 45
             sampleAnswer: Back home, working for one of our national banks. Mobile payments are growing quickly there, and security jobs are hard to fill.
@@ -62,3 +122,15 @@ sections:
               - label: Name the work you want
                 followUp: What work will you do?
                 cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
+          - type: speaking
+            taskType: interview_question
+            prompt: What ties do you have to your home country?
+            respSec: 45
+            sampleAnswer: My parents and my younger sister are all living there, and I help to look after my grandmother. My professional contacts are there too, and my manager has asked me to apply again when I finish.
+            rubricCriteria:
+              - label: Mention people
+                followUp: Which members of your family are there?
+                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children]
+              - label: Mention work or other commitments
+                followUp: Do you have work, property or other commitments there?
+                cues: [job, business, house, property, land, employer, manager, professional, company, career]

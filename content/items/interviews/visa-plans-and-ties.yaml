@@ -39,10 +39,10 @@ sections:
             taskType: interview_question
             prompt: What ties do you have to your home country?
             respSec: 45
-            sampleAnswer: My parents and my younger sister all live there, and I help to look after my grandmother. My professional contacts are there too, and my manager has asked me to apply again when I finish.
+            sampleAnswer: My parents and my younger sister are all living there, and I help to look after my grandmother. My professional contacts are there too, and my manager has asked me to apply again when I finish.
             rubricCriteria:
               - label: Mention people
-                followUp: Who in your family lives there?
+                followUp: Which members of your family are there?
                 cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children]
               - label: Mention work or other commitments
                 followUp: Do you have work, property or other commitments there?

@@ -1414,7 +1414,7 @@ sections:
             taskType: listen_and_repeat
             prompt: Listen, then repeat the sentence.
             respSec: 12
-            referenceText: Bikes that are returned after we close should be locked to the rack behind the building.
+            referenceText: Bikes that are returned after closing time should be locked to the rack behind the building.
       - title: Take an Interview
         instructions: You have agreed to take part in a research study about neighborhoods. Answer the interviewer's four questions.
         questions:

@@ -514,7 +514,7 @@ sections:
             audio:
               voices: {Woman: female_1}
               lines:
-                - {speaker: Woman, text: Make sure you save a copy before you close that file.}
+                - {speaker: Woman, text: Make sure you save a copy before you close that file., spokenText: Make sure you save a copy before you cloze that file.}
             options:
               - I saved almost ten dollars.
               - Don't worry, I already have.

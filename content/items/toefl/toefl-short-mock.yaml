@@ -32,20 +32,20 @@ sections:
               - {acceptedText: ows, explanation: "“Grows” agrees with the singular “ring”."}
       - title: Read in Daily Life
         passage:
-          title: Laundry room notice
+          title: Kitchen notice
           paragraphs:
-            - The laundry room in Birch Hall will be closed on Tuesday and Wednesday while new dryers are installed. Residents may use the machines in Cedar Hall. Your own key card will not open that building, so please borrow a temporary one from the front desk.
+            - The shared kitchen in Birch Hall will be closed on Tuesday and Wednesday while new ovens are installed. Residents may use the kitchen in Cedar Hall. Your own key card will not open that building, so please borrow a temporary one from the front desk.
           glosses: [resident-noun, temporary-adjective]
         questions:
           - type: mcq
             taskType: read_in_daily_life
-            prompt: What must Birch Hall residents do to wash clothes on Tuesday?
-            options: [Reserve a machine online, Pick up a different card, Pay a fee at the front desk, Wait until the evening]
+            prompt: What must Birch Hall residents do to cook on Tuesday?
+            options: [Reserve a time online, Pick up a different card, Pay a fee at the front desk, Wait until the evening]
             solutions:
               - {answerKey: [1], explanation: "Their own cards do not open Cedar Hall. No fee or booking is mentioned.", evidence: "please borrow a temporary one from the front desk"}
       - title: Read an Academic Passage
         passage:
-          title: Seeds that wait for fire
+          title: The pine that needs fire
           glosses: [resin-noun, dormant-adjective, germinate-verb]
           paragraphs:
             - Most pines release their seeds as soon as the cones mature. Many lodgepole pines, however, bear cones that are sealed with resin and may stay on the branch for decades, with the seeds dormant inside. Only strong heat, usually from a forest fire, melts the seal.
@@ -77,18 +77,18 @@ sections:
         audio:
           voices: {Man: male_1, Woman: female_1}
           lines:
-            - {speaker: Man, text: "I just tried to print our poster, but the large printer in the library is out of ink."}
-            - {speaker: Woman, text: "The copy shop downtown could do it, but they charge forty dollars."}
-            - {speaker: Man, text: "That's too much. Doesn't your roommate study architecture? They have a printer that size."}
-            - {speaker: Woman, text: "Good thinking. I'll send her a message right now."}
+            - {speaker: Man, text: "You're still outside? I thought you were going home to change for the game."}
+            - {speaker: Woman, text: "I left my key on my desk, and the housing office is already closed."}
+            - {speaker: Man, text: "Campus security can let you in, but they charge twenty dollars. Can't you borrow a key from the student who shares your room?"}
+            - {speaker: Woman, text: "Good idea. She's only at the library. I'll send her a message right now."}
         questions:
           - type: mcq
             taskType: conversation
             prompt: What will the woman do next?
             respSec: 20
-            options: [Go to the copy shop downtown, Buy ink for the printer, Contact her roommate, Make the poster smaller]
+            options: [Go to the housing office, Call campus security, Contact her roommate, Order a new key]
             solutions:
-              - {answerKey: [2], explanation: "“Her” is the roommate. The copy shop is rejected as too expensive.", evidence: "I'll send her a message right now."}
+              - {answerKey: [2], explanation: "“The student who shares your room” is her roommate. The housing office is closed, and security charges a fee.", evidence: "I'll send her a message right now."}
       - title: Announcement
         audio:
           voices: {Announcer: male_1}

@@ -14,7 +14,7 @@ audio:
     - speaker: Felix
       text: I agree. But I don't want to cut the charts.
     - speaker: Zara
-      text: I don't agree with you there. Nobody can read them from the back.
+      text: I don't agree with you there. They're impossible to read from the back.
     - speaker: Felix
       text: Can we at least agree on the three most important ones?
     - speaker: Zara

@@ -22,7 +22,7 @@ audio:
     - speaker: Daniel
       text: Can you suggest a book to start with?
     - speaker: Tutor
-      text: Take this one, and read only the second chapter.
+      text: Take this one. You only need to read the second chapter.
 lesson:
   - heading: How to use it
     text: Suggest offers an idea and leaves the choice to the listener. It is softer than “you should”.
