@@ -5,6 +5,7 @@ export interface SentRequest {
   url: string;
   headers: Record<string, string>;
   body: unknown;
+  timeout: number;
 }
 
 type Reply = {status: number; body?: unknown} | 'network_error' | 'timeout';
@@ -26,7 +27,7 @@ export function interceptHttp(getReply: (request: SentRequest) => Reply | Promis
     }
 
     async send(body) {
-      const request = {...this.request, body};
+      const request = {...this.request, body, timeout: this.timeout};
       requests.push(request);
       const reply = await getReply(request);
       if (reply === 'network_error') {

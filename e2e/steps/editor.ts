@@ -48,7 +48,7 @@ export async function chooseFile(page: Page, buttonName: string | RegExp, file) 
 export async function pasteTranscript(page: Page, transcript: string) {
   await pressButtons(page, 'Paste text');
   await getTextbox(page, 'Transcript').fill(transcript);
-  await pressButtons(page, /^(Use this transcript|Replace the script)$/);
+  await pressButtons(page, 'Use this transcript');
 }
 
 export async function publishItem(page: Page) {

@@ -4,6 +4,7 @@ import {selectAttemptItem} from '../store/attemptItemsSlice';
 import {selectAttempt} from '../store/attemptsSlice';
 import {useAppSelector, useAppStore} from '../store/hooks';
 import {useApiClient} from './client';
+import {progressKeys} from './progress';
 import type {Schemas} from './types';
 import {useEvaluationUpdates} from './useEvaluationUpdates';
 
@@ -45,7 +46,7 @@ export function useAttemptItem(attemptId: string): UseQueryResult<Schemas['ItemD
 /** Refreshes everything that the server derives from attempts. */
 export async function invalidateAttempts(queryClient: QueryClient): Promise<void> {
   await Promise.all(
-    [attemptKeys.all, ['progress']].map(async queryKey => {
+    [attemptKeys.all, progressKeys.all].map(async queryKey => {
       // Invalidation alone would reuse a first request that started before the change.
       await queryClient.cancelQueries({queryKey});
       await queryClient.invalidateQueries({queryKey});

@@ -14,16 +14,17 @@ function createApi(pagesByCursor) {
   return api;
 }
 
-test('reads every page and sorts the newest item first', async () => {
-  const api = createApi({
-    start: {items: [olderItem], nextSince: 'cursor-1', hasMore: true},
-    'cursor-1': {items: [newerItem], nextSince: 'cursor-2'},
-  });
+const TWO_PAGES = {
+  start: {items: [olderItem], nextSince: 'cursor-1', hasMore: true},
+  'cursor-1': {items: [newerItem], nextSince: 'cursor-2'},
+};
 
-  expect(await fetchCatalogue(api)).toMatchObject({
-    items: [newerItem, olderItem],
-    nextSince: 'cursor-2',
-  });
+test('lists the items of every page, newest first', async () => {
+  expect((await fetchCatalogue(createApi(TWO_PAGES))).items).toEqual([newerItem, olderItem]);
+});
+
+test('keeps the cursor of the last page', async () => {
+  expect((await fetchCatalogue(createApi(TWO_PAGES))).nextSince).toBe('cursor-2');
 });
 
 test('adds the changes since the cached cursor', async () => {

@@ -60,6 +60,15 @@ test.each([
   await expect(api.get('/profile')).rejects.toMatchObject(expectedError);
 });
 
+test('an upload can have a timeout of its own', async () => {
+  const {api} = await createSignedInClient();
+  const requests = interceptHttp(() => ({status: 200}));
+
+  await api.upload('/editor/imports/deck', {parts: {file: 'word,definition'}, timeoutMs: 900_000});
+
+  expect(requests[0].timeout).toBe(900_000);
+});
+
 test('probes the connection after a network error', async () => {
   const {api, services} = await createSignedInClient();
   interceptHttp(() => 'network_error');

@@ -23,14 +23,14 @@ function createFormData(parts: NonNullable<ApiRequest['parts']>): FormData {
 
 // Content-Type is left to axios: with an application/json default it sends FormData as `null`.
 function createAxiosConfig(request: ApiRequest, token: string | null): AxiosRequestConfig {
-  const {method, route, path = {}, query, body, parts, onProgress, signal} = request;
+  const {method, route, path = {}, query, body, parts, onProgress, signal, timeoutMs} = request;
   return {
     method,
     url: route.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(path[name]))),
     params: query,
     data: parts ? createFormData(parts) : body,
     headers: token === null ? {} : {Authorization: `Bearer ${token}`},
-    timeout: parts ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    timeout: timeoutMs ?? (parts ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
     onUploadProgress: onProgress && (event => onProgress(event.progress ?? 0)),
     signal,
   };

@@ -50,7 +50,8 @@ export function useLexiconSearch(search: string): UseInfiniteQueryResult<Entry[]
 export function useLexiconEntries(keys: string[]): UseQueryResult<Map<string, Entry>> {
   const api = useApiClient();
   return useQuery({
-    queryKey: [...LEXICON_KEY, 'lookup', keys],
+    // Sorted, so that reordering a list sends no request.
+    queryKey: [...LEXICON_KEY, 'lookup', [...keys].sort()],
     queryFn: ({signal}) => api.post('/editor/lexicon/lookup', {body: {keys}, signal}),
     select: indexEntries,
     placeholderData: keepPreviousData,

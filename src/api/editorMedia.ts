@@ -1,20 +1,26 @@
 import {
+  type MutationState,
   skipToken,
   useMutation,
-  type UseMutationResult,
+  useMutationState,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {useApiClient} from './client';
+import {type ApiClient, useApiClient} from './client';
+import {isNetworkError} from './errors';
 import type {Schemas} from './types';
 
 type AlignmentRequest = Schemas['AlignmentRequest'];
 type Alignment = Schemas['AlignmentView'];
+type AlignmentState = MutationState<Alignment, Error, AlignmentRequest>;
 
 export const DRAFT_MEDIA_SOURCE = {isDraft: true} as const;
 
+const ALIGNMENT_KEY = ['editor', 'alignment'];
 const POLL_INTERVAL_MS = 1000;
+/** A long recording takes minutes, so a short loss of connection must not discard its job. */
+const MAX_POLL_FAILURE_COUNT = 60;
 
 export function useDraftMediaLink(key: string | null): UseQueryResult<Schemas['MediaLink']> {
   const api = useApiClient();
@@ -25,22 +31,39 @@ export function useDraftMediaLink(key: string | null): UseQueryResult<Schemas['M
   });
 }
 
-/** Polls until the server ends the job. `onDone` runs even after the screen has closed. */
-export function useAlignment(
+async function runAlignment(api: ApiClient, request: AlignmentRequest): Promise<Alignment> {
+  let job = await api.post('/editor/alignments', {body: request});
+  let failureCount = 0;
+  while (job.status === 'pending') {
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    try {
+      job = await api.get('/editor/alignments/{job_id}', {path: {job_id: job.id}});
+      failureCount = 0;
+    } catch (error) {
+      failureCount += 1;
+      if (!isNetworkError(error) || failureCount > MAX_POLL_FAILURE_COUNT) {
+        throw error;
+      }
+    }
+  }
+  return job;
+}
+
+/** Returns a function that starts a job. `onDone` runs even after the screen has closed. */
+export function useStartAlignment(
   onDone: (request: AlignmentRequest, timedLines: Schemas['TrackLine'][]) => void,
-): UseMutationResult<Alignment, Error, AlignmentRequest> {
+): (request: AlignmentRequest) => void {
   const api = useApiClient();
   return useMutation({
-    mutationFn: async request => {
-      let job = await api.post('/editor/alignments', {body: request});
-      while (job.status === 'pending') {
-        await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-        job = await api.get('/editor/alignments/{job_id}', {path: {job_id: job.id}});
-      }
-      if (job.status === 'done') {
-        onDone(request, job.lines);
-      }
-      return job;
-    },
-  });
+    mutationKey: ALIGNMENT_KEY,
+    mutationFn: (request: AlignmentRequest) => runAlignment(api, request),
+    onSuccess: (job, request) => job.status === 'done' && onDone(request, job.lines),
+  }).mutate;
+}
+
+/** The state of the newest job for `mediaKey`, whichever screen started it. */
+export function useLatestAlignment(mediaKey: string | null): AlignmentState | undefined {
+  return useMutationState<AlignmentState>({filters: {mutationKey: ALIGNMENT_KEY}})
+    .filter(state => state.variables?.mediaKey === mediaKey)
+    .at(-1);
 }

@@ -14,6 +14,8 @@ export interface ApiRequest {
   /** Receives the uploaded fraction of `parts`, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** Replaces the default timeout. */
+  timeoutMs?: number;
 }
 
 type RouteWith<Method extends HttpMethod> = {
@@ -43,9 +45,11 @@ type JsonMethod<Method extends HttpMethod> = <Route extends RouteWith<Method>>(
   ...options: OptionsArgument<RequestOptions<paths[Route][Method]>>
 ) => Promise<ResponseBody<paths[Route][Method]>>;
 
+export type UploadOptions = Pick<ApiRequest, 'parts' | 'onProgress' | 'signal' | 'timeoutMs'>;
+
 type UploadMethod = <Route extends RouteWith<'post'>>(
   route: Route,
-  options: UrlParameters<paths[Route]['post']> & Pick<ApiRequest, 'parts' | 'onProgress'>,
+  options: UrlParameters<paths[Route]['post']> & UploadOptions,
 ) => Promise<ResponseBody<paths[Route]['post']>>;
 
 /** Each method resolves to the response body or rejects with an `ApiError`. */

@@ -1,88 +1,53 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useSaveEntry} from '../../api/editorLexicon';
-import {ApiError, getErrorCode} from '../../api/errors';
-import type {Schemas} from '../../api/types';
 import {Button} from '../../components/atoms/Button';
 import {Notice} from '../../components/molecules/Notice';
 import {LeaveConfirmation} from '../../components/organisms/LeaveConfirmation';
-import {useToast} from '../../hooks/useToast';
-import {getErrorMessage} from '../../i18n/errorMessages';
 import type {RootScreenProps} from '../../navigation/types';
 import {FormScreen} from './fields/FormScreen';
 import {EntryForm} from './forms/EntryForm';
-import {useDraft} from './hooks/useDraft';
-import {EMPTY_ENTRY} from './model/emptyValues';
-import {addKeys} from './model/entries';
-import {createField, findField} from './model/field';
-
-function removeForms({forms, ...entry}: Schemas['LexiconEntryView']) {
-  return entry;
-}
+import {useEntryEditor} from './hooks/useEntryEditor';
 
 /** Adds or changes a lexicon entry. Items share it, so it is saved on its own and not in a draft. */
 export function EditorEntryScreen({
   route,
   navigation,
 }: RootScreenProps<'EditorEntry'>): ReactElement {
-  const {itemId, path, entry: storedEntry = null, word = ''} = route.params;
   const {t} = useTranslation(['editor', 'common']);
-  const showToast = useToast();
-  const {root} = useDraft(itemId);
-  const [initialEntry] = useState(storedEntry ? removeForms(storedEntry) : {...EMPTY_ENTRY, word});
-  const [entry, setEntry] = useState(initialEntry);
-  const {mutate, error, isPending, isSuccess} = useSaveEntry();
-  const errors = (error instanceof ApiError && error.body?.fieldErrors) || [];
+  const isNew = route.params.entry === undefined;
+  const editor = useEntryEditor(route.params);
 
   // An effect, so that `LeaveConfirmation` has unmounted first.
   useEffect(() => {
-    if (isSuccess) {
+    if (editor.isSaved) {
       navigation.goBack();
     }
-  }, [isSuccess, navigation]);
-
-  function saveEntry(previous: Schemas['LexiconEntryView'] | null) {
-    const keys = root && findField<string[]>(root, path);
-    mutate(
-      {entry, previous},
-      {
-        onSuccess: savedEntry => keys?.updateValue(values => addKeys(values, [savedEntry])),
-        onError: cause => showToast(getErrorMessage(cause), 'error'),
-      },
-    );
-  }
+  }, [editor.isSaved, navigation]);
 
   return (
     <FormScreen
-      title={t(storedEntry ? 'entry.edit' : 'entry.new')}
-      revealTarget={errors[0]}
+      title={t(isNew ? 'entry.new' : 'entry.edit')}
+      revealTarget={editor.field.errors[0]}
       footer={
         <Button
           label={t('common:actions.save')}
-          isLoading={isPending}
-          onPress={() => saveEntry(storedEntry)}
+          isLoading={editor.isSaving}
+          onPress={editor.saveEntry}
         />
       }
     >
-      {getErrorCode(error) === 'edit_conflict' ? (
+      {editor.hasConflict ? (
         <Notice
           tone="warning"
           message={t('entry.conflict')}
-          action={{label: t('entry.addSense'), onPress: () => saveEntry(null)}}
+          action={{label: t('entry.addSense'), onPress: editor.saveAsNewSense}}
         />
       ) : (
-        storedEntry && <Notice message={t('entry.shared')} />
+        !isNew && <Notice message={t('entry.shared')} />
       )}
-      <EntryForm
-        field={createField({
-          path: '',
-          value: entry,
-          errors,
-          updateValue: transform => setEntry(transform),
-        })}
-      />
-      {entry !== initialEntry && !isSuccess && (
+      <EntryForm field={editor.field} />
+      {editor.hasUnsavedChanges && (
         <LeaveConfirmation
           isDestructive
           title={t('entry.leaveTitle')}

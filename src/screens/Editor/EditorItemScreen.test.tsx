@@ -147,7 +147,7 @@ describe('a problem', () => {
     return api;
   }
 
-  test('opens its form and appears at its field', async () => {
+  test('leads to its field', async () => {
     await openProblem();
 
     expect(await screen.findByRole('alert', {name: 'Enter the question.'})).toBeOnTheScreen();

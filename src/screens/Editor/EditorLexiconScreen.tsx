@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +6,7 @@ import {useLexiconSearch} from '../../api/editorLexicon';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/atoms/Button';
 import {Card} from '../../components/atoms/Card';
-import {Icon} from '../../components/atoms/Icon';
+import {SelectionMark} from '../../components/atoms/SelectionMark';
 import {ButtonRow} from '../../components/molecules/ButtonRow';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {ListRow} from '../../components/molecules/ListRow';
@@ -82,12 +80,7 @@ function EntryOption({entry, keys}: {entry: Schemas['LexiconEntryView']; keys: F
       <ListRow
         title={entry.word}
         subtitle={describeEntry(entry)}
-        trailing={
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'text' : 'borderStrong'}
-          />
-        }
+        trailing={<SelectionMark isSelected={isSelected} />}
       />
     </Card>
   );

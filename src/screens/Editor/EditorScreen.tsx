@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {editorKeys, type ListStatus, useEditorItems} from '../../api/editorItems';
 import {getErrorCode} from '../../api/errors';
@@ -22,9 +23,23 @@ import {useAppSelector} from '../../store/hooks';
 import {EditorItemRow} from './components/EditorItemRow';
 import {type NewItemRequest, NewItemSheet} from './components/NewItemSheet';
 import {ReleaseCalendar} from './components/ReleaseCalendar';
-import {listUnsavedItems} from './model/listedItems';
+import {type ListedItem, listUnsavedItems} from './model/listedItems';
 
 const STATUSES = ['draft', 'scheduled', 'published', 'retired'] as const;
+
+/** Among the drafts, the phone's unsaved version of an item comes first and replaces the saved one. */
+function useListedItems(
+  savedItems: ListedItem[],
+  status: ListStatus,
+  search: string,
+): ListedItem[] {
+  const drafts = useAppSelector(selectDrafts);
+  const unsavedItems = status === 'draft' ? listUnsavedItems(drafts, search) : [];
+  return [
+    ...unsavedItems,
+    ...savedItems.filter(item => !unsavedItems.some(({id}) => id === item.id)),
+  ];
+}
 
 export function EditorScreen(): ReactElement {
   const {t} = useTranslation(['editor', 'common']);
@@ -35,9 +50,7 @@ export function EditorScreen(): ReactElement {
   const search = useDebouncedValue(searchText?.trim() ?? '');
   const query = useEditorItems(status, search);
   const queryClient = useQueryClient();
-  const drafts = useAppSelector(selectDrafts);
-  const unsavedItems = status === 'draft' ? listUnsavedItems(drafts, search) : [];
-  const savedItems = query.data?.filter(item => !unsavedItems.some(({id}) => id === item.id)) ?? [];
+  const items = useListedItems(query.data ?? [], status, search);
   const isSearching = searchText !== null;
   const canCreate = !isSearching && getErrorCode(query.error) !== 'editor_required';
 
@@ -67,7 +80,7 @@ export function EditorScreen(): ReactElement {
         />
       )}
       <ScreenList
-        data={[...unsavedItems, ...savedItems]}
+        data={items}
         renderItem={({item}) => <EditorItemRow item={item} />}
         pagination={query}
         onRefresh={() => queryClient.invalidateQueries({queryKey: editorKeys.lists})}
@@ -78,7 +91,10 @@ export function EditorScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={query.data && <EmptyList status={status} hasSearch={search !== ''} />}
-        {...(!query.data && {ListFooterComponent: <QueryFallback query={query} />})}
+        {...(!query.data && {
+          ListFooterComponent: <QueryFallback query={query} />,
+          ListFooterComponentStyle: styles.fallback,
+        })}
       />
       {newItemRequest && (
         <NewItemSheet {...newItemRequest} onClose={() => setNewItemRequest(null)} />
@@ -123,3 +139,5 @@ function EmptyList({status, hasSearch}: {status: ListStatus; hasSearch: boolean}
     />
   );
 }
+
+const styles = StyleSheet.create({fallback: {flexGrow: 1}});

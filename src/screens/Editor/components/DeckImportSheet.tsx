@@ -55,29 +55,34 @@ export function DeckImportSheet({deck, onAdded, onClose}: DeckImportSheetProps):
       <FlatList
         data={deck.cards}
         contentContainerStyle={styles.list}
-        renderItem={({item: card}) => (
-          <Card padding="md" gap="xxs">
-            <Text variant="label">{card.word}</Text>
-            <Text>{card.definition}</Text>
-            {card.examples.map(example => (
-              <Text key={example} variant="caption" color="textSecondary">
-                {example}
-              </Text>
-            ))}
-            <Row wrap style={styles.translations}>
-              {LANGUAGES.map(language => card.translations[language])
-                .filter(Boolean)
-                .map((text, index) => (
-                  <Text key={index} variant="caption" font="system" tone="vocabulary">
-                    {text}
-                  </Text>
-                ))}
-            </Row>
-          </Card>
-        )}
+        renderItem={({item}) => <CardSummary card={item} />}
       />
       {error && <Notice tone="error" message={getErrorMessage(error)} />}
     </BottomSheet>
+  );
+}
+
+function CardSummary({card}: {card: Schemas['ImportedCard']}) {
+  const styles = useStyles();
+  return (
+    <Card padding="md" gap="xxs">
+      <Text variant="label">{card.word}</Text>
+      <Text>{card.definition}</Text>
+      {card.examples.map(example => (
+        <Text key={example} variant="caption" color="textSecondary">
+          {example}
+        </Text>
+      ))}
+      <Row wrap style={styles.translations}>
+        {LANGUAGES.map(language => card.translations[language])
+          .filter(Boolean)
+          .map((text, index) => (
+            <Text key={index} variant="caption" font="system" tone="vocabulary">
+              {text}
+            </Text>
+          ))}
+      </Row>
+    </Card>
   );
 }
 

@@ -29,7 +29,11 @@ export function ItemMenu({item, hasDraft, workflow}: ItemMenuProps): ReactElemen
         isDestructive
         icon={overlay === 'retire' ? Archive : Undo}
         title={t(`menu.${overlay}.title`)}
-        message={t(`menu.${overlay}.message`)}
+        message={t(
+          overlay === 'retire' && !item?.publishedAt
+            ? 'menu.retire.draftMessage'
+            : `menu.${overlay}.message`,
+        )}
         confirmLabel={t(`menu.${overlay}.action`)}
         onConfirm={overlay === 'retire' ? () => runAction({type: 'retire'}) : workflow.discardDraft}
         onCancel={() => setOverlay(null)}

@@ -7,6 +7,7 @@ import {HeroCard} from '../../../components/atoms/HeroCard';
 import {ItemTile} from '../../../components/atoms/ItemTile';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
+import {SurfaceProvider} from '../../../theme/ThemeProvider';
 import {formatDate, formatTime} from '../../../utils/formatDate';
 
 interface ItemStatusCardProps {
@@ -33,7 +34,9 @@ export function ItemStatusCard({document, item, hasDraft}: ItemStatusCardProps):
   return (
     <HeroCard padding="lg">
       <Row gap="md">
-        <ItemTile item={document} />
+        <SurfaceProvider surface="page">
+          <ItemTile item={document} />
+        </SurfaceProvider>
         <Column flex={1} gap="xxs">
           <Row wrap gap="sm">
             <Text role="heading" variant="heading">

@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {joinDetails} from '../../../utils/joinDetails';
 import {useFormItem} from '../fields/FormContext';
 import type {RevealTarget} from '../fields/FormScreen';
-import {PagedGroup} from '../fields/ListParts';
+import {PagedGroup} from '../fields/PagedGroup';
 import {findField} from '../model/field';
 import {formatFormTitle, listForms} from '../model/formPaths';
 

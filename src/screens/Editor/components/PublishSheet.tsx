@@ -2,7 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {ItemAction} from '../../../api/editorItems';
+import type {ItemAction} from '../../../api/editorItemActions';
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/atoms/Button';
 import {Text} from '../../../components/atoms/Text';
@@ -60,30 +60,37 @@ export function PublishSheet({
         value={isLater}
         onChange={setIsLater}
       />
-      {isLater && (
-        <>
-          <DateField
-            label={t('publishing.date')}
-            value={instant}
-            minimumDate={now}
-            onChange={day =>
-              setInstant(createInstant(day, instant.getHours(), instant.getMinutes()))
-            }
-          />
-          <DateField
-            mode="time"
-            label={t('publishing.time')}
-            value={instant}
-            error={isPast ? t('publishing.pastTime') : undefined}
-            onChange={time =>
-              setInstant(createInstant(instant, time.getHours(), time.getMinutes()))
-            }
-          />
-        </>
-      )}
+      {isLater && <ReleaseTimeFields value={instant} now={now} onChange={setInstant} />}
       <Text color="textSecondary">
         {t(item?.publishedAt ? 'publishing.update' : 'publishing.newItem')}
       </Text>
     </BottomSheet>
+  );
+}
+
+interface ReleaseTimeFieldsProps {
+  value: Date;
+  now: Date;
+  onChange: (value: Date) => void;
+}
+
+function ReleaseTimeFields({value, now, onChange}: ReleaseTimeFieldsProps) {
+  const {t} = useTranslation('editor', {keyPrefix: 'publishing'});
+  return (
+    <>
+      <DateField
+        label={t('date')}
+        value={value}
+        minimumDate={now}
+        onChange={day => onChange(createInstant(day, value.getHours(), value.getMinutes()))}
+      />
+      <DateField
+        mode="time"
+        label={t('time')}
+        value={value}
+        error={value <= now ? t('pastTime') : undefined}
+        onChange={time => onChange(createInstant(value, time.getHours(), time.getMinutes()))}
+      />
+    </>
   );
 }

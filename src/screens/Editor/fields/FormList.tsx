@@ -1,19 +1,17 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../components/atoms/Badge';
-import {IconButton} from '../../../components/atoms/IconButton';
-import {Row} from '../../../components/atoms/Layout';
 import {ListRow, type ListRowProps} from '../../../components/molecules/ListRow';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
-import {type Field, listFields, moveEntry} from '../model/field';
+import {useReordering} from '../hooks/useReordering';
+import {type Field, listFields} from '../model/field';
 import {formatFormTitle, type ListFormName} from '../model/formPaths';
+import {AddButton, MoveButtons} from './FormButtons';
 import {useOpenForm} from './FormContext';
 import {FormRow} from './FormRow';
 import {FieldError} from './FormScreen';
-import {AddButton, PagedGroup} from './ListParts';
+import {PagedGroup} from './PagedGroup';
 
 const MAX_TITLE_LENGTH = 90;
 
@@ -46,31 +44,9 @@ export function FormList<Entry>({
   renderNestedRows,
   children,
 }: FormListProps<Entry>): ReactElement {
-  const {t} = useTranslation(['editor', 'common']);
+  const {t} = useTranslation('editor');
   const addEntry = useAddEntry(field);
-  const [isReordering, setIsReordering] = useState(false);
-  const entryCount = field.value.length;
-
-  function renderMoveButtons(title: string, index: number) {
-    const moveTo = (toIndex: number) =>
-      field.updateValue(entries => moveEntry(entries, index, toIndex));
-    return (
-      <Row gap="xs">
-        <IconButton
-          icon={ChevronUp}
-          label={t('actions.moveUp', {name: title})}
-          isDisabled={index === 0}
-          onPress={() => moveTo(index - 1)}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={t('actions.moveDown', {name: title})}
-          isDisabled={index === entryCount - 1}
-          onPress={() => moveTo(index + 1)}
-        />
-      </Row>
-    );
-  }
+  const {isReordering, action} = useReordering(field.value.length);
 
   function renderRows(entry: Field<Entry>, index: number) {
     const description = describeEntry(entry.value);
@@ -81,22 +57,19 @@ export function FormList<Entry>({
       title,
     };
     return isReordering ? (
-      <ListRow key={entry.path} {...row} trailing={renderMoveButtons(title, index)} />
+      <ListRow
+        key={entry.path}
+        {...row}
+        trailing={<MoveButtons list={field} index={index} name={title} />}
+      />
     ) : (
       [<FormRow key={entry.path} field={entry} {...row} />, renderNestedRows?.(entry)]
     );
   }
 
-  const reorderAction = {
-    label: t(isReordering ? 'common:actions.done' : 'actions.reorder'),
-    onPress: () => setIsReordering(!isReordering),
-  };
   return (
     <>
-      <SectionHeading
-        title={t(`lists.${name}`)}
-        action={entryCount > 1 || isReordering ? reorderAction : undefined}
-      />
+      <SectionHeading title={t(`lists.${name}`)} action={action} />
       {children}
       <PagedGroup>{listFields(field).map(renderRows)}</PagedGroup>
       <FieldError field={field} />

@@ -3,8 +3,8 @@ import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {type Field, listFields, removeEntry} from '../model/field';
+import {AddButton, RemoveButton} from './FormButtons';
 import {FieldError} from './FormScreen';
-import {AddButton, RemoveButton} from './ListParts';
 import {TextEditor, type TextEditorProps} from './TextEditor';
 
 interface TextListEditorProps extends Pick<TextEditorProps, 'size' | 'hint'> {

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {SelectField} from '../../../components/organisms/SelectField';
 import {formatLetter} from '../../../utils/formatLetter';
+import {EntryCard} from '../fields/EntryCard';
+import {AddButton} from '../fields/FormButtons';
 import {FieldError} from '../fields/FormScreen';
-import {AddButton, EntryCard} from '../fields/ListParts';
 import {TextEditor} from '../fields/TextEditor';
 import {
   addBlankRow,

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {PlayButton} from '../../../components/molecules/PlayButton';
+import {FieldRow} from '../fields/FieldRow';
 import {useFormItem} from '../fields/FormContext';
-import {FieldRow} from '../fields/ListParts';
 import {NumberEditor} from '../fields/NumberEditor';
 import {TextEditor} from '../fields/TextEditor';
 import {useDraftMediaUri} from '../hooks/useDraftMediaUri';

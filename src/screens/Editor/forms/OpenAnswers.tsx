@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Schemas} from '../../../api/types';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
+import {FieldRow} from '../fields/FieldRow';
 import {FormList} from '../fields/FormList';
-import {FieldRow} from '../fields/ListParts';
 import {NumberEditor} from '../fields/NumberEditor';
 import {TextEditor} from '../fields/TextEditor';
-import {TextListEditor} from '../fields/TextListEditor';
-import {type Field, getField} from '../model/field';
+import {getField} from '../model/field';
 import {TrackRow} from './MaterialRows';
 import type {QuestionFieldProps} from './SolutionFields';
 
@@ -73,31 +71,6 @@ export function SpeakingAnswers({field}: QuestionFieldProps): ReactElement {
           }
         />
       )}
-    </>
-  );
-}
-
-export function CriterionForm({field}: {field: Field<Schemas['RubricCriterion']>}): ReactElement {
-  const {t} = useTranslation('editor', {keyPrefix: 'criterion'});
-  return (
-    <>
-      <TextEditor field={getField(field, 'label')} label={t('label')} hint={t('labelHint')} />
-      <TextEditor
-        field={getField(field, 'followUp')}
-        label={t('followUp')}
-        hint={t('followUpHint')}
-        size="sentence"
-      />
-      <ListGroup>
-        <TrackRow field={getField(field, 'followUpAudio')} name="followUpAudio" />
-      </ListGroup>
-      <SectionHeading title={t('cues')} />
-      <TextListEditor
-        field={getField(field, 'cues')}
-        hint={t('cuesHint')}
-        addLabel={t('addCue')}
-        formatEntryLabel={index => t('cue', {number: index + 1})}
-      />
     </>
   );
 }

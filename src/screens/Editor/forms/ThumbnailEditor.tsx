@@ -8,6 +8,7 @@ import {useApiClient} from '../../../api/client';
 import {Icon} from '../../../components/atoms/Icon';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {ListRow} from '../../../components/molecules/ListRow';
+import {CLIP_ASPECT_RATIO} from '../../../components/organisms/clip/ClipThumbnail';
 import {createStyles} from '../../../theme/createStyles';
 import {FieldError} from '../fields/FormScreen';
 import {UploadControl} from '../fields/UploadControl';
@@ -43,5 +44,5 @@ export function ThumbnailEditor({field}: {field: Field<string | null>}): ReactEl
 }
 
 const useStyles = createStyles(({radii, sizes}) => ({
-  thumbnail: {height: sizes.tile, aspectRatio: 16 / 9, borderRadius: radii.tile},
+  thumbnail: {height: sizes.tile, aspectRatio: CLIP_ASPECT_RATIO, borderRadius: radii.tile},
 }));

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {SwitchEditor} from '../fields/ChoiceEditors';
-import {EntryCard} from '../fields/ListParts';
+import {EntryCard} from '../fields/EntryCard';
 import {NumberEditor} from '../fields/NumberEditor';
 import {TextEditor} from '../fields/TextEditor';
 import {getField, listFields} from '../model/field';

@@ -4,24 +4,20 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useApiClient} from '../../../api/client';
-import {useLexiconEntries} from '../../../api/editorLexicon';
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/atoms/Button';
 import {Card} from '../../../components/atoms/Card';
-import {Column, Row} from '../../../components/atoms/Layout';
 import {ButtonRow} from '../../../components/molecules/ButtonRow';
 import {EmptyState} from '../../../components/molecules/EmptyState';
-import {ListRow} from '../../../components/molecules/ListRow';
-import {QueryView} from '../../../components/organisms/QueryView';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {DeckImportSheet} from '../components/DeckImportSheet';
+import {SourceButton} from '../fields/FormButtons';
 import {useFormItem} from '../fields/FormContext';
-import {FieldAnchor, FieldError} from '../fields/FormScreen';
-import {PagedGroup, RemoveButton} from '../fields/ListParts';
+import {FieldError} from '../fields/FormScreen';
 import {UploadControl} from '../fields/UploadControl';
 import {useFileUpload} from '../hooks/useFileUpload';
-import {addKeys, describeEntry} from '../model/entries';
-import {type Field, getField, getOwnError, removeEntry} from '../model/field';
+import {addKeys} from '../model/entries';
+import type {Field} from '../model/field';
+import {WordList} from './WordList';
 
 /** A deck's cards, a passage's glosses or the target words of a recording, as lexicon keys. */
 export function WordsForm({field}: {field: Field<string[]>}): ReactElement {
@@ -29,31 +25,23 @@ export function WordsForm({field}: {field: Field<string[]>}): ReactElement {
   const api = useApiClient();
   const navigation = useAppNavigation();
   const {itemId} = useFormItem();
-  const query = useLexiconEntries(field.value);
   const [importedDeck, setImportedDeck] = useState<Schemas['ImportedDeck'] | null>(null);
   const upload = useFileUpload(
     'document',
     options => api.upload('/editor/imports/deck', options),
     setImportedDeck,
   );
+
   return (
     <>
       <UploadControl upload={upload}>
         <ButtonRow>
-          <Button
-            variant="soft"
-            size="medium"
+          <SourceButton
             icon={Plus}
             label={t('add')}
             onPress={() => navigation.navigate('EditorLexicon', {itemId, path: field.path})}
           />
-          <Button
-            variant="soft"
-            size="medium"
-            icon={Table}
-            label={t('import')}
-            onPress={upload.pickFile}
-          />
+          <SourceButton icon={Table} label={t('import')} onPress={upload.pickFile} />
         </ButtonRow>
       </UploadControl>
       <FieldError field={field} />
@@ -62,15 +50,7 @@ export function WordsForm({field}: {field: Field<string[]>}): ReactElement {
           <EmptyState illustration="words" title={t('emptyTitle')} message={t('emptyMessage')} />
         </Card>
       ) : (
-        <QueryView query={query}>
-          {entries => (
-            <PagedGroup>
-              {field.value.map((key, index) => (
-                <WordRow key={key} field={field} index={index} entry={entries.get(key)} />
-              ))}
-            </PagedGroup>
-          )}
-        </QueryView>
+        <WordList field={field} />
       )}
       {importedDeck && (
         <DeckImportSheet
@@ -80,43 +60,5 @@ export function WordsForm({field}: {field: Field<string[]>}): ReactElement {
         />
       )}
     </>
-  );
-}
-
-function WordRow({
-  field,
-  index,
-  entry,
-}: {
-  field: Field<string[]>;
-  index: number;
-  entry?: Schemas['LexiconEntryView'];
-}) {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const {itemId} = useFormItem();
-  const keyField = getField(field, index);
-  const error = getOwnError(keyField);
-  const title = entry?.word ?? t('loading');
-  return (
-    <FieldAnchor path={keyField.path}>
-      <Row>
-        <Column flex={1}>
-          <ListRow
-            title={title}
-            subtitle={error ?? (entry && describeEntry(entry))}
-            isDestructive={error !== undefined}
-            trailing={null}
-            onPress={
-              entry && (() => navigation.navigate('EditorEntry', {itemId, path: field.path, entry}))
-            }
-          />
-        </Column>
-        <RemoveButton
-          name={title}
-          onPress={() => field.setValue(removeEntry(field.value, index))}
-        />
-      </Row>
-    </FieldAnchor>
   );
 }

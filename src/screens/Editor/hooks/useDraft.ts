@@ -1,4 +1,4 @@
-import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {replaceEqualDeep, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 
 import {editorKeys, useDraftErrors, useEditorItem} from '../../../api/editorItems';
 import type {Schemas} from '../../../api/types';
@@ -29,8 +29,12 @@ export function useDraft(itemId: string): DraftState {
     const current =
       selectDraft(store.getState(), itemId) ??
       (item && {document: item.document, baseVersion: item.version});
-    if (current) {
-      const document = deriveSection(transform(current.document));
+    if (!current) {
+      return;
+    }
+    const document = replaceEqualDeep(current.document, deriveSection(transform(current.document)));
+    // An update without effect, such as a late alignment, must not mark the item as unsaved.
+    if (document !== current.document) {
       store.dispatch(setDraft({itemId, draft: {document, baseVersion: current.baseVersion}}));
     }
   }

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 
 import {ApiError} from '../../../api/errors';
-import type {ApiRequest} from '../../../api/operations';
+import type {UploadOptions} from '../../../api/operations';
 import {useLatestCallback} from '../../../hooks/useLatestCallback';
 import type {FileKind} from '../../../services/FilePicker';
 import {useServices} from '../../../services/ServicesContext';
@@ -14,6 +14,9 @@ export const MAX_BYTES_BY_KIND: Record<FileKind, number> = {
   image: 2e6,
   document: 1e6,
 };
+
+/** Enough for 100 MB at 0.25 Mbit/s. The editor sees the progress and can cancel sooner. */
+const UPLOAD_TIMEOUT_MS = 60 * 60 * 1000;
 
 export interface FileUpload {
   kind: FileKind;
@@ -27,7 +30,7 @@ export interface FileUpload {
 /** Picks a file and sends it. Leaving the screen cancels the upload. */
 export function useFileUpload<Result>(
   kind: FileKind,
-  sendFile: (options: Pick<ApiRequest, 'parts' | 'onProgress' | 'signal'>) => Promise<Result>,
+  sendFile: (options: UploadOptions) => Promise<Result>,
   onUploaded: (result: Result) => void,
 ): FileUpload {
   const {filePicker} = useServices();
@@ -47,7 +50,8 @@ export function useFileUpload<Result>(
       }
       const onProgress = (fraction: number) => setProgress({fileName: file.name, fraction});
       onProgress(0);
-      handleResult(await sendFile({parts: {file: file.uploadPart}, onProgress, signal}));
+      const parts = {file: file.uploadPart};
+      handleResult(await sendFile({parts, onProgress, signal, timeoutMs: UPLOAD_TIMEOUT_MS}));
     },
   });
 

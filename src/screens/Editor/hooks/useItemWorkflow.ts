@@ -2,10 +2,11 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {type ItemAction, useItemAction, useValidateDraft} from '../../../api/editorItems';
+import {type ItemAction, useItemAction} from '../../../api/editorItemActions';
+import {useValidateDraft} from '../../../api/editorItems';
 import {getErrorCode} from '../../../api/errors';
+import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useToast} from '../../../hooks/useToast';
-import {getErrorMessage} from '../../../i18n/errorMessages';
 import {useFormItem} from '../fields/FormContext';
 import {listConflictLabels} from '../model/conflicts';
 import type {DraftState} from './useDraft';
@@ -40,6 +41,7 @@ function useRevalidation() {
 export function useItemWorkflow({draft, query}: Omit<DraftState, 'root'>): ItemWorkflow {
   const {t} = useTranslation('editor');
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const {itemId, root} = useFormItem();
   const item = query.data;
   const [overlay, setOverlay] = useState<Overlay>(null);
@@ -49,7 +51,7 @@ export function useItemWorkflow({draft, query}: Omit<DraftState, 'root'>): ItemW
   useRevalidation();
 
   function handleError(error: Error) {
-    showToast(getErrorMessage(error), 'error');
+    showErrorToast(error);
     if (getErrorCode(error) === 'edit_conflict') {
       void query.refetch();
     } else if (getErrorCode(error) === 'invalid_item') {

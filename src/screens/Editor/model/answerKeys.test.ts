@@ -39,10 +39,15 @@ test('"choose two" has a mark for each correct option', () => {
   });
 });
 
-test('"select all" has one mark and does not reveal the count', () => {
-  expect(toggleOptions(createQuestion('problem_solving', 'multi'), 2, 0)).toMatchObject({
-    selectionCount: null,
-    solutions: [{answerKey: [0, 2]}],
+describe('"select all"', () => {
+  const question = toggleOptions(createQuestion('problem_solving', 'multi'), 2, 0);
+
+  test('has one mark', () => {
+    expect(question.solutions).toMatchObject([{answerKey: [0, 2]}]);
+  });
+
+  test('does not reveal how many options are correct', () => {
+    expect(question.selectionCount).toBeNull();
   });
 });
 
@@ -54,6 +59,20 @@ test.each([
   const question = toggleOptions(createQuestion('multiple_choice'), 1);
 
   expect(listCorrectIndexes(removeOption(question, index))).toEqual(expected);
+});
+
+test('removing an option leaves each explanation with its correct option', () => {
+  const solutions = [
+    {answerKey: [1], explanation: 'About B'},
+    {answerKey: [2], explanation: 'About C'},
+  ];
+
+  const question = removeOption({...createQuestion('multiple_answers'), solutions}, 0);
+
+  expect(question.solutions).toMatchObject([
+    {answerKey: [0], explanation: 'About B'},
+    {answerKey: [1], explanation: 'About C'},
+  ]);
 });
 
 test('removing a shared option clears only the rows that chose it', () => {
@@ -106,12 +125,15 @@ test('a narrower layout keeps all the text', () => {
   expect(changeBodyLayout(table, 'form').rows).toEqual([['Day', 'Time Room']]);
 });
 
-test('another answer type keeps the text and has an answer for each blank', () => {
-  const question = typeLine({...createQuestion('summary_completion'), prompt: 'Complete.'}, '⓪ ⓪');
+describe('another answer type', () => {
+  const original = typeLine({...createQuestion('summary_completion'), prompt: 'Complete.'}, '⓪ ⓪');
+  const question = convertQuestion(original, 'summary_completion', 'blank_choice');
 
-  expect(convertQuestion(question, 'summary_completion', 'blank_choice')).toMatchObject({
-    prompt: 'Complete.',
-    blanks: [{}, {}],
-    solutions: [{}, {}],
+  test('keeps the text', () => {
+    expect(question.prompt).toBe('Complete.');
+  });
+
+  test('has an answer for each blank', () => {
+    expect(question).toMatchObject({blanks: [{}, {}], solutions: [{}, {}]});
   });
 });

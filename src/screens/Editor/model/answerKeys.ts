@@ -108,10 +108,14 @@ export function removeOption(question: Question, index: number): Question {
       listBlankChoices(question).map(choice => shiftChoice(choice, index)),
     );
   }
-  const remainingIndexes = listCorrectIndexes(question).filter(choice => choice !== index);
+  const solutions = question.solutions.map(solution => ({
+    ...solution,
+    answerKey: solution.answerKey.map(choice => shiftChoice(choice, index)),
+  }));
+  const shifted = {...shortened, solutions};
   return setCorrectOptions(
-    shortened,
-    remainingIndexes.map(choice => shiftChoice(choice, index)),
+    shifted,
+    listCorrectIndexes(shifted).filter(choice => choice !== NO_CHOICE),
   );
 }
 

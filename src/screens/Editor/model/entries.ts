@@ -5,14 +5,13 @@ import {LANGUAGES} from '../../../utils/profileOptions';
 
 type Entry = Schemas['LexiconEntryView'];
 
-/** "adjective · Hard to find. · 2 translations missing" */
+/** "adjective · Hard to find.", with "2 translations missing" on a second line if any are. */
 export function describeEntry({partOfSpeech, definition, translations}: Entry): string {
   const count = LANGUAGES.filter(language => translations[language] === '').length;
-  return joinDetails(
-    partOfSpeech && i18n.t(`partOfSpeech.${partOfSpeech}`),
-    definition,
-    count > 0 && i18n.t('words.missingTranslations', {ns: 'editor', count}),
-  );
+  const meaning = joinDetails(partOfSpeech && i18n.t(`partOfSpeech.${partOfSpeech}`), definition);
+  return count === 0
+    ? meaning
+    : `${meaning}\n${i18n.t('words.missingTranslations', {ns: 'editor', count})}`;
 }
 
 export function addKeys(keys: string[], entries: Entry[]): string[] {

@@ -32,14 +32,20 @@ export function getField<Parent, Key extends keyof Parent>(
     path,
     value: parent.value[key],
     errors: parent.errors.filter(error => `${error.path}.`.startsWith(`${path}.`)),
-    // A late update is dropped if its parent has been deleted meanwhile.
+    // An update that follows an `await` is dropped if its field has been deleted meanwhile.
     updateValue: transform =>
-      parent.updateValue(
-        value =>
-          value &&
-          Object.assign(Array.isArray(value) ? [] : {}, value, {[key]: transform(value[key])}),
+      parent.updateValue(value =>
+        value?.[key] === undefined ? value : replaceProperty(value, key, transform(value[key])),
       ),
   });
+}
+
+function replaceProperty<Parent, Key extends keyof Parent>(
+  parent: Parent,
+  key: Key,
+  value: Parent[Key],
+): Parent {
+  return Object.assign(Array.isArray(parent) ? [] : {}, parent, {[key]: value});
 }
 
 export function listFields<Entry>(list: Field<Entry[]>): Field<Entry>[] {

@@ -1,5 +1,11 @@
 import {EMPTY_LINE, EMPTY_TRACK} from './emptyValues';
-import {applyAlignment, attachMedia, hasUntimedLines, parseTranscript} from './tracks';
+import {
+  applyAlignment,
+  attachMedia,
+  formatTranscript,
+  hasUntimedLines,
+  parseTranscript,
+} from './tracks';
 
 const MEDIA = {mediaKey: 'uploads/new.mp3', durationMs: 2000, waveform: []};
 const TIMED_LINES = ['One.', 'Two.'].map((text, index) => ({
@@ -19,6 +25,26 @@ test('a transcript gives a line for each sentence, with its speaker', () => {
     ['Dr Lee', 'Sit down.'],
     ['Speaker 2', 'I have one question: why?'],
   ]);
+});
+
+test('a sentence inserted into a transcript leaves the other lines their times', () => {
+  const [first, second] = TIMED_LINES;
+
+  const lines = parseTranscript('One.\nAnd a half.\nTwo.', TIMED_LINES);
+
+  expect(lines).toMatchObject([first, {text: 'And a half.', startMs: null}, second]);
+});
+
+test('an unchanged subtitle of two sentences stays one line', () => {
+  const lines = [{...TIMED_LINES[0], speaker: 'Ana', text: 'Come in. Sit down.'}];
+
+  expect(parseTranscript(formatTranscript(lines), lines)).toEqual(lines);
+});
+
+test('repeated lines keep their own times', () => {
+  const lines = TIMED_LINES.map(line => ({...line, text: 'Yes.'}));
+
+  expect(parseTranscript(formatTranscript(lines), lines)).toEqual(lines);
 });
 
 test('replacing a file removes its line times', () => {

@@ -8,12 +8,29 @@ type Line = Schemas['TrackLine'];
 /** Up to three capitalised words or numbers before a colon: "Dr Lee:", "Speaker 2:". */
 const SPEAKER_PATTERN = /^([A-ZÀ-Þ][^\s:]*(?: [A-ZÀ-Þ\d][^\s:]*){0,2}):(?:\s+|$)/;
 
-/** Returns one line for each sentence. A speaker continues until the next one is named. */
-export function parseTranscript(transcript: string): Line[] {
+function formatLine({speaker, text}: Line): string {
+  return speaker === '' ? text : `${speaker}: ${text}`;
+}
+
+export function formatTranscript(lines: Line[]): string {
+  return lines.map(formatLine).join('\n');
+}
+
+/**
+ * Returns one line for each sentence. A speaker continues until the next one is named. A paragraph
+ * that equals one of `currentLines` stays one line and keeps its times.
+ */
+export function parseTranscript(transcript: string, currentLines: Line[] = []): Line[] {
+  const unmatchedLines = new Set(currentLines);
   let speaker = '';
   return transcript.split('\n').flatMap(rawParagraph => {
     const paragraph = rawParagraph.trim();
     speaker = SPEAKER_PATTERN.exec(paragraph)?.[1] ?? speaker;
+    const line = [...unmatchedLines].find(candidate => formatLine(candidate) === paragraph);
+    if (line) {
+      unmatchedLines.delete(line);
+      return [line];
+    }
     return splitSentences(paragraph.replace(SPEAKER_PATTERN, '')).map(sentence => ({
       ...EMPTY_LINE,
       speaker,

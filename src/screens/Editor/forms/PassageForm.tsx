@@ -6,7 +6,6 @@ import type {Schemas} from '../../../api/types';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {SwitchEditor} from '../fields/ChoiceEditors';
 import {ParsedTextEditor, TextEditor} from '../fields/TextEditor';
-import {TextListEditor} from '../fields/TextListEditor';
 import {type Field, getField} from '../model/field';
 import {WordsRow} from './MaterialRows';
 
@@ -39,23 +38,6 @@ export function PassageForm({field}: {field: Field<Schemas['Passage']>}): ReactE
         field={getField(field, 'isLettered')}
         label={t('passage.lettered')}
         hint={t('passage.letteredHint')}
-      />
-    </>
-  );
-}
-
-export function LessonBlockForm({field}: {field: Field<Schemas['LessonBlock']>}): ReactElement {
-  const {t} = useTranslation('editor');
-  return (
-    <>
-      <TextEditor field={getField(field, 'heading')} label={t('heading')} />
-      <TextEditor field={getField(field, 'text')} label={t('body.title')} size="paragraph" />
-      <TextListEditor
-        field={getField(field, 'points')}
-        label={t('lesson.points')}
-        size="sentence"
-        addLabel={t('lesson.addPoint')}
-        formatEntryLabel={index => t('lesson.point', {number: index + 1})}
       />
     </>
   );
