@@ -19,6 +19,9 @@ LINE_PADDING_MS = 150
 MIN_LINE_MS = 10
 MAX_LINE_WORD_COUNT = 24
 MIN_SCRIPT_SIMILARITY = 0.5
+# The middle of a line's first and last letter, from its start and from after its trailing space.
+FIRST_LETTER_INSET = 0.5
+LAST_LETTER_INSET = -1.5
 
 
 @dataclass(frozen=True)
@@ -68,17 +71,17 @@ def align_lines(
     recognized_offsets = [0, *(block.dest_end for block in blocks)]
     word_offsets = np.cumsum([0, *(len(word.reading) + 1 for word in words)])
 
-    def find_word_boundary(script_offset: float) -> int:
-        recognized_offset = np.interp(script_offset, script_offsets, recognized_offsets)
-        return int(np.abs(word_offsets - recognized_offset).argmin())
+    def find_word_boundary(script_offset: int, inset: float) -> int:
+        """Map through the letter at `inset`, which keeps unscripted speech out of the line."""
+        letter_offset = np.interp(script_offset + inset, script_offsets, recognized_offsets)
+        return int(np.abs(word_offsets - (letter_offset - inset)).argmin())
 
     timed_lines = []
     offset = 0
     for line, line_text in zip(lines, line_texts, strict=True):
-        # Offsets inside the first and last letter keep unscripted speech out of the line.
-        first_index = min(find_word_boundary(offset + 0.5), len(words) - 1)
+        first_index = min(find_word_boundary(offset, FIRST_LETTER_INSET), len(words) - 1)
         offset += len(line_text)
-        last_index = max(find_word_boundary(offset - 1.5) - 1, 0)
+        last_index = max(find_word_boundary(offset, LAST_LETTER_INSET) - 1, 0)
         timed_lines.append(TimedLine(line, words[first_index].start_ms, words[last_index].end_ms))
     return _pad_lines(timed_lines)
 

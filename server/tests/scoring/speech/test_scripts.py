@@ -35,6 +35,15 @@ def test_line_starts_just_before_its_first_word(samples, second_onset_ms):
     assert second_onset_ms - 400 < second.start_ms < second_onset_ms
 
 
+def test_line_includes_a_two_letter_last_word():
+    samples = load_speech("library")
+
+    (shorter,) = align_lines(samples, ["The library opens at eight o'clock, and I don't want to"])
+    (longer,) = align_lines(samples, ["The library opens at eight o'clock, and I don't want to be"])
+
+    assert longer.end_ms > shorter.end_ms
+
+
 def test_unscripted_introduction_is_not_part_of_the_first_line(samples, second_onset_ms):
     (line,) = align_lines(samples, [COOKING_TEXT])
 
