@@ -1,6 +1,8 @@
 """Decoding of audio files into mono samples."""
 
 from collections.abc import Iterator
+from contextlib import contextmanager
+from itertools import chain
 from pathlib import Path
 from typing import BinaryIO
 
@@ -31,7 +33,16 @@ class AudioTooLongError(ValueError):
 
 def decode_audio(source: Path | BinaryIO, max_seconds: float) -> FloatArray:
     """Return mono samples in [-1, 1] at SAMPLE_RATE. The format is detected from the content."""
-    chunks = list(_iterate_limited_chunks(source, max_seconds))
+    resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
+    with _translate_ffmpeg_errors():
+        chunks = [
+            resampled_frame.to_ndarray()[0]
+            # None flushes the resampler.
+            for frame in chain(_iterate_frames(source, max_seconds), [None])
+            for resampled_frame in resampler.resample(frame)
+        ]
+    if not chunks:
+        raise UnreadableAudioError("resampled audio has sample_count=0")
     samples = np.concatenate(chunks, dtype=np.float32)
     samples /= PCM_FULL_SCALE
     return samples
@@ -39,26 +50,24 @@ def decode_audio(source: Path | BinaryIO, max_seconds: float) -> FloatArray:
 
 def measure_duration_seconds(source: Path | BinaryIO, max_seconds: float) -> float:
     """Count decoded samples in constant memory. A header's duration can be absent or false."""
-    return sum(len(chunk) for chunk in _iterate_limited_chunks(source, max_seconds)) / SAMPLE_RATE
-
-
-def _iterate_limited_chunks(
-    source: Path | BinaryIO, max_seconds: float
-) -> Iterator[NDArray[np.generic]]:
-    sample_count = 0
-    try:
-        for frame in _iterate_resampled_frames(source):
+    sample_count, sample_rate = 0, SAMPLE_RATE
+    with _translate_ffmpeg_errors():
+        for frame in _iterate_frames(source, max_seconds):
             sample_count += frame.samples
-            if sample_count > max_seconds * SAMPLE_RATE:
-                raise AudioTooLongError(f"audio duration exceeds max_seconds={max_seconds}")
-            yield frame.to_ndarray()[0]
+            sample_rate = frame.sample_rate
+    return sample_count / sample_rate
+
+
+@contextmanager
+def _translate_ffmpeg_errors() -> Iterator[None]:
+    try:
+        yield
     except av.FFmpegError as error:
         raise UnreadableAudioError(f"audio cannot be decoded: {error.strerror}") from error
-    if sample_count == 0:
-        raise UnreadableAudioError("audio stream has sample_count=0")
 
 
-def _iterate_resampled_frames(source: Path | BinaryIO) -> Iterator[av.AudioFrame]:
+def _iterate_frames(source: Path | BinaryIO, max_seconds: float) -> Iterator[av.AudioFrame]:
+    """Yield one or more frames, all of the same format."""
     with av.open(
         str(source.resolve()) if isinstance(source, Path) else source,
         mode="r",
@@ -66,13 +75,17 @@ def _iterate_resampled_frames(source: Path | BinaryIO) -> Iterator[av.AudioFrame
     ) as container:
         if not container.streams.audio:
             raise UnreadableAudioError("file has no audio stream")
-        resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
         first_frame = None
+        sample_count = 0
         for frame in container.decode(audio=0):
             first_frame = first_frame or frame
             _validate_frame(frame, first_frame)
-            yield from resampler.resample(frame)
-        yield from resampler.resample(None)
+            sample_count += frame.samples
+            if sample_count > max_seconds * frame.sample_rate:
+                raise AudioTooLongError(f"audio duration exceeds max_seconds={max_seconds}")
+            yield frame
+    if sample_count == 0:
+        raise UnreadableAudioError("audio stream has sample_count=0")
 
 
 def _validate_frame(frame: av.AudioFrame, first_frame: av.AudioFrame) -> None:
