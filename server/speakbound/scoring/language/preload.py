@@ -5,5 +5,5 @@ from speakbound.scoring.language.results import TextMode
 
 
 def preload_language_models() -> None:
-    """Load the lexicons, the rule tables and the trigram model, which are cached per process."""
+    """Load the lexicons, the rule tables and the models, which are cached per process."""
     assess_language("She studys at home.", TextMode.WRITTEN, prompt="Where does she study?")

@@ -1,43 +1,33 @@
-"""Relevance of an answer to its prompt, from shared stems and shared semantic fields."""
+"""Relevance of an answer. benchmarks/language/train_relevance_model.py fits the model."""
 
+import json
 import math
 import re
-from collections import Counter, defaultdict
 from dataclasses import dataclass
-from itertools import pairwise
+from functools import cache
 
 import numpy as np
 
-from speakbound.scoring.language.analysis.sentences import analyze_text, list_content_tokens
-from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
-from speakbound.scoring.language.analysis.tokenizer import split_words
-from speakbound.scoring.language.analysis.word_frequency import get_zipf_frequency
-from speakbound.scoring.language.limits import validate_text_length
 from speakbound.scoring.language.results import RelevanceLevel, TopicRelevance
-from speakbound.scoring.language.tables import load_inverted_table
+from speakbound.scoring.language.tables import DATA_DIRECTORY
+from speakbound.scoring.language.topic_profiles import (
+    build_topic_profile,
+    measure_focus,
+    measure_word_overlap,
+)
 
-_STEM_COSINE_WEIGHT = 2.5
-_STEM_RECALL_WEIGHT = 0.8
-_FIELD_COSINE_WEIGHT = 0.2
-# A sample is one of many possible answers, and two long texts share more by chance.
-_SAMPLE_ANSWER_WEIGHT = 0.55
-# A stem weighs this value minus its Zipf frequency, within _STEM_WEIGHT_RANGE.
-_UNINFORMATIVE_ZIPF = 6.5
-_STEM_WEIGHT_RANGE = (0.3, 2.5)
-# Learners use these lemmas in answers on any topic, so they get the lowest weight.
-_UBIQUITOUS_LEMMAS = frozenset({"school", "student", "class", "teacher", "help"})
-# The off-topic threshold by the answer's stem count. A short answer can be relevant without
-# sharing a word with its prompt, but a long one cannot.
-_OFF_TOPIC_SIMILARITY = ((12, 50), (0.02, 0.17))
+RELEVANCE_MODEL_PATH = DATA_DIRECTORY / "relevance_model.json"
 _MIN_ANSWER_STEM_COUNT = 6
-# An answer up to this length needs a subject of its own, in one semantic field, to be off-topic.
-_MAX_SHORT_ANSWER_STEM_COUNT = 19
-_MIN_SUBJECT_STEM_COUNT = 2
 _MIN_PROMPT_STEM_COUNT = 4
-# The score by the ratio of the similarity to that threshold.
 _MIN_PARTLY_ON_TOPIC_SCORE = 30
 _MIN_ON_TOPIC_SCORE = 50
-_SCORE_BY_RATIO = ((0.0, 1.0, 1.5, 3.5), (0, _MIN_PARTLY_ON_TOPIC_SCORE, _MIN_ON_TOPIC_SCORE, 100))
+# A verdict limits the band, so the odds must be well against an answer before it gets one.
+_SCORE_BY_LOG_ODDS = {
+    -5.0: 0,
+    -1.8: _MIN_PARTLY_ON_TOPIC_SCORE,
+    -1.4: _MIN_ON_TOPIC_SCORE,
+    2.0: 100,
+}
 _OPEN_PROMPT = re.compile(
     r"\b(describe|about|think of) (yourself|something|a time|an occasion|a situation|an? (\w+ )?"
     r"(event|experience|decision|skill|goal|object|mistake|problem|achievement|person))\b"
@@ -47,23 +37,24 @@ _OPEN_PROMPT = re.compile(
 
 
 @dataclass(frozen=True)
-class _TopicProfile:
-    stem_counts: Counter[str]
-    stem_weights: dict[str, float]
-    field_weights: dict[str, float]
+class RelevanceModel:
+    intercept: float
+    weights: dict[str, float]
+
+    def predict_log_odds(self, features: dict[str, float]) -> float:
+        return self.intercept + sum(self.weights[name] * value for name, value in features.items())
+
+
+@cache
+def load_relevance_model() -> RelevanceModel:
+    return RelevanceModel(**json.loads(RELEVANCE_MODEL_PATH.read_text(encoding="utf-8")))
 
 
 def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -> TopicRelevance:
-    """The result is ON_TOPIC when `text` is too short or `prompt` too open for a verdict."""
-    validate_text_length(prompt)
-    answer, topic = _build_profile(text), _build_profile(prompt)
-    similarity = _compute_similarity(answer, topic)
-    if sample_answer:
-        sample_similarity = _compute_similarity(answer, _build_profile(sample_answer))
-        similarity = max(similarity, _SAMPLE_ANSWER_WEIGHT * sample_similarity)
-    ratio = similarity / np.interp(len(answer.stem_counts), *_OFF_TOPIC_SIMILARITY)
-    score = round(float(np.interp(ratio, *_SCORE_BY_RATIO)))
-    if not _has_subject(answer) or not _is_specific(prompt, topic):
+    features = extract_relevance_features(text, prompt, sample_answer)
+    log_odds = load_relevance_model().predict_log_odds(features)
+    score = round(np.interp(log_odds, list(_SCORE_BY_LOG_ODDS), list(_SCORE_BY_LOG_ODDS.values())))
+    if not can_judge_relevance(text, prompt):
         score = max(score, _MIN_ON_TOPIC_SCORE)
     if score >= _MIN_ON_TOPIC_SCORE:
         return TopicRelevance(score, RelevanceLevel.ON_TOPIC)
@@ -72,63 +63,27 @@ def assess_relevance(text: str, prompt: str, sample_answer: str | None = None) -
     return TopicRelevance(score, RelevanceLevel.OFF_TOPIC)
 
 
-def _has_subject(answer: _TopicProfile) -> bool:
-    stems = answer.stem_counts
-    if len(stems) > _MAX_SHORT_ANSWER_STEM_COUNT:
-        return True
-    fields_by_stem = load_groups_by_stem("topics")
-    field_counts = Counter(field for stem in stems for field in fields_by_stem.get(stem, ()))
-    has_main_field = max(field_counts.values(), default=0) >= _MIN_SUBJECT_STEM_COUNT
-    return has_main_field and len(stems) >= _MIN_ANSWER_STEM_COUNT
-
-
-def _is_specific(prompt: str, topic: _TopicProfile) -> bool:
+def can_judge_relevance(text: str, prompt: str) -> bool:
+    """False when `text` is too short or `prompt` too open for a verdict."""
+    answer, topic = build_topic_profile(text), build_topic_profile(prompt)
     has_subject = bool(topic.field_weights) or len(topic.stem_counts) >= _MIN_PROMPT_STEM_COUNT
-    return has_subject and _OPEN_PROMPT.search(prompt) is None
+    is_specific = has_subject and _OPEN_PROMPT.search(prompt) is None
+    return is_specific and len(answer.stem_counts) >= _MIN_ANSWER_STEM_COUNT
 
 
-def _compute_similarity(answer: _TopicProfile, topic: _TopicProfile) -> float:
-    # One occurrence may be chance, so it earns half of a stem's weight.
-    recalled_weight = sum(
-        weight * min(answer.stem_counts[stem] / 2, 1.0)
-        for stem, weight in topic.stem_weights.items()
-    )
-    recall = recalled_weight / sum(topic.stem_weights.values()) if recalled_weight else 0.0
-    return (
-        _STEM_COSINE_WEIGHT * _compute_cosine(answer.stem_weights, topic.stem_weights)
-        + _STEM_RECALL_WEIGHT * recall
-        + _FIELD_COSINE_WEIGHT * _compute_cosine(answer.field_weights, topic.field_weights)
-    )
-
-
-def _build_profile(text: str) -> _TopicProfile:
-    lemmas = [
-        lemma
-        for token in list_content_tokens(analyze_text(text))
-        for lemma in token.get_lemma().split("-")
-        if lemma not in load_inverted_table("generic_words")
-    ]
-    stem_counts = Counter(map(get_stem, lemmas))
-    stem_weights = {
-        get_stem(lemma): _weigh_lemma(lemma) * (1 + math.log(stem_counts[get_stem(lemma)]))
-        for lemma in lemmas
+def extract_relevance_features(
+    text: str, prompt: str, sample_answer: str | None
+) -> dict[str, float]:
+    """Lengths and focus set the similarity to expect: long texts share more by chance."""
+    answer, topic, sample = map(build_topic_profile, (text, prompt, sample_answer or ""))
+    return {
+        "prompt_similarity": float(answer.vector @ topic.vector),
+        "prompt_overlap": math.sqrt(measure_word_overlap(answer, topic)),
+        "sample_similarity": float(answer.vector @ sample.vector),
+        "sample_overlap": math.sqrt(measure_word_overlap(answer, sample)),
+        "answer_log_length": math.log1p(len(answer.stem_counts)),
+        "prompt_log_length": math.log1p(len(topic.stem_counts)),
+        "sample_log_length": math.log1p(len(sample.stem_counts)),
+        "answer_focus": measure_focus(answer),
+        "prompt_focus": measure_focus(topic),
     }
-    phrases = map("_".join, pairwise(map(get_stem, split_words(text))))
-    phrase_weights = dict.fromkeys(phrases, _STEM_WEIGHT_RANGE[1])
-    field_weights: dict[str, float] = defaultdict(float)
-    for stem, weight in (stem_weights | phrase_weights).items():
-        for field in load_groups_by_stem("topics").get(stem, ()):
-            field_weights[field] += weight
-    return _TopicProfile(stem_counts, stem_weights, field_weights)
-
-
-def _weigh_lemma(lemma: str) -> float:
-    lower, upper = _STEM_WEIGHT_RANGE
-    if lemma in _UBIQUITOUS_LEMMAS:
-        return lower
-    return min(max(_UNINFORMATIVE_ZIPF - get_zipf_frequency(lemma), lower), upper)
-
-
-def _compute_cosine(left: dict[str, float], right: dict[str, float]) -> float:
-    product = sum(weight * right.get(key, 0.0) for key, weight in left.items())
-    return product / (math.hypot(*left.values()) * math.hypot(*right.values())) if product else 0.0

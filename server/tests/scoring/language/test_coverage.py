@@ -19,8 +19,9 @@ def is_covered(cue, transcript):
         ("go back", "I will return next year."),
         ("organize", "I organised the event."),
         ("part time", "I had a part-time job."),
+        ("collect samples", "I gathered water samples."),
     ],
-    ids=["lemma", "synonym", "order", "phrase", "phrase-cue", "british", "hyphen"],
+    ids=["lemma", "synonym", "order", "phrase", "phrase-cue", "british", "hyphen", "wordnet"],
 )
 def test_paraphrase_covers_a_cue(cue, transcript):
     assert is_covered(cue, transcript)

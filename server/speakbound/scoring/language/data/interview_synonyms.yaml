@@ -21,7 +21,7 @@ income: income salary earn wage
 property: property house land apartment flat
 accommodation: accommodation housing dormitory dorm residence hall
 document: document statement certificate paperwork proof
-plan: plan intend aim intention
+plan: plan intend aim intention set_out
 goal: goal ambition objective aspiration
 want: want hope wish would_like
 choose: choose select pick decide opt
@@ -79,3 +79,10 @@ practice: practice rehearse
 immediately: immediately right_away straight_away
 reliable: reliable dependable trustworthy
 finally: finally eventually ultimately
+fly: fly flight
+phone: call phone ring
+honest: honest frank candid
+convince: convince persuade
+weak: weak poor
+grade: grade mark score
+enrol: enrol enroll register sign_up
