@@ -18,20 +18,31 @@ def closed_address():
         yield f"127.0.0.1:{reserved_socket.getsockname()[1]}"
 
 
-@pytest.mark.parametrize(
-    ("field_name", "scheme"), [("database_url", "postgresql"), ("redis_url", "redis")]
-)
-def test_unreachable_server_gives_one_line_with_address_and_variable(
-    app, config, monkeypatch, closed_address, field_name, scheme
-):
+@pytest.fixture(params=[("database_url", "postgresql"), ("redis_url", "redis")])
+def unreachable_setting(request, app, config, monkeypatch, closed_address):
+    """The name of the Config field that points to a closed port."""
+    field_name, scheme = request.param
     url = f"{scheme}://user:hidden@{closed_address}/0"
     monkeypatch.setitem(app.extensions, "config", replace(config, **{field_name: url}))
+    return field_name
 
+
+@pytest.fixture
+def error_line(app, unreachable_setting):
     [line] = app.test_cli_runner().invoke(prepare_database).output.splitlines()
+    return line
 
-    assert closed_address in line
-    assert field_name.upper() in line
-    assert "hidden" not in line
+
+def test_error_names_the_address(error_line, closed_address):
+    assert closed_address in error_line
+
+
+def test_error_names_the_variable(error_line, unreachable_setting):
+    assert unreachable_setting.upper() in error_line
+
+
+def test_error_omits_the_password(error_line):
+    assert "hidden" not in error_line
 
 
 def test_logins_are_created_once(app):

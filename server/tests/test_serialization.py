@@ -14,8 +14,12 @@ class Example:
     row_count: int = 0
 
 
-def test_dump_uses_camel_case_keys_and_enum_values():
-    assert dump_dataclass(Example()) == {"exam": "ielts", "displayName": "", "rowCount": 0}
+def test_dump_uses_camel_case_keys():
+    assert dump_dataclass(Example()).keys() == {"exam", "displayName", "rowCount"}
+
+
+def test_dump_uses_json_values():
+    assert list(dump_dataclass(Example()).values()) == ["ielts", "", 0]
 
 
 @pytest.mark.parametrize(

@@ -70,16 +70,20 @@ def test_only_a_verified_email_is_stored(sign_in, email_verified, expected_email
     assert find_only_user().email == expected_email
 
 
-def test_client_secret_is_signed_for_the_team_and_app(sign_in, http_mock):
+@pytest.fixture
+def client_secret(sign_in, http_mock):
     sign_in()
+    return jwt.decode(get_last_form(http_mock)["client_secret"], CLIENT_KEY)
 
-    secret = jwt.decode(get_last_form(http_mock)["client_secret"], CLIENT_KEY)
 
-    assert secret.header["kid"] == "KEY"
-    assert (
-        secret.claims.items()
-        >= {"iss": "TEAM", "sub": "com.speakbound.app", "aud": APPLE_URL}.items()
-    )
+def test_client_secret_names_its_signing_key(client_secret):
+    assert client_secret.header["kid"] == "KEY"
+
+
+def test_client_secret_has_the_claims_that_apple_requires(client_secret):
+    expected_claims = {"iss": "TEAM", "sub": "com.speakbound.app", "aud": APPLE_URL}
+
+    assert client_secret.claims.items() >= expected_claims.items()
 
 
 def test_failed_code_exchange_does_not_fail_the_sign_in(sign_in, http_mock):

@@ -48,12 +48,22 @@ def list_recordings(config, client):
     return list(config.media_directory.glob(f"{get_recordings_prefix(client.user_id)}*"))
 
 
+def test_deletion_is_accepted(learner):
+    assert learner.delete("/account").status_code == 202
+
+
+def test_deletion_revokes_the_tokens_before_the_purge(learner, anonymous_client):
+    learner.delete("/account")
+
+    assert learner.get("/profile").status_code == 401
+    assert refresh_tokens(anonymous_client, learner.tokens.refresh_token).status_code == 401
+
+
 def test_deletion_ends_sign_in_before_the_purge(learner, anonymous_client):
     email = learner.user.email
 
-    assert learner.delete("/account").status_code == 202
-    assert learner.get("/profile").status_code == 401
-    assert refresh_tokens(anonymous_client, learner.tokens.refresh_token).status_code == 401
+    learner.delete("/account")
+
     assert log_in(anonymous_client, email).status_code == 401
 
 

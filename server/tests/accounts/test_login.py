@@ -13,7 +13,7 @@ def exhaust_login_attempts(client, email):
         log_in(client, email, "wrong password")
 
 
-def test_login_ignores_email_case_and_spaces(anonymous_client):
+def test_login_normalizes_the_email(anonymous_client):
     user = UserFactory()
 
     response = log_in(anonymous_client, f" {user.email.upper()} ")
@@ -21,11 +21,16 @@ def test_login_ignores_email_case_and_spaces(anonymous_client):
     assert response.json["userId"] == str(user.id)
 
 
-def test_wrong_password_and_unknown_email_get_the_same_refusal(anonymous_client):
+def test_wrong_password_is_refused(anonymous_client):
+    response = log_in(anonymous_client, UserFactory().email, "wrong password")
+
+    assert (response.status_code, response.json["code"]) == (401, "invalid_credentials")
+
+
+def test_unknown_email_is_refused_like_a_wrong_password(anonymous_client):
     wrong_password = log_in(anonymous_client, UserFactory().email, "wrong password")
     unknown_email = log_in(anonymous_client, "nobody@example.com")
 
-    assert (wrong_password.status_code, wrong_password.json["code"]) == (401, "invalid_credentials")
     assert unknown_email.json == wrong_password.json
 
 

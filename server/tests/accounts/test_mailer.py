@@ -18,13 +18,19 @@ def send_mail(port):
         SmtpMailer(app).send_mail("mina@example.com", "Subject", "Body")
 
 
-def test_submission_port_starts_verified_tls_before_login():
+def test_submission_port_starts_tls_before_login():
     with patch("smtplib.SMTP") as smtp_class:
         send_mail(port=587)
 
-    host = smtp_class.return_value
-    assert [call[0] for call in host.method_calls] == ["starttls", "login", "sendmail", "quit"]
-    assert host.starttls.call_args.kwargs["context"].check_hostname
+    method_names = [call[0] for call in smtp_class.return_value.method_calls]
+    assert method_names == ["starttls", "login", "sendmail", "quit"]
+
+
+def test_submission_port_verifies_the_host_name():
+    with patch("smtplib.SMTP") as smtp_class:
+        send_mail(port=587)
+
+    assert smtp_class.return_value.starttls.call_args.kwargs["context"].check_hostname
 
 
 def test_port_465_connects_with_verified_tls():

@@ -87,11 +87,17 @@ def test_deletion_code_cannot_reset_the_password(anonymous_client):
     assert reset_password(anonymous_client, user, CODE).json["code"] == "invalid_code"
 
 
-def test_unknown_email_is_accepted_and_gets_no_mail(anonymous_client, run_jobs, mailer):
+def test_unknown_email_is_accepted(anonymous_client):
     response = anonymous_client.post("/auth/password-reset", json={"email": "nobody@example.com"})
+
+    assert response.status_code == 202
+
+
+def test_unknown_email_gets_no_mail(anonymous_client, run_jobs, mailer):
+    anonymous_client.post("/auth/password-reset", json={"email": "nobody@example.com"})
     run_jobs()
 
-    assert (response.status_code, mailer.mails) == (202, [])
+    assert mailer.mails == []
 
 
 def test_sixth_code_request_in_an_hour_is_refused(anonymous_client):

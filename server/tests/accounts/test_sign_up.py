@@ -1,6 +1,7 @@
 import pytest
 
 from speakbound.accounts.users import find_user_by_email
+from tests.accounts.auth_requests import create_bearer_header
 from tests.factories.accounts import PASSWORD, UserFactory
 
 
@@ -8,16 +9,20 @@ def sign_up(client, email="mina@example.com", password=PASSWORD):
     return client.post("/auth/signup", json={"email": email, "password": password})
 
 
+def get_new_profile(client):
+    access_token = sign_up(client).json["accessToken"]
+    return client.get("/profile", headers=create_bearer_header(access_token)).json
+
+
+def test_sign_up_signs_in_to_the_new_account(anonymous_client):
+    assert get_new_profile(anonymous_client)["email"] == "mina@example.com"
+
+
 def test_new_account_has_no_goal(anonymous_client):
-    access_token = sign_up(anonymous_client).json["accessToken"]
-
-    response = anonymous_client.get("/profile", headers={"Authorization": f"Bearer {access_token}"})
-
-    assert response.json["email"] == "mina@example.com"
-    assert response.json["goal"] is None
+    assert get_new_profile(anonymous_client)["goal"] is None
 
 
-def test_email_case_and_surrounding_spaces_are_ignored(anonymous_client):
+def test_email_is_normalized_before_the_uniqueness_check(anonymous_client):
     UserFactory(email="mina@example.com")
 
     response = sign_up(anonymous_client, email="  Mina@Example.COM ")

@@ -111,10 +111,17 @@ def test_old_attempt_gives_no_further_feedback_without_a_plan(start_before_expir
         assert device.upload_audio(recording).status_code == 403
 
 
-def test_attempt_on_a_retired_item_is_scored_and_viewable(device):
+def test_attempt_on_a_retired_item_is_scored(device):
     publishing.retire_item(device.item.id, device.item.version)
 
     assert device.submit_attempt().json["state"] == "scored"
+
+
+def test_retired_item_of_an_attempt_stays_viewable(device):
+    publishing.retire_item(device.item.id, device.item.version)
+
+    device.submit_attempt()
+
     assert device.client.get(f"{device.url}/item").json["title"] == device.item.title
 
 

@@ -22,13 +22,19 @@ def recording(device):
     return response
 
 
-def test_recording_is_stored_with_the_extension_of_its_content(client, device, recording):
+def test_recording_key_has_the_extension_of_its_content(client, device, recording):
+    device.upload_audio(recording, create_wav(seconds=3))
+
+    audio_key = db.session.get(Response, recording.id).audio_key
+    assert audio_key == f"recordings/{client.user.id}/{recording.id}.wav"
+
+
+def test_recording_is_stored_unchanged(device, recording):
     content = create_wav(seconds=3)
 
     device.upload_audio(recording, content)
 
     audio_key = db.session.get(Response, recording.id).audio_key
-    assert audio_key == f"recordings/{client.user.id}/{recording.id}.wav"
     assert get_media_path(audio_key).read_bytes() == content
 
 

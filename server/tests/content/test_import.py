@@ -149,7 +149,7 @@ def test_two_files_with_one_name_are_refused(library):
         ("kind: deck\ntitle: Words", "broken.yaml: words: Add at least one card."),
     ],
 )
-def test_error_names_the_file_and_field(library, text, expected_message):
+def test_error_names_its_location(library, text, expected_message):
     library.write_file("items/broken.yaml", text)
 
     result = library.run_command("content", "import")

@@ -42,16 +42,23 @@ def test_word_limit_keeps_the_commonest_words(run_import, tmp_path):
     assert list_words() == {"the", "of", "and"}
 
 
-def test_malformed_file_is_reported_and_keeps_the_entries(run_import, tmp_path):
+@pytest.fixture
+def malformed_import(run_import, tmp_path):
+    """The result of importing a malformed file after a successful import."""
     paths = write_source_files(tmp_path)
     run_import(*paths)
     (tmp_path / "data.verb").write_text("truncated")
-
     result = run_import(*paths)
     db.session.rollback()
+    return result
 
-    assert result.exit_code == 1
-    assert str(tmp_path) in result.output
+
+def test_malformed_file_is_reported(malformed_import, tmp_path):
+    assert malformed_import.exit_code == 1
+    assert str(tmp_path) in malformed_import.output
+
+
+def test_malformed_file_keeps_the_previous_entries(malformed_import):
     assert "goblet" in list_words()
 
 

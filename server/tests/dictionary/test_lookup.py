@@ -4,6 +4,8 @@ from tests.factories.content import LexiconEntryFactory
 from tests.factories.dictionary import create_dictionary
 from tests.queries import record_queries
 
+NON_WORD_QUERIES = [" ", "g%", "g_", "词典", "x" * 100]
+
 
 @pytest.fixture
 def client(create_client, tmp_path):
@@ -46,7 +48,7 @@ def test_main_entry_is_the_likeliest_word(client, query, expected_word):
     assert look_up_word(client, query)["mainEntry"]["word"] == expected_word
 
 
-def test_noun_and_verb_have_their_own_stress(client):
+def test_each_part_of_speech_has_its_own_stress(client):
     entries = look_up_word(client, "record")["entries"]
 
     assert [entry["ipa"] for entry in entries] == ["ˈrekərd", "rəˈkɔːrd"]
@@ -66,9 +68,13 @@ def test_misspelling_suggests_the_word(client, query, expected_word):
     assert look_up_word(client, query)["spellingSuggestions"][0]["word"] == expected_word
 
 
-@pytest.mark.parametrize("query", [" ", "g%", "g_", "词典", "x" * 100])
-def test_query_that_is_no_word_finds_nothing(client, query):
+@pytest.mark.parametrize("query", NON_WORD_QUERIES)
+def test_query_that_is_no_word_has_no_entry(client, query):
     assert look_up_word(client, query)["mainEntry"] is None
+
+
+@pytest.mark.parametrize("query", NON_WORD_QUERIES)
+def test_query_that_is_no_word_has_no_suggestion(client, query):
     assert list_suggestions(client, query) == []
 
 

@@ -61,7 +61,7 @@ def test_parse_prints_the_lines_of_a_subtitle_file(run_command, tmp_path):
     assert [line["startMs"] for line in json.loads(result.stdout)["lines"]] == [1000]
 
 
-def test_parse_fails_with_the_row_and_cause(run_command, tmp_path):
+def test_parse_failure_names_the_invalid_row(run_command, tmp_path):
     input_path = tmp_path / "deck.csv"
     input_path.write_text("word,definition\nscarce,")
 

@@ -109,7 +109,7 @@ def test_each_form_of_a_table_gives_the_same_card(name):
 
 
 @pytest.mark.parametrize("message", INVALID_FILES_BY_MESSAGE)
-def test_invalid_file_is_refused_with_its_row_and_cause(message):
+def test_invalid_file_is_refused_with_a_specific_message(message):
     with pytest.raises(InvalidFileError, match=message):
         parse_cards(INVALID_FILES_BY_MESSAGE[message])
 

@@ -7,7 +7,6 @@ import time_machine
 from speakbound.content import publishing
 from speakbound.content.enums import ItemKind, ItemStatus
 from speakbound.content.practice_items import create_practice_item
-from speakbound.database import db
 from speakbound.editor import items
 from speakbound.enums import Plan
 from speakbound.serialization import dump_dataclass
@@ -70,12 +69,17 @@ def test_cursor_continues_the_list_in_order(editor, monkeypatch, status, expecte
     assert titles == list(expected)
 
 
-def test_private_practice_item_is_hidden_from_editors(editor):
+@pytest.fixture
+def practice_item(editor):
     questions = ContentItemFactory(title="Shared").revision.questions
-    practice_item = create_practice_item(editor.user.id, "Mistakes", questions)
-    db.session.commit()
+    return create_practice_item(editor.user.id, "Mistakes", questions)
 
+
+def test_private_practice_item_is_not_listed(editor, practice_item):
     assert list_titles(editor, status="published") == ["Shared"]
+
+
+def test_private_practice_item_cannot_be_opened(editor, practice_item):
     assert editor.get(f"/editor/items/{practice_item.id}").status_code == 404
 
 
@@ -116,13 +120,21 @@ def test_periodic_task_dates_an_item_at_its_scheduled_instant(app, editor, creat
     assert summary["publishedAt"] == scheduled_at.isoformat()
 
 
-def test_conflicting_save_is_refused_and_keeps_the_first(editor, create_client):
+def test_conflicting_save_is_refused(editor, create_client):
     item = ContentItemFactory()
     save_title(create_client(is_editor=True), item, "First")
 
     response = save_title(editor, item, "Second")
 
     assert (response.status_code, response.json["code"]) == (409, "edit_conflict")
+
+
+def test_conflicting_save_keeps_the_first(editor, create_client):
+    item = ContentItemFactory()
+    save_title(create_client(is_editor=True), item, "First")
+
+    save_title(editor, item, "Second")
+
     assert editor.get(f"/editor/items/{item.id}").json["document"]["title"] == "First"
 
 

@@ -76,7 +76,7 @@ def test_voice_tag_names_the_speaker():
         ("00:00:03,000", "00:00:00,500", "Line 7: The subtitle starts before the previous one"),
     ],
 )
-def test_invalid_cue_is_refused_with_its_line_and_cause(old, new, message):
+def test_invalid_cue_is_refused_with_a_specific_message(old, new, message):
     with pytest.raises(InvalidFileError, match=message):
         parse_lines(SRT.replace(old, new))
 

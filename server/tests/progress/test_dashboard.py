@@ -27,10 +27,13 @@ def list_planned_titles(client):
 
 
 @pytest.mark.parametrize("goal", Goal)
-def test_new_learner_has_no_plan_and_no_estimate(create_client, goal):
-    dashboard = get_dashboard(create_client(goal=goal))
+def test_new_learner_has_no_plan(create_client, goal):
+    assert get_dashboard(create_client(goal=goal))["plan"] is None
 
-    assert (dashboard["plan"], dashboard["overall"]["score"]) == (None, None)
+
+@pytest.mark.parametrize("goal", Goal)
+def test_new_learner_has_no_estimate(create_client, goal):
+    assert get_dashboard(create_client(goal=goal))["overall"]["score"] is None
 
 
 def test_dashboard_needs_a_goal(create_client):
@@ -61,7 +64,7 @@ def test_section_without_an_answer_gives_no_estimate(client):
     assert get_skill_values(client) == {}
 
 
-def test_finished_task_is_ticked_and_keeps_its_position(client):
+def test_finishing_a_task_changes_only_its_done_flag(client):
     take_test(client, [CORRECT])
     item = create_test()
     tasks = get_plan(client)["tasks"]
@@ -82,18 +85,29 @@ def test_suggestion_moves_to_the_next_open_task(client, clock):
     assert get_plan(client)["suggestion"]["item"]["title"] == first_item.title
 
 
-def test_due_cards_get_a_task_that_a_review_ticks(client):
+def review_card(client, card_id, days_ago):
     now = datetime.now(UTC)
-    due_card_id, other_card_id = create_card_ids(2)
-    upload_changes(
-        client, build_review(due_card_id, changed_at=now - timedelta(days=3)), sent_at=now
-    )
+    changed_at = now - timedelta(days=days_ago)
+    review = build_review(card_id, changed_at=changed_at)
+    upload_changes(client, review, sent_at=now, reviewDates=[str(changed_at.date())])
+
+
+def test_due_card_gets_a_task(client):
+    review_card(client, create_card_ids()[0], days_ago=3)
     take_test(client, [CORRECT])
+
     task = get_plan(client)["tasks"][-1]
+
     assert (task["reason"], task["isDone"]) == ("due_cards", False)
 
-    review = build_review(other_card_id, changed_at=now)
-    upload_changes(client, review, sent_at=now, reviewDates=[str(now.date())])
+
+def test_any_review_completes_the_card_task(client):
+    due_card_id, other_card_id = create_card_ids(2)
+    review_card(client, due_card_id, days_ago=3)
+    take_test(client, [CORRECT])
+    get_plan(client)
+
+    review_card(client, other_card_id, days_ago=0)
 
     assert get_plan(client)["tasks"][-1]["isDone"]
 

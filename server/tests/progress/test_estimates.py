@@ -44,7 +44,7 @@ def test_result_from_two_weeks_ago_weighs_half():
 @pytest.mark.parametrize(
     ("weight", "days_ago", "expected"), [(6, 0, False), (40, 0, True), (40, 28, False)]
 )
-def test_evidence_must_be_both_long_and_recent(weight, days_ago, expected):
+def test_evidence_is_judged_by_its_decayed_weight(weight, days_ago, expected):
     assert estimate_reading(create_result(1, weight, days_ago)).has_enough_evidence is expected
 
 
@@ -98,9 +98,17 @@ def test_history_shows_the_estimate_as_it_stood_on_each_date():
     assert [point.value for point in estimator.get_trend(Skill.READING).points] == [0, 20]
 
 
-def test_long_history_keeps_its_first_and_last_date():
-    estimator = create_estimator(reading=[create_result(1, days_ago=days) for days in range(30)])
+def list_trend_dates(day_count):
+    results = [create_result(1, days_ago=days) for days in range(day_count)]
+    trend = create_estimator(reading=results).get_trend(Skill.READING)
+    return [point.local_date for point in trend.points]
 
-    dates = [point.local_date for point in estimator.get_trend(Skill.READING).points]
 
-    assert (len(dates), dates[0], dates[-1]) == (MAX_POINT_COUNT, date(2027, 2, 9), TODAY)
+def test_long_history_is_sampled():
+    assert len(list_trend_dates(day_count=30)) == MAX_POINT_COUNT
+
+
+def test_sampled_history_keeps_its_date_range():
+    dates = list_trend_dates(day_count=30)
+
+    assert (dates[0], dates[-1]) == (date(2027, 2, 9), TODAY)

@@ -56,7 +56,7 @@ def test_repeated_request_returns_the_same_item(client):
     assert request_review(client).json == request_review(client).json
 
 
-def test_questions_missed_again_make_room_for_waiting_ones(client):
+def test_question_missed_again_moves_behind_the_queued_ones(client):
     take_test(client, [WRONG] * REVIEW_QUESTION_COUNT)
     [waiting_prompt] = list_prompts(take_test(client, [WRONG]))
     review = open_review(client)
@@ -86,7 +86,7 @@ def test_review_changes_no_estimate(client):
     assert get_skill_values(client) == {"reading": 5.5}
 
 
-def test_review_ticks_its_task_even_if_mistakes_remain(client):
+def test_review_completes_its_task_even_if_mistakes_remain(client):
     take_test(client, [WRONG])
     assert not get_dashboard(client)["plan"]["tasks"][-1]["isDone"]
 

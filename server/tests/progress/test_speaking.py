@@ -1,3 +1,5 @@
+import pytest
+
 from speakbound.content.documents.question import RubricCriterion
 from speakbound.content.enums import ItemKind
 from speakbound.enums import Goal, InterviewType, TaskType
@@ -42,7 +44,9 @@ def test_reading_aloud_stays_out_of_the_trends(client, run_jobs):
     assert get_trends(client)["measures"] == []
 
 
-def test_interview_goal_gets_delivery_and_coverage_but_no_band(create_client, run_jobs):
+@pytest.fixture
+def interviewee(create_client, run_jobs):
+    """A learner whose one interview answer covers one of its two criteria."""
     client = create_client(goal=Goal.JOB)
     criteria = [
         RubricCriterion(label="Say what you do", cues=["cook dinner"], follow_up="What else?"),
@@ -60,7 +64,14 @@ def test_interview_goal_gets_delivery_and_coverage_but_no_band(create_client, ru
 
     record_answer(client, item, "cooking")
     run_jobs()
+    return client
 
-    overall = get_dashboard(client)["overall"]
+
+def test_interview_goal_is_estimated_by_delivery(interviewee):
+    overall = get_dashboard(interviewee)["overall"]
+
     assert (overall["skill"], overall["score"]["band"]) == ("delivery", None)
-    assert get_skill_values(client)["coverage"] == 50
+
+
+def test_coverage_is_the_share_of_covered_criteria(interviewee):
+    assert get_skill_values(interviewee)["coverage"] == 50

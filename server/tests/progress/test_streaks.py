@@ -119,12 +119,16 @@ def test_streak_lasts_until_today_ends(client):
     assert get_calendar(client)["streakLength"] == 2
 
 
-def test_missed_day_ends_the_streak_but_keeps_the_best(client):
+def test_missed_day_ends_the_streak(client):
     review_cards(client, 6, 7, 8)
 
-    calendar = get_calendar(client)
+    assert get_calendar(client)["streakLength"] == 0
 
-    assert (calendar["streakLength"], calendar["bestStreakLength"]) == (0, 3)
+
+def test_missed_day_keeps_the_best_streak(client):
+    review_cards(client, 6, 7, 8)
+
+    assert get_calendar(client)["bestStreakLength"] == 3
 
 
 @pytest.mark.parametrize("days", list(permutations([5, 6, 7])))

@@ -69,7 +69,7 @@ def test_first_task_trains_the_skill_that_needs_it_most(fields, expected):
     ("days_left", "target", "expected"),
     [(None, None, 3), (90, 6, 3), (90, 7, 4), (20, None, 4), (1, 7, 3), (-5, None, 3)],
 )
-def test_task_count_follows_the_gap_and_the_days_left(days_left, target, expected):
+def test_task_count_follows_the_urgency(days_left, target, expected):
     candidates = [create_candidate() for _ in range(6)]
 
     assert len(list_tasks(candidates, days_left=days_left, target=target)) == expected
@@ -104,7 +104,7 @@ def test_day_has_at_most_one_long_test(days_left, expected):
     assert len(list_tasks(candidates, days_left=days_left)) == expected
 
 
-def test_mistakes_and_due_cards_always_get_a_task():
+def test_reviews_take_precedence_over_further_items():
     candidates = [create_candidate() for _ in range(6)]
 
     reasons = list_reasons(candidates, has_mistakes=True, has_due_cards=True)

@@ -137,7 +137,7 @@ def test_notification_activates_a_purchase_that_the_app_never_sent(client, store
     assert get_status(client)["status"] == "active"
 
 
-def test_late_and_repeated_notifications_do_not_undo_a_renewal(client, store):
+def test_stale_notifications_do_not_undo_a_renewal(client, store):
     subscribed = store.create_notification("SUBSCRIBED")
     store.transaction["expiresDate"] = create_timestamp(360)
     renewed = store.create_notification("DID_RENEW")
