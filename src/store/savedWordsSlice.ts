@@ -38,11 +38,14 @@ export const savedWordsSlice = createSlice({
   name: 'savedWords',
   initialState,
   reducers: create => ({
-    /** If `entry` is null, the server supplies it when the word is sent. */
+    /**
+     * If `entry` is null, the server supplies it when the word is sent. With `cardId`, it replaces
+     * the sense of that card, which keeps its box.
+     */
     saveWord: create.preparedReducer(
-      addChangeStamp<Pick<SavedWord, 'word' | 'sentence' | 'entry'>>,
+      addChangeStamp<Pick<SavedWord, 'word' | 'sentence' | 'entry'> & {cardId?: string}>,
       (words, {payload: {word, sentence, entry, ...stamp}}) => {
-        const cardId = getSavedWordId(entry?.word ?? word);
+        const cardId = stamp.cardId ?? getSavedWordId(entry?.word ?? word);
         words[cardId] = {
           ...createUnsentRecord({...stamp, cardId}, words[cardId]),
           word: truncateText(word, MAX_WORD_LENGTH),
@@ -77,9 +80,10 @@ export const savedWordsSlice = createSlice({
         .filter(word => !word.isRemoved)
         .sort((first, second) => Date.parse(second.changedAt) - Date.parse(first.changedAt)),
     ),
-    selectIsWordSaved: (words, cardId: string) => words[cardId]?.isRemoved === false,
+    selectSavedWord: (words, cardId: string) =>
+      words[cardId]?.isRemoved ? undefined : words[cardId],
   },
 });
 
 export const {saveWord, removeWord} = savedWordsSlice.actions;
-export const {selectSavedWords, selectIsWordSaved} = savedWordsSlice.selectors;
+export const {selectSavedWords, selectSavedWord} = savedWordsSlice.selectors;

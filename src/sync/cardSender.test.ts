@@ -141,3 +141,13 @@ test('a word saved offline gets its definition when it is sent', async () => {
 
   expect(selectSavedWords(store.getState())[0].entry.definition).toBe('Hard to find.');
 });
+
+test('a sense from the dictionary is sent with its definition', async () => {
+  const {getUploads, sendQueue, store} = await createDevice();
+  const entry = createEntry('scarce', {key: '', definition: 'Only just.'});
+  store.dispatch(saveWord({word: 'scarce', sentence: '', entry}));
+
+  await sendQueue();
+
+  expect(getUploads()[0].words).toMatchObject([{lexiconKey: '', definition: 'Only just.'}]);
+});

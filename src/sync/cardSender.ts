@@ -35,6 +35,8 @@ function createCardUpload({
       word: word.word,
       sentence: word.sentence,
       lexiconKey: word.entry?.key ?? '',
+      // A sense from the dictionary has no key, so its definition identifies it.
+      definition: word.entry?.key === '' ? word.entry.definition : '',
       isRemoved: word.isRemoved,
     })),
     reviewDates: vocabulary.unsentReviewDates.slice(0, MAX_UPLOAD_LIST_LENGTH),

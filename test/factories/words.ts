@@ -69,3 +69,13 @@ export function createWordsOptions({item = createDeck(), cards = []} = {}) {
   api.setResponse('get', '/items/{item_id}', item);
   return {api, prepareStore: store => store.dispatch(receiveCardStates({cards, words: []}))};
 }
+
+/** A lookup of "scarce", whose other dictionary sense is the adverb "Only just." */
+export function createLookup() {
+  const senses = [{definition: 'Only just.', examples: ['She had scarce arrived.'], synonyms: []}];
+  return {
+    mainEntry: createEntry('scarce'),
+    entries: [{word: 'scarce', partOfSpeech: 'adverb', ipa: null, senses}],
+    spellingSuggestions: [],
+  };
+}

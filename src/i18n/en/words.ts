@@ -5,6 +5,8 @@ export const words = {
     add: 'Add to my words',
     added: 'Saved to My words',
     removeHint: 'Tap to remove',
+    replace: 'Save this meaning',
+    replaceHint: 'Replaces the one in My words',
     remove: 'Remove from My words',
     emptyTitle: 'No saved words yet',
     emptyMessage:
@@ -19,10 +21,10 @@ export const words = {
     emptyMessage: 'New material is on its way. Until then, look up words and save your own.',
     dueTitle_one: '{{count}} card is due',
     dueTitle_other: '{{count}} cards are due',
-    dueMessage: 'Known cards move up a box.',
+    dueMessage: 'Cards that you know move up a box and come back less often.',
     idleTitle: 'You’re all caught up',
     idleMessage: 'Your cards come back when it’s time to see them again.',
-    firstTitle: 'Learn words that stay',
+    firstTitle: 'Learn words and keep them',
     firstMessage: 'Hard words come back soon. Easy ones wait up to 16 days.',
   },
   deck: {
@@ -40,6 +42,8 @@ export const words = {
     due: 'Due',
     interval_one: '{{count}} day',
     interval_other: '{{count}} days',
+    stackedInterval_one: '{{count}}\nday',
+    stackedInterval_other: '{{count}}\ndays',
     summary_one: 'Box {{box}}: {{count}} card',
     summary_other: 'Box {{box}}: {{count}} cards',
   },
@@ -49,9 +53,15 @@ export const words = {
     example_one: 'Example',
     example_other: 'Examples',
     clip: 'Watch it in a clip',
-    dictionary: 'See all meanings',
+
     noDefinition:
       'No meaning yet. If you saved this word offline, we’ll look it up when you reconnect.',
+  },
+  senses: {
+    title: 'Which meaning fits?',
+    choose: 'Choose another meaning',
+    save: 'Save this meaning: {{definition}}',
+    remove: 'Remove this meaning: {{definition}}',
   },
   review: {
     title: 'Due cards',

@@ -16,7 +16,7 @@ export type WordsParamList = {
   MatchActivity: SessionParams;
   ClozeActivity: SessionParams;
   WordTutorial: {itemId: string};
-  Dictionary: {word?: string} | undefined;
+  Dictionary: undefined;
 };
 
 export const wordsScreens = (

@@ -1,13 +1,16 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createCardState,
   createDeck,
+  createEntry,
+  createLookup,
   createWordsOptions,
   FUTURE,
 } from '../../../test/factories/words';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
+import {SAVED_WORDS_DECK_ID, saveWord} from '../../store/savedWordsSlice';
 import {CardReviewScreen} from './CardReviewScreen';
 
 function renderDueCard(item = createDeck()) {
@@ -17,15 +20,40 @@ function renderDueCard(item = createDeck()) {
   );
 }
 
-test('the meaning and translation appear only after a flip', async () => {
+test('the front hides the meaning', async () => {
   await renderDueCard();
+
   await screen.findByText('Box 2 of 5');
+
   expect(screen.queryByText('Warm and wet.')).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['meaning', 'Warm and wet.'],
+  ['translation', 'es-humid'],
+])('a flip shows the %s', async (_name, text) => {
+  await renderDueCard();
 
   await pressButton(/Tap to see the meaning/);
 
-  expect(await screen.findByText('Warm and wet.')).toBeOnTheScreen();
-  expect(await screen.findByText('es-humid')).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a saved word shows the sense that is chosen during its review', async () => {
+  const {api} = createWordsOptions();
+  api.setResponse('get', '/dictionary/entries', createLookup());
+  await renderScreen(CardReviewScreen, {
+    api,
+    params: {itemId: SAVED_WORDS_DECK_ID},
+    prepareStore: store =>
+      store.dispatch(saveWord({word: 'scarce', sentence: '', entry: createEntry('scarce')})),
+  });
+  await pressButton(/Tap to see the meaning/);
+  await pressButton('Choose another meaning');
+
+  fireEvent.press(await screen.findByRole('radio', {name: /Only just/}));
+
+  expect(screen.getByText('Only just.')).toBeOnTheScreen();
 });
 
 test('the back links to the clip that speaks the word', async () => {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/molecules/EmptyState';
-import {SessionFallbackScreen} from '../../components/organisms/words/SessionScreens';
+import {SessionFallbackScreen} from '../../components/organisms/words/SessionFallbackScreen';
 import {useCardSession} from '../../hooks/useCardSession';
 import {useStudiedCards} from '../../hooks/useStudiedCards';
 import type {RootScreenProps} from '../../navigation/types';

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createItem, createMediaLink, createTrack} from '../../../test/factories/content';
 import {createGloss} from '../../../test/factories/questions';
@@ -38,14 +38,25 @@ test('the subtitle follows playback', async () => {
   expect(screen.getByText('Good morning.')).toBeOnTheScreen();
 });
 
-test('pressing an inflected target word pauses and opens its card', async () => {
-  const video = await renderClip();
-  fireEvent(video, 'progress', 11_000);
+describe('pressing an inflected target word', () => {
+  async function pressWord() {
+    const video = await renderClip();
+    fireEvent(video, 'progress', 11_000);
+    fireEvent.press(screen.getByRole('link', {name: 'advocated'}));
+    return video;
+  }
 
-  fireEvent.press(screen.getByRole('link', {name: 'advocated'}));
+  test('opens its card', async () => {
+    await pressWord();
 
-  expect(await screen.findByRole('heading', {name: 'advocate'})).toBeOnTheScreen();
-  expect(video.props.isPaused).toBe(true);
+    expect(await screen.findByRole('heading', {name: 'advocate'})).toBeOnTheScreen();
+  });
+
+  test('pauses the clip', async () => {
+    const video = await pressWord();
+
+    await waitFor(() => expect(video.props.isPaused).toBe(true));
+  });
 });
 
 test('Replay line returns to the start of the current line', async () => {

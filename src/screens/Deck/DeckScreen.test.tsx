@@ -1,14 +1,20 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   createCardState,
   createDeck,
+  createLookup,
   createWordsOptions,
   FUTURE,
 } from '../../../test/factories/words';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
-import {SAVED_WORDS_DECK_ID, saveWord} from '../../store/savedWordsSlice';
+import {
+  getSavedWordId,
+  SAVED_WORDS_DECK_ID,
+  saveWord,
+  selectSavedWords,
+} from '../../store/savedWordsSlice';
 import {DeckScreen} from './DeckScreen';
 
 const params = {itemId: 'deck'};
@@ -42,4 +48,22 @@ test('removing the last saved word empties My words', async () => {
   await pressButton('Remove from My words');
 
   expect(screen.getByText('No saved words yet')).toBeOnTheScreen();
+});
+
+test('another sense of a saved word stays on the same card', async () => {
+  const {api} = createWordsOptions();
+  api.setResponse('get', '/dictionary/entries', createLookup());
+  const {store} = await renderScreen(DeckScreen, {
+    api,
+    params: {itemId: SAVED_WORDS_DECK_ID},
+    prepareStore: ({dispatch}) => dispatch(saveWord({word: 'scarcer', sentence: '', entry: null})),
+  });
+  await pressButton('scarcer');
+  await pressButton('Choose another meaning');
+
+  fireEvent.press(await screen.findByRole('radio', {name: /Only just/}));
+
+  expect(selectSavedWords(store.getState())).toMatchObject([
+    {cardId: getSavedWordId('scarcer'), entry: {definition: 'Only just.'}},
+  ]);
 });

@@ -15,9 +15,9 @@ import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {SkeletonList} from '../../components/molecules/SkeletonList';
 import {DownloadButton} from '../../components/organisms/DownloadButton';
 import {QueryView} from '../../components/organisms/QueryView';
+import {ActivityShortcuts} from '../../components/organisms/words/ActivityShortcuts';
 import {BoxChart} from '../../components/organisms/words/BoxChart';
 import {CardRow} from '../../components/organisms/words/CardRow';
-import {ActivityShortcuts} from '../../components/organisms/words/ShortcutRow';
 import {ScreenList} from '../../components/templates/ScreenList';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -122,7 +122,11 @@ function DeckOverview({
           </Text>
           {dueCount > 0 && <Badge label={t('deck.dueCount', {count: dueCount})} />}
         </Row>
-        <BoxChart cards={studiedCards} />
+        {studiedCards.length > 0 ? (
+          <BoxChart cards={studiedCards} />
+        ) : (
+          <Text color="textSecondary">{t('tab.firstMessage')}</Text>
+        )}
       </Card>
       <ActivityShortcuts itemId={itemId} />
       <SectionHeading title={t('common:wordCount', {count: cardCount})} />

@@ -1,14 +1,20 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createEntry, createWordsOptions} from '../../../test/factories/words';
+import {createEntry, createLookup, createWordsOptions} from '../../../test/factories/words';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
+import {selectSavedWords} from '../../store/savedWordsSlice';
 import {DictionaryScreen} from './DictionaryScreen';
 
 const SUGGESTIONS = [{word: 'scarce', definition: 'In short supply.'}];
 
-function renderDictionary(word?: string) {
+function lookUpWord(word: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), word);
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+}
+
+function renderDictionary() {
   const options = createWordsOptions();
   options.api.setResponse('get', '/dictionary/suggestions', {suggestions: SUGGESTIONS});
   options.api.setResponse('get', '/dictionary/entries', ({query: {query}}) => ({
@@ -16,7 +22,7 @@ function renderDictionary(word?: string) {
     entries: [],
     spellingSuggestions: SUGGESTIONS,
   }));
-  return renderScreen(DictionaryScreen, {...options, params: {word}});
+  return renderScreen(DictionaryScreen, options);
 }
 
 test('a suggestion opens its entry with the translation', async () => {
@@ -29,13 +35,17 @@ test('a suggestion opens its entry with the translation', async () => {
 });
 
 test('an inflected form names its base', async () => {
-  await renderDictionary('scarcer');
+  await renderDictionary();
+
+  lookUpWord('scarcer');
 
   expect(await screen.findByText('“scarcer” is a form of “scarce”.')).toBeOnTheScreen();
 });
 
 test('a spelling suggestion opens its entry', async () => {
-  await renderDictionary('scarse');
+  await renderDictionary();
+
+  lookUpWord('scarse');
 
   await pressButton(/^scarce/);
 
@@ -43,12 +53,30 @@ test('a spelling suggestion opens its entry', async () => {
 });
 
 test('a found word becomes a recent lookup', async () => {
-  await renderDictionary('scarce');
+  await renderDictionary();
+
+  lookUpWord('scarce');
   await screen.findByText('Hard to find.');
 
   await pressButton('Clear search');
 
   expect(screen.getByRole('button', {name: 'scarce'})).toBeOnTheScreen();
+});
+
+test('a bookmark saves its own sense', async () => {
+  const {api} = createWordsOptions();
+  api.setResponse('get', '/dictionary/entries', createLookup());
+  const {store} = await renderScreen(DictionaryScreen, {api});
+  lookUpWord('scarce');
+
+  await pressButton('Save this meaning: Only just.');
+
+  expect(selectSavedWords(store.getState())).toMatchObject([
+    {
+      entry: {partOfSpeech: 'adverb', definition: 'Only just.'},
+      sentence: 'She had scarce arrived.',
+    },
+  ]);
 });
 
 test('a new word cannot be looked up offline', async () => {
@@ -57,7 +85,8 @@ test('a new word cannot be looked up offline', async () => {
   services.networkMonitor.setOnline(false);
   api.setError('get', '/dictionary/entries', 'network_error');
 
-  await renderScreen(DictionaryScreen, {api, services, params: {word: 'scarce'}});
+  await renderScreen(DictionaryScreen, {api, services});
+  lookUpWord('scarce');
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });

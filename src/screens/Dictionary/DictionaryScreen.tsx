@@ -8,11 +8,10 @@ import {SearchField} from '../../components/molecules/SearchField';
 import {SkeletonCard} from '../../components/molecules/SkeletonCard';
 import {QueryView} from '../../components/organisms/QueryView';
 import {AddWordButton} from '../../components/organisms/words/AddWordButton';
+import {findExampleSentence} from '../../components/organisms/words/senses';
 import {StackScreen} from '../../components/templates/StackScreen';
-import type {RootScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {addRecentLookup} from '../../store/vocabularySlice';
-import {isDialogue} from '../../utils/wordCards';
 import {LookupResult} from './components/LookupResult';
 import {RecentLookups} from './components/RecentLookups';
 import {Suggestions} from './components/Suggestions';
@@ -20,15 +19,13 @@ import {Suggestions} from './components/Suggestions';
 /** A lexicon entry that is only a gloss has no example, but the dictionary may have one. */
 function findExample({mainEntry, entries}: Schemas['DictionaryLookup']): string {
   const sense = entries.find(entry => entry.partOfSpeech === mainEntry?.partOfSpeech)?.senses[0];
-  const examples = [mainEntry, sense].flatMap(source => source?.examples ?? []);
-  return examples.find(example => !isDialogue(example)) ?? '';
+  return findExampleSentence([mainEntry, sense].flatMap(source => source?.examples ?? []));
 }
 
-export function DictionaryScreen({route}: RootScreenProps<'Dictionary'>): ReactElement {
-  const initialText = route.params?.word ?? '';
+export function DictionaryScreen(): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'dictionary'});
   const dispatch = useAppDispatch();
-  const [search, setSearch] = useState({text: initialText, isSubmitted: true});
+  const [search, setSearch] = useState({text: '', isSubmitted: false});
   const word = search.text.trim().toLowerCase();
   const lookup = useDictionaryLookup(search.isSubmitted ? word : '');
   const entry = lookup.data?.mainEntry;
@@ -48,12 +45,12 @@ export function DictionaryScreen({route}: RootScreenProps<'Dictionary'>): ReactE
   return (
     <StackScreen
       title={t('title')}
-      footer={entry && <AddWordButton word={word} sentence={sentence} entry={entry} />}
+      footer={entry && <AddWordButton word={word} sentence={sentence} />}
     >
       <SearchField
         label={t('search')}
         value={search.text}
-        autoFocus={initialText === ''}
+        autoFocus
         onChangeText={text => setSearch({text, isSubmitted: false})}
         onSubmitEditing={() => submitSearch(search.text)}
       />

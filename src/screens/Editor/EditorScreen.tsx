@@ -9,9 +9,7 @@ import {StyleSheet} from 'react-native';
 import {editorKeys, type ListStatus, useEditorItems} from '../../api/editorItems';
 import {getErrorCode} from '../../api/errors';
 import {Button} from '../../components/atoms/Button';
-import {Chip} from '../../components/atoms/Chip';
 import {IconButton} from '../../components/atoms/IconButton';
-import {Row} from '../../components/atoms/Layout';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {SearchField} from '../../components/molecules/SearchField';
 import {QueryFallback} from '../../components/organisms/QueryView';
@@ -23,9 +21,8 @@ import {useAppSelector} from '../../store/hooks';
 import {EditorItemRow} from './components/EditorItemRow';
 import {type NewItemRequest, NewItemSheet} from './components/NewItemSheet';
 import {ReleaseCalendar} from './components/ReleaseCalendar';
+import {StatusFilter} from './components/StatusFilter';
 import {type ListedItem, listUnsavedItems} from './model/listedItems';
-
-const STATUSES = ['draft', 'scheduled', 'published', 'retired'] as const;
 
 /** Among the drafts, the phone's unsaved version of an item comes first and replaces the saved one. */
 function useListedItems(
@@ -100,30 +97,6 @@ export function EditorScreen(): ReactElement {
         <NewItemSheet {...newItemRequest} onClose={() => setNewItemRequest(null)} />
       )}
     </StackScreen>
-  );
-}
-
-function StatusFilter({
-  value,
-  onChange,
-}: {
-  value: ListStatus;
-  onChange: (status: ListStatus) => void;
-}) {
-  const {t} = useTranslation('editor');
-  return (
-    <Row role="radiogroup" aria-label={t('list.status')} gap="xs">
-      {STATUSES.map(status => (
-        <Chip
-          key={status}
-          isFlexible
-          role="radio"
-          label={t(status === 'draft' ? 'list.drafts' : `status.${status}`)}
-          isSelected={status === value}
-          onPress={() => onChange(status)}
-        />
-      ))}
-    </Row>
   );
 }
 

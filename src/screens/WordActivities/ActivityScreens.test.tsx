@@ -6,8 +6,8 @@ import {
   createEntry,
   createWordsOptions,
 } from '../../../test/factories/words';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {ClozeActivityScreen} from './ClozeActivityScreen';
 import {MatchActivityScreen} from './MatchActivityScreen';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SessionFallbackScreen} from '../../components/organisms/words/SessionScreens';
+import {SessionFallbackScreen} from '../../components/organisms/words/SessionFallbackScreen';
 import {useCardSession} from '../../hooks/useCardSession';
 import type {RootScreenProps} from '../../navigation/types';
 import {buildMatchBoards} from './activities';

@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {createItem} from '../../../test/factories/content';
 import {createEntry, createWordsOptions} from '../../../test/factories/words';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {WordTutorialScreen} from './WordTutorialScreen';
 
 const item = createItem({

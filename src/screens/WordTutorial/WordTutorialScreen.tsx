@@ -13,7 +13,7 @@ import {DownloadButton} from '../../components/organisms/DownloadButton';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {AddWordButton} from '../../components/organisms/words/AddWordButton';
 import {CardDetails} from '../../components/organisms/words/CardDetails';
-import {StepScreen} from '../../components/organisms/words/SessionScreens';
+import {StepScreen} from '../../components/organisms/words/StepScreen';
 import {WordDialogue} from '../../components/organisms/words/WordDialogue';
 import {WordHeader} from '../../components/organisms/words/WordHeader';
 import {WordLesson} from '../../components/organisms/words/WordLesson';

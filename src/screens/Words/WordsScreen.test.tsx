@@ -6,17 +6,24 @@ import {
   createWordsOptions,
   FUTURE,
 } from '../../../test/factories/words';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {WordsScreen} from './WordsScreen';
 
-test('shows the due count and the box distribution', async () => {
+describe('with one of two studied cards due', () => {
   const cards = [createCardState('scarce'), createCardState('humid', {dueAt: FUTURE})];
 
-  await renderScreen(WordsScreen, createWordsOptions({cards}));
+  test('the deck shows its due count', async () => {
+    await renderScreen(WordsScreen, createWordsOptions({cards}));
 
-  expect(await screen.findByText('1 due')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Box 2: 2 cards')).toBeOnTheScreen();
+    expect(await screen.findByText('1 due')).toBeOnTheScreen();
+  });
+
+  test('the box chart counts both', async () => {
+    await renderScreen(WordsScreen, createWordsOptions({cards}));
+
+    expect(await screen.findByLabelText('Box 2: 2 cards')).toBeOnTheScreen();
+  });
 });
 
 test('a new learner is offered an open deck', async () => {

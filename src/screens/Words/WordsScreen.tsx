@@ -1,10 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useCardPull} from '../../api/cardProgress';
 import {useCatalogue} from '../../api/content';
-import type {Schemas} from '../../api/types';
 import {IconButton} from '../../components/atoms/IconButton';
 import {Skeleton} from '../../components/atoms/Skeleton';
 import {EmptyState} from '../../components/molecules/EmptyState';
@@ -13,22 +12,15 @@ import {QueryFallback} from '../../components/organisms/QueryView';
 import {ScreenList} from '../../components/templates/ScreenList';
 import {TabScreen} from '../../components/templates/TabScreen';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {type StudiedCard, useStudiedCards} from '../../hooks/useStudiedCards';
+import {useStudiedCards} from '../../hooks/useStudiedCards';
 import {useSuggestedDeck} from '../../hooks/useSuggestedDeck';
-import {type Exam, filterItems, sortItems} from '../../utils/itemFilters';
 import {DeckRow} from './components/DeckRow';
-import {MaterialFilters, type MaterialKind} from './components/MaterialFilters';
+import {MaterialFilters} from './components/MaterialFilters';
 import {ReviewHero} from './components/ReviewHero';
 import {WordShortcuts} from './components/WordShortcuts';
+import {useStudyMaterial} from './hooks/useStudyMaterial';
 
 const HERO_HEIGHT = 186;
-
-function sortStartedFirst(items: Schemas['ItemSummary'][], studiedCards: StudiedCard[]) {
-  const startedIds = new Set(studiedCards.map(card => card.deckId));
-  return sortItems(items).sort(
-    (first, second) => Number(startedIds.has(second.id)) - Number(startedIds.has(first.id)),
-  );
-}
 
 export function WordsScreen(): ReactElement {
   const {t} = useTranslation(['words', 'common']);
@@ -37,13 +29,7 @@ export function WordsScreen(): ReactElement {
   const cardPull = useCardPull();
   const studiedCards = useStudiedCards();
   const suggestedDeck = useSuggestedDeck(studiedCards);
-  const [kind, setKind] = useState<MaterialKind>('decks');
-  const [exam = suggestedDeck?.exam ?? null, setExam] = useState<Exam | null>();
-  const decks = filterItems(catalogue.data ?? [], {kinds: ['deck']});
-  const items =
-    kind === 'decks'
-      ? decks.filter(deck => deck.exam === exam)
-      : filterItems(catalogue.data ?? [], {kinds: ['tutorial'], section: 'vocabulary'});
+  const {items, filters} = useStudyMaterial(studiedCards, suggestedDeck?.exam ?? null);
   const searchAction = {
     label: t('dictionary.search'),
     onPress: () => navigation.navigate('Dictionary'),
@@ -54,15 +40,7 @@ export function WordsScreen(): ReactElement {
       {catalogue.isPending && <Skeleton height={HERO_HEIGHT} radius="hero" />}
       {catalogue.data && <ReviewHero studiedCards={studiedCards} suggestedDeck={suggestedDeck} />}
       <WordShortcuts studiedCards={studiedCards} />
-      {catalogue.data && (
-        <MaterialFilters
-          decks={decks}
-          kind={kind}
-          exam={exam}
-          onKindChange={setKind}
-          onExamChange={setExam}
-        />
-      )}
+      {catalogue.data && <MaterialFilters {...filters} />}
     </>
   );
   return (
@@ -72,7 +50,7 @@ export function WordsScreen(): ReactElement {
       body="fixed"
     >
       <ScreenList
-        data={sortStartedFirst(items, studiedCards)}
+        data={items}
         keyExtractor={item => item.id}
         renderItem={({item}) =>
           item.kind === 'deck' ? (

@@ -1,6 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactElement, type ReactNode, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {findMediaLink, type MediaSource} from '../../../api/media';
@@ -10,17 +8,14 @@ import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {createStyles} from '../../../theme/createStyles';
 import {HeroBackground} from '../../atoms/HeroBackground';
-import {IconButton} from '../../atoms/IconButton';
-import {Column, Row} from '../../atoms/Layout';
-import {ListGroup} from '../../molecules/ListGroup';
-import {ListRow} from '../../molecules/ListRow';
+import {Column} from '../../atoms/Layout';
 import {PlaybackView} from '../../molecules/PlaybackView';
-import {SectionHeading} from '../../molecules/SectionHeading';
 import {findLineWithWord} from '../passage/passageText';
 import {TranslationPanel, type WordSelection} from '../TranslationPanel';
 import {ClipControls} from './ClipControls';
 import {ClipSubtitle} from './ClipSubtitle';
 import {ClipThumbnail} from './ClipThumbnail';
+import {ClipWords} from './ClipWords';
 
 type ClipPlayerProps = {
   item: Schemas['ItemDetail'];
@@ -94,49 +89,8 @@ export function ClipPlayer({
   );
 }
 
-type ClipWordsProps = {
-  item: Schemas['ItemDetail'];
-  onPlay: (line: Schemas['TrackLine']) => void;
-  onSelect: (selection: WordSelection) => void;
-};
-
-function ClipWords({item, onPlay, onSelect}: ClipWordsProps) {
-  const {t} = useTranslation('media');
-  const styles = useStyles();
-  return (
-    <>
-      <SectionHeading title={t('player.words')} />
-      <ListGroup>
-        {item.lexicon.map(entry => {
-          const line = findLineWithWord(item.video?.lines ?? [], entry);
-          return (
-            <Row key={entry.key} style={styles.word}>
-              <Column flex={1}>
-                <ListRow
-                  title={entry.word}
-                  subtitle={entry.definition}
-                  trailing={null}
-                  onPress={() => onSelect({entry, sentence: line?.text ?? ''})}
-                />
-              </Column>
-              {line && (
-                <IconButton
-                  icon={Play}
-                  label={t('player.playWord', {word: entry.word})}
-                  onPress={() => onPlay(line)}
-                />
-              )}
-            </Row>
-          );
-        })}
-      </ListGroup>
-    </>
-  );
-}
-
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   header: {paddingBottom: spacing.sm, backgroundColor: colors.background},
   player: {borderRadius: radii.hero},
   panel: {paddingHorizontal: 14, paddingVertical: spacing.sm},
-  word: {paddingRight: spacing.md},
 }));

@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createEntry, createWordsOptions} from '../../../../test/factories/words';
+import {createEntry, createLookup, createWordsOptions} from '../../../../test/factories/words';
+import {pressButton} from '../../../../test/formActions';
 import {renderScreen} from '../../../../test/render';
-import {pressButton} from '../../../../test/runner';
 import {WordSheet} from '../../../screens/SpeakingFeedback/components/WordSheet';
-import {selectSavedWords} from '../../../store/savedWordsSlice';
+import {saveWord, selectSavedWords} from '../../../store/savedWordsSlice';
 import {RevisionSheet} from '../feedback/RevisionSheet';
 import {TranslationPanel} from '../TranslationPanel';
 import {WordLookupSheet} from './WordLookupSheet';
@@ -14,13 +14,17 @@ const sentence = 'Rooms are scarce here.';
 const TEXT = `Book early. ${sentence}`;
 
 /** Returns a function that reads the saved words. */
-async function renderSource(element, {isDictionaryReachable = true} = {}) {
+async function renderSource(element, {isDictionaryReachable = true, savedEntry = null} = {}) {
   const {api} = createWordsOptions();
-  api.setResponse('get', '/dictionary/entries', {mainEntry: entry});
+  api.setResponse('get', '/dictionary/entries', createLookup());
   if (!isDictionaryReachable) {
     api.setError('get', '/dictionary/entries', 'network_error');
   }
-  const {store} = await renderScreen(() => element, {api});
+  const {store} = await renderScreen(() => element, {
+    api,
+    prepareStore: ({dispatch}) =>
+      savedEntry && dispatch(saveWord({word: savedEntry.word, sentence: '', entry: savedEntry})),
+  });
   return () => selectSavedWords(store.getState());
 }
 
@@ -41,12 +45,34 @@ test('a second press removes the word', async () => {
   expect(getSavedWords()).toEqual([]);
 });
 
-test('a script word is saved with its definition and its own sentence', async () => {
+test('a script word is saved as a card with its own sentence', async () => {
   const getSavedWords = await renderSource(<WordLookupSheet text={TEXT} />);
   fireEvent.press(screen.getByRole('link', {name: 'scarce'}));
   await screen.findByText(entry.definition);
 
   await pressButton('Add to my words');
+
+  expect(getSavedWords()).toMatchObject([{entry, sentence}]);
+});
+
+test('a script word is saved with the sense that the learner chose', async () => {
+  const getSavedWords = await renderSource(<WordLookupSheet text={TEXT} />);
+  fireEvent.press(screen.getByRole('link', {name: 'scarce'}));
+  await pressButton('Choose another meaning');
+
+  fireEvent.press(await screen.findByRole('radio', {name: /Only just/}));
+  await pressButton('Add to my words');
+
+  expect(getSavedWords()).toMatchObject([{entry: {definition: 'Only just.'}, sentence}]);
+});
+
+test('a gloss replaces the other sense of a saved word', async () => {
+  const otherSense = createEntry('scarce', {key: '', definition: 'Only just.'});
+  const getSavedWords = await renderSource(<TranslationPanel selection={{entry, sentence}} />, {
+    savedEntry: otherSense,
+  });
+
+  await pressButton(/^Save this meaning/);
 
   expect(getSavedWords()).toMatchObject([{entry, sentence}]);
 });

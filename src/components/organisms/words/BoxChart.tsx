@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {StudiedCard} from '../../../hooks/useStudiedCards';
 import {BOXES, getIntervalDays} from '../../../store/cardSchedule';
@@ -10,6 +10,9 @@ import {Text} from '../../atoms/Text';
 
 const MIN_BAR_HEIGHT = 4;
 const BAR_HEIGHT_RANGE = 32;
+const MAX_LABEL_SCALE = 1.3;
+/** The narrowest window, relative to the text size, in which "16 days" fits a column. */
+const MIN_SINGLE_LINE_WIDTH = 310;
 
 function summarizeBoxes(cards: StudiedCard[]) {
   return BOXES.map(box => ({
@@ -44,21 +47,30 @@ export function BoxChart({cards}: {cards: StudiedCard[]}): ReactElement {
               {height: MIN_BAR_HEIGHT + (BAR_HEIGHT_RANGE * count) / maxCount},
             ]}
           />
-          <Text variant="badge" numberOfLines={1} adjustsFontSizeToFit>
-            {t('name', {box})}
-          </Text>
-          <Text
-            variant="badge"
-            weight="regular"
-            color="textSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {t('interval', {count: getIntervalDays(box)})}
-          </Text>
+          <BoxLabels box={box} />
         </Column>
       ))}
     </Row>
+  );
+}
+
+function BoxLabels({box}: {box: number}) {
+  const {t} = useTranslation('words', {keyPrefix: 'box'});
+  const {width, fontScale} = useWindowDimensions();
+  // Every interval takes two lines if the longest needs them, so that the columns stay level.
+  const intervalKey = width / fontScale < MIN_SINGLE_LINE_WIDTH ? 'stackedInterval' : 'interval';
+  const textProps = {
+    variant: 'badge',
+    align: 'center',
+    maxFontSizeMultiplier: MAX_LABEL_SCALE,
+  } as const;
+  return (
+    <>
+      <Text {...textProps}>{t('name', {box})}</Text>
+      <Text {...textProps} weight="regular" color="textSecondary">
+        {t(intervalKey, {count: getIntervalDays(box)})}
+      </Text>
+    </>
   );
 }
 

@@ -20,7 +20,9 @@ interface CardDetailsProps {
 export function CardDetails({entry, sentence, translationTone}: CardDetailsProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'card'});
   const turns = entry.examples.filter(isDialogue).flatMap(text => text.split('\n'));
-  const sentences = entry.examples.filter(text => !isDialogue(text) && text !== sentence);
+  const sentences = entry.examples.filter(text => !isDialogue(text));
+  // A word saved from the dictionary has one of its own examples as its sentence.
+  const sources = sentence && !sentences.includes(sentence) ? [sentence] : [];
   return (
     <Column gap="md">
       {entry.definition === '' ? (
@@ -31,7 +33,7 @@ export function CardDetails({entry, sentence, translationTone}: CardDetailsProps
         </Text>
       )}
       <TranslationCard translations={entry.translations} tone={translationTone} />
-      <Examples label={t('source')} texts={sentence ? [sentence] : []} entry={entry} />
+      <Examples label={t('source')} texts={sources} entry={entry} />
       <Examples label={t('conversation')} texts={turns} entry={entry} isConversation />
       <Examples label={t('example', {count: sentences.length})} texts={sentences} entry={entry} />
     </Column>

@@ -1,5 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Pressable, ScrollView, View} from 'react-native';
 
@@ -11,13 +11,14 @@ import {Text} from '../../../components/atoms/Text';
 import {SpeakButton} from '../../../components/molecules/SpeakButton';
 import {CardDetails} from '../../../components/organisms/words/CardDetails';
 import {CardLinks} from '../../../components/organisms/words/CardLinks';
+import {SavedSenseSheet} from '../../../components/organisms/words/SavedSenseSheet';
+import {useCurrentCard} from '../../../components/organisms/words/useCurrentCard';
 import {WordTitle} from '../../../components/organisms/words/WordHeader';
 import {BOXES, type Rating} from '../../../store/cardSchedule';
 import {createStyles} from '../../../theme/createStyles';
 import type {WordCard} from '../../../utils/wordCards';
 import {SWIPE_DISTANCE, useCardMotion} from '../hooks/useCardMotion';
 
-const PERSPECTIVE = 1200;
 const OVERLAY_FADE_DISTANCE = SWIPE_DISTANCE / 2;
 const CARD_PADDING = 20;
 
@@ -29,21 +30,12 @@ interface FlashcardProps {
 }
 
 /** A press flips the card. A swipe to the right is Known, and to the left Again. */
-export function Flashcard({card, box, onRate}: FlashcardProps): ReactElement {
+export function Flashcard({card: sessionCard, box, onRate}: FlashcardProps): ReactElement {
   const {t} = useTranslation('words');
   const styles = useStyles();
-  const {isFlipped, rotation, translateX, panHandlers, flipCard} = useCardMotion(onRate);
-  const transform = [
-    {perspective: PERSPECTIVE},
-    {translateX},
-    {
-      rotate: translateX.interpolate({
-        inputRange: [0, SWIPE_DISTANCE],
-        outputRange: ['0deg', '3deg'],
-      }),
-    },
-    {rotateY: rotation.interpolate({inputRange: [0, 1], outputRange: ['0deg', '90deg']})},
-  ];
+  const card = useCurrentCard(sessionCard);
+  const [isChoosingSense, setIsChoosingSense] = useState(false);
+  const {isFlipped, transform, translateX, panHandlers, flipCard} = useCardMotion(onRate);
   return (
     <View style={styles.stack}>
       <View style={styles.nextCard} />
@@ -54,7 +46,11 @@ export function Flashcard({card, box, onRate}: FlashcardProps): ReactElement {
             <SpeakButton text={card.entry.word} />
           </Row>
           {isFlipped ? (
-            <CardBack card={card} onPress={flipCard} />
+            <CardBack
+              card={card}
+              onPress={flipCard}
+              onChooseSense={() => setIsChoosingSense(true)}
+            />
           ) : (
             <CardFront card={card} onPress={flipCard} />
           )}
@@ -62,6 +58,10 @@ export function Flashcard({card, box, onRate}: FlashcardProps): ReactElement {
           <SwipeOverlay rating="known" translateX={translateX} />
         </Animated.View>
       </FadeIn>
+      {/* Outside the card, whose swipe handlers would capture the sheet's touches. */}
+      {isChoosingSense && (
+        <SavedSenseSheet cardId={card.id} onClose={() => setIsChoosingSense(false)} />
+      )}
     </View>
   );
 }
@@ -88,7 +88,7 @@ function CardFront({card, onPress}: CardFaceProps) {
   );
 }
 
-function CardBack({card, onPress}: CardFaceProps) {
+function CardBack({card, onPress, onChooseSense}: CardFaceProps & {onChooseSense: () => void}) {
   const styles = useStyles();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
@@ -96,7 +96,7 @@ function CardBack({card, onPress}: CardFaceProps) {
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.face}>
         <WordTitle entry={card.entry} isLarge />
         <CardDetails entry={card.entry} sentence={card.sentence} />
-        <CardLinks card={card} />
+        <CardLinks card={card} onChooseSense={onChooseSense} />
       </Pressable>
     </ScrollView>
   );

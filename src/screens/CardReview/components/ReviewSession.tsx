@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/atoms/Button';
 import {IconButton} from '../../../components/atoms/IconButton';
 import {ButtonRow} from '../../../components/molecules/ButtonRow';
-import {StepScreen} from '../../../components/organisms/words/SessionScreens';
 import {SessionSummary} from '../../../components/organisms/words/SessionSummary';
+import {StepScreen} from '../../../components/organisms/words/StepScreen';
 import {
   type CardProgress,
   reviewCard,

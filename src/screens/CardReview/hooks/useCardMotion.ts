@@ -13,16 +13,31 @@ import {durations} from '../../../theme/metrics';
 
 export const SWIPE_DISTANCE = 96;
 const DRAG_START_DISTANCE = 10;
+const PERSPECTIVE = 1200;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_DURATION_MS = 80;
 
 interface CardMotion {
   isFlipped: boolean;
-  /** In quarter turns. At 1 and -1 the card is edge-on. */
-  rotation: Animated.Value;
+  transform: ReturnType<typeof createTransform>;
   translateX: Animated.Value;
   panHandlers: GestureResponderHandlers;
   flipCard: () => void;
+}
+
+/** `rotation` is in quarter turns. At 1 and -1 the card is edge-on. */
+function createTransform(translateX: Animated.Value, rotation: Animated.Value) {
+  return [
+    {perspective: PERSPECTIVE},
+    {translateX},
+    {
+      rotate: translateX.interpolate({
+        inputRange: [0, SWIPE_DISTANCE],
+        outputRange: ['0deg', '3deg'],
+      }),
+    },
+    {rotateY: rotation.interpolate({inputRange: [0, 1], outputRange: ['0deg', '90deg']})},
+  ];
 }
 
 export function useCardMotion(onRate: (rating: Rating) => void): CardMotion {
@@ -69,5 +84,6 @@ export function useCardMotion(onRate: (rating: Rating) => void): CardMotion {
     [releaseCard, translateX],
   );
 
-  return {isFlipped, rotation, translateX, panHandlers, flipCard};
+  const transform = createTransform(translateX, rotation);
+  return {isFlipped, transform, translateX, panHandlers, flipCard};
 }

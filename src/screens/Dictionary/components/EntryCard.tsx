@@ -8,12 +8,20 @@ import {Card} from '../../../components/atoms/Card';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {TextButton} from '../../../components/atoms/TextButton';
+import {createSenseEntry} from '../../../components/organisms/words/senses';
 import {sizes} from '../../../theme/metrics';
+import {SaveSenseButton} from './SaveSenseButton';
 
 const COLLAPSED_SENSE_COUNT = 3;
 
+interface EntryCardProps {
+  entry: Schemas['DictionaryEntryView'];
+  /** The word as it was looked up. */
+  form: string;
+}
+
 /** The numbered senses of one part of speech. */
-export function EntryCard({entry}: {entry: Schemas['DictionaryEntryView']}): ReactElement {
+export function EntryCard({entry, form}: EntryCardProps): ReactElement {
   const {t} = useTranslation(['words', 'common']);
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_SENSE_COUNT);
   const {word, ipa, partOfSpeech, senses} = entry;
@@ -31,22 +39,13 @@ export function EntryCard({entry}: {entry: Schemas['DictionaryEntryView']}): Rea
           <Text variant="caption" font="system" color="textSecondary">{`/${ipa}/`}</Text>
         )}
       </Row>
-      {senses.slice(0, visibleCount).map(({definition, examples, synonyms}, index) => (
+      {senses.slice(0, visibleCount).map((sense, index) => (
         <Row key={index} gap="xs" align="flex-start">
           <Text weight="bold" tone="vocabulary" style={{minWidth: sizes.icon}}>
             {String(index + 1)}
           </Text>
-          <Column flex={1} gap="xxs">
-            <Text>{definition}</Text>
-            {examples.map(example => (
-              <Text key={example} variant="caption" color="textSecondary">{`“${example}”`}</Text>
-            ))}
-            {synonyms.length > 0 && (
-              <Text variant="caption" tone="vocabulary">
-                {t('dictionary.similar', {words: synonyms.join(', ')})}
-              </Text>
-            )}
-          </Column>
+          <SenseDetails sense={sense} />
+          <SaveSenseButton word={form} entry={createSenseEntry(entry, sense, form)} />
         </Row>
       ))}
       {senses.length > visibleCount && (
@@ -57,5 +56,26 @@ export function EntryCard({entry}: {entry: Schemas['DictionaryEntryView']}): Rea
         />
       )}
     </Card>
+  );
+}
+
+function SenseDetails({
+  sense: {definition, examples, synonyms},
+}: {
+  sense: Schemas['DictionarySense'];
+}) {
+  const {t} = useTranslation('words');
+  return (
+    <Column flex={1} gap="xxs">
+      <Text>{definition}</Text>
+      {examples.map(example => (
+        <Text key={example} variant="caption" color="textSecondary">{`“${example}”`}</Text>
+      ))}
+      {synonyms.length > 0 && (
+        <Text variant="caption" tone="vocabulary">
+          {t('dictionary.similar', {words: synonyms.join(', ')})}
+        </Text>
+      )}
+    </Column>
   );
 }

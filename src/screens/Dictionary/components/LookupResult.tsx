@@ -11,6 +11,7 @@ import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {CardDetails} from '../../../components/organisms/words/CardDetails';
 import {WordHeader} from '../../../components/organisms/words/WordHeader';
 import {EntryCard} from './EntryCard';
+import {SaveSenseButton} from './SaveSenseButton';
 
 interface LookupResultProps {
   /** In lower case. */
@@ -40,14 +41,17 @@ export function LookupResult(props: LookupResultProps): ReactElement {
         <Notice message={t('baseForm', {form: word, word: mainEntry.word})} />
       )}
       <Card gap="md">
-        <WordHeader entry={mainEntry} />
+        <WordHeader
+          entry={mainEntry}
+          action={otherEntries.length > 0 && <SaveSenseButton word={word} entry={mainEntry} />}
+        />
         <CardDetails entry={mainEntry} />
       </Card>
       {otherEntries.length > 0 && (
         <>
           <SectionHeading title={t('meanings')} />
           {otherEntries.map((entry, index) => (
-            <EntryCard key={index} entry={entry} />
+            <EntryCard key={index} entry={entry} form={word} />
           ))}
         </>
       )}

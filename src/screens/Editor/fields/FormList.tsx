@@ -59,7 +59,8 @@ export function FormList<Entry>({
     return isReordering ? (
       <ListRow
         key={entry.path}
-        {...row}
+        title={title}
+        subtitle={row.subtitle}
         trailing={<MoveButtons list={field} index={index} name={title} />}
       />
     ) : (

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -13,8 +13,7 @@ import {AnswerStatusIcon} from '../../../components/organisms/question/AnswerSta
 import {opacities, radii, sizes} from '../../../theme/metrics';
 import type {WordCard} from '../../../utils/wordCards';
 import type {MatchBoard} from '../activities';
-
-type Selection = {word?: WordCard; definition?: WordCard};
+import {type PairSide, usePairSelection} from '../usePairSelection';
 
 interface MatchBoardViewProps {
   board: MatchBoard;
@@ -24,7 +23,6 @@ interface MatchBoardViewProps {
   onMiss: (card: WordCard) => void;
 }
 
-/** Either half of a pair can be pressed first. A wrong pair stays marked until the next press. */
 export function MatchBoardView({
   board,
   instruction,
@@ -33,24 +31,11 @@ export function MatchBoardView({
   onMiss,
 }: MatchBoardViewProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'match'});
-  const [selection, setSelection] = useState<Selection>({});
-  const isWrong = Boolean(selection.word && selection.definition);
+  const {isWrong, getStatus, selectTile} = usePairSelection(onMatch, onMiss);
 
-  function selectTile(side: keyof Selection, card: WordCard) {
-    const next: Selection = {...(isWrong ? {} : selection), [side]: card};
-    setSelection(next.word === next.definition ? {} : next);
-    if (next.word === next.definition) {
-      onMatch(card);
-    } else if (next.word && next.definition) {
-      onMiss(next.word);
-    }
-  }
-
-  function getTileProps(side: keyof Selection, card: WordCard): MatchTileProps {
-    const selectedStatus = isWrong ? 'wrong' : 'selected';
-    const unmatchedStatus = selection[side] === card ? selectedStatus : 'empty';
+  function getTileProps(side: PairSide, card: WordCard): MatchTileProps {
     return {
-      status: matchedCards.includes(card) ? 'correct' : unmatchedStatus,
+      status: matchedCards.includes(card) ? 'correct' : getStatus(side, card),
       onPress: () => selectTile(side, card),
     };
   }

@@ -2,8 +2,8 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/atoms/Button';
-import {StepScreen} from '../../../components/organisms/words/SessionScreens';
 import {SessionSummary} from '../../../components/organisms/words/SessionSummary';
+import {StepScreen} from '../../../components/organisms/words/StepScreen';
 import type {WordCard} from '../../../utils/wordCards';
 import type {MatchBoard} from '../activities';
 import {MatchBoardView} from './MatchBoardView';

@@ -10,7 +10,7 @@ const MATERIAL_KINDS = ['decks', 'tutorials'] as const;
 
 export type MaterialKind = (typeof MATERIAL_KINDS)[number];
 
-interface MaterialFiltersProps {
+export interface MaterialFiltersProps {
   decks: Schemas['ItemSummary'][];
   kind: MaterialKind;
   /** Null selects the conversational decks. */

@@ -4,7 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Column} from '../../../components/atoms/Layout';
-import {ActivityShortcuts, ShortcutRow} from '../../../components/organisms/words/ShortcutRow';
+import {ActivityShortcuts} from '../../../components/organisms/words/ActivityShortcuts';
+import {ShortcutRow} from '../../../components/organisms/words/ShortcutRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import type {StudiedCard} from '../../../hooks/useStudiedCards';
 import {useAppSelector} from '../../../store/hooks';
