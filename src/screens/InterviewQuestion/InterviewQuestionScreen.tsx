@@ -10,12 +10,10 @@ import {IconButton} from '../../components/atoms/IconButton';
 import {Column, Row} from '../../components/atoms/Layout';
 import {Text} from '../../components/atoms/Text';
 import {Notice} from '../../components/molecules/Notice';
-import {PlayButton} from '../../components/molecules/PlayButton';
-import {SpeakButton} from '../../components/molecules/SpeakButton';
+import {ListenButton} from '../../components/organisms/feedback/ListenButton';
 import {LessonBlocks} from '../../components/organisms/LessonBlocks';
 import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
-import {useMediaUri} from '../../hooks/useMediaUri';
 import {useTutorialRecorder} from '../../hooks/useTutorialRecorder';
 import type {RootScreenProps} from '../../navigation/types';
 import {listQuestions} from '../../utils/interviews';
@@ -101,9 +99,6 @@ function QuestionPage({item, question, number, count, onNext}: QuestionPageProps
 
 function SpokenPrompt({item, question}: QuestionProps) {
   const {t} = useTranslation('interviews');
-  const audioLink = findMediaLink(item.media, question.audio?.mediaKey);
-  const audio = useMediaUri(audioLink, {itemId: item.id});
-  const label = t('tutorial.listen');
   return (
     <Row gap="md">
       <Column flex={1}>
@@ -111,11 +106,12 @@ function SpokenPrompt({item, question}: QuestionProps) {
           {question.prompt}
         </Text>
       </Column>
-      {audioLink ? (
-        <PlayButton {...audio} label={label} />
-      ) : (
-        <SpeakButton text={question.prompt} label={label} />
-      )}
+      <ListenButton
+        text={question.prompt}
+        link={findMediaLink(item.media, question.audio?.mediaKey)}
+        source={{itemId: item.id}}
+        label={t('tutorial.listen')}
+      />
     </Row>
   );
 }

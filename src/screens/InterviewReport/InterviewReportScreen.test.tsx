@@ -32,11 +32,16 @@ function renderReport({
   return renderScreen(InterviewReportScreen, {api, services, params});
 }
 
-test('shows the points covered and the delivery', async () => {
+test('shows the points covered', async () => {
   await renderReport({});
 
   expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Pronunciation: 74 out of 100')).toBeOnTheScreen();
+});
+
+test('shows the delivery scores', async () => {
+  await renderReport({});
+
+  expect(await screen.findByLabelText('Pronunciation: 74 out of 100')).toBeOnTheScreen();
 });
 
 test('an interview without criteria shows only the delivery', async () => {

@@ -2,8 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createCataloguePage, createItemSummary} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {LibraryScreen} from './LibraryScreen';
 
 const ITEMS = [

@@ -6,8 +6,8 @@ import {createItem, createMediaLink, createTrack} from '../../../test/factories/
 import {createGloss} from '../../../test/factories/questions';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {ListeningScreen} from './ListeningScreen';
 
 const LINES = [

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {startTestAttempt} from '../../../test/attemptActions';
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
@@ -11,6 +11,7 @@ import {
 } from '../../../test/factories/interviews';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {emitInput, mockAppState, startRecording} from '../../../test/recording';
 import {renderScreen} from '../../../test/render';
 import {MockInterviewScreen} from './MockInterviewScreen';
@@ -28,11 +29,6 @@ async function renderInterview(evaluation = createInterviewEvaluation([true, tru
   const view = await renderScreen(MockInterviewScreen, {api, services, params});
   await screen.findByText(FUNDING_QUESTION.prompt);
   return view;
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
 }
 
 async function answerQuestion(services) {
@@ -99,14 +95,23 @@ test('a denied microphone offers the settings', async () => {
   expect(screen.getByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
 });
 
-test('the end submits the attempt and opens the report', async () => {
-  const {services, store, getCurrentRoute} = await renderInterview();
+test('"See your report" submits the attempt', async () => {
+  const {services, store} = await renderInterview();
   await pressButton('Skip this question');
   await answerQuestion(services);
 
   await pressButton('See your report');
 
   expect(Object.values(store.getState().attempts)[0].submittedAt).not.toBeNull();
+});
+
+test('"See your report" opens the report', async () => {
+  const {services, getCurrentRoute} = await renderInterview();
+  await pressButton('Skip this question');
+  await answerQuestion(services);
+
+  await pressButton('See your report');
+
   expect(getCurrentRoute().name).toBe('InterviewReport');
 });
 

@@ -4,8 +4,8 @@ import {createSubscription} from '../../../test/factories/accounts';
 import {acceptAttemptUploads, createAttemptResult} from '../../../test/factories/attempts';
 import {createCataloguePage, createItem, createItemSummary} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {startAttempt} from '../../store/attemptsSlice';
 import {PracticeScreen} from './PracticeScreen';
 

@@ -24,8 +24,7 @@ export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement 
   const {t} = useTranslation(['tests', 'common']);
   const queryClient = useQueryClient();
   const catalogue = useCatalogue();
-  const {exam, section, taskType, query, setExam, setSection, setQuery, clearFilters} =
-    usePracticeFilters(props);
+  const {exam, section, taskType, query, ...filters} = usePracticeFilters(props);
   const isSearching = query !== undefined;
 
   const examItems = useMemo(
@@ -36,11 +35,11 @@ export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement 
 
   const actions = (
     <>
-      <ExamSelect exams={EXAMS} value={exam} onChange={setExam} />
+      <ExamSelect exams={EXAMS} value={exam} onChange={filters.setExam} />
       <IconButton
         icon={isSearching ? X : Search}
         label={t(isSearching ? 'practice.closeSearch' : 'common:actions.search')}
-        onPress={() => setQuery(isSearching ? undefined : '')}
+        onPress={() => filters.setQuery(isSearching ? undefined : '')}
       />
     </>
   );
@@ -53,20 +52,25 @@ export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement 
   return (
     <TabScreen title={t('common:tabs.Practice')} actions={actions} body="fixed">
       {isSearching && (
-        <SearchField autoFocus label={t('practice.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          autoFocus
+          label={t('practice.search')}
+          value={query}
+          onChangeText={filters.setQuery}
+        />
       )}
       <QueryView query={catalogue}>
         {() => (
           <>
-            <SectionFilter items={examItems} value={section} onChange={setSection} />
-            <TaskTypeFilter taskType={taskType} onRemove={() => setSection(section)} />
+            <SectionFilter items={examItems} value={section} onChange={filters.setSection} />
+            <TaskTypeFilter taskType={taskType} onRemove={filters.clearTaskType} />
             <CatalogueList
               items={isSearching ? matchingItems : filterItems(matchingItems, {kinds: ['test']})}
               formatCount={count =>
                 t(isSearching ? 'practice.resultCount' : 'practice.testCount', {count})
               }
               header={header}
-              onClearFilters={clearFilters}
+              onClearFilters={filters.clearFilters}
               onRefresh={() => Promise.all([catalogue.refetch(), invalidateAttempts(queryClient)])}
             />
           </>

@@ -12,6 +12,7 @@ interface PracticeFilters extends Pick<ItemFilters, 'exam' | 'section' | 'taskTy
   setExam: (exam: Exam | undefined) => void;
   /** Also clears the task type. */
   setSection: (section: ItemFilters['section']) => void;
+  clearTaskType: () => void;
   clearFilters: () => void;
 }
 
@@ -54,6 +55,7 @@ export function usePracticeFilters({
       setSelection({goal, exam});
       setSection(undefined);
     },
+    clearTaskType: () => navigation.setParams({taskType: undefined}),
     clearFilters() {
       setQuery(undefined);
       setSection(undefined);

@@ -39,7 +39,7 @@ async function renderRecorder({mode = 'practice', ...extraParams} = {}) {
   return {...view, getRecordings, setAppState};
 }
 
-test('a finished answer is saved and opens its feedback', async () => {
+test('a finished answer opens the feedback of its saved response', async () => {
   const {services, getRecordings, getCurrentRoute} = await renderRecorder();
 
   await recordAnswer(services, 20_000);
@@ -50,12 +50,19 @@ test('a finished answer is saved and opens its feedback', async () => {
   });
 });
 
+test('a 2 s answer shows "Too short"', async () => {
+  const {services} = await renderRecorder();
+
+  await recordAnswer(services, 2000);
+
+  expect(screen.getByText('Too short')).toBeOnTheScreen();
+});
+
 test('a 2 s answer is not saved', async () => {
   const {services, getRecordings} = await renderRecorder();
 
   await recordAnswer(services, 2000);
 
-  expect(screen.getByText('Too short')).toBeOnTheScreen();
   expect(getRecordings()).toEqual([]);
 });
 
@@ -80,7 +87,7 @@ test('a mock says that its score will not change', async () => {
   expect(await screen.findByText(/Your mock score won’t change/)).toBeOnTheScreen();
 });
 
-test('an interrupted answer is kept, with an offer to record again', async () => {
+test('an interrupted answer is kept', async () => {
   const {services, getRecordings, setAppState} = await renderRecorder();
   await startRecording();
   await emitInput(services, 9000);
@@ -88,6 +95,15 @@ test('an interrupted answer is kept, with an offer to record again', async () =>
   await setAppState('background');
 
   expect(getRecordings()).toHaveLength(1);
+});
+
+test('an interrupted answer can be recorded again', async () => {
+  const {services, setAppState} = await renderRecorder();
+  await startRecording();
+  await emitInput(services, 9000);
+
+  await setAppState('background');
+
   expect(screen.getByRole('button', {name: 'Record again'})).toBeOnTheScreen();
 });
 

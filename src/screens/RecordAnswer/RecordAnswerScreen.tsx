@@ -6,6 +6,7 @@ import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useLocalAttempt} from '../../hooks/useLocalAttempt';
 import type {RootScreenProps} from '../../navigation/types';
+import {listQuestions} from '../../utils/interviews';
 import {AnswerRecorder} from './components/AnswerRecorder';
 
 export function RecordAnswerScreen({
@@ -13,10 +14,7 @@ export function RecordAnswerScreen({
 }: RootScreenProps<'RecordAnswer'>): ReactElement {
   const {t} = useTranslation('feedback');
   const {attempt, item, error, refetch} = useLocalAttempt(params.attemptId);
-  const question = item?.sections
-    .flatMap(section => section.parts)
-    .flatMap(part => part.questions)
-    .find(({id}) => id === params.questionId);
+  const question = item && listQuestions(item).find(({id}) => id === params.questionId);
   if (attempt === undefined || item === undefined || question === undefined) {
     return (
       <StackScreen surface="hero" backIcon="close" title={t('record.title')}>

@@ -10,8 +10,8 @@ import {
 import {createQuestionReview} from '../../../test/factories/questions';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {saveAnswer, startAttempt, submitAttempt} from '../../store/attemptsSlice';
 import {ResultsScreen} from './ResultsScreen';
 
@@ -65,11 +65,16 @@ test('a mock shows its estimated band', async () => {
   expect(await screen.findByRole('img', {name: 'Estimated band: 7.0 out of 9'})).toBeOnTheScreen();
 });
 
-test('a topical test shows the raw score first and the estimate second', async () => {
+test('the ring of a topical test shows the raw score', async () => {
   await renderResults({format: 'topical', correctCount: 8, markCount: 10});
 
   expect(await screen.findByRole('img', {name: /8 out of 10/})).toBeOnTheScreen();
-  expect(screen.getByText('Estimated band 7.0')).toBeOnTheScreen();
+});
+
+test('a topical test gives its estimate as text', async () => {
+  await renderResults({format: 'topical', correctCount: 8, markCount: 10});
+
+  expect(await screen.findByText('Estimated band 7.0')).toBeOnTheScreen();
 });
 
 test('a TOEFL section shows its band beside its score', async () => {

@@ -16,8 +16,8 @@ import {
   createSolution,
 } from '../../../test/factories/questions';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {lightColors} from '../../theme/colors';
 import {ReviewScreen} from './ReviewScreen';
 
@@ -67,13 +67,23 @@ async function renderReview(sectionIndex?: number) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test("shows the learner's answer, the correct one and the explanation", async () => {
+test('marks the learner’s wrong answer', async () => {
   await renderReview();
 
   expect(screen.getByRole('radio', {name: 'To keep warm, Incorrect'})).toBeOnTheScreen();
+});
+
+test('marks the correct answer', async () => {
+  await renderReview();
+
   expect(
     screen.getByRole('radio', {name: 'To share a location, Correct answer'}),
   ).toBeOnTheScreen();
+});
+
+test('shows the explanation', async () => {
+  await renderReview();
+
   expect(screen.getByText('The speaker says so.')).toBeOnTheScreen();
 });
 

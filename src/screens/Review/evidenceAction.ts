@@ -8,7 +8,7 @@ import {i18n} from '../../i18n';
 
 const t = i18n.getFixedT(null, 'tests', 'review');
 
-interface EvidenceSources {
+export interface EvidenceSources {
   lines: Schemas['TrackLine'][];
   playback: Playback;
   paragraphs: string[];

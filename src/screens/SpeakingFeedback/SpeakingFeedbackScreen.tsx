@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useEvaluation} from '../../api/evaluations';
-import {EmptyState} from '../../components/molecules/EmptyState';
 import {PlayButton} from '../../components/molecules/PlayButton';
 import {EvaluationStatusView} from '../../components/organisms/feedback/EvaluationStatusView';
+import {UnscorableState} from '../../components/organisms/feedback/UnscorableState';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useRecordingUri} from '../../hooks/useRecordingUri';
 import type {RootParamList, RootScreenProps} from '../../navigation/types';
@@ -37,13 +37,7 @@ function ResponseFeedback(response: RootParamList['SpeakingFeedback']) {
       );
     }
     if (evaluation?.unscorableReason) {
-      return (
-        <EmptyState
-          illustration="microphone"
-          title={t('unscorable.title')}
-          message={t(`unscorable.${evaluation.unscorableReason}`)}
-        />
-      );
+      return <UnscorableState reason={evaluation.unscorableReason} />;
     }
     return <EvaluationStatusView {...response} state={state} kind="speaking" />;
   }

@@ -11,9 +11,9 @@ import {
 } from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
+import {pressButton} from '../../../test/formActions';
 import {emitInput, mockAppState} from '../../../test/recording';
 import {renderScreen} from '../../../test/render';
-import {pressButton} from '../../../test/runner';
 import {SILENCE_LEVEL_DB} from '../../services/AudioRecorder';
 import {selectOpenAttempts, startAttempt} from '../../store/attemptsSlice';
 import {TestIntroScreen} from './TestIntroScreen';
@@ -53,10 +53,15 @@ async function recordSample(services, levelDb?: number) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('lists the size and duration of each section', async () => {
+test('lists the size of each section', async () => {
   await renderIntro();
 
   expect(screen.getByText('3 questions')).toBeOnTheScreen();
+});
+
+test('lists the duration of each section', async () => {
+  await renderIntro();
+
   expect(screen.getByText('29 min')).toBeOnTheScreen();
 });
 
@@ -114,7 +119,7 @@ test('a reading test has no device checks', async () => {
   expect(screen.queryByText('Before you start')).toBeNull();
 });
 
-test('a locked test offers plans and cannot start', async () => {
+test('a locked test offers plans in place of a start', async () => {
   const api = new FakeApiClient();
   api.setError('get', '/items/{item_id}', {status: 403, code: 'plan_required'});
 
@@ -124,13 +129,20 @@ test('a locked test offers plans and cannot start', async () => {
   expect(screen.queryByRole('button', {name: 'Start mock'})).toBeNull();
 });
 
-test('the sound check passes when the learner confirms the sample', async () => {
+test('the sound check speaks a sample', async () => {
   const {services} = await renderIntro();
+
+  await pressButton('Play sound');
+
+  expect(services.speechSynthesizer.speakText).toHaveBeenCalled();
+});
+
+test('the sound check passes when the learner confirms the sample', async () => {
+  await renderIntro();
 
   await pressButton('Play sound');
   await pressButton('Yes');
 
-  expect(services.speechSynthesizer.speakText).toHaveBeenCalled();
   expect(screen.getByText('Sound works')).toBeOnTheScreen();
 });
 

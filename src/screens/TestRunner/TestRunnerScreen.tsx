@@ -49,7 +49,16 @@ export function TestRunnerScreen({route}: RootScreenProps<'TestRunner'>): ReactE
   if (session.phase === 'finished' || attempt.submittedAt !== null) {
     return <Submission attemptId={attemptId} hasTimedOut={session.hasTimedOut} />;
   }
-  return <RunningTest attemptId={attemptId} item={item} session={session} section={section} />;
+  // The key gives each section a running timer, even if the previous one ended while paused.
+  return (
+    <RunningTest
+      key={session.sectionIndex}
+      attemptId={attemptId}
+      item={item}
+      session={session}
+      section={section}
+    />
+  );
 }
 
 // Memoised because the screen renders again on every keystroke of an answer.
@@ -64,7 +73,7 @@ const RunningTest = memo(function RunningTest(props: Omit<Runner, 'isPaused' | '
   const Phase = session.phase === 'instructions' ? SectionInstructions : SectionQuestions;
   return (
     <RunnerContext value={{...props, isPaused, setIsPaused}}>
-      <Phase key={session.sectionIndex} />
+      <Phase />
       <LeaveConfirmation
         icon={LogOut}
         title={t('title')}

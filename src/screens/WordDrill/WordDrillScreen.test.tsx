@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {acceptAttemptUploads} from '../../../test/factories/attempts';
 import {createItem} from '../../../test/factories/content';
@@ -9,6 +9,7 @@ import {
   MISPRONOUNCED_THREE,
 } from '../../../test/factories/evaluations';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {emitInput, startRecording} from '../../../test/recording';
 import {renderScreen} from '../../../test/render';
 import {startAttempt, submitAttempt} from '../../store/attemptsSlice';
@@ -78,12 +79,19 @@ test('a different sentence gets no score', async () => {
   expect(await screen.findByText('We couldn’t score this')).toBeOnTheScreen();
 });
 
-test('the drill goes through each word and then closes', async () => {
+test('Skip shows the next word', async () => {
+  await renderDrill();
+
+  await pressButton('Skip');
+
+  expect(screen.getByText('It took two weeks.')).toBeOnTheScreen();
+});
+
+test('the drill closes after its last word', async () => {
   const {getCurrentRoute} = await renderDrill();
 
-  fireEvent.press(await screen.findByText('Skip'));
-  expect(screen.getByText('It took two weeks.')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Skip'));
+  await pressButton('Skip');
+  await pressButton('Skip');
 
   expect(getCurrentRoute().name).toBe('Previous');
 });

@@ -14,12 +14,14 @@ function renderEvaluation(overrides) {
   });
 }
 
-test('a scored essay shows its band, criteria and checks', async () => {
+test.each([
+  ['band range', 'Likely 6.0–7.0'],
+  ['criteria', 'Task response'],
+  ['checks', 'Write at least 250 words.'],
+])('a scored essay shows its %s', async (_, text) => {
   await renderEvaluation({writing: createEssayEvaluation()});
 
-  expect(await screen.findByText('Likely 6.0–7.0')).toBeOnTheScreen();
-  expect(screen.getByText('Task response')).toBeOnTheScreen();
-  expect(screen.getByText('Write at least 250 words.')).toBeOnTheScreen();
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 test('the changes can be reviewed in order', async () => {
@@ -35,7 +37,7 @@ test('the changes can be reviewed in order', async () => {
 test.each([
   ['too_short', /isn’t enough writing/],
   ['not_english', /doesn’t read as English/],
-])('a %s essay is explained and has no score', async (status, message) => {
+])('a %s essay gets an explanation in place of a score', async (status, message) => {
   await renderEvaluation({writing: createEssayEvaluation({status, bandOrScore: null})});
 
   expect(await screen.findByText(message)).toBeOnTheScreen();

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 
 import {useRetryEvaluation} from '../../../api/evaluationMutations';
 import type {EvaluationState} from '../../../api/evaluations';
+import {useErrorToast} from '../../../hooks/useErrorToast';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
-import {useToast} from '../../../hooks/useToast';
-import {getErrorCodeMessage, getErrorMessage} from '../../../i18n/errorMessages';
+import {getErrorCodeMessage} from '../../../i18n/errorMessages';
+import type {ButtonAction} from '../../atoms/Button';
 import {EmptyState} from '../../molecules/EmptyState';
 import {EvaluationProgress} from './EvaluationProgress';
 
@@ -28,11 +29,8 @@ export function EvaluationStatusView({
   responseId,
   isCompact = false,
 }: EvaluationStatusViewProps): ReactElement {
-  const {t} = useTranslation(['feedback', 'common']);
-  const isOnline = useIsOnline();
-  const syncStatus = useSyncStatus(attemptId);
-  const errorMessage = getErrorCodeMessage(state.errorCode ?? 'unknown_error');
-
+  const {t} = useTranslation('feedback');
+  const errorCode = state.errorCode ?? 'unknown_error';
   switch (state.phase) {
     case 'loading':
       return <EvaluationProgress isCompact={isCompact} />;
@@ -47,40 +45,11 @@ export function EvaluationStatusView({
         />
       );
     case 'pending':
-      return (
-        <EmptyState
-          illustration="pending"
-          title={t('status.pending.title')}
-          message={t('status.pending.message')}
-          secondaryAction={{
-            label: t('status.pending.action'),
-            icon: RotateCw,
-            onPress: state.refetch,
-          }}
-        />
-      );
+      return <DelayedEvaluation onCheckAgain={state.refetch} />;
     case 'refused':
-      return (
-        <EmptyState
-          illustration="error"
-          title={t('status.refused.title')}
-          message={errorMessage}
-          secondaryAction={{
-            label: t('status.refused.action'),
-            icon: RotateCw,
-            onPress: syncStatus.retry,
-          }}
-        />
-      );
+      return <RefusedAnswer attemptId={attemptId} errorCode={errorCode} />;
     case 'error':
-      return (
-        <EmptyState
-          illustration={isOnline ? 'error' : 'offline'}
-          title={t('common:states.error.title')}
-          message={errorMessage}
-          action={{label: t('common:actions.retry'), icon: RotateCw, onPress: state.refetch}}
-        />
-      );
+      return <LoadFailure errorCode={errorCode} onRetry={state.refetch} />;
     case 'finished':
       return <FailedEvaluation responseId={responseId} />;
   }
@@ -105,26 +74,62 @@ function UnsentAnswer({attemptId, isCompact}: {attemptId: string; isCompact: boo
   );
 }
 
+function DelayedEvaluation({onCheckAgain}: {onCheckAgain: () => void}) {
+  const {t} = useTranslation('feedback', {keyPrefix: 'status.pending'});
+  return (
+    <EmptyState
+      illustration="pending"
+      title={t('title')}
+      message={t('message')}
+      secondaryAction={createRetryAction(t('action'), onCheckAgain)}
+    />
+  );
+}
+
+function RefusedAnswer({attemptId, errorCode}: {attemptId: string; errorCode: string}) {
+  const {t} = useTranslation('feedback', {keyPrefix: 'status.refused'});
+  const {retry} = useSyncStatus(attemptId);
+  return (
+    <EmptyState
+      illustration="error"
+      title={t('title')}
+      message={getErrorCodeMessage(errorCode)}
+      secondaryAction={createRetryAction(t('action'), retry)}
+    />
+  );
+}
+
+function LoadFailure({errorCode, onRetry}: {errorCode: string; onRetry: () => void}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      illustration={isOnline ? 'error' : 'offline'}
+      title={t('states.error.title')}
+      message={getErrorCodeMessage(errorCode)}
+      action={createRetryAction(t('actions.retry'), onRetry)}
+    />
+  );
+}
+
 function FailedEvaluation({responseId}: {responseId: string}) {
   const {t} = useTranslation('feedback');
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const retry = useRetryEvaluation(responseId);
-
-  function retryEvaluation() {
-    retry.mutate(undefined, {onError: error => showToast(getErrorMessage(error), 'error')});
-  }
-
+  const retryEvaluation = () => retry.mutate(undefined, {onError: showErrorToast});
   return (
     <EmptyState
       illustration="error"
       title={t('status.failed.title')}
       message={t('status.failed.message')}
       action={{
-        label: t('status.failed.action'),
-        icon: RotateCw,
+        ...createRetryAction(t('status.failed.action'), retryEvaluation),
         isLoading: retry.isPending,
-        onPress: retryEvaluation,
       }}
     />
   );
+}
+
+function createRetryAction(label: string, onPress: () => void): ButtonAction {
+  return {label, icon: RotateCw, onPress};
 }

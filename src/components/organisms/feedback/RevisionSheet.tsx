@@ -64,6 +64,19 @@ export function RevisionSheet({
       footer={footer}
       onClose={onClose}
     >
+      <ChangeDetails segments={segments} change={change} />
+    </BottomSheet>
+  );
+}
+
+type ChangeDetailsProps = Pick<RevisionSheetProps, 'segments'> & {
+  change: NonNullable<Schemas['RevisionSegment']['change']> & {segmentIndex: number};
+};
+
+function ChangeDetails({segments, change}: ChangeDetailsProps) {
+  const {t} = useTranslation('feedback');
+  return (
+    <>
       <Row wrap gap="sm">
         <Badge
           tone={change.isError ? 'error' : 'info'}
@@ -82,6 +95,6 @@ export function RevisionSheet({
           sentence={getRevisedSentence(segments, change.segmentIndex)}
         />
       )}
-    </BottomSheet>
+    </>
   );
 }

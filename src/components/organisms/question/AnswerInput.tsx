@@ -23,7 +23,7 @@ export const UNASSISTED_INPUT_PROPS = {
 
 const MAX_ANSWER_LENGTH = 60;
 
-type AnswerInputProps = TextInputProps & {
+export type AnswerInputProps = TextInputProps & {
   ref?: Ref<TextInput>;
   value: string;
   /** The question number at the start of the field. */

@@ -1,30 +1,17 @@
 import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type TextInput, useWindowDimensions} from 'react-native';
+import type {TextInput} from 'react-native';
 
-import {createStyles} from '../../../theme/createStyles';
-import {sizes} from '../../../theme/metrics';
-import {useTheme} from '../../../theme/useTheme';
-import {AnswerInput} from './AnswerInput';
 import {getBlankStatus} from './answerStatus';
 import {BlankSlot} from './BlankSlot';
+import {ClozeInput} from './ClozeInput';
 import {QuestionBodyView} from './QuestionBodyView';
 import type {QuestionProps} from './questionProps';
 import {getBlankTexts, replaceEntry} from './responses';
 
-const CHARACTER_WIDTH = 10;
-const MIN_WORD_LENGTH = 8;
-const WORD_FIELD_INSET = 44;
-const LETTER_WIDTH = 12;
-const LETTER_FIELD_INSET = 8;
-const LETTER_FIELD_HEIGHT = 32;
-
 /** Typed blanks: whole words, or the missing letters of Complete the Words. */
 export function ClozeQuestion({question, response, onChange, review}: QuestionProps): ReactElement {
   const {t} = useTranslation('tests');
-  const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
-  const styles = useStyles();
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const texts = getBlankTexts(question, response);
 
@@ -46,11 +33,13 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
     const isLast = blankIndex === texts.length - 1;
     const focusNextInput = () => inputsRef.current[blankIndex + 1]?.focus();
     return (
-      <AnswerInput
+      <ClozeInput
         ref={input => {
           inputsRef.current[blankIndex] = input;
         }}
         aria-label={t('question.number', {number})}
+        questionNumber={number}
+        letterCount={letterCount}
         value={text}
         enterKeyHint={isLast ? 'done' : 'next'}
         submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
@@ -62,53 +51,9 @@ export function ClozeQuestion({question, response, onChange, review}: QuestionPr
             focusNextInput();
           }
         }}
-        {...(letterCount === undefined
-          ? getWordFieldProps(number, text)
-          : getLetterFieldProps(letterCount))}
       />
     );
   }
 
-  function getWordFieldProps(number: number, text: string) {
-    const textWidth = Math.max(text.length, MIN_WORD_LENGTH) * CHARACTER_WIDTH * fontScale;
-    return {marker: String(number), containerStyle: {width: textWidth + WORD_FIELD_INSET}};
-  }
-
-  function getLetterFieldProps(letterCount: number) {
-    const width = letterCount * LETTER_WIDTH * fontScale + LETTER_FIELD_INSET;
-    return {
-      maxLength: letterCount,
-      placeholder: '_'.repeat(letterCount),
-      placeholderTextColor: colors.textSecondary,
-      hitSlop: getHitSlop(width, LETTER_FIELD_HEIGHT),
-      containerStyle: [styles.letterField, {width}],
-      style: styles.letters,
-    };
-  }
-
   return <QuestionBodyView body={question.body} renderBlank={renderBlank} />;
 }
-
-/** Returns the insets that extend a `width` by `height` field to the minimum touch target. */
-function getHitSlop(width: number, height: number) {
-  const horizontal = Math.max(sizes.touchTarget - width, 0) / 2;
-  const vertical = Math.max(sizes.touchTarget - height, 0) / 2;
-  return {top: vertical, bottom: vertical, left: horizontal, right: horizontal};
-}
-
-const useStyles = createStyles(({spacing}) => ({
-  // The field touches the printed letters and keeps its distance from the next word.
-  letterField: {
-    minWidth: 0,
-    minHeight: LETTER_FIELD_HEIGHT,
-    // Keeps the touch targets of adjacent lines from overlapping.
-    marginVertical: spacing.xs,
-    marginLeft: sizes.border,
-    marginRight: spacing.xs,
-    paddingHorizontal: 0,
-    borderWidth: 0,
-    borderBottomWidth: 2,
-    borderRadius: spacing.xxs,
-  },
-  letters: {paddingLeft: spacing.xxs, letterSpacing: 2},
-}));

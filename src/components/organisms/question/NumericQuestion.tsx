@@ -44,26 +44,13 @@ export function NumericQuestion({
         />
       );
     }
-    const setText = (nextText: string) =>
-      onChange?.({blankTexts: replaceEntry(texts, index, nextText)});
     return (
-      <Row gap="sm">
-        <AnswerInput
-          aria-label={label}
-          inputMode={question.isFraction ? 'numeric' : 'decimal'}
-          maxLength={MAX_NUMBER_LENGTH}
-          value={text}
-          onChangeText={nextText => setText(normalizeNumericInput(nextText))}
-          containerStyle={styles.field}
-          style={styles.number}
-        />
-        {/* The number keypads of iOS have no minus key. */}
-        <IconButton
-          icon={Diff}
-          label={t('question.changeSign', {label})}
-          onPress={() => setText(toggleSign(text))}
-        />
-      </Row>
+      <NumberField
+        label={label}
+        text={text}
+        isInteger={question.isFraction}
+        onChange={nextText => onChange?.({blankTexts: replaceEntry(texts, index, nextText)})}
+      />
     );
   }
 
@@ -84,6 +71,37 @@ export function NumericQuestion({
         </Column>
       </Card>
     </>
+  );
+}
+
+interface NumberFieldProps {
+  label: string;
+  text: string;
+  isInteger: boolean;
+  onChange: (text: string) => void;
+}
+
+function NumberField({label, text, isInteger, onChange}: NumberFieldProps) {
+  const {t} = useTranslation('tests');
+  const styles = useStyles();
+  return (
+    <Row gap="sm">
+      <AnswerInput
+        aria-label={label}
+        inputMode={isInteger ? 'numeric' : 'decimal'}
+        maxLength={MAX_NUMBER_LENGTH}
+        value={text}
+        onChangeText={nextText => onChange(normalizeNumericInput(nextText))}
+        containerStyle={styles.field}
+        style={styles.number}
+      />
+      {/* The number keypads of iOS have no minus key. */}
+      <IconButton
+        icon={Diff}
+        label={t('question.changeSign', {label})}
+        onPress={() => onChange(toggleSign(text))}
+      />
+    </Row>
   );
 }
 

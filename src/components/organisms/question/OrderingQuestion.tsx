@@ -6,7 +6,6 @@ import {createStyles} from '../../../theme/createStyles';
 import {Card} from '../../atoms/Card';
 import {Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
-import {getBlankStatus} from './answerStatus';
 import {BlankSlot} from './BlankSlot';
 import type {QuestionProps} from './questionProps';
 import {getBlankChoices, replaceEntry} from './responses';
@@ -22,19 +21,17 @@ export function OrderingQuestion({
   const {t} = useTranslation('tests');
   const styles = useStyles();
   const choices = getBlankChoices(question, response);
-  const answerKey = review?.solutions[0]?.answerKey;
+  // The words are compared, not their indexes, because two tiles can carry the same word.
+  const correctWords = review?.solutions[0]?.answerKey.map(index => question.options[index]);
   const lines = question.body?.lines ?? [];
   const emptyIndex = choices.indexOf(null);
 
   function renderBlank(blankIndex: number) {
     const choice = choices[blankIndex] ?? null;
     const word = choice === null ? undefined : question.options[choice];
-    if (answerKey) {
+    if (correctWords) {
       return (
-        <BlankSlot
-          status={getBlankStatus(choice !== null, answerKey[blankIndex] === choice)}
-          text={word}
-        />
+        <BlankSlot status={word === correctWords[blankIndex] ? 'correct' : 'wrong'} text={word} />
       );
     }
     if (word === undefined) {
@@ -63,25 +60,35 @@ export function OrderingQuestion({
       {!review && (
         <Row role="group" aria-label={t('question.wordTiles')} wrap gap="sm" justify="center">
           {question.options.map((word, index) => (
-            <Pressable
+            <WordTile
               key={index}
-              role="button"
-              disabled={choices.includes(index) || emptyIndex < 0}
+              word={word}
+              isUsed={choices.includes(index)}
+              isDisabled={emptyIndex < 0}
               onPress={() => onChange?.({choice: replaceEntry(choices, emptyIndex, index)})}
-              style={({pressed}) => [
-                styles.tile,
-                pressed && styles.pressed,
-                choices.includes(index) && styles.usedTile,
-              ]}
-            >
-              <Text variant="label" align="center">
-                {word}
-              </Text>
-            </Pressable>
+            />
           ))}
         </Row>
       )}
     </>
+  );
+}
+
+type WordTileProps = {word: string; isUsed: boolean; isDisabled: boolean; onPress: () => void};
+
+function WordTile({word, isUsed, isDisabled, onPress}: WordTileProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      disabled={isUsed || isDisabled}
+      onPress={onPress}
+      style={({pressed}) => [styles.tile, pressed && styles.pressed, isUsed && styles.usedTile]}
+    >
+      <Text variant="label" align="center">
+        {word}
+      </Text>
+    </Pressable>
   );
 }
 

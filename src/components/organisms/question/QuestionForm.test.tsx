@@ -197,7 +197,7 @@ test.each([
 describe('review', () => {
   const review = {solutions: [createSolution({answerKey: [1]})], marks: [false]};
 
-  test('names the wrong selection and the missed answer', async () => {
+  test('names the wrong selection', async () => {
     await renderWithProviders(
       <QuestionForm
         question={createQuestion({options: OPTIONS})}
@@ -207,7 +207,33 @@ describe('review', () => {
     );
 
     expect(screen.getByRole('radio', {name: 'Tools, Incorrect'})).toBeDisabled();
+  });
+
+  test('names the missed answer', async () => {
+    await renderWithProviders(
+      <QuestionForm
+        question={createQuestion({options: OPTIONS})}
+        response={{choice: [0]}}
+        review={review}
+      />,
+    );
+
     expect(screen.getByRole('radio', {name: 'Gloves, Correct answer'})).toBeDisabled();
+  });
+
+  test('accepts either of two tiles that carry the same word', async () => {
+    const question = createQuestion({...ORDERING, options: ['had', 'had']});
+    const solutions = [createSolution({answerKey: [0, 1]})];
+
+    await renderWithProviders(
+      <QuestionForm
+        question={question}
+        response={{choice: [1, 0]}}
+        review={{solutions, marks: [true]}}
+      />,
+    );
+
+    expect(screen.getAllByLabelText('Correct')).toHaveLength(2);
   });
 
   test('shows a typed answer without an input', async () => {
@@ -245,7 +271,7 @@ describe('map labelling', () => {
     markCount: 2,
   };
 
-  test('a letter answers the selected blank and selects the next one', async () => {
+  test('letters answer the blanks in order', async () => {
     const onChange = await renderForm(question);
 
     pressAll('radio', 'C', 'A');
@@ -253,7 +279,7 @@ describe('map labelling', () => {
     expect(onChange).toHaveBeenLastCalledWith({choice: [2, 0]});
   });
 
-  test('an earlier blank can be selected and changed', async () => {
+  test('an earlier blank can be changed', async () => {
     const onChange = await renderForm(question);
     pressAll('radio', 'C', 'A');
 

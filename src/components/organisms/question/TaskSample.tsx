@@ -8,7 +8,7 @@ import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {PlayButton} from '../../molecules/PlayButton';
 
-interface TaskSampleProps {
+export interface TaskSampleProps {
   title: string;
   result: Schemas['AttemptResult'];
   review: Schemas['QuestionReview'];

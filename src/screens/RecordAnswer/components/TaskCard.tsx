@@ -8,10 +8,9 @@ import {Badge} from '../../../components/atoms/Badge';
 import {Card} from '../../../components/atoms/Card';
 import {Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
-import {PlayButton} from '../../../components/molecules/PlayButton';
-import {SpeakButton} from '../../../components/molecules/SpeakButton';
+import {ListenButton} from '../../../components/organisms/feedback/ListenButton';
+import {FigureCard} from '../../../components/organisms/figure/FigureCard';
 import {QuestionBodyContent} from '../../../components/organisms/question/QuestionBodyView';
-import {useMediaUri} from '../../../hooks/useMediaUri';
 import {sizes, spacing} from '../../../theme/metrics';
 import type {AnswerRecorderProps} from './AnswerRecorder';
 
@@ -26,22 +25,23 @@ export function TaskCard({
 }: AnswerRecorderProps & {isAudioEnabled: boolean}): ReactElement {
   const {t} = useTranslation('feedback');
   const {kind, text, audio} = getRecordingTask(question, target);
-  const audioLink = findMediaLink(media, audio?.mediaKey);
-  const audioSource = useMediaUri(audioLink, {attemptId: target.attemptId});
-  const listenLabel = t('question.listen');
-  const listenButton = audioLink ? (
-    <PlayButton {...audioSource} text={listenLabel} label={listenLabel} />
-  ) : (
-    <SpeakButton text={text} caption={listenLabel} />
-  );
   return (
     <Card gap="sm">
       <Row gap="sm" justify="space-between" style={styles.header}>
         <Badge tone="speaking" label={t(`record.${kind}`)} />
-        {isAudioEnabled && listenButton}
+        {isAudioEnabled && (
+          <ListenButton
+            text={text}
+            link={findMediaLink(media, audio?.mediaKey)}
+            source={{attemptId: target.attemptId}}
+            label={t('question.listen')}
+            caption={t('question.listen')}
+          />
+        )}
       </Row>
       <Text variant={text.length > MAX_HEADING_LENGTH ? 'passage' : 'heading'}>{text}</Text>
       {kind === 'question' && question.body && <QuestionBodyContent body={question.body} />}
+      {kind === 'question' && question.figure && <FigureCard figure={question.figure} />}
       {isMock && (
         <Text variant="caption" color="textSecondary">
           {t('record.mockNote')}

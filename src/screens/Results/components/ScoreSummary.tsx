@@ -61,13 +61,13 @@ export function ScoreSummary({result}: {result: Schemas['AttemptResult']}): Reac
         </Text>
       )}
       {score && previousScore !== null && !isProvisional && (
-        <ScoreChange change={score.value - previousScore} />
+        <PreviousScoreComparison change={score.value - previousScore} />
       )}
     </>
   );
 }
 
-function ScoreChange({change}: {change: number}) {
+function PreviousScoreComparison({change}: {change: number}) {
   const {t} = useTranslation('tests', {keyPrefix: 'results.change'});
   const difference = formatScore(Math.abs(change));
   if (change === 0) {

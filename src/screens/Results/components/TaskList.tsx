@@ -10,11 +10,11 @@ import {Text} from '../../../components/atoms/Text';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
 import {FeedbackButton} from '../../../components/organisms/question/FeedbackButton';
-import {TaskSample} from '../../../components/organisms/question/TaskSample';
+import {TaskSample, type TaskSampleProps} from '../../../components/organisms/question/TaskSample';
 import {selectAnswer, selectLatestRecording} from '../../../store/attemptsSlice';
 import {useAppSelector} from '../../../store/hooks';
 import {formatBand} from '../../../utils/formatScore';
-import {getTestPages} from '../../../utils/testPages';
+import {listQuestions} from '../../../utils/interviews';
 
 const TASK_QUESTION_TYPES = ['speaking', 'essay'] as const;
 
@@ -28,7 +28,7 @@ interface TaskListProps {
 /** The speaking and writing tasks, each with its feedback and sample answer. */
 export function TaskList(props: TaskListProps): ReactElement[] {
   const {t} = useTranslation('tests');
-  const questions = getTestPages(props.item.sections).map(page => page.question);
+  const questions = listQuestions(props.item);
   return TASK_QUESTION_TYPES.map(type => {
     const tasks = questions.filter(question => question.type === type);
     return (
@@ -48,7 +48,6 @@ function TaskCard({
   question,
 }: TaskListProps & {question: Schemas['QuestionView']}) {
   const {t} = useTranslation(['tests', 'taskTypes']);
-  const [isSampleVisible, setIsSampleVisible] = useState(false);
   const isSpeaking = question.type === 'speaking';
   const localResponseId = useAppSelector(
     state => (isSpeaking ? selectLatestRecording : selectAnswer)(state, attemptId, question.id)?.id,
@@ -87,26 +86,35 @@ function TaskCard({
               size="small"
             />
           )}
-          {review?.sampleAnswer != null && (
-            <Button
-              size="small"
-              variant="secondary"
-              label={t('results.sampleAnswer')}
-              onPress={() => setIsSampleVisible(true)}
-            />
+          {result && review?.sampleAnswer != null && (
+            <SampleAnswerButton title={question.prompt} result={result} review={review} />
           )}
         </Row>
       )}
-      {result && review && (
-        <BottomSheet
-          isVisible={isSampleVisible}
-          title={t('results.sampleAnswer')}
-          onClose={() => setIsSampleVisible(false)}
-        >
-          <TaskSample title={question.prompt} result={result} review={review} />
-        </BottomSheet>
-      )}
     </Card>
+  );
+}
+
+function SampleAnswerButton(props: TaskSampleProps) {
+  const {t} = useTranslation('tests');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const label = t('results.sampleAnswer');
+  return (
+    <>
+      <Button
+        size="small"
+        variant="secondary"
+        label={label}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={label}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <TaskSample {...props} />
+      </BottomSheet>
+    </>
   );
 }
 

@@ -2,12 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/atoms/Card';
 import {Badge} from '../../../components/atoms/Badge';
-import {Column, Row} from '../../../components/atoms/Layout';
-import {ProgressBar} from '../../../components/atoms/ProgressBar';
-import {Text} from '../../../components/atoms/Text';
+import {Card} from '../../../components/atoms/Card';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
+import {MeasureBar} from '../../../components/organisms/feedback/MeasureBar';
 
 export function TaskTypeAccuracy({
   taskTypes,
@@ -28,17 +26,13 @@ export function TaskTypeAccuracy({
           {taskTypes
             .filter(accuracy => accuracy.section === section)
             .map(({taskType, correctCount, markCount}) => (
-              <Column key={taskType} accessible gap="xs">
-                <Row gap="sm">
-                  <Column flex={1}>
-                    <Text variant="labelSmall">{t(`taskTypes:${taskType}`)}</Text>
-                  </Column>
-                  <Text variant="caption" color="textSecondary">
-                    {t('results.rawScore', {correctCount, markCount})}
-                  </Text>
-                </Row>
-                <ProgressBar tone={section} fraction={correctCount / markCount} />
-              </Column>
+              <MeasureBar
+                key={taskType}
+                label={t(`taskTypes:${taskType}`)}
+                valueText={t('results.rawScore', {correctCount, markCount})}
+                fraction={correctCount / markCount}
+                tone={section}
+              />
             ))}
         </Card>
       ))}

@@ -10,7 +10,7 @@ import {Text} from '../../../components/atoms/Text';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {SwitchRow} from '../../../components/molecules/SwitchRow';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
-import {QuestionGrid} from '../../../components/organisms/question/QuestionGrid';
+import {type GridCell, QuestionGrid} from '../../../components/organisms/question/QuestionGrid';
 import {formatSectionTitle} from '../../../utils/formatSection';
 import type {ReviewPage} from '../reviewPages';
 
@@ -70,22 +70,29 @@ export function ReviewFooter({
         onClose={() => setIsGridVisible(false)}
       >
         {pages.some(page => page.status === 'wrong') && (
-          <ListGroup>
-            <SwitchRow
-              title={t('review.mistakesOnly')}
-              subtitle={t('review.mistakesHint')}
-              value={isMistakesOnly}
-              onChange={setIsMistakesOnly}
-            />
-          </ListGroup>
+          <MistakesSwitch value={isMistakesOnly} onChange={setIsMistakesOnly} />
         )}
-        {[...new Set(cells.map(cell => cell.section))].map((section, sectionIndex) => (
-          <Fragment key={sectionIndex}>
-            <Text variant="label">{formatSectionTitle(section)}</Text>
-            <QuestionGrid cells={cells.filter(cell => cell.section === section)} />
-          </Fragment>
-        ))}
+        <SectionGrids cells={cells} />
       </BottomSheet>
     </Row>
   );
+}
+
+function MistakesSwitch(props: {value: boolean; onChange: (value: boolean) => void}) {
+  const {t} = useTranslation('tests', {keyPrefix: 'review'});
+  return (
+    <ListGroup>
+      <SwitchRow title={t('mistakesOnly')} subtitle={t('mistakesHint')} {...props} />
+    </ListGroup>
+  );
+}
+
+function SectionGrids({cells}: {cells: (ReviewPage & GridCell)[]}) {
+  const sections = [...new Set(cells.map(cell => cell.section))];
+  return sections.map((section, index) => (
+    <Fragment key={index}>
+      <Text variant="label">{formatSectionTitle(section)}</Text>
+      <QuestionGrid cells={cells.filter(cell => cell.section === section)} />
+    </Fragment>
+  ));
 }

@@ -1,5 +1,5 @@
-import {type ReactElement, useRef, useState} from 'react';
-import {type ScrollView, View} from 'react-native';
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 
 import type {Schemas} from '../../../api/types';
 import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
@@ -11,8 +11,8 @@ import {ScreenBody} from '../../../components/templates/ScreenBody';
 import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {createStyles} from '../../../theme/createStyles';
 import {spacing} from '../../../theme/metrics';
-import {createEvidenceAction} from '../evidenceAction';
 import type {ReviewPage} from '../reviewPages';
+import {useParagraphScroll} from '../useParagraphScroll';
 import {ReviewedQuestion} from './ReviewedQuestion';
 
 interface ReviewPartProps {
@@ -33,26 +33,23 @@ export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement 
   });
   // The passage stays open only until the learner moves to another question.
   const [passageQuestionId, setPassageQuestionId] = useState<string | null>(null);
-  const passageRef = useRef<ScrollView>(null);
-  const paragraphOffsetsRef = useRef<number[]>([]);
+  const {scrollRef, saveParagraphOffset, scrollToParagraph} = useParagraphScroll();
   const paragraphs = part.passage?.paragraphs ?? [];
 
   function showParagraph(paragraphIndex: number) {
-    passageRef.current?.scrollTo({y: paragraphOffsetsRef.current[paragraphIndex], animated: false});
+    scrollToParagraph(paragraphIndex);
     setPassageQuestionId(question.id);
   }
 
   const passage = part.passage && (
-    <ScreenBody scrollRef={passageRef} bottomClearance={spacing.lg}>
+    <ScreenBody scrollRef={scrollRef} bottomClearance={spacing.lg}>
       <PassageView
         passage={part.passage}
         lexicon={item.lexicon}
         highlightedSentenceIds={review.solutions.flatMap(({evidence}) =>
           evidence ? findQuotedSentenceIds(paragraphs, evidence) : [],
         )}
-        onParagraphLayout={(paragraphIndex, offset) =>
-          (paragraphOffsetsRef.current[paragraphIndex] = offset)
-        }
+        onParagraphLayout={saveParagraphOffset}
       />
     </ScreenBody>
   );
@@ -76,14 +73,7 @@ export function ReviewPart({item, result, page}: ReviewPartProps): ReactElement 
           key={question.id}
           result={result}
           page={page}
-          getEvidenceAction={evidence =>
-            createEvidenceAction(evidence, {
-              lines: track?.lines ?? [],
-              playback,
-              paragraphs,
-              showParagraph,
-            })
-          }
+          evidenceSources={{lines: track?.lines ?? [], playback, paragraphs, showParagraph}}
         />
       </PassageTabs>
     </>

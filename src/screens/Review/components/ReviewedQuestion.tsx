@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {Badge} from '../../../components/atoms/Badge';
-import type {ButtonAction} from '../../../components/atoms/Button';
 import {Card} from '../../../components/atoms/Card';
 import {Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
@@ -14,6 +13,7 @@ import {QuestionForm} from '../../../components/organisms/question/QuestionForm'
 import {TaskSample} from '../../../components/organisms/question/TaskSample';
 import {ScreenBody} from '../../../components/templates/ScreenBody';
 import {spacing} from '../../../theme/metrics';
+import {createEvidenceAction, type EvidenceSources} from '../evidenceAction';
 import type {ReviewPage} from '../reviewPages';
 import {compareAnswers} from '../solutionText';
 import {SolutionCard} from './SolutionCard';
@@ -21,13 +21,13 @@ import {SolutionCard} from './SolutionCard';
 interface ReviewedQuestionProps {
   result: Schemas['AttemptResult'];
   page: ReviewPage;
-  getEvidenceAction: (evidence: string) => ButtonAction | undefined;
+  evidenceSources: EvidenceSources;
 }
 
 export function ReviewedQuestion({
   result,
   page,
-  getEvidenceAction,
+  evidenceSources,
 }: ReviewedQuestionProps): ReactElement {
   const {t} = useTranslation(['tests', 'taskTypes']);
   const {part, question, response, review} = page;
@@ -58,7 +58,9 @@ export function ReviewedQuestion({
           comparison={comparisons[index]}
           isCorrect={review.marks[index] ?? false}
           evidenceAction={
-            solution.evidence === null ? undefined : getEvidenceAction(solution.evidence)
+            solution.evidence === null
+              ? undefined
+              : createEvidenceAction(solution.evidence, evidenceSources)
           }
         />
       ))}

@@ -20,74 +20,89 @@ export type PaceTimelineProps = Pick<
 >;
 
 /** Words per minute in each interval, above a track of speech and pauses on the same time axis. */
-export function PaceTimeline({
-  measures: {pace, pauses},
-  durationMs,
-  words,
-}: PaceTimelineProps): ReactElement {
-  const {t} = useTranslation('feedback', {keyPrefix: 'pace.legend'});
+export function PaceTimeline(props: PaceTimelineProps): ReactElement {
+  return (
+    <Column gap="xs">
+      <PaceBars {...props} />
+      <SpeechTrack {...props} />
+      <Row justify="space-between">
+        {[0, 0.5, 1].map(fraction => (
+          <Text key={fraction} variant="caption" color="textSecondary">
+            {formatTimer((fraction * props.durationMs) / 1000)}
+          </Text>
+        ))}
+      </Row>
+      <Legend />
+    </Column>
+  );
+}
+
+function PaceBars({measures: {pace}, durationMs}: PaceTimelineProps) {
   const styles = useStyles();
   const axisMaximum = Math.max(
     MIN_AXIS_WORDS_PER_MINUTE,
     ...pace.map(interval => interval.wordsPerMinute),
   );
-
-  function getPosition({startMs, endMs}: TimeRange): ViewStyle {
-    return {
-      position: 'absolute',
-      left: `${(100 * startMs) / durationMs}%`,
-      width: `${(100 * (endMs - startMs)) / durationMs}%`,
-    };
-  }
-
   return (
-    <Column gap="xs">
-      <View style={styles.chart}>
-        {pace.map(interval => (
-          <View key={interval.startMs} style={[styles.interval, getPosition(interval)]}>
-            {(interval.endMs - interval.startMs) / durationMs >= MIN_LABELLED_FRACTION && (
-              <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={1}>
-                {interval.wordsPerMinute}
-              </Text>
-            )}
-            <View
-              style={[
-                styles.pace,
-                {height: (MAX_BAR_HEIGHT * interval.wordsPerMinute) / axisMaximum},
-              ]}
-            />
-          </View>
-        ))}
-      </View>
-      <View style={styles.track}>
-        {getSpeechRuns(words, pauses).map(run => (
-          <View key={run.startMs} style={[styles.speech, getPosition(run)]} />
-        ))}
-        {pauses
-          .filter(pause => pause.isLong)
-          .map(pause => (
-            <View key={pause.startMs} style={[styles.longPause, getPosition(pause)]} />
-          ))}
-      </View>
-      <Row justify="space-between">
-        {[0, 0.5, 1].map(fraction => (
-          <Text key={fraction} variant="caption" color="textSecondary">
-            {formatTimer((fraction * durationMs) / 1000)}
-          </Text>
-        ))}
-      </Row>
-      <Row wrap style={styles.legend}>
-        {(['pace', 'speech', 'longPause'] as const).map(series => (
-          <Row key={series} gap="xs">
-            <View style={[styles.swatch, styles[series]]} />
-            <Text variant="caption" color="textSecondary">
-              {t(series)}
+    <View style={styles.chart}>
+      {pace.map(interval => (
+        <View key={interval.startMs} style={[styles.interval, getPosition(interval, durationMs)]}>
+          {(interval.endMs - interval.startMs) / durationMs >= MIN_LABELLED_FRACTION && (
+            <Text variant="badge" color="textSecondary" align="center" maxFontSizeMultiplier={1}>
+              {interval.wordsPerMinute}
             </Text>
-          </Row>
-        ))}
-      </Row>
-    </Column>
+          )}
+          <View
+            style={[
+              styles.pace,
+              {height: (MAX_BAR_HEIGHT * interval.wordsPerMinute) / axisMaximum},
+            ]}
+          />
+        </View>
+      ))}
+    </View>
   );
+}
+
+function SpeechTrack({measures: {pauses}, durationMs, words}: PaceTimelineProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      {getSpeechRuns(words, pauses).map(run => (
+        <View key={run.startMs} style={[styles.speech, getPosition(run, durationMs)]} />
+      ))}
+      {pauses
+        .filter(pause => pause.isLong)
+        .map(pause => (
+          <View key={pause.startMs} style={[styles.longPause, getPosition(pause, durationMs)]} />
+        ))}
+    </View>
+  );
+}
+
+function Legend() {
+  const {t} = useTranslation('feedback', {keyPrefix: 'pace.legend'});
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.legend}>
+      {(['pace', 'speech', 'longPause'] as const).map(series => (
+        <Row key={series} gap="xs">
+          <View style={[styles.swatch, styles[series]]} />
+          <Text variant="caption" color="textSecondary">
+            {t(series)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function getPosition({startMs, endMs}: TimeRange, durationMs: number): ViewStyle {
+  return {
+    position: 'absolute',
+    left: `${(100 * startMs) / durationMs}%`,
+    width: `${(100 * (endMs - startMs)) / durationMs}%`,
+  };
 }
 
 const useStyles = createStyles(({colors, spacing, tones}) => ({

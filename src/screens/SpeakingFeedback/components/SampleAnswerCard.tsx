@@ -4,11 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {Button} from '../../../components/atoms/Button';
-import {PlayButton} from '../../../components/molecules/PlayButton';
-import {SpeakButton} from '../../../components/molecules/SpeakButton';
+import {ListenButton} from '../../../components/organisms/feedback/ListenButton';
 import {QuestionReviewCard} from '../../../components/organisms/feedback/QuestionReviewCard';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {useMediaUri} from '../../../hooks/useMediaUri';
 
 export function SampleAnswerCard({
   evaluation,
@@ -18,14 +16,17 @@ export function SampleAnswerCard({
   const {t} = useTranslation('feedback', {keyPrefix: 'question'});
   const navigation = useAppNavigation();
   const {attemptId, questionId, responseId, prompt, sampleAnswer, sampleAudioLink} = evaluation;
-  const sampleAudio = useMediaUri(sampleAudioLink ?? undefined, {responseId});
   if (sampleAnswer === null) {
     return <QuestionReviewCard prompt={prompt} sampleAnswer={null} />;
   }
-  const listenButton = sampleAudioLink ? (
-    <PlayButton {...sampleAudio} text={t('listen')} label={t('playSample')} />
-  ) : (
-    <SpeakButton text={sampleAnswer} caption={t('listen')} label={t('playSample')} />
+  const listenButton = (
+    <ListenButton
+      text={sampleAnswer}
+      link={sampleAudioLink ?? undefined}
+      source={{responseId}}
+      label={t('playSample')}
+      caption={t('listen')}
+    />
   );
   return (
     <QuestionReviewCard prompt={prompt} sampleAnswer={sampleAnswer} actions={listenButton}>

@@ -1,8 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import {memo, type ReactElement, useEffect, useRef} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, type ScrollView} from 'react-native';
 
 import {Badge} from '../../../components/atoms/Badge';
 import {IconButton} from '../../../components/atoms/IconButton';
@@ -16,6 +15,7 @@ import {spacing} from '../../../theme/metrics';
 import {joinDetails} from '../../../utils/joinDetails';
 import type {Section} from '../../../utils/sections';
 import type {TestPage} from '../../../utils/testPages';
+import {useScrollAboveKeyboard} from '../hooks/useScrollAboveKeyboard';
 
 /** Both callbacks need a stable identity, or every page renders with its parent. */
 export interface PageTools {
@@ -38,44 +38,18 @@ export const QuestionPage = memo(function QuestionPage({
   section,
   page: {part, question},
   isCurrent,
-  onNotesPress,
-  onCalculatorPress,
   isToolbarHidden = false,
+  ...toolbarActions
 }: QuestionPageProps): ReactElement {
-  const {t} = useTranslation(['tests', 'taskTypes']);
   const dispatch = useAppDispatch();
   const response = useAppSelector(state => selectAnswer(state, attemptId, question.id));
-  const scrollRef = useRef<ScrollView>(null);
-  const isCurrentEssay = isCurrent && question.type === 'essay';
-
-  // iOS scrolls a focused single-line field above the keyboard, but not a multiline one.
-  useEffect(() => {
-    if (!isCurrentEssay) {
-      return undefined;
-    }
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, [isCurrentEssay]);
+  const scrollRef = useScrollAboveKeyboard(isCurrent && question.type === 'essay');
 
   return (
     <ScreenBody scrollRef={scrollRef} bottomClearance={spacing.lg}>
       <Column gap="sm">
         {!isToolbarHidden && (
-          <Row gap="sm">
-            <Column flex={1}>
-              <Badge label={t(`taskTypes:${question.taskType}`)} tone={section} />
-            </Column>
-            {onCalculatorPress && (
-              <IconButton
-                icon={Calculator}
-                label={t('runner.calculator.title')}
-                onPress={onCalculatorPress}
-              />
-            )}
-            <IconButton icon={NotebookPen} label={t('runner.notes.title')} onPress={onNotesPress} />
-          </Row>
+          <Toolbar section={section} taskType={question.taskType} {...toolbarActions} />
         )}
         {part.questions[0] === question && part.instructions !== '' && (
           <Text variant="labelSmall" weight="regular" color="textSecondary">
@@ -92,3 +66,24 @@ export const QuestionPage = memo(function QuestionPage({
     </ScreenBody>
   );
 });
+
+type ToolbarProps = PageTools & {section: Section; taskType: TestPage['question']['taskType']};
+
+function Toolbar({section, taskType, onNotesPress, onCalculatorPress}: ToolbarProps) {
+  const {t} = useTranslation(['tests', 'taskTypes']);
+  return (
+    <Row gap="sm">
+      <Column flex={1}>
+        <Badge label={t(`taskTypes:${taskType}`)} tone={section} />
+      </Column>
+      {onCalculatorPress && (
+        <IconButton
+          icon={Calculator}
+          label={t('runner.calculator.title')}
+          onPress={onCalculatorPress}
+        />
+      )}
+      <IconButton icon={NotebookPen} label={t('runner.notes.title')} onPress={onNotesPress} />
+    </Row>
+  );
+}

@@ -6,13 +6,8 @@ import {
   createTwoPartSections,
   TRACK,
 } from '../../../../test/factories/sections';
-import {
-  advanceSeconds,
-  finishPlayback,
-  pressButton,
-  renderRunner,
-  reopenRunner,
-} from '../../../../test/runner';
+import {pressButton} from '../../../../test/formActions';
+import {advanceSeconds, finishPlayback, renderRunner, reopenRunner} from '../../../../test/runner';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

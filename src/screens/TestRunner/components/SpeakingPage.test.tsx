@@ -7,8 +7,9 @@ import {
   createTrack,
 } from '../../../../test/factories/content';
 import {createFakeServices} from '../../../../test/fakeServices';
+import {pressButton} from '../../../../test/formActions';
 import {emitInput, mockAppState, recordAnswer} from '../../../../test/recording';
-import {advanceSeconds, finishPlayback, pressButton, renderRunner} from '../../../../test/runner';
+import {advanceSeconds, finishPlayback, renderRunner} from '../../../../test/runner';
 
 /** Returns a test with a speaking question followed by a multiple-choice one. */
 function createSections(questionOverrides = {}, sectionOverrides = {}) {
@@ -35,12 +36,19 @@ async function interruptRecording(services, {setAppState}) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('practice saves a recording and offers another', async () => {
+test('practice saves a recording', async () => {
   const {services, getAttempt} = await renderRunner('practice', createSections());
 
   await recordAnswer(services, 5000);
 
   expect(getAttempt().recordings).toMatchObject([{recording: {durationMs: 5000}}]);
+});
+
+test('practice offers another recording', async () => {
+  const {services} = await renderRunner('practice', createSections());
+
+  await recordAnswer(services, 5000);
+
   expect(screen.getByRole('button', {name: 'Record again'})).toBeOnTheScreen();
 });
 
@@ -108,13 +116,21 @@ test('a recording that the last deadline cuts short is saved before the submissi
 });
 
 describe('an interruption in a mock', () => {
-  test('keeps the recording and offers to record again', async () => {
+  test('keeps the recording', async () => {
     const appState = mockAppState();
     const {services, getAttempt} = await renderRunner('mock', createSections());
 
     await interruptRecording(services, appState);
 
     expect(getAttempt().recordings).toHaveLength(1);
+  });
+
+  test('offers to record again', async () => {
+    const appState = mockAppState();
+    const {services} = await renderRunner('mock', createSections());
+
+    await interruptRecording(services, appState);
+
     expect(screen.getByRole('button', {name: 'Record again'})).toBeOnTheScreen();
   });
 

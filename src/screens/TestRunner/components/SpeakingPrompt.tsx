@@ -21,52 +21,13 @@ import type {PageProps} from './pageProps';
 
 type SpeakingPromptProps = Omit<PageProps, 'pages'> & {task: SpeakingTask; isIdle: boolean};
 
-export function SpeakingPrompt({
-  page: {part, question},
-  navigation,
-  task,
-  isIdle,
-}: SpeakingPromptProps): ReactElement {
-  const {t} = useTranslation(['tests', 'taskTypes']);
-  const runner = useRunner();
+export function SpeakingPrompt(props: SpeakingPromptProps): ReactElement {
+  const {part, question} = props.page;
+  const {notes} = useRunner().session;
   const styles = useStyles();
-  const taskLabel = t(`taskTypes:${question.taskType}`);
-  const canReplayPrompt =
-    runner.session.mode === 'practice' && question.audio !== null && !task.isRepeatTask;
   return (
     <Card gap="sm" style={styles.card}>
-      <Row style={styles.tools}>
-        <Column flex={1}>
-          <Badge
-            tone="speaking"
-            label={joinDetails(part.title !== taskLabel && part.title, taskLabel)}
-          />
-        </Column>
-        {isIdle && canReplayPrompt && (
-          <IconButton
-            variant="ghost"
-            icon={Volume2}
-            label={t('speaking.playQuestion')}
-            onPress={() => task.prompt.playback.playRange(0)}
-          />
-        )}
-        {question.prepSec > 0 && (
-          <IconButton
-            variant="ghost"
-            icon={NotebookPen}
-            label={t('runner.notes.title')}
-            onPress={() => navigation.setOverlay('notes')}
-          />
-        )}
-        {isIdle && canNavigateFreely(runner) && (
-          <IconButton
-            variant="ghost"
-            icon={LayoutGrid}
-            label={t('runner.grid.title')}
-            onPress={() => navigation.setOverlay('grid')}
-          />
-        )}
-      </Row>
+      <Toolbar {...props} />
       {part.questions[0] === question && part.instructions !== '' && (
         <Text variant="labelSmall" weight="regular" color="textSecondary">
           {part.instructions}
@@ -74,16 +35,60 @@ export function SpeakingPrompt({
       )}
       <QuestionPrompt question={question} />
       {question.body && <QuestionBodyContent body={question.body} />}
+      {part.figure && <FigureCard figure={part.figure} />}
       {question.figure && <FigureCard figure={question.figure} />}
-      {question.referenceText !== null && !task.isRepeatTask && (
+      {question.referenceText !== null && !props.task.isRepeatTask && (
         <Text variant="passage">{question.referenceText}</Text>
       )}
-      {question.prepSec > 0 && runner.session.notes !== '' && (
+      {question.prepSec > 0 && notes !== '' && (
         <Card variant="muted" padding="md">
-          <Text>{runner.session.notes}</Text>
+          <Text>{notes}</Text>
         </Card>
       )}
     </Card>
+  );
+}
+
+function Toolbar({page: {part, question}, navigation, task, isIdle}: SpeakingPromptProps) {
+  const {t} = useTranslation(['tests', 'taskTypes']);
+  const runner = useRunner();
+  const styles = useStyles();
+  const taskLabel = t(`taskTypes:${question.taskType}`);
+  const canReplayPrompt =
+    runner.session.mode === 'practice' && question.audio !== null && !task.isRepeatTask;
+  return (
+    <Row style={styles.tools}>
+      <Column flex={1}>
+        <Badge
+          tone="speaking"
+          label={joinDetails(part.title !== taskLabel && part.title, taskLabel)}
+        />
+      </Column>
+      {isIdle && canReplayPrompt && (
+        <IconButton
+          variant="ghost"
+          icon={Volume2}
+          label={t('speaking.playQuestion')}
+          onPress={() => task.prompt.playback.playRange(0)}
+        />
+      )}
+      {question.prepSec > 0 && (
+        <IconButton
+          variant="ghost"
+          icon={NotebookPen}
+          label={t('runner.notes.title')}
+          onPress={() => navigation.setOverlay('notes')}
+        />
+      )}
+      {isIdle && canNavigateFreely(runner) && (
+        <IconButton
+          variant="ghost"
+          icon={LayoutGrid}
+          label={t('runner.grid.title')}
+          onPress={() => navigation.setOverlay('grid')}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -11,6 +11,7 @@ import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {spacing} from '../../../theme/metrics';
 import {formatQuestionPosition} from '../../../utils/formatSection';
+import type {TestPage} from '../../../utils/testPages';
 import {INITIAL_CALCULATOR_STATE, pressKey} from '../calculator';
 import {isQuestionHidden} from '../navigationRules';
 import {useRunner} from '../RunnerContext';
@@ -27,7 +28,6 @@ import {SectionPlayer} from './SectionPlayer';
 export function WrittenPages(props: PageProps): ReactElement {
   const {page, pages, navigation} = props;
   const {setOverlay} = navigation;
-  const {t} = useTranslation('tests');
   const runner = useRunner();
   const windowClass = useWindowClass();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -70,18 +70,7 @@ export function WrittenPages(props: PageProps): ReactElement {
       <SectionPlayer {...props} />
       <PassageTabs tab={tab} onTabChange={setTab} passage={passage}>
         {isQuestionHidden(runner, page) ? (
-          <ScreenBody bottomClearance={spacing.lg}>
-            <EmptyState
-              illustration="conversation"
-              title={page.part.title || t('runner.listen.title')}
-              message={`${page.part.instructions} ${t('runner.listen.message')}`.trim()}
-              secondaryAction={{
-                label: t('runner.listen.takeNotes'),
-                icon: NotebookPen,
-                onPress: openNotes,
-              }}
-            />
-          </ScreenBody>
+          <ListeningPlaceholder part={page.part} onNotesPress={openNotes} />
         ) : (
           <QuestionPager
             {...props}
@@ -93,6 +82,23 @@ export function WrittenPages(props: PageProps): ReactElement {
       </PassageTabs>
       {isKeyboardVisible && <KeyboardToolbar />}
     </StackScreen>
+  );
+}
+
+type ListeningPlaceholderProps = {part: TestPage['part']; onNotesPress: () => void};
+
+/** Takes the question's place while a forward-only mock plays its recording. */
+function ListeningPlaceholder({part, onNotesPress}: ListeningPlaceholderProps) {
+  const {t} = useTranslation('tests', {keyPrefix: 'runner.listen'});
+  return (
+    <ScreenBody bottomClearance={spacing.lg}>
+      <EmptyState
+        illustration="conversation"
+        title={part.title || t('title')}
+        message={`${part.instructions} ${t('message')}`.trim()}
+        secondaryAction={{label: t('takeNotes'), icon: NotebookPen, onPress: onNotesPress}}
+      />
+    </ScreenBody>
   );
 }
 

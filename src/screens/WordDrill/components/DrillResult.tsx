@@ -6,11 +6,11 @@ import {Card} from '../../../components/atoms/Card';
 import {HeroCard} from '../../../components/atoms/HeroCard';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
-import {EmptyState} from '../../../components/molecules/EmptyState';
 import {ScoreRing} from '../../../components/molecules/ScoreRing';
 import {EvaluationStatusView} from '../../../components/organisms/feedback/EvaluationStatusView';
 import {ScoreChange} from '../../../components/organisms/feedback/ScoreChange';
 import {findWeakestOccurrence} from '../../../components/organisms/feedback/spokenWords';
+import {UnscorableState} from '../../../components/organisms/feedback/UnscorableState';
 import {WordAudioButtons} from '../../../components/organisms/feedback/WordAudioButtons';
 import {useRecordingUri} from '../../../hooks/useRecordingUri';
 
@@ -33,11 +33,7 @@ export function DrillResult({text, previousScore, ...response}: DrillResultProps
   if (word === undefined) {
     return (
       <Card>
-        <EmptyState
-          illustration="microphone"
-          title={t('unscorable.title')}
-          message={t(`unscorable.${evaluation.unscorableReason ?? 'different_text'}`)}
-        />
+        <UnscorableState reason={evaluation.unscorableReason ?? 'different_text'} />
       </Card>
     );
   }

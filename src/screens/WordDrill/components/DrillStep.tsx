@@ -1,11 +1,8 @@
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {getReadingLimits} from '../../../audio/recordingLimits';
-import {Button} from '../../../components/atoms/Button';
-import {Column, Row} from '../../../components/atoms/Layout';
-import {RecorderButton} from '../../../components/molecules/RecorderButton';
 import {StatusPill} from '../../../components/molecules/StatusPill';
 import type {SpokenWord} from '../../../components/organisms/feedback/spokenWords';
 import {RecorderPanel} from '../../../components/organisms/RecorderPanel';
@@ -14,6 +11,7 @@ import {useRecording} from '../../../hooks/useRecording';
 import {useStoreValue} from '../../../hooks/useStoreValue';
 import {saveRecording} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
+import {DrillActions} from './DrillActions';
 import {DrillCard} from './DrillCard';
 import {DrillResult} from './DrillResult';
 
@@ -37,43 +35,27 @@ export function DrillStep({
   drillCount,
   onNext,
 }: DrillStepProps): ReactElement {
-  const {t} = useTranslation(['feedback', 'common']);
+  const {t} = useTranslation('feedback');
   const dispatch = useAppDispatch();
+  const referenceText = drill.sentence;
   const [responseId, setResponseId] = useState<string | null>(null);
   const recorder = useRecording({
-    ...getReadingLimits(drill.sentence),
+    ...getReadingLimits(referenceText),
     onRecorded: recording => {
-      const action = saveRecording({
-        attemptId,
-        questionId,
-        recording,
-        referenceText: drill.sentence,
-      });
+      const action = saveRecording({attemptId, questionId, recording, referenceText});
       setResponseId(dispatch(action).payload.responseId);
     },
   });
   const isIdle = useStoreValue(recorder, state => state.status === 'idle');
   const hasIssue = useStoreValue(recorder, state => state.issue !== null);
   const hasResult = responseId !== null && isIdle && !hasIssue;
-  const nextLabel = t(drillIndex + 1 < drillCount ? 'drill.next' : 'drill.finish');
   const footer = (
-    <Row gap="sm">
-      <Column flex={1}>
-        <RecorderButton
-          recorder={recorder}
-          variant={hasResult ? 'secondary' : 'primary'}
-          startLabel={hasResult ? t('drill.again') : undefined}
-        />
-      </Column>
-      {hasResult && (
-        <Column flex={1}>
-          <Button label={nextLabel} onPress={onNext} />
-        </Column>
-      )}
-      {!hasResult && isIdle && (
-        <Button variant="secondary" label={t('common:actions.skip')} onPress={onNext} />
-      )}
-    </Row>
+    <DrillActions
+      recorder={recorder}
+      hasResult={hasResult}
+      isLast={drillIndex === drillCount - 1}
+      onNext={onNext}
+    />
   );
   return (
     <StackScreen

@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Schemas} from '../../../api/types';
+import {EmptyState} from '../../molecules/EmptyState';
+
+type UnscorableStateProps = {reason: NonNullable<Schemas['EvaluationView']['unscorableReason']>};
+
+/** Explains why a recording has no score. */
+export function UnscorableState({reason}: UnscorableStateProps): ReactElement {
+  const {t} = useTranslation('feedback', {keyPrefix: 'unscorable'});
+  return <EmptyState illustration="microphone" title={t('title')} message={t(reason)} />;
+}
