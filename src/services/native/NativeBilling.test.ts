@@ -13,6 +13,7 @@ jest.mock('react-native-iap', () => ({
   fetchProducts: jest.fn(),
   finishTransaction: jest.fn(),
   getAvailablePurchases: jest.fn(),
+  getPendingTransactionsIOS: jest.fn(),
   initConnection: jest.fn(),
   purchaseErrorListener: jest.fn(),
   purchaseUpdatedListener: jest.fn(),
@@ -35,6 +36,7 @@ beforeEach(() => {
   iap.fetchProducts.mockResolvedValue([PRODUCT]);
   iap.finishTransaction.mockResolvedValue(undefined);
   iap.getAvailablePurchases.mockResolvedValue([]);
+  iap.getPendingTransactionsIOS.mockResolvedValue([]);
   setPurchaseEvent(iap.purchaseUpdatedListener, PURCHASE);
 });
 
@@ -42,8 +44,8 @@ function setPurchaseEvent(addListener, event) {
   iap.requestPurchase.mockImplementation(async () => addListener.mock.lastCall[0](event));
 }
 
-function createBilling(system = 'ios') {
-  jest.replaceProperty(Platform, 'OS', system);
+function createBilling(platform = 'ios') {
+  jest.replaceProperty(Platform, 'OS', platform);
   const billing = new NativeBilling();
   const verifyReceipt = jest.fn();
   billing.connectAccount({userId: 'user-1', verifyReceipt, onBackgroundError: jest.fn()});
@@ -65,11 +67,16 @@ test('an App Store purchase names the account', async () => {
   });
 });
 
-test('a verified transaction is finished', async () => {
+test('a purchase sends its receipt for verification', async () => {
   const {billing, verifyReceipt} = createBilling();
 
-  expect(await billing.purchasePlan('FULL_6M')).toBe('purchased');
+  await billing.purchasePlan('FULL_6M');
+
   expect(verifyReceipt).toHaveBeenCalledWith({store: 'app_store', receipt: 'token-1'});
+});
+
+test('a verified transaction is finished', async () => {
+  expect(await createBilling().billing.purchasePlan('FULL_6M')).toBe('purchased');
   expect(iap.finishTransaction).toHaveBeenCalledWith({purchase: PURCHASE, isConsumable: false});
 });
 
@@ -130,6 +137,28 @@ test('an unacknowledged Google Play purchase is verified on connection', async (
 
   await waitFor(() =>
     expect(verifyReceipt).toHaveBeenCalledWith({store: 'google_play', receipt: 'token-1'}),
+  );
+});
+
+test('an acknowledged Google Play purchase is not verified on connection', async () => {
+  iap.getAvailablePurchases.mockResolvedValue([
+    {...PURCHASE, purchaseToken: 'token-0', isAcknowledgedAndroid: true},
+    {...PURCHASE, isAcknowledgedAndroid: false},
+  ]);
+
+  const {verifyReceipt} = createBilling('android');
+  await waitFor(() => expect(iap.finishTransaction).toHaveBeenCalled());
+
+  expect(verifyReceipt).not.toHaveBeenCalledWith({store: 'google_play', receipt: 'token-0'});
+});
+
+test('an unfinished App Store transaction is verified on connection', async () => {
+  iap.getPendingTransactionsIOS.mockResolvedValue([PURCHASE]);
+
+  const {verifyReceipt} = createBilling('ios');
+
+  await waitFor(() =>
+    expect(verifyReceipt).toHaveBeenCalledWith({store: 'app_store', receipt: 'token-1'}),
   );
 });
 

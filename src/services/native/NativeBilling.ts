@@ -3,6 +3,7 @@ import {
   ErrorCode,
   finishTransaction,
   getAvailablePurchases,
+  getPendingTransactionsIOS,
   initConnection,
   type Purchase,
   purchaseErrorListener,
@@ -41,9 +42,9 @@ async function convertPurchaseError(error: unknown): Promise<PurchaseOutcome> {
   throw new Error(`Purchase failed with code=${String(code)}`);
 }
 
-/** Undefined for an App Store purchase. */
-function getAcknowledgement(purchase: Purchase): boolean | null | undefined {
-  return 'isAcknowledgedAndroid' in purchase ? purchase.isAcknowledgedAndroid : undefined;
+/** Always false for an App Store purchase, which can be finished repeatedly. */
+function isAcknowledged(purchase: Purchase): boolean {
+  return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
 }
 
 export class NativeBilling implements Billing {
@@ -120,14 +121,14 @@ export class NativeBilling implements Billing {
     return this.account;
   }
 
-  /** StoreKit replays its unfinished transactions on connection. Google Play must be asked. */
+  /** On connection, the library emits no event for a purchase whose verification failed earlier. */
   private async completeInterruptedPurchases(): Promise<void> {
     await initConnection();
-    for (const purchase of await getAvailablePurchases()) {
-      if (getAcknowledgement(purchase) === false) {
-        await this.completePurchase(purchase);
-      }
-    }
+    const purchases = await (this.store === 'app_store'
+      ? getPendingTransactionsIOS()
+      : getAvailablePurchases());
+    const unfinishedPurchases = purchases.filter(purchase => !isAcknowledged(purchase));
+    await Promise.all(unfinishedPurchases.map(purchase => this.completePurchase(purchase)));
   }
 
   private async completePurchase(purchase: Purchase): Promise<PurchaseOutcome> {
@@ -136,7 +137,7 @@ export class NativeBilling implements Billing {
     }
     const account = this.getAccount();
     await account.verifyReceipt({store: this.store, receipt: purchase.purchaseToken});
-    if (!getAcknowledgement(purchase)) {
+    if (!isAcknowledged(purchase)) {
       // The plan is already active, so a failure to finish does not fail the purchase.
       await finishTransaction({purchase, isConsumable: false}).catch(account.onBackgroundError);
     }
