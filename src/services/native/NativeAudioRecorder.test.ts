@@ -3,7 +3,7 @@ import Sound from 'react-native-nitro-sound';
 import {createFakeServices} from '../../../test/fakeServices';
 import {interceptHttp} from '../../../test/interceptHttp';
 import {createApiClient} from '../../api/createApiClient';
-import {NativeAudioRecorder} from './NativeAudioRecorder';
+import {NativeAudioRecorder, STALL_TIMEOUT_MS} from './NativeAudioRecorder';
 import {NativeFileStore} from './NativeFileStore';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -17,6 +17,8 @@ jest.mock('react-native-nitro-sound', () => {
     addRecordBackListener: listener => (sound.listener = listener),
     removeRecordBackListener: () => (sound.listener = null),
     startRecorder: jest.fn(),
+    pauseRecorder: jest.fn(),
+    resumeRecorder: jest.fn(),
     stopRecorder: jest.fn(),
   };
   return sound;
@@ -25,15 +27,24 @@ jest.mock('react-native-nitro-sound', () => {
 let recorder;
 
 beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllTimers();
+  jest.clearAllMocks();
   recorder = new NativeAudioRecorder();
 });
 
-test('records to an absolute path and returns a relative one', async () => {
+async function recordFile() {
   await recorder.startRecording('recordings', jest.fn());
+  return (await recorder.stopRecording()).path;
+}
 
-  const {path} = await recorder.stopRecording();
+test('returns a path relative to the file store', async () => {
+  expect(await recordFile()).toMatch(/^recordings\/[\w-]+\.m4a$/);
+});
 
-  expect(path).toMatch(/^recordings\/[\w-]+\.m4a$/);
+test('gives the library an absolute path', async () => {
+  const path = await recordFile();
+
   expect(Sound.startRecorder).toHaveBeenLastCalledWith(
     `/documents/${path}`,
     {AudioQuality: 'low'},
@@ -58,10 +69,52 @@ test('the duration is the last reported position', async () => {
   expect(await recorder.stopRecording()).toMatchObject({durationMs: 3100});
 });
 
-async function recordFile() {
-  await recorder.startRecording('recordings', jest.fn());
-  return (await recorder.stopRecording()).path;
+/** Reports one second of audio, and then no progress for `STALL_TIMEOUT_MS`. */
+async function startStalledRecording(onProgress = jest.fn()) {
+  await recorder.startRecording('recordings', onProgress);
+  Sound.listener({currentPosition: 1000, currentMetering: -20});
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
 }
+
+test('progress continues while scrolling suspends the native events', async () => {
+  const onProgress = jest.fn();
+
+  await startStalledRecording(onProgress);
+
+  expect(onProgress).toHaveBeenLastCalledWith({elapsedMs: 1000 + STALL_TIMEOUT_MS, levelDb: -20});
+});
+
+test('progress ends when the system has stopped the recorder', async () => {
+  const onProgress = jest.fn();
+  Sound.pauseRecorder.mockRejectedValueOnce(new Error('Recorder is not recording'));
+
+  await startStalledRecording(onProgress);
+
+  expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+test('a stop waits until a running probe has resumed the recorder', async () => {
+  let resolvePause;
+  Sound.pauseRecorder.mockReturnValueOnce(new Promise(resolve => (resolvePause = resolve)));
+  await startStalledRecording();
+
+  const recording = recorder.stopRecording();
+  resolvePause();
+  await recording;
+
+  const [resumeOrder] = Sound.resumeRecorder.mock.invocationCallOrder;
+  expect(Sound.stopRecorder.mock.invocationCallOrder[0]).toBeGreaterThan(resumeOrder);
+});
+
+test('a finished recording is not probed', async () => {
+  await recorder.startRecording('recordings', jest.fn());
+  Sound.listener({currentPosition: 1000});
+  await recorder.stopRecording();
+
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+
+  expect(Sound.pauseRecorder).not.toHaveBeenCalled();
+});
 
 test('each recording has its own file', async () => {
   expect(await recordFile()).not.toBe(await recordFile());
@@ -81,16 +134,14 @@ test('can record after a failed start', async () => {
 });
 
 test('a second stop does not return the previous file', async () => {
-  await recorder.startRecording('recordings', jest.fn());
-  await recorder.stopRecording();
+  await recordFile();
 
   await expect(recorder.stopRecording()).rejects.toThrow('without a recording');
 });
 
 test('a recording is uploaded as a multipart file that React Native streams from disk', async () => {
   const requests = interceptHttp(() => ({status: 204}));
-  await recorder.startRecording('recordings', jest.fn());
-  const {path} = await recorder.stopRecording();
+  const path = await recordFile();
 
   await createApiClient(createFakeServices(), jest.fn()).upload('/responses/{response_id}/audio', {
     path: {response_id: 'response-1'},
