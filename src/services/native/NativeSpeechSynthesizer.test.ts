@@ -6,7 +6,7 @@ import {NativeSpeechSynthesizer} from './NativeSpeechSynthesizer';
 jest.mock('@mhpdev/react-native-speech', () => {
   const createEmitter = () => jest.fn(() => ({remove: jest.fn()}));
   return {
-    speak: async () => 'utterance-1',
+    speak: jest.fn(async () => 'utterance-1'),
     stop: jest.fn(),
     onFinish: createEmitter(),
     onStopped: createEmitter(),
@@ -44,4 +44,13 @@ test('resolves when stopped, even without a native event', async () => {
   await synthesizer.stopSpeaking();
 
   await expect(utterance).resolves.toBeUndefined();
+});
+
+test('does not speak a text that is stopped while the engine starts', async () => {
+  const stoppedUtterance = synthesizer.speakText('candid');
+
+  await synthesizer.stopSpeaking();
+  await stoppedUtterance;
+
+  expect(Speech.speak).not.toHaveBeenCalledWith('candid', expect.anything());
 });
