@@ -23,17 +23,25 @@ beforeEach(async () => {
 
 const findWelcomeScreen = () => screen.findByRole('button', {name: 'Get started'});
 
-test('an unreachable API shows Offline and keeps the session', async () => {
-  interceptHttp(() => 'network_error');
-  await services.secureStore.setItem('refreshToken', 'token');
-  services.networkMonitor.checkConnection.mockImplementation(() =>
-    services.networkMonitor.setOnline(false),
-  );
+describe('an unreachable API', () => {
+  beforeEach(async () => {
+    interceptHttp(() => 'network_error');
+    await services.secureStore.setItem('refreshToken', 'token');
+    services.networkMonitor.checkConnection.mockImplementation(() =>
+      services.networkMonitor.setOnline(false),
+    );
+    render(<App services={services} />);
+  });
 
-  render(<App services={services} />);
+  test('shows Offline', async () => {
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Offline')).toBeOnTheScreen();
-  expect(await services.secureStore.getItem('refreshToken')).toBe('token');
+  test('keeps the session', async () => {
+    await screen.findByText('Offline');
+
+    expect(await services.secureStore.getItem('refreshToken')).toBe('token');
+  });
 });
 
 test('a 401 on refresh signs out', async () => {

@@ -9,8 +9,12 @@ test('one word is recorded for a whole window longer than the minimum', () => {
   expect(limits.maxSeconds).toBeGreaterThan(MIN_RECORDING_SECONDS);
 });
 
-test('a paragraph gets time in proportion to its length, and can be stopped early', () => {
-  expect(getReadingLimits('word '.repeat(100))).toEqual({maxSeconds: 72, isWholeWindow: false});
+test('a paragraph gets time in proportion to its length', () => {
+  expect(getReadingLimits('word '.repeat(100)).maxSeconds).toBe(72);
+});
+
+test('the recording of a paragraph can be stopped early', () => {
+  expect(getReadingLimits('word '.repeat(100)).isWholeWindow).toBe(false);
 });
 
 test('reading time never exceeds three minutes', () => {

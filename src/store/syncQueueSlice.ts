@@ -15,7 +15,7 @@ import {removeWord, saveWord} from './savedWordsSlice';
 export type SyncEntryKind = 'attempt' | 'recording' | 'cards';
 
 /** Names data to send. The sender reads the data itself, so repeated changes share one entry. */
-export interface SyncRequest {
+interface SyncRequest {
   kind: SyncEntryKind;
   resourceId: string;
   /** Entries of one group are sent one at a time, in order. Groups are independent. */

@@ -6,7 +6,7 @@ import {createId} from '../utils/createId';
 /** The API's limit for each list in a `CardUpload`. */
 export const MAX_UPLOAD_LIST_LENGTH = 100;
 
-export interface ChangeStamp {
+interface ChangeStamp {
   changeId: string;
   changedAt: string;
 }

@@ -137,28 +137,35 @@ test('backs off during a long outage', async () => {
   expect(getUploads().length).toBeLessThan(35);
 });
 
-test('a refused recording stays queued and does not block the submission', async () => {
-  api.setError('post', AUDIO_ROUTE, REFUSAL);
-  recordAnswer(runtime, attemptId);
-  await advanceTime();
+describe('a refused recording', () => {
+  beforeEach(async () => {
+    api.setError('post', AUDIO_ROUTE, REFUSAL);
+    recordAnswer(runtime, attemptId);
+    await advanceTime();
+  });
 
-  store.dispatch(submitAttempt({attemptId}));
-  await advanceTime(HOUR_MS);
+  test('does not block the submission', async () => {
+    store.dispatch(submitAttempt({attemptId}));
+    await advanceTime(HOUR_MS);
 
-  expect(getEntries()).toMatchObject([{kind: 'recording', refusalCode: REFUSAL.code}]);
-  expect(getAudioRequests()).toHaveLength(1);
-});
+    expect(getEntries()).toMatchObject([{kind: 'recording', refusalCode: REFUSAL.code}]);
+  });
 
-test('a manual retry sends a refused entry again', async () => {
-  api.setError('post', AUDIO_ROUTE, REFUSAL);
-  recordAnswer(runtime, attemptId);
-  await advanceTime();
-  acceptAttemptUploads(api);
+  test('is not retried automatically', async () => {
+    store.dispatch(submitAttempt({attemptId}));
+    await advanceTime(HOUR_MS);
 
-  store.dispatch(retryGroup(attemptId));
-  await advanceTime();
+    expect(getAudioRequests()).toHaveLength(1);
+  });
 
-  expect(getEntries()).toEqual([]);
+  test('is sent again by a manual retry', async () => {
+    acceptAttemptUploads(api);
+
+    store.dispatch(retryGroup(attemptId));
+    await advanceTime();
+
+    expect(getEntries()).toEqual([]);
+  });
 });
 
 test('a missing audio file is refused instead of retried', async () => {
