@@ -46,5 +46,3 @@ export async function finishPlayback() {
   const video = await screen.findByTestId('video');
   await act(async () => fireEvent(video, 'end'));
 }
-
-export {pressButton};

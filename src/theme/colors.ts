@@ -33,7 +33,7 @@ export const lightColors = {
   onError: '#FFFFFF',
   recording: '#E5484D',
   scrim: 'rgba(13, 17, 43, 0.55)',
-  /** Background of the tab bar, toast and offline banner, whose content uses the hero colours. */
+  /** Background of the tab bar and offline banner, whose content uses the hero colours. */
   overlay: '#0D112B',
   transparent: 'transparent',
 };

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, Pressable, type StyleProp, View, type ViewStyle} from 'react-native';
 
+import {useWindowClass} from '../../hooks/useWindowClass';
 import type {ColorName} from '../../theme/colors';
 import {createStyles} from '../../theme/createStyles';
 import {useTheme} from '../../theme/useTheme';
@@ -57,6 +58,9 @@ export function Button({
   const {background, border, content} = BUTTON_COLORS[variant];
   const fill = {backgroundColor: colors[background], borderColor: colors[border]};
   const iconSize = size === 'large' ? sizes.icon : sizes.iconSmall;
+  const {isVeryNarrow} = useWindowClass();
+  // With large text on a small phone, a large button's label needs the icon's width.
+  const isIconVisible = !isLoading && !(isVeryNarrow && size === 'large');
   return (
     <Pressable
       role="button"
@@ -73,7 +77,7 @@ export function Button({
     >
       <View style={[styles.capsule, styles[size], fill]}>
         {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-        {icon && !isLoading && <Icon icon={icon} size={iconSize} color={content} />}
+        {icon && isIconVisible && <Icon icon={icon} size={iconSize} color={content} />}
         <View style={styles.labels}>
           <Text variant={size === 'large' ? 'label' : 'labelSmall'} color={content} align="center">
             {label}

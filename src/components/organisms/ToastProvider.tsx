@@ -2,15 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import {type ReactElement, type ReactNode, useCallback, useEffect, useState} from 'react';
-import {AccessibilityInfo, useWindowDimensions, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {type ShowToast, ToastContext, type ToastTone} from '../../hooks/useToast';
-import {heroColors} from '../../theme/colors';
-import {createStyles} from '../../theme/createStyles';
-import {sizes, spacing} from '../../theme/metrics';
-import {SurfaceProvider} from '../../theme/ThemeProvider';
+import {shadows, sizes, spacing} from '../../theme/metrics';
+import {useTheme} from '../../theme/useTheme';
+import {Card} from '../atoms/Card';
 import {FadeIn} from '../atoms/FadeIn';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
@@ -45,7 +44,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
 }
 
 function ToastView({message, tone}: Toast) {
-  const styles = useStyles();
+  const {tones} = useTheme();
   const insets = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
   const bannerHeight = useIsOnline() ? 0 : sizes.offlineBanner * fontScale;
@@ -53,19 +52,22 @@ function ToastView({message, tone}: Toast) {
   const top = insets.top + bannerHeight + sizes.header;
   return (
     <FadeIn offset={-spacing.sm} style={[styles.container, {top}]}>
-      <View role="alert" style={styles.toast}>
-        <SurfaceProvider surface="hero">
-          <Icon icon={ICONS_BY_TONE[tone]} tone={tone} />
-          <Text variant="labelSmall" style={styles.message}>
-            {message}
-          </Text>
-        </SurfaceProvider>
-      </View>
+      <Card
+        role="alert"
+        tone={tone}
+        padding="md"
+        style={[styles.toast, {borderColor: tones[tone].foreground}]}
+      >
+        <Icon icon={ICONS_BY_TONE[tone]} tone={tone} />
+        <Text variant="labelSmall" style={styles.message}>
+          {message}
+        </Text>
+      </Card>
     </FadeIn>
   );
 }
 
-const useStyles = createStyles(({colors, radii, shadows}) => ({
+const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     left: spacing.gutter,
@@ -76,17 +78,11 @@ const useStyles = createStyles(({colors, radii, shadows}) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderWidth: sizes.border,
-    borderColor: heroColors.borderStrong,
-    borderRadius: radii.card,
-    backgroundColor: colors.overlay,
     boxShadow: shadows.floating,
   },
   message: {flexShrink: 1},
-}));
+});

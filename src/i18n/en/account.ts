@@ -52,7 +52,7 @@ export const account = {
     },
     benefitExcluded: 'Not included',
     fullDescription: 'Everything in the app',
-    basicDescription: 'For everyday practice',
+    basicDescription: 'Topic tests, words and clips',
     monthlyPrice: '{{price}} / month',
     bestValue: 'Best value',
     current: 'Your plan',

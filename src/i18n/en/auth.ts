@@ -1,6 +1,7 @@
 export const auth = {
   tagline: {first: 'Get the score.', second: 'Get there.'},
   coverage: 'TOEFL · IELTS · GRE · Interviews',
+  consent: 'By continuing, you agree to our',
   welcome: {
     message: 'Take realistic tests, speak your answers and see what to fix within seconds.',
     start: 'Get started',
@@ -38,7 +39,6 @@ export const auth = {
     title: 'Create your account',
     submit: 'Create account',
     signInPrompt: 'Have an account?',
-    consent: 'By continuing, you accept our terms and policy.',
   },
   reset: {
     title: 'Reset your password',

@@ -22,7 +22,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import type {Plan} from '../../services/Billing';
 import {describeSubscription} from '../../utils/describeSubscription';
 import {CheckoutFooter} from './components/CheckoutFooter';
-import {CheckoutNotice} from './components/CheckoutNotice';
+import {CheckoutNotice, type CheckoutNoticeName} from './components/CheckoutNotice';
 import {CurrentPlanCard} from './components/CurrentPlanCard';
 import {PlanBenefits} from './components/PlanBenefits';
 import {PlanList} from './components/PlanList';
@@ -51,10 +51,8 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
   const checkout = useCheckout(activePlan, itemId);
   const offer = findSelectedOffer(usePlanOffers().data ?? [], selectedPlan, subscription);
   const headlineKey = subscription.status === 'grace' ? 'grace' : subscription.accessLevel;
-  const item = useCatalogue().data?.find(({id}) => id === itemId);
-  const isItemExcluded = item?.tier === 'full' && offer !== undefined && !isFullPlan(offer.plan);
+  const notice = useFooterNotice(checkout.notice, offer?.plan, itemId);
   const isOfferNew = offer !== undefined && offer.plan !== activePlan;
-  const hasNotice = checkout.notice !== null || isItemExcluded;
   const benefits = <PlanBenefits plan={offer?.plan ?? 'FULL_1Y'} />;
 
   function selectPlan(plan: Plan) {
@@ -73,16 +71,9 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
         />
       }
       footer={
-        (hasNotice || isOfferNew) && (
+        (notice !== null || isOfferNew) && (
           <>
-            {checkout.notice !== null && <CheckoutNotice name={checkout.notice} />}
-            {checkout.notice === null && isItemExcluded && (
-              <Notice
-                tone="warning"
-                icon={Lock}
-                message={t('plans.needsFullPlan', {title: item.title})}
-              />
-            )}
+            {notice}
             {isOfferNew && (
               <CheckoutFooter checkout={checkout} offer={offer} subscription={subscription} />
             )}
@@ -96,7 +87,7 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
       <PlanList activePlan={activePlan} selectedPlan={offer?.plan} onSelect={selectPlan} />
       {/* On a short phone the benefits would otherwise push the prices out of view. */}
       {isShort && benefits}
-      {activePlan === null && !hasNotice && (
+      {activePlan === null && notice === null && (
         <Text variant="caption" color="textSecondary" align="center">
           {describeSubscription(subscription).detail}
         </Text>
@@ -105,4 +96,23 @@ function PlansContent({subscription, itemId}: {subscription: Subscription; itemI
       <LegalLinks />
     </StackScreen>
   );
+}
+
+/** Returns the checkout's notice, or else a warning if `plan` would not unlock `itemId`. */
+function useFooterNotice(
+  name: CheckoutNoticeName | null,
+  plan: Plan | undefined,
+  itemId: string | undefined,
+): ReactElement | null {
+  const {t} = useTranslation('account');
+  const item = useCatalogue().data?.find(({id}) => id === itemId);
+  if (name !== null) {
+    return <CheckoutNotice name={name} />;
+  }
+  if (item?.tier === 'full' && plan !== undefined && !isFullPlan(plan)) {
+    return (
+      <Notice tone="warning" icon={Lock} message={t('plans.needsFullPlan', {title: item.title})} />
+    );
+  }
+  return null;
 }

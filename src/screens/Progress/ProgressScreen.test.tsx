@@ -133,6 +133,12 @@ test('a goal without results offers its level check', async () => {
   expect(await screen.findByText('No scores yet')).toBeOnTheScreen();
 });
 
+test('past attempts are requested for the selected section', async () => {
+  const {api} = await renderProgress({skill: 'reading'});
+
+  expect(api.getRequests('get', '/attempts')[0].query).toEqual({goal: 'ielts', section: 'reading'});
+});
+
 test('a past attempt opens its results', async () => {
   const {getCurrentRoute} = await renderProgress();
 

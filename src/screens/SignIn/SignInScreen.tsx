@@ -33,7 +33,7 @@ export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>): Re
         onPress={() => navigation.replace('SignUp', {email: form.getValues('email')})}
       />
       {/* A first platform sign-in creates an account, so the terms belong here too. */}
-      <LegalLinks />
+      <LegalLinks caption={t('consent')} />
     </AuthScreen>
   );
 }

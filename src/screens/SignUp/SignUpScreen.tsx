@@ -30,7 +30,7 @@ export function SignUpScreen({navigation, route}: RootScreenProps<'SignUp'>): Re
         label={t('signIn.submit')}
         onPress={() => navigation.replace('SignIn', {email: form.getValues('email')})}
       />
-      <LegalLinks caption={t('signUp.consent')} />
+      <LegalLinks caption={t('consent')} />
     </AuthScreen>
   );
 }

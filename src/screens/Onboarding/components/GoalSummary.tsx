@@ -13,11 +13,9 @@ import {formatTargetScore, type Goal} from '../../../utils/profileOptions';
 type GoalSummaryProps = {goal: Goal; examDate: Date | null; targetScore: number | null};
 
 export function GoalSummary({goal, examDate, targetScore}: GoalSummaryProps): ReactElement {
-  const {t} = useTranslation(['auth', 'account', 'common']);
-  const detail =
-    targetScore === null
-      ? t(`account:goalDescription.${goal}`)
-      : t('onboarding.target', {score: formatTargetScore(goal, targetScore)});
+  const {t} = useTranslation(['auth', 'progress']);
+  const target =
+    targetScore !== null && t('onboarding.target', {score: formatTargetScore(goal, targetScore)});
   return (
     <HeroCard>
       <Row gap="lg">
@@ -29,7 +27,7 @@ export function GoalSummary({goal, examDate, targetScore}: GoalSummaryProps): Re
               : t('onboarding.daysLeft', {count: differenceInCalendarDays(examDate, new Date())})}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(t(`common:goal.${goal}`), detail)}
+            {joinDetails(t(`progress:goalName.${goal}`), target)}
           </Text>
         </Column>
       </Row>

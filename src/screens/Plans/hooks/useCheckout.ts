@@ -1,20 +1,10 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {ApiError, getErrorCode} from '../../../api/errors';
-import {
-  getActivePlan,
-  type Subscription,
-  subscriptionKeys,
-  useBillingStatus,
-  usePurchasePlan,
-  useRestorePurchases,
-} from '../../../api/subscription';
-import {useToast} from '../../../hooks/useToast';
-import type {BillingStatus, Plan, PurchaseOutcome} from '../../../services/Billing';
+import {useBillingStatus, usePurchasePlan, useRestorePurchases} from '../../../api/subscription';
+import type {BillingStatus, Plan} from '../../../services/Billing';
 import type {CheckoutNoticeName} from '../components/CheckoutNotice';
-import {useOpenUnlockedItem} from './useOpenUnlockedItem';
+import {useCheckoutCompletion} from './useCheckoutCompletion';
 
 export interface Checkout {
   notice: CheckoutNoticeName | null;
@@ -27,41 +17,17 @@ export interface Checkout {
 }
 
 export function useCheckout(activePlan: Plan | null, itemId: string | undefined): Checkout {
-  const {t} = useTranslation('account');
-  const queryClient = useQueryClient();
-  const showToast = useToast();
-  const openUnlockedItem = useOpenUnlockedItem(itemId);
+  const {completePurchase, completeRestore} = useCheckoutCompletion(itemId);
   const {data: billingStatus} = useBillingStatus();
   const purchase = usePurchasePlan();
   const restore = useRestorePurchases();
   const [notice, setNotice] = useState<CheckoutNoticeName | null>(null);
   const isBusy = purchase.isPending || restore.isPending;
 
-  /** `activePlan` is from the render before the server verified the receipt. */
-  function getVerifiedPlan() {
-    const subscription = queryClient.getQueryData<Subscription>(subscriptionKeys.status);
-    return subscription ? getActivePlan(subscription) : null;
-  }
-
-  function finishCheckout(message: string) {
-    showToast(message, 'success');
-    void openUnlockedItem();
-  }
-
-  function handlePurchaseOutcome(outcome: PurchaseOutcome, plan: Plan) {
-    if (outcome !== 'purchased') {
-      setNotice(outcome);
-    } else if (getVerifiedPlan() === null) {
-      setNotice('unconfirmed');
-    } else {
-      finishCheckout(t(getVerifiedPlan() === plan ? 'plans.purchased' : 'plans.changeScheduled'));
-    }
-  }
-
   function purchasePlan(plan: Plan) {
     setNotice(null);
     purchase.mutate(plan, {
-      onSuccess: handlePurchaseOutcome,
+      onSuccess: outcome => setNotice(outcome === 'purchased' ? completePurchase(plan) : outcome),
       // An ApiError means that the store has charged and only the verification failed.
       onError: error =>
         setNotice(getErrorNotice(error, error instanceof ApiError ? 'unconfirmed' : 'failed')),
@@ -74,10 +40,7 @@ export function useCheckout(activePlan: Plan | null, itemId: string | undefined)
     }
     setNotice(null);
     restore.mutate(undefined, {
-      onSuccess: count =>
-        count > 0 && getVerifiedPlan() !== null
-          ? finishCheckout(t('plans.restored'))
-          : setNotice('nothingToRestore'),
+      onSuccess: count => setNotice(completeRestore(count)),
       onError: error => setNotice(getErrorNotice(error, 'restoreFailed')),
     });
   }

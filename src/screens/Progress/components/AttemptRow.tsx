@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {Badge} from '../../../components/atoms/Badge';
@@ -8,18 +7,28 @@ import {ItemTile} from '../../../components/atoms/ItemTile';
 import {Text} from '../../../components/atoms/Text';
 import {ListRow} from '../../../components/molecules/ListRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useWindowClass} from '../../../hooks/useWindowClass';
+import {i18n} from '../../../i18n';
 import {getItemRouteName} from '../../../navigation/itemRoutes';
 import {formatRelativeDate} from '../../../utils/formatDate';
+import {formatItemFormat} from '../../../utils/formatItemFormat';
 import {formatPrimaryScore} from '../../../utils/formatResult';
 import {MISSING_SCORE} from '../../../utils/formatScore';
 import {joinDetails} from '../../../utils/joinDetails';
 
-type AttemptProps = {attempt: Schemas['AttemptSummary']};
+type Attempt = Schemas['AttemptSummary'];
 
-export function AttemptRow({attempt}: AttemptProps): ReactElement {
-  const {t} = useTranslation();
+export function AttemptRow({attempt}: {attempt: Attempt}): ReactElement {
   const navigation = useAppNavigation();
-  const {id: attemptId, itemId, goal, format, submittedAt} = attempt;
+  const {isNarrow} = useWindowClass();
+  const status = formatAttemptStatus(attempt);
+  const {id: attemptId, itemId, submittedAt} = attempt;
+
+  const score = attempt.state === 'scored' && status === null && (
+    <Text variant="label">{formatPrimaryScore(attempt, attempt.format)}</Text>
+  );
+  // On a narrow screen the status joins the subtitle, because a badge would squeeze the title.
+  const badge = status !== null && !isNarrow && <Badge tone="neutral" label={status} />;
 
   function openAttempt() {
     if (attempt.kind === 'test') {
@@ -39,31 +48,24 @@ export function AttemptRow({attempt}: AttemptProps): ReactElement {
         title={attempt.title}
         subtitle={joinDetails(
           formatRelativeDate(submittedAt ?? attempt.startedAt),
-          goal && t(`goal.${goal}`),
-          format && t(`format.${format}`),
+          formatItemFormat(attempt),
+          isNarrow && status,
         )}
-        trailing={<AttemptOutcome attempt={attempt} />}
+        trailing={score || badge}
       />
     </Card>
   );
 }
 
-function AttemptOutcome({attempt}: AttemptProps) {
-  const {t} = useTranslation('progress');
+/** Says why `attempt` has no score. Null if it has one or is not expected to. */
+function formatAttemptStatus(attempt: Attempt): string | null {
+  const t = i18n.getFixedT(null, 'progress', 'attempts');
   if (attempt.state === 'scored') {
-    const score = formatPrimaryScore(attempt, attempt.format);
-    return score === MISSING_SCORE ? (
-      <Badge tone="neutral" label={t('attempts.noScore')} />
-    ) : (
-      <Text variant="label">{score}</Text>
-    );
+    return formatPrimaryScore(attempt, attempt.format) === MISSING_SCORE ? t('noScore') : null;
   }
   // A lesson is practised question by question and has no end.
   if (attempt.kind === 'tutorial' && attempt.format === null) {
     return null;
   }
-  const label = t(
-    attempt.isAwaitingPlan ? 'attempts.awaitingPlan' : `attempts.state.${attempt.state}`,
-  );
-  return <Badge tone="neutral" label={label} />;
+  return t(attempt.isAwaitingPlan ? 'awaitingPlan' : `state.${attempt.state}`);
 }
