@@ -1,11 +1,10 @@
-import {randomUUID} from 'node:crypto';
-
 import {addMonths, differenceInDays} from 'date-fns';
 
 import {authenticateAccount} from './harness/accounts';
 import {expect, test} from './harness/fixtures';
-import {findItem, openFullTierMock, openSettings} from './steps/account';
+import {openFullTierMock, openSettings} from './steps/account';
 import {submitSignIn} from './steps/auth';
+import {submitChoices} from './steps/progress';
 import {getButton} from './steps/tests';
 
 async function requestDeletion(page) {
@@ -13,22 +12,6 @@ async function requestDeletion(page) {
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete permanently').click();
-}
-
-async function submitAttempt(learner) {
-  const item = await findItem(learner, ({kind}) => kind === 'test');
-  const now = new Date().toISOString();
-  await learner.callApi('PUT', `/attempts/${randomUUID()}`, {
-    itemId: item.id,
-    revisionId: item.revisionId,
-    mode: 'practice',
-    version: 1,
-    startedAt: now,
-    submittedAt: now,
-    sentAt: now,
-    localDate: now.slice(0, 10),
-    responses: [],
-  });
 }
 
 test('acceptance 2: without a plan, a full-tier mock opens Plans', async ({
@@ -40,16 +23,28 @@ test('acceptance 2: without a plan, a full-tier mock opens Plans', async ({
   await expect(page.getByRole('radiogroup', {name: 'Plans'}).getByRole('radio')).toHaveCount(3);
 });
 
-test('acceptance 3: FULL_6M unlocks the mock for six months', async ({page, signInLearner}) => {
-  const learner = await signInLearner({goal: 'gre'});
-  await openFullTierMock(page, learner);
+test.describe('acceptance 3: buying FULL_6M', () => {
+  async function buyFromLockedMock(page, learner) {
+    await openFullTierMock(page, learner);
+    await page.getByRole('radio', {name: 'Full Plan · 6 months'}).click();
+    await getButton(page, 'Subscribe for $39.99').click();
+  }
 
-  await page.getByRole('radio', {name: 'Full Plan · 6 months'}).click();
-  await getButton(page, 'Subscribe for $39.99').click();
+  test('unlocks the mock', async ({page, signInLearner}) => {
+    await buyFromLockedMock(page, await signInLearner({goal: 'gre'}));
 
-  await expect(getButton(page, 'Start mock')).toBeVisible();
-  const {expiresAt} = await learner.callApi('GET', '/subscriptions/status');
-  expect(Math.abs(differenceInDays(expiresAt, addMonths(new Date(), 6)))).toBeLessThan(4);
+    await expect(getButton(page, 'Start mock')).toBeVisible();
+  });
+
+  test('sets the expiry six months ahead', async ({page, signInLearner}) => {
+    const learner = await signInLearner({goal: 'gre'});
+
+    await buyFromLockedMock(page, learner);
+
+    await getButton(page, 'Start mock').waitFor();
+    const {expiresAt} = await learner.callApi('GET', '/subscriptions/status');
+    expect(Math.abs(differenceInDays(expiresAt, addMonths(new Date(), 6)))).toBeLessThan(4);
+  });
 });
 
 test('acceptance 4: with BASIC_1Y, a full-tier mock opens Plans', async ({page, signInLearner}) => {
@@ -59,22 +54,28 @@ test('acceptance 4: with BASIC_1Y, a full-tier mock opens Plans', async ({page, 
   await expect(getButton(page, 'Start mock')).toBeHidden();
 });
 
-test('acceptance 12: a deleted account cannot sign in and leaves no attempts', async ({
-  page,
-  request,
-  signInLearner,
-}) => {
-  const learner = await signInLearner({plan: 'FULL_1Y'});
-  const credentials = {email: learner.email, password: learner.password};
-  await submitAttempt(learner);
+test.describe('acceptance 12: a deleted account', () => {
+  test('cannot sign in', async ({page, signInLearner}) => {
+    const learner = await signInLearner();
 
-  await requestDeletion(page);
+    await requestDeletion(page);
 
-  await getButton(page, 'I already have an account').click();
-  await submitSignIn(page, credentials);
-  await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
-  const newAccount = await authenticateAccount(request, '/auth/signup', credentials);
-  expect((await newAccount.callApi('GET', '/attempts')).attempts).toEqual([]);
+    await getButton(page, 'I already have an account').click();
+    await submitSignIn(page, learner);
+    await expect(page.getByText('Wrong e-mail or password.')).toBeVisible();
+  });
+
+  test('leaves no attempts', async ({page, request, signInLearner}) => {
+    const learner = await signInLearner({plan: 'FULL_1Y'});
+    const credentials = {email: learner.email, password: learner.password};
+    await submitChoices(learner, 'IELTS level check', []);
+
+    await requestDeletion(page);
+
+    await getButton(page, 'I already have an account').waitFor();
+    const newAccount = await authenticateAccount(request, '/auth/signup', credentials);
+    expect((await newAccount.callApi('GET', '/attempts')).attempts).toEqual([]);
+  });
 });
 
 test('a deletion whose response is lost erases the local copy at the next start', async ({

@@ -8,14 +8,14 @@ async function readMailedCode(request, email) {
   return body.match(/\d{6}/)[0];
 }
 
-test('a new learner signs up and finishes onboarding', async ({page}) => {
+test('onboarding leads a new learner to the tabs', async ({page}) => {
   await signUp(page);
   await completeOnboarding(page, 'TOEFL');
 
   await expect(page.getByRole('tab', {name: 'Practice'})).toBeVisible();
 });
 
-test('a wrong password shows an error and can be corrected', async ({page, createLearner}) => {
+test('a refused password can be corrected', async ({page, createLearner}) => {
   const learner = await createLearner();
   await openSignIn(page);
 

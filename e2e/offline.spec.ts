@@ -27,7 +27,7 @@ async function resumeAttempt(page) {
   await getButton(page, /^Resume/).click();
 }
 
-test('acceptance 8: an answer spoken offline is pending, then gets feedback by itself', async ({
+test('acceptance 8: a pending offline answer gets feedback on reconnection', async ({
   page,
   signInLearner,
   setOffline,

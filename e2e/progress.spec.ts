@@ -3,10 +3,14 @@ import {completeOnboarding, signUp} from './steps/auth';
 import {listItems, submitChoices} from './steps/progress';
 import {finishSection, getButton, selectOptions, showQuestion, startSection} from './steps/tests';
 
-test('acceptance 1: a new IELTS learner sees "No attempts yet" and IELTS items only', async ({
-  page,
-  createLearner,
-}) => {
+test('acceptance 1: a new IELTS learner sees "No attempts yet"', async ({page}) => {
+  await signUp(page);
+  await completeOnboarding(page, 'IELTS');
+
+  await expect(page.getByRole('heading', {name: 'No attempts yet'})).toBeVisible();
+});
+
+test('acceptance 1: a new IELTS learner sees IELTS items only', async ({page, createLearner}) => {
   // The base items of every goal share one publication date, so on that day all of them are new.
   const items = await listItems(await createLearner());
   await page.clock.setFixedTime(items.map(item => item.publishedAt).sort()[0]);
@@ -14,7 +18,6 @@ test('acceptance 1: a new IELTS learner sees "No attempts yet" and IELTS items o
   await signUp(page);
   await completeOnboarding(page, 'IELTS');
 
-  await expect(page.getByRole('heading', {name: 'No attempts yet'})).toBeVisible();
   await expect(getButton(page, 'Show more')).toBeVisible();
   while (await getButton(page, 'Show more').isVisible()) {
     await getButton(page, 'Show more').click();

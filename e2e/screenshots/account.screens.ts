@@ -12,6 +12,13 @@ const NOTICES_BY_SCENARIO = {
   pending: 'Waiting for payment',
 };
 
+async function overrideSubscription(page, fields) {
+  await page.route('**/subscriptions/status', async route => {
+    const response = await route.fetch();
+    await route.fulfill({response, json: {...(await response.json()), ...fields}});
+  });
+}
+
 test('plans', async ({page, signInLearner, captureScreen}) => {
   await signInLearner();
   await openSettings(page);
@@ -24,6 +31,10 @@ test('plans', async ({page, signInLearner, captureScreen}) => {
   await getButton(page, 'Try again').click();
   await expect(getButton(page, /^Subscribe/)).toBeVisible();
   await captureScreen('plans');
+
+  await getButton(page, 'Restore purchases').click();
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+  await captureScreen('plans-nothing-to-restore');
 
   for (const [scenario, notice] of Object.entries(NOTICES_BY_SCENARIO)) {
     await setStoredValue(page, BILLING_SCENARIO_KEY, scenario);
@@ -48,12 +59,26 @@ test('plans for a locked mock', async ({page, signInLearner, captureScreen}) => 
   await captureScreen('plans-basic-selected');
 });
 
+test('plans after expiry', async ({page, signInLearner, captureScreen}) => {
+  await overrideSubscription(page, {expiresAt: addDays(new Date(), -3)});
+  await signInLearner({plan: 'FULL_6M'});
+  await openSettings(page);
+  await getButton(page, 'See plans').click();
+  await expect(getButton(page, /^Subscribe/)).toBeVisible();
+  await captureScreen('plans-expired');
+});
+
+test('plans billed by the other store', async ({page, signInLearner, captureScreen}) => {
+  await overrideSubscription(page, {store: 'google_play'});
+  await signInLearner({plan: 'BASIC_1Y'});
+  await openSettings(page);
+  await getButton(page, 'Manage plan').click();
+  await expect(page.getByText('You pay through Google Play')).toBeVisible();
+  await captureScreen('plans-other-store');
+});
+
 test('plans in grace', async ({page, signInLearner, captureScreen}) => {
-  await page.route('**/subscriptions/status', async route => {
-    const response = await route.fetch();
-    const grace = {status: 'grace', expiresAt: addDays(new Date(), 16)};
-    await route.fulfill({response, json: {...(await response.json()), ...grace}});
-  });
+  await overrideSubscription(page, {status: 'grace', expiresAt: addDays(new Date(), 16)});
   await signInLearner({plan: 'BASIC_1Y'});
   await openSettings(page);
   await getButton(page, 'Manage plan').click();
@@ -77,6 +102,18 @@ test('settings', async ({page, signInLearner, captureScreen}) => {
 
   await getButton(page, 'Sign out').click();
   await captureScreen('settings-sign-out');
+});
+
+test('settings offline', async ({page, signInLearner, setOffline, captureScreen}) => {
+  await signInLearner();
+  await openSettings(page);
+  await getButton(page, /^Goal/).click();
+  await captureScreen('settings-goal');
+
+  await setOffline(true);
+  await page.getByRole('radio', {name: 'TOEFL'}).click();
+  await expect(page.getByText('We can’t reach Speakbound')).toBeVisible();
+  await captureScreen('settings-save-failed');
 });
 
 test('settings sub-screens', async ({page, signInLearner, captureScreen}) => {

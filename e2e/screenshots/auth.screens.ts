@@ -1,7 +1,7 @@
 import {addDays, formatISO} from 'date-fns';
 
 import {expect, test} from '../harness/fixtures';
-import {openSignIn, submitSignIn} from '../steps/auth';
+import {completeOnboarding, openSignIn, submitSignIn} from '../steps/auth';
 
 test('welcome and sign-up', async ({page, captureScreen}) => {
   await page.goto('/');
@@ -39,6 +39,13 @@ test('sign-in and password reset', async ({page, createLearner, captureScreen}) 
   await captureScreen('password-reset-code');
 });
 
+test('sign-in offline', async ({page, setOffline, captureScreen}) => {
+  await openSignIn(page);
+  await setOffline(true);
+  await expect(page.getByText('Connect to sign in.')).toBeVisible();
+  await captureScreen('sign-in-offline');
+});
+
 test('onboarding', async ({page, signInLearner, captureScreen}) => {
   await signInLearner({goal: null});
   await page.getByRole('radio', {name: 'IELTS'}).click();
@@ -55,6 +62,15 @@ test('onboarding', async ({page, signInLearner, captureScreen}) => {
   await page.getByRole('button', {name: 'Confirm'}).click();
   await page.getByRole('radio', {name: '7.5'}).click();
   await captureScreen('onboarding-schedule');
+});
+
+test('onboarding with a failed save', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({goal: null});
+  await page.getByRole('radio', {name: 'Visa'}).waitFor();
+  await page.route('**/profile', route => route.abort());
+  await completeOnboarding(page, 'Visa');
+  await expect(page.getByText('We can’t reach Speakbound')).toBeVisible();
+  await captureScreen('onboarding-save-failed');
 });
 
 test('web deletion page', async ({page, captureScreen}) => {

@@ -56,6 +56,14 @@ test('new items', async ({page, createLearner, signInAs, captureScreen}) => {
   await captureScreen('home-new-items');
 });
 
+test('no new items', async ({page, createLearner, signInAs, captureScreen}) => {
+  const learner = await createLearner();
+  await page.clock.setFixedTime(getDateAfter(400));
+  await signInAs(learner);
+  await page.getByText('Nothing new yet today').scrollIntoViewIfNeeded();
+  await captureScreen('home-no-new-items');
+});
+
 test('weeks of history', async ({page, request, signInAs, captureScreen}) => {
   test.slow();
   await request.post(`${process.env.E2E_API_URL}/dev/history`, {failOnStatusCode: true});
@@ -115,6 +123,11 @@ test('first estimate of a free learner', async ({page, createLearner, signInAs, 
 
   await page.getByRole('radio', {name: 'Writing'}).click();
   await captureScreen('progress-empty');
+
+  await getButton(page, 'Goal: GRE').click();
+  await page.getByRole('radio', {name: 'TOEFL'}).click();
+  await expect(page.getByText('No scores yet')).toBeVisible();
+  await captureScreen('progress-no-scores');
 });
 
 test('interview goal', async ({page, request, createLearner, signInAs, captureScreen}) => {
