@@ -4,7 +4,7 @@ from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
 from speakbound.accounts.models import User
 from speakbound.attempts.access import get_own_attempt, require_scoring_access
@@ -16,6 +16,7 @@ from speakbound.attempts.errors import (
 )
 from speakbound.attempts.models import Attempt, Response
 from speakbound.attempts.results import recompute_scores
+from speakbound.content.revision_questions import load_revision_questions
 from speakbound.database import db
 from speakbound.errors import NotFoundError
 from speakbound.evaluations.service import create_evaluation, enqueue_evaluation
@@ -40,8 +41,11 @@ def store_recording(user: User, response_id: UUID, audio_file: BinaryIO) -> None
     response = _get_own_response(user, response_id)
     if response.audio_key:
         return
+    max_seconds = _get_max_seconds(response)
+    # Returns the connection to the pool during decoding.
+    db.session.commit()
     try:
-        _check_duration(audio_file, _get_max_seconds(response))
+        _check_duration(audio_file, max_seconds)
     except RecordingRefusedError as error:
         _record_refusal(user, response, error.code)
         raise
@@ -70,7 +74,7 @@ def _get_own_response(user: User, response_id: UUID) -> Response:
         select(Response)
         .join(Attempt)
         .where(Response.id == response_id, Response.has_recording, Attempt.user_id == user.id)
-        .options(joinedload(Response.question))
+        .options(contains_eager(Response.attempt))
     )
     if response is None:
         raise NotFoundError(f"response_id={response_id} is not a response with a recording")
@@ -78,7 +82,8 @@ def _get_own_response(user: User, response_id: UUID) -> Response:
 
 
 def _get_max_seconds(response: Response) -> float:
-    task_seconds = response.question.document.resp_sec
+    questions_by_id = load_revision_questions(response.attempt.revision_id)
+    task_seconds = questions_by_id[response.question_id].document.resp_sec
     # Reading a sample answer aloud can take longer than the task allows for one's own.
     if response.reference_text or task_seconds is None:
         return MAX_RECORDING_SECONDS

@@ -3,14 +3,14 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from speakbound.attempts.enums import AttemptMode
 from speakbound.attempts.errors import AttemptConflictError
 from speakbound.attempts.models import Attempt, Response
 from speakbound.attempts.schemas import MAX_RESPONSE_COUNT, AttemptUpload, ResponseBody
-from speakbound.content.models import Question
+from speakbound.content.revision_questions import load_revision_questions
 from speakbound.database import db
 from speakbound.enums import QuestionType
 from speakbound.errors import FieldError, InvalidInputError
@@ -95,23 +95,18 @@ def _copy_answer(body: ResponseBody, response: Response) -> None:
 
 
 def _validate_responses(upload: AttemptUpload) -> None:
-    criterion_count = func.jsonb_array_length(Question.document_json["rubricCriteria"])
-    rows = db.session.execute(
-        select(Question.id, Question.type, criterion_count.label("criterion_count")).where(
-            Question.revision_id == upload.revision_id,
-            Question.id.in_([body.question_id for body in upload.responses]),
-        )
-    )
-    questions_by_id = {row.id: row for row in rows}
+    questions_by_id = load_revision_questions(upload.revision_id)
     errors = []
     for index, body in enumerate(upload.responses):
         path = f"responses.{index}"
-        question = questions_by_id.get(body.question_id)
-        if question is None:
+        if body.question_id not in questions_by_id:
             errors.append(FieldError(f"{path}.questionId", "Not a question of this revision."))
-        elif body.has_recording and question.type is not QuestionType.SPEAKING:
+            continue
+        question = questions_by_id[body.question_id].document
+        criterion_count = len(question.rubric_criteria)
+        if body.has_recording and question.type is not QuestionType.SPEAKING:
             errors.append(FieldError(f"{path}.hasRecording", "Not a speaking question."))
-        elif body.follow_up_index is not None and body.follow_up_index >= question.criterion_count:
+        elif body.follow_up_index is not None and body.follow_up_index >= criterion_count:
             errors.append(FieldError(f"{path}.followUpIndex", "No such rubric criterion."))
     if errors:
         raise InvalidInputError(f"Responses do not fit revision_id={upload.revision_id}", errors)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from speakbound.attempts.models import Attempt, QuestionResult, Response
 from speakbound.attempts.responses import list_responses
 from speakbound.attempts.results import recompute_scores
-from speakbound.content.models import Question
+from speakbound.content.revision_questions import RevisionQuestion, load_revision_questions
 from speakbound.database import db
 from speakbound.enums import QuestionType
 from speakbound.evaluations.models import Evaluation
@@ -24,11 +24,11 @@ def score_submission(attempt: Attempt) -> list[UUID]:
     }
     responses_to_evaluate = _list_unevaluated_recordings(attempt)
     results = []
-    for question in attempt.revision.questions:
+    for question in load_revision_questions(attempt.revision_id).values():
         response = latest_responses.get(question.id)
         if response and not _has_answer(question, response):
             response = None
-        if response and question.type is QuestionType.ESSAY:
+        if response and question.document.type is QuestionType.ESSAY:
             responses_to_evaluate.append(response)
         results.append(_score_question(attempt, question, response))
 
@@ -42,17 +42,17 @@ def score_submission(attempt: Attempt) -> list[UUID]:
     return [response.id for response in responses_to_evaluate]
 
 
-def _has_answer(question: Question, response: Response) -> bool:
-    if question.type is QuestionType.SPEAKING:
+def _has_answer(question: RevisionQuestion, response: Response) -> bool:
+    if question.document.type is QuestionType.SPEAKING:
         return response.has_recording
-    if question.type is QuestionType.ESSAY:
+    if question.document.type is QuestionType.ESSAY:
         return bool(response.text and response.text.strip())
     has_choice = any(index is not None for index in response.choice or [])
     return has_choice or any(text.strip() for text in response.blank_texts or [])
 
 
 def _score_question(
-    attempt: Attempt, question: Question, response: Response | None
+    attempt: Attempt, question: RevisionQuestion, response: Response | None
 ) -> QuestionResult:
     if response:
         marks = score_response(question.document, response.choice, response.blank_texts)
@@ -68,7 +68,7 @@ def _score_question(
         origin_id=question.origin_id,
         question_index=question.index,
         section=question.section,
-        task_type=question.task_type,
+        task_type=question.document.task_type,
         marks=marks,
         correct_count=sum(marks),
         mark_count=len(marks),

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
+from speakbound.attempts.models import QuestionResult
 from speakbound.content.models import ContentItem, Question
 from speakbound.content.practice_items import create_practice_item
 from speakbound.database import db
@@ -26,14 +27,23 @@ MISTAKE_IDS_QUERY = (
     )
     .order_by(QuestionOutcome.submitted_at, QuestionOutcome.question_id)
 )
-MISTAKE_COUNT_QUERY = select(func.count()).select_from(
-    MISTAKE_IDS_QUERY.limit(MAX_MISTAKE_COUNT).subquery()
+MISSED_MARK_COUNT = (
+    select(func.max(QuestionResult.mark_count - QuestionResult.correct_count))
+    .where(
+        QuestionResult.user_id == QuestionOutcome.user_id,
+        QuestionResult.origin_id == QuestionOutcome.question_id,
+        QuestionResult.submitted_at == QuestionOutcome.submitted_at,
+    )
+    .label("missed_mark_count")
 )
+MISTAKES = MISTAKE_IDS_QUERY.add_columns(MISSED_MARK_COUNT).limit(MAX_MISTAKE_COUNT).subquery()
+MISSED_MARK_TOTAL_QUERY = select(func.sum(MISTAKES.c.missed_mark_count))
 
 
 def count_mistakes(user_id: UUID, goal: Goal) -> int:
-    """Count up to MAX_MISTAKE_COUNT."""
-    return db.session.scalars(MISTAKE_COUNT_QUERY, {"user_id": user_id, "goal": goal}).one()
+    """Count the missed marks, which the exams number as questions, up to MAX_MISTAKE_COUNT."""
+    total = db.session.scalar(MISSED_MARK_TOTAL_QUERY, {"user_id": user_id, "goal": goal})
+    return min(total or 0, MAX_MISTAKE_COUNT)
 
 
 def open_mistake_review(user_id: UUID, goal: Goal) -> MistakeReview:

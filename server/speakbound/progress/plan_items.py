@@ -2,9 +2,10 @@
 
 from collections.abc import Collection
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, or_, select
+from sqlalchemy import Date, Row, and_, bindparam, func, or_, select
 
 from speakbound.attempts.models import Attempt
 from speakbound.content.enums import ItemKind, ItemStatus
@@ -34,14 +35,16 @@ CATALOGUE_QUERY = (
     .where(ContentItem.status == ItemStatus.PUBLISHED, ContentItem.owner_id.is_(None))
 )
 PLAN_ITEM_QUERY = CATALOGUE_QUERY.where(ContentItem.id.in_(bindparam("item_ids")))
-LAST_ATTEMPT_DATE_QUERY = select(func.max(Attempt.local_date)).where(
+DAYS_SINCE_ATTEMPT_QUERY = select(
+    bindparam("today", type_=Date) - func.max(Attempt.local_date)
+).where(
     Attempt.user_id == bindparam("user_id"),
     Attempt.item_id == ContentItem.id,
     # An interview lesson is practised question by question and need not be submitted.
     or_(Attempt.submitted_at.is_not(None), Attempt.kind == ItemKind.TUTORIAL),
 )
 CANDIDATE_QUERY = (
-    CATALOGUE_QUERY.add_columns(LAST_ATTEMPT_DATE_QUERY.label("last_attempt_date"))
+    CATALOGUE_QUERY.add_columns(DAYS_SINCE_ATTEMPT_QUERY.label("days_since_attempt"))
     .where(
         ContentItem.kind.in_([ItemKind.TEST, ItemKind.TUTORIAL, ItemKind.DECK]),
         or_(
@@ -58,34 +61,22 @@ def list_candidates(
     user_id: UUID, goal: Goal, access_level: AccessLevel, today: date
 ) -> list[Candidate]:
     """Return the goal's free samples and its newest tests, interviews and decks."""
-    rows = db.session.execute(CANDIDATE_QUERY, {"user_id": user_id, "goal": goal}).all()
-    return [
-        Candidate(
-            id=row.id,
-            kind=row.kind,
-            format=row.format,
-            section=row.section,
-            task_types=row.task_types,
-            duration_seconds=row.duration_seconds,
-            days_since_attempt=(
-                (today - row.last_attempt_date).days if row.last_attempt_date else None
-            ),
-        )
-        for row in rows
-        if can_open_item(access_level, row)
-    ]
+    rows = db.session.execute(CANDIDATE_QUERY, {"user_id": user_id, "goal": goal, "today": today})
+    candidates = map(Candidate._make, rows.all())
+    return [candidate for candidate in candidates if can_open_item(access_level, candidate)]
 
 
 def load_plan_items(item_ids: Collection[UUID], access_level: AccessLevel) -> dict[UUID, PlanItem]:
     """Return, by id, those of `item_ids` that are published and open to `access_level`."""
-    return {
-        row.id: PlanItem(
-            id=row.id,
-            kind=row.kind,
-            section=row.section,
-            title=row.title,
-            duration_seconds=row.duration_seconds,
-        )
-        for row in db.session.execute(PLAN_ITEM_QUERY, {"item_ids": list(item_ids)})
-        if can_open_item(access_level, row)
-    }
+    rows = db.session.execute(PLAN_ITEM_QUERY, {"item_ids": list(item_ids)})
+    return {row.id: build_plan_item(row) for row in rows if can_open_item(access_level, row)}
+
+
+def build_plan_item(item: Candidate | Row[*tuple[Any, ...]]) -> PlanItem:
+    return PlanItem(
+        id=item.id,
+        kind=item.kind,
+        section=item.section,
+        title=item.title,
+        duration_seconds=item.duration_seconds,
+    )

@@ -3,11 +3,12 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from speakbound.attempts.schemas import TaskTypeAccuracy
 from speakbound.content.enums import ItemFormat, ItemKind
-from speakbound.enums import Section, TaskType
+from speakbound.enums import Section, TaskType, Tier
 from speakbound.progress.enums import ActivityKind, Skill, TaskReason
 from speakbound.progress.estimates import get_scale_fraction
 from speakbound.progress.schemas import SkillEstimate
@@ -25,16 +26,18 @@ MAX_WEAK_ACCURACY = 0.7
 MIN_WEAK_MARK_COUNT = 4
 
 
-@dataclass(frozen=True, kw_only=True)
-class Candidate:
-    """An item that the learner can open."""
+class Candidate(NamedTuple):
+    """An item that a plan can use. The fields are the columns of the query, in order."""
 
     id: UUID
     kind: ItemKind
     format: ItemFormat | None
     section: Section | None
-    task_types: Sequence[str]
+    title: str
+    tier: Tier
+    is_free_sample: bool
     duration_seconds: int
+    task_types: Sequence[str]
     # Null if the learner has never attempted the item.
     days_since_attempt: int | None
 

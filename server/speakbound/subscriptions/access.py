@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Protocol
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from speakbound.accounts.models import User
 from speakbound.content.enums import ItemFormat
@@ -25,6 +25,7 @@ TIERS_BY_ACCESS_LEVEL: dict[AccessLevel, set[Tier]] = {
     AccessLevel.BASIC: {Tier.BASIC},
     AccessLevel.FULL: {Tier.BASIC, Tier.FULL},
 }
+SUBSCRIPTIONS_QUERY = select(Subscription).where(Subscription.user_id == bindparam("user_id"))
 
 
 class TieredItem(Protocol):
@@ -37,7 +38,7 @@ class TieredItem(Protocol):
 
 
 def list_subscriptions(user: User) -> list[Subscription]:
-    return list(db.session.scalars(select(Subscription).where(Subscription.user_id == user.id)))
+    return list(db.session.scalars(SUBSCRIPTIONS_QUERY, {"user_id": user.id}))
 
 
 def grants_access(subscription: Subscription) -> bool:

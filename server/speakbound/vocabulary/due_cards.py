@@ -1,35 +1,36 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from speakbound.accounts.models import User
 from speakbound.content.enums import ItemKind, ItemStatus
 from speakbound.content.models import ContentItem, Flashcard
 from speakbound.database import db
-from speakbound.subscriptions.access import can_open_item, get_access_level
+from speakbound.subscriptions.access import can_open_item
+from speakbound.subscriptions.enums import AccessLevel
 from speakbound.vocabulary.models import CardProgress, SavedWord
 
+DECKS_QUERY = select(
+    ContentItem.id, ContentItem.tier, ContentItem.format, ContentItem.is_free_sample
+).where(ContentItem.status == ItemStatus.PUBLISHED, ContentItem.kind == ItemKind.DECK)
+DUE_CARDS = select(CardProgress.card_id).where(
+    CardProgress.user_id == bindparam("user_id"), CardProgress.due_at <= bindparam("now")
+)
+DUE_WORDS = DUE_CARDS.join(SavedWord, SavedWord.card_id == CardProgress.card_id).where(
+    SavedWord.user_id == bindparam("user_id"), ~SavedWord.is_removed
+)
+DUE_FLASHCARDS = DUE_CARDS.join(Flashcard, Flashcard.id == CardProgress.card_id).where(
+    Flashcard.deck_id.in_(bindparam("deck_ids")), Flashcard.index.is_not(None)
+)
+HAS_DUE_CARDS_QUERY = select(DUE_WORDS.exists() | DUE_FLASHCARDS.exists())
 
-def has_due_cards(user: User) -> bool:
-    """Return whether a saved word, or a card of a deck that `user` can open, is due."""
-    due_cards = select(CardProgress.card_id).where(
-        CardProgress.user_id == user.id, CardProgress.due_at <= datetime.now(UTC)
-    )
-    due_words = due_cards.join(SavedWord, SavedWord.card_id == CardProgress.card_id).where(
-        SavedWord.user_id == user.id, ~SavedWord.is_removed
-    )
-    due_flashcards = due_cards.join(Flashcard, Flashcard.id == CardProgress.card_id).where(
-        Flashcard.deck_id.in_(_list_open_deck_ids(user)), Flashcard.index.is_not(None)
-    )
-    return db.session.scalars(select(due_words.exists() | due_flashcards.exists())).one()
 
-
-def _list_open_deck_ids(user: User) -> list[UUID]:
-    access_level = get_access_level(user)
-    decks = db.session.execute(
-        select(
-            ContentItem.id, ContentItem.tier, ContentItem.format, ContentItem.is_free_sample
-        ).where(ContentItem.status == ItemStatus.PUBLISHED, ContentItem.kind == ItemKind.DECK)
-    )
-    return [deck.id for deck in decks if can_open_item(access_level, deck)]
+def has_due_cards(user_id: UUID, access_level: AccessLevel) -> bool:
+    """Return whether a saved word, or a card of a deck that `access_level` opens, is due."""
+    decks = db.session.execute(DECKS_QUERY)
+    parameters = {
+        "user_id": user_id,
+        "now": datetime.now(UTC),
+        "deck_ids": [deck.id for deck in decks if can_open_item(access_level, deck)],
+    }
+    return db.session.scalars(HAS_DUE_CARDS_QUERY, parameters).one()

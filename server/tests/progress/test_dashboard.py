@@ -1,9 +1,12 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from speakbound.content.publishing import retire_item
+from speakbound.database import db
 from speakbound.enums import Goal, Plan, Tier
+from speakbound.progress.models import DailyPlan
 from tests.factories.attempts import submit_attempt
 from tests.factories.subscriptions import SubscriptionFactory
 from tests.factories.vocabulary import build_review, create_card_ids, upload_changes
@@ -110,6 +113,16 @@ def test_any_review_completes_the_card_task(client):
     review_card(client, other_card_id, days_ago=0)
 
     assert get_plan(client)["tasks"][-1]["isDone"]
+
+
+def test_plans_older_than_yesterday_are_deleted(client, clock):
+    take_test(client, [CORRECT])
+
+    for _ in range(3):
+        clock.shift(timedelta(days=1))
+        get_plan(client)
+
+    assert {plan.local_date.day for plan in db.session.scalars(select(DailyPlan))} == {12, 13}
 
 
 def test_next_day_has_a_new_plan(client, clock):

@@ -1,12 +1,15 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from speakbound.content.documents.question import BodyStyle, QuestionBody, Solution
 from speakbound.content.enums import ItemKind
 from speakbound.content.models import ContentItem
 from speakbound.database import db
 from speakbound.enums import Exam
 from speakbound.progress.mistakes import REVIEW_QUESTION_COUNT
+from tests.attempts.device import Device
 from tests.factories.attempts import submit_attempt
+from tests.factories.content import ClozeQuestionFactory, ContentItemFactory
 from tests.progress.study import (
     CORRECT,
     WRONG,
@@ -99,3 +102,15 @@ def test_missed_question_of_a_tutorial_is_no_mistake(client):
     take_test(client, [WRONG], kind=ItemKind.TUTORIAL, exam=Exam.IELTS)
 
     assert request_review(client).json["code"] == "no_mistakes"
+
+
+def test_each_missed_blank_counts_as_a_mistake(client):
+    question = ClozeQuestionFactory(
+        body=QuestionBody(style=BodyStyle.TEXT, lines=["{{1}} {{2}} {{3}}"]),
+        solutions=[Solution(accepted_text="canal")] * 3,
+    )
+    device = Device(client, ContentItemFactory(questions=[question]))
+
+    device.submit_attempt(device.build_response(blank_texts=["canal", "river", ""]))
+
+    assert get_dashboard(client)["mistakeCount"] == 2

@@ -5,7 +5,7 @@ import pytest
 
 from speakbound.attempts.schemas import TaskTypeAccuracy
 from speakbound.content.enums import ItemFormat, ItemKind
-from speakbound.enums import Section, TaskType
+from speakbound.enums import Section, TaskType, Tier
 from speakbound.progress.enums import Skill, TaskReason
 from speakbound.progress.schemas import SkillEstimate
 from speakbound.progress.task_selection import Candidate, LearnerState, select_tasks
@@ -22,6 +22,9 @@ def create_candidate(section=Section.READING, **fields):
         "id": uuid4(),
         "kind": ItemKind.TEST,
         "format": ItemFormat.TOPICAL,
+        "title": "An item",
+        "tier": Tier.BASIC,
+        "is_free_sample": False,
         "task_types": [],
         "duration_seconds": 600,
         "days_since_attempt": None,
