@@ -78,9 +78,11 @@ def replace_match(match: re.Match[str], replacement: str, kind: ChangeKind, reas
 
 
 def breaks_contraction(edit: Edit, text: str) -> bool:
-    """Return whether `edit` would attach "n't" to a word that cannot take it, as in "donen't"."""
-    is_before_clitic = text.startswith(_NEGATIVE_CLITICS, edit.span.end)
-    return is_before_clitic and not _NEGATIVE_CLITIC_HOST.search(edit.replacement)
+    """Return whether `edit` would leave a clitic without a valid host, as in "donen't"."""
+    if not edit.replacement and text.startswith(("'", "’"), edit.span.end):
+        return True
+    is_negated = text.startswith(_NEGATIVE_CLITICS, edit.span.end)
+    return is_negated and not _NEGATIVE_CLITIC_HOST.search(edit.replacement)
 
 
 def capitalize_first(text: str) -> str:

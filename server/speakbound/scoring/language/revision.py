@@ -7,6 +7,7 @@ from speakbound.scoring.language.analysis.tokenizer import split_sentences
 from speakbound.scoring.language.corrections import (
     agreement,
     articles,
+    confused_words,
     irregular_forms,
     mechanics,
     missing_articles,
@@ -49,6 +50,7 @@ _SPELLING_STAGES: list[Stage] = [
     mechanics.find_missing_spaces,
     _create_sentence_stage(spelling.find_spelling_errors),
     _create_table_stage(ChangeKind.SPELLING),
+    _create_sentence_stage(confused_words.find_confused_words),
 ]
 # Each stage reads the output of the one before. Nouns precede verbs and tense precedes agreement,
 # so that "informations are" becomes "information is" and "yesterday he go" does not become "goes".
@@ -61,6 +63,7 @@ _GRAMMAR_STAGES: list[Stage] = [
     _create_table_stage(ChangeKind.COUNTABILITY),
     _create_table_stage(ChangeKind.PLURAL),
     _create_sentence_stage(plurals.find_plural_errors),
+    _create_sentence_stage(plurals.find_singular_generic_subjects),
     _create_table_stage(ChangeKind.VERB_PATTERN),
     _create_table_stage(ChangeKind.WORD_ORDER),
     _create_table_stage(ChangeKind.SENTENCE_STRUCTURE),

@@ -14,6 +14,7 @@ ERRORS_BY_KIND = {
         "There {is>are} several reasons for this.",
         "{Do>Does} she know the answer?",
         "Reading books {help>helps} me.",
+        "Not everyone {enjoy>enjoys} long meetings.",
     ],
     ChangeKind.TENSE: [
         "Last month we {visit>visited} a factory.",
@@ -31,16 +32,20 @@ ERRORS_BY_KIND = {
         "We {thinked>thought} about it.",
         "I {have no>do not have} many friends.",
         "It is hard to stay {focus>focused} at home.",
+        "She is tired of {been>being} late.",
+        "He went out to {bought>buy} some bread.",
     ],
     ChangeKind.VERB_PATTERN: [
         "They avoid {to drive>driving} at night.",
         "She refused {answering>to answer} him.",
         "He left without {tell>telling} his boss.",
         "I came here {for>to} study economics.",
+        "{Learn>Learning} a language is a slow process.",
     ],
     ChangeKind.ARTICLE: [
         "My aunt is {architect>an architect}.",
         "It is {an>a} useful tool.",
+        "Nothing is certain in {the life>life}.",
         "I grew up in {the Egypt>Egypt}.",
     ],
     ChangeKind.PREPOSITION: [
@@ -53,6 +58,7 @@ ERRORS_BY_KIND = {
         "She speaks four {language>languages}.",
         "Every {rooms>room} has a desk.",
         "The {womans>women} were waiting.",
+        "Young {driver>drivers} take more risks.",
     ],
     ChangeKind.COMPARATIVE: ["This road is {more safe>safer} than that one."],
     ChangeKind.PRONOUN: [
@@ -69,6 +75,7 @@ ERRORS_BY_KIND = {
     ChangeKind.SENTENCE_STRUCTURE: [
         "Although she was ill, {but she>she} came.",
         "{It>It is} up to you.",
+        "I think {is>it is} too late.",
     ],
     ChangeKind.SPELLING: [
         "It was a {necesary>necessary} step.",
@@ -76,6 +83,8 @@ ERRORS_BY_KIND = {
         "Call me when {your>you're} in town.",
         "It changed one {persons>person's} life.",
         "It is my {favortite>favorite} song.",
+        "We will come, of {curse>course}.",
+        "She borrowed her {parents>parents'} car.",
     ],
     ChangeKind.CAPITALIZATION: ["We study {english>English}."],
     ChangeKind.PUNCTUATION: ["For {example>example,} we could walk.", "I {don´t>don't} know."],
@@ -110,6 +119,9 @@ CORRECT_SENTENCES = [
     "Where did all that water come from?",
     "A video can show you what to do.",
     "Having students choose a topic would save time.",
+    "The best cook I know is a dentist.",
+    "If it's a palace that attracts crowds, tickets can pay for it.",
+    "Few people realise how much water it takes.",
     "I support random assignment.",
     "Hyun-woo cooked bibimbap for Mr. Okonkwo.",
 ]
@@ -159,3 +171,7 @@ def test_offensive_word_is_never_suggested():
 
 def test_verb_of_a_negative_contraction_is_not_made_a_participle():
     assert "don't" in revise_text("I have don't know.").corrected_text
+
+
+def test_subject_of_a_contraction_is_not_deleted():
+    assert "phone's" not in revise_text("The phone it's a useful tool.").corrected_text

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from speakbound.scoring.language.analysis.countability import is_countable_singular
 from speakbound.scoring.language.analysis.inflection import inflect_lemma
-from speakbound.scoring.language.analysis.noun_phrases import NounPhrase
+from speakbound.scoring.language.analysis.noun_phrases import NounPhrase, Number
 from speakbound.scoring.language.analysis.sentences import Sentence
 from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.edits import Edit, replace_token
@@ -22,6 +22,24 @@ def find_plural_errors(sentence: Sentence) -> Iterator[Edit]:
             plural = inflect_lemma(head.word, "NNS")
             edit = replace_token(head, plural, ChangeKind.PLURAL, reason)
             yield edit.add_evidence(phrase.first, phrase.first.previous)
+
+
+def find_singular_generic_subjects(sentence: Sentence) -> Iterator[Edit]:
+    """In "older student learn faster", the verb shows that the noun lacks its ending."""
+    phrase_by_head = {phrase.head: phrase for phrase in sentence.noun_phrases}
+    for clause in sentence.clauses:
+        head, phrase = clause.subject, phrase_by_head.get(clause.subject)
+        if phrase is None or clause.number != Number.SINGULAR or clause.first is not phrase.first:
+            continue
+        is_bare = all(token.has_label("ADJ", "NOUN") for token in phrase.tokens)
+        is_count_noun = is_countable_singular(head) and not head.has_label("@mass", "@abstract")
+        is_plural_verb = clause.verb.has_label("are", "were", "have", "do") or (
+            head.has_label("@person") and clause.verb.has_label("VB", "MODAL")
+        )
+        if is_bare and is_count_noun and is_plural_verb and not head.has_label("@relative"):
+            plural = inflect_lemma(head.word, "NNS")
+            reason = f"To speak in general, use the plural: “{plural}”."
+            yield replace_token(head, plural, ChangeKind.PLURAL, reason).add_evidence(clause.verb)
 
 
 def _get_plural_determiner(phrase: NounPhrase) -> str | None:

@@ -1,6 +1,7 @@
 # Misspellings that edit distance cannot resolve, that are also rare words, or that often start a
 # sentence, where an unknown capitalized word is otherwise taken for a name.
 abou: about
+accesible: accessible
 activitys: activities
 actualy: actually
 adress: address
@@ -23,6 +24,7 @@ attuide: attitude
 aways: always
 basicly: basically
 beacuse: because
+becareful: be careful
 becasue: because
 becaus: because
 becauses: because
@@ -42,10 +44,12 @@ cna: can
 colege: college
 comming: coming
 companys: companies
+concluion: conclusion
 couldnt: couldn't
 countrys: countries
 cuz: because
 definately: definitely
+desagree: disagree
 didnt: didn't
 diferent: different
 diffrent: different
@@ -57,6 +61,7 @@ dosent: doesn't
 eachother: each other
 ect: etc
 elses: else's
+enthusiam: enthusiasm
 enviroment: environment
 estudent: student
 eventhough: even though
@@ -138,6 +143,8 @@ qoute: quote
 quizes: quizzes
 realy: really
 recieve: receive
+rember: remember
+responsability: responsibility
 runing: running
 scool: school
 self-steam: self-esteem
@@ -190,6 +197,7 @@ unfortunatly: unfortunately
 untill: until
 usualy: usually
 verry: very
+wana: want to
 wasnt: wasn't
 wass: was
 wat: what
@@ -201,6 +209,7 @@ wheter: whether
 whit: with
 wich: which
 wierd: weird
+wih: with
 wil: will
 wll: will
 wont: won't

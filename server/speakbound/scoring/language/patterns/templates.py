@@ -10,7 +10,9 @@ from speakbound.scoring.language.patterns.matching import Groups
 from speakbound.scoring.language.tables import load_table
 
 _TAG_BY_FORM_PREFIX = {"VB": "VERB", "NN": "NOUN", "JJ": "ADJ", "RB": "ADJ"}
-_SPACE_BEFORE_ATTACHED_TOKEN = re.compile(r" (?=[,.;]|['’](?:s|m|re|ve|ll|d)\b|n['’]t|- )|(?<= -) ")
+_SPACE_BEFORE_ATTACHED_TOKEN = re.compile(
+    r" (?=[,.;]|['’](?:s|m|re|ve|ll|d)\b|n['’]t|- |'\Z)|(?<= -) "
+)
 _CONTRACTION_BY_JOINED_FORM = {
     "cann't": "can't",
     "willn't": "won't",

@@ -48,5 +48,15 @@
   someone|somebody|anyone|everyone who|that ADV? [have|do|are|want|need|know|work|live|like] -> $1:VBZ
   NOUN|ADJ|WH&!VBG you [has|wants|needs|knows|does] -> $1:VB
   the time|way|things|problems people|students [has|wants|needs|thinks|does|uses] to|for|about|with -> $1:VB
+  not everyone|everybody ADV? [VB&OFTEN_VERB&!VBD|VBN|like|be] -> $1:VBZ
+  PREP|VERB|BOUNDARY someone|somebody|something|anyone|anybody|everyone who|that ADV? [VB&MOSTLY_VERB|have|do&!VBD|VBN|like|be|MODAL] -> $1:VBZ
+  BOUNDARY|CONJ|SUB that|this|which ADV? [VB&MOSTLY_VERB&!VBD|VBN|NN|like|be|@auxiliary] DET|@object_pronoun|that|to => $1:VBZ
+  NOUN|ADJ|ADV|CONJ|SUB|WH&!not|VBG|@causative it ADV? [make|help|give|take|mean|show|depend|teach|get|happen|become|come|feel|seem|allow|affect] DET|@object_pronoun|that|on|to|ADJ|people|students => $1:VBZ
+  if|when the|a|my|our|your school? board|council|government|school|principal [VB&OFTEN_VERB&!VBD|VBN|like|be] @article|NUM|@possessive|another|to|more ==> $1:VBZ
+  NOUN|ADJ|ADV|CONJ|SUB|WH|PREP i|we|they [VBZ&OFTEN_VERB&!CLITIC|~be] -> $1:VB
+  BOUNDARY|SUB|CONJ|, some|many|others [says|thinks|believes|wants] -> $1:VB
+  @person&NNS that|who ADV? [VBZ&VERB&!CLITIC|is] -> $1:VB
+  !of|and|or|, a|an|the|another|other ADJ? @person&NN&!JJ that|who ADV? [VB&VERB&!VBD|VBN|be|like] => $1:VBZ
+  NOUN|ADJ|ADV|PRON&!not|VBG|@causative it ADV? [VB&MOSTLY_VERB&!VBD|VBN|be|like|@auxiliary] @object_pronoun|a|the -> $1:VBZ
 "An activity is singular, so the verb ends in -s: “{replacement}”.": |
   BOUNDARY|because|think|, reading|writing|singing|cooking|sharing|telling books|novels|newspapers|stories|letters|songs|meals|articles|essays|ideas ADV? [help|make|give|improve|teach|keep|relax|take|allow] -> $1:VBZ

@@ -89,6 +89,16 @@
   such [way|thing|person|place|situation&HEAD] ==> a $1
   BOUNDARY|, [positive|negative] attitude VBZ -> a $1
   in [car] accident|crash&HEAD -> a $1
+  in|as [group|team&HEAD] -> a $1
+  ~be [key] to success|VBG|life|happiness ==> the $1
+  ~be not? ADV&!@degree_adverb? [@degree_adverb? good|bad|great|big|important|easy|hard|better|perfect|huge|nice] @countable|@count_or_mass|@person&NN&HEAD&!@mass|@uncountable|@school_subject|business|time|form|company|note -> a $1 $2
+  ~have|~get|~make|~give|~find|~keep|with @personal_object&!her? [@degree_adverb? good|bad|great|big|positive|negative|better|huge|different|new|strong] @countable|@countable_when_modified|@count_or_mass&NN&HEAD&!@mass|@uncountable|@bare_in_idiom|time|room|business|color|colour|paper|grade|mark -> a $1 $2
+  BOUNDARY|,|CONJ|SUB|PREP|VERB&!per|by [first|second|third] impression&HEAD VBZ|MODAL -> the $1
+  BOUNDARY [second|third|first|last] reason|example ,|:|is -> the $1
+  at|in [end] !of|NOUN|- => the $1
+  PREP|VERB|CONJ|SUB|, [majority] of -> the $1
+  VERB|PREP|SUB [couple|bunch|variety] of -> a $1
+  ~be|~have|~make|~live|~enjoy|~want|in [good|better|sad|happy NN&HEAD&!@mass|@uncountable|@school_subject|VBG|shape|condition|faith|company|time|form] => a $1 $2
 "No article is needed here: “{phrase}”.": |
   [the] @place_name BREAK|PREP|SUB|FINITE|last|next&!-|POS|(|of|/|, ->
   ~speak|~learn|~study|~teach|in|at [the] @language BREAK|PREP|ADV|SUB|every&!of|- ->
@@ -137,6 +147,18 @@
   BOUNDARY ADV? ,? [the] imagination|knowledge|failure|success is ADV* important|essential|necessary than|BREAK|because ->
   ADV , [the] life is ADV* ADJ|a|an ->
   all [the] day BREAK|long|and|because ->
+  in|of|about [the] life BREAK|SUB|CONJ|is|@subject_pronoun|you|MODAL|we&!,|- ->
+  BOUNDARY|SUB|CONJ|,|think|that|why [the] technology|education|life|success|failure|society|enthusiasm|imagination|happiness|knowledge|pollution|nature|honesty|kindness is|has|can|helps|makes|gives ->
+  ~finish|~enter|~start|in|during|after [the] high school BREAK|SUB|CONJ|in|early|@subject_pronoun|you&!,|- ->
+  ~go to [the] college|high school? BREAK|SUB|CONJ|to ->
+  of|on|about|to|use|using|with [the] social media BREAK|SUB|CONJ|PREP&!of ->
+  to|of|for|about [the] success|failure|happiness BREAK|because|is&!, ->
+  ~lose [the] enthusiasm|hope|weight|patience BREAK|SUB|CONJ ->
+  VERB|PREP [a|an] ADJ? people !NOUN|who|of|whose ==>
+  ~be [a] @predicate_adjective&!NN PREP|SUB|is&!- ->
+  PREP|VERB|BOUNDARY|SUB&!of [the] @abstract&NN&HEAD&!time|money|music|history|science BREAK|SUB|CONJ|is&!that ==>
+  BOUNDARY|if|when|because|think [the] people have|need|are|do|can|want|think|should !to =>
+  BOUNDARY for [an] example ,|like|if|when|@subject_pronoun|you ->
 "“A” and “an” go only with a singular noun.": |
   !such|many [a|an&!CAPITALIZED] ADV? ADJ&!UNKNOWN|few|little|long|good|great|further|mere|additional|extra|estimated* NNS&HEAD&!@either_number|@singular_in_s|@plural_modifier|@unit|lots|people|UNKNOWN ->
   ~have|~be|~get|~make [a] good|great NNS&HEAD&!@either_number|@plural_modifier|@unit ->

@@ -8,6 +8,10 @@
   BOUNDARY for [examples|instances] ,? @subject_pronoun|you|if|when|people|my -> $1:NN
   BOUNDARY another|one [reasons|examples] is|why|that -> $1:NN
   every [people] !POS -> person
+  a|an|another ADV? ADJ&!few|good|great|little|long|UNKNOWN? [@countable|@count_or_mass&NNS&HEAD&MOSTLY_NOUN&!@unit|@plural_modifier|lots|people] BREAK|PREP|that|is|SUB ==> $1:NN
+  to|ask|than|with one [people] -> person
+  BOUNDARY|VERB|WH|SUB&!~have|~get|~make|~be a|an good|great|bad|big [@countable&NNS&HEAD&!@plural_modifier] -> $1:NN
+  BOUNDARY|CONJ|, one [NNS&NOUN&!@either_number|@plural_modifier|people] that|is|of|for -> $1:NN
 "A number word takes no -s after another number: “{phrase}”.": |
   NUM|several|few&!YEAR [@large_number of] NOUN -> $1:NN
   NUM&!YEAR|seventeen|eighteen|nineteen [@large_number] !of -> $1:NN
@@ -17,6 +21,7 @@
 "A noun that describes another noun stays singular: “{phrase}”.": |
   a|an [NUM years old] NOUN -> $1 - year - old
   a|an [NUM&!hundred|thousand|million|billion @unit&NNS] walk|trip|course|break|drive|holiday|vacation|flight|program|programme|journey|contract|meeting|bill|degree|visa|internship -> $1 - $2:NN
+  [videos|cells|highs] ~game|~phone|conferencing|~school -> $1:NN
 "Adjectives have no plural: “{phrase}”.": |
   [others] NNS&MOSTLY_NOUN&!VBZ => other
   [others] people|things|countries|students|places|ways|words -> other
@@ -25,6 +30,7 @@
   [news|goods] things|friends|ideas|grades|people|places|skills|experiences => $1:adjective_without_s
   [favorites|favourites|specials|olds|youngs|beautifuls|bigs|smalls|publics|socials|positives|negatives] NNS&NOUN -> $1:adjective_without_s
   ~try|~play|~learn|~visit|in|many|some [others] sports|activities|languages|cultures|subjects|schools|cities|reasons|classes -> other
+  VERB|PREP&!@ditransitive|@causative [others] @person&NOUN -> other
 "The word before a noun matches its number: “{phrase}”.": |
   !@clause_preposition [this] ADJ|NUM* NNS&HEAD&!@either_number|@singular_in_s|VBZ|@unit -> these
   [this] ADJ|NUM* NNS&!@either_number|@singular_in_s are|were|have|do|MODAL -> these
@@ -35,6 +41,10 @@
   BOUNDARY|CONJ|SUB|, [this] are -> these
   BOUNDARY [that] are the|my|some -> those
   BOUNDARY|all [this] people|students|things|reasons|kids|children|problems|activities|classes -> these
+  PREP|VERB&!@reporting [this] ADJ? NNS&MOSTLY_NOUN&!@unit|@either_number|@singular_in_s|@plural_modifier !NOUN => these
+  for|of|in|with|about [that] NNS&MOSTLY_NOUN&!@unit|@either_number|@singular_in_s|@plural_modifier|people !VERB|MODAL|NOUN -> those
+  of|from|with|about|in|for|on|take|do [that] NNS&HEAD&!@unit|@either_number|@singular_in_s|@plural_modifier|people|SUBJECT -> those
+  all|both|some|many of [this] are|were -> these
 "This noun is plural here: “{phrase}”.": |
   ~brush @possessive [tooth] -> teeth
   ~wash @possessive [hand] before|after|with -> hands
@@ -64,7 +74,22 @@
   many|some|several|these|those other|different [thing|reason|student|place|country|subject&HEAD] -> $1:NNS
   help|respect|meet|with|for|from|to|about other [person&HEAD] -> people
   ~influence|~teach|~help|~respect|~hurt|~judge|than|on [other] BREAK|PREP|because|the&!,|-|"|“|(|than|of -> others
+  BOUNDARY|SUB|CONJ|, some|most|all|other ADJ? [@countable|@count_or_mass&NN&HEAD&!@unit|@mass|time|way|kind|sort|type|part|point|reason|room|paper] VB|MODAL|are|were|they -> $1:NNS
+  all the|these|those|@possessive ADJ? [thing|problem|reason|student|idea|goal|activity|question|mistake|class&HEAD&!class] -> $1:NNS
+  some|any|all|most|many of the|@possessive ADJ? [@countable&NN&HEAD&!@mass|way|lot] !VBZ => $1:NNS
+  PREP|VERB some|more|less|fewer|other|different ADJ? [@countable&NN&HEAD&!@mass|@bare_in_idiom|@uncountable] !of -> $1:NNS
+  PREP|VERB more|other|different|various ADJ? [@countable|@count_or_mass|@person&NN&HEAD&!@mass|time|room|paper|JJ] => $1:NNS
+  PREP|VERB&!~be|~become|as|by|per|from|to ADJ? [@person&NN&HEAD&!JJ|@relative|man|person|principal|president|coach|guy|baby|engineer] BREAK|SUB|who|that|PREP|WH&!,|-|/ => $1:NNS
+  @person&NNS and|or [@person&NN&HEAD&!JJ|@relative|principal|audience] => $1:NNS
+  !DET|ADJ|NOUN|POS|NUM [@person&NN&!JJ|@relative|principal] and @person&NNS -> $1:NNS
+  BOUNDARY|SUB|CONJ|, [other] VB&MOSTLY_VERB|MODAL|are|have|do&!JJ|NN -> others
+  people 's [life&HEAD] -> lives
+  different [kind|type] of -> $1:NNS
+  PREP|VERB&!of|by|per|as|~be|~become|~have|~keep|in ADJ? [@countable|@count_or_mass&NN&HEAD&!@mass|@uncountable|@school_subject|@destination|@unit|@relative|@bare_in_idiom|time|JJ|man|job] => $1:NNS
+  people|students|we|teenagers|kids|children WORD&!SUB|WH|someone|person|everyone|that|who** their|our own? [life|phone|cellphone|brain&HEAD] BREAK|PREP|CONJ|SUB&!of|- -> $1:NNS
+  their|our [goal|mistake|grade|skill|problem|parent&HEAD] ==> $1:NNS
 "“People” is already plural.": |
   one of the [peoples] -> people
   many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people
   BOUNDARY the? [peoples] are|were|in|think|like|have|can -> people
+  DET|PREP|VERB|ADJ|SUB|CONJ|BOUNDARY&!indigenous|native|all|two|both|ancient|tribal|these|different|the [peoples] !of|and|POS|NOUN => people

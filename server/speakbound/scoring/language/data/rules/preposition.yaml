@@ -163,6 +163,27 @@
   it ~be ADV* easy|hard|difficult [to] me|him|us|them|you BREAK|to -> for
   ~graduate&VERB [for] high|college|university|school -> from
   BOUNDARY [for] this way -> in
+  ~learn WORD&!VERB|PUNCT? [of|for|by] others|this|that|it|them|@possessive BREAK|CONJ|SUB|mistakes|experience|experiences => from
+  far away? [of] DET|PRON|NAME|home|school -> from
+  ~come [of] a|an ADJ? family|country|background -> from
+  ~benefit&VERB&!VBN [with|of] this|that|it|the|VBG => from
+  ~be ADV* happy|satisfied [of] DET|what|PRON => with
+  ~agree|~disagree [on] this|that|the ~statement|~quote -> with
+  ~spend|~waste|~invest WORD&!VERB? money|time|effort [in] this|that|those|these|things|something|it => on
+  ~think&VERB [in|on] what|how|the|all|something|others|other ==> about
+  ~base|based [in] @possessive|what -> on
+  ~give up [in] @possessive ~dream|~goal -> on
+  ~graduate&VERB [to|in] college|high => from
+  ~have|~get|~make good|bad|better|low|high grades [on] @possessive|the? ~class|school -> in
+  [on] the future|world BREAK|CONJ|SUB&!, ==> in
+  [on] high|middle? school|life BREAK|CONJ|SUB&!, ==> in
+  ~play|~work|~type|~talk|games|time|doing|it [in] the|a|@possessive computer|phone|laptop|phones|computers&HEAD => on
+  ~focus&VERB [in] @possessive|the|what|VBG|school|one|something -> on
+  ~stop|~prevent|~keep @personal_object|people|students [of|for|in] VBG&VERB -> from
+  responsible [to] @possessive ~decision|~action|~mistake|~choice -> for
+  time [to] @possessive family|families|friends|homework BREAK|CONJ ==> for
+  [at|on] the comfort of -> in
+  ~spend ADJ|more? time [in] family BREAK|to|CONJ -> with
 "Use “on” for days and dates, “in” for months and years, and “at” for clock times.": |
   [in|at] @weekday|@weekdays !POS|NAME|NOUN -> on
   [in|at] @weekday @day_part|night|mornings|evenings -> on
@@ -290,6 +311,12 @@
   ~benefit&VERB&!VBN [attending|taking|having|learning|being|going|using|doing] -> from $1
   ~have|or|is someone|somebody|anyone|anybody|nobody to [talk] . -> $1 to
   due [NOUN|ADJ&!process|date|dates|course|diligence|respect|care|time|regard|credit] ==> to $1
+  a|the bunch|majority|variety|lack [NNS&MOSTLY_NOUN&!@unit] => of $1
+  a lot [ADJ&!JJR|more|less|different] NNS -> of $1
+  ~get|~be|~stay out [school|class|trouble|bed&HEAD] -> of $1
+  ~look&VERB [everything|things] in|from|with -> at $1
+  ~care&VERB [another|other|others] BREAK|person|people => about $1
+  all|some|most|many|both [us|them] VERB|MODAL => of $1
 "No preposition is needed here: “{phrase}”.": |
   ~discuss|~mention|~describe|~consider|~emphasize|~emphasise&VERB [about] !NUM|half|a|to|PRON|as ->
   ~discuss [about] a|it|them ->
@@ -352,3 +379,6 @@
   reasons|reason [on|of] why ->
   ~go|~come [to] back ->
   lot|much more [of] time|money|work|homework ->
+  ~teach|~help|~ask|~tell|~affect|~influence&VERB&!VBN [to] everyone|everybody|others|people|someone|students|them|us|you BREAK|to|that|how|about|SUB ->
+  MODAL|to ADV? access [to] ->
+  ~consider&VERB [of] VBG ->

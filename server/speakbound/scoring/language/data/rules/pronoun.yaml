@@ -18,6 +18,8 @@
   with|for|of|about|to|from [they] because|and|but|if|when|so|is -> them
   some|most|many|all|both|none|one|each of [they|we] -> $1:object_pronoun
   with|for|to [my] BREAK|is|because|the&!-|"|“|,|( -> me
+  to|for|with|from|of|about|in|on [they] BREAK|PREP|CONJ|SUB|to -> them
+  ~make|~help|~let|~give|~teach&VERB&!VBN [they] VB|ADJ|DET|to => them
 "Before a noun, use “{replacement}”.": |
   with|of|in|for|on|to|about|from [they|he|she|we] own? NOUN&MOSTLY_NOUN -> $1:possessive
   PREP|VERB [you|they|them|him|it] own NOUN => $1:possessive
@@ -28,6 +30,10 @@
   is|are|with|in [mine] @countable&NOUN&!worker|owner|manager -> my
   of|in|for|on|with|about|from|by|do|~achieve|~change|~improve|~lose|~finish|~use [they] ADJ? NNS|MOSTLY_NOUN&!VB|@auxiliary -> their
   of|in|for|on|with|about|to|from [me] life|family|opinion|future|country|house BREAK|PREP|because => my
+  PREP|VERB&!@reporting|@clause_preposition|@auxiliary [they] ADJ? NOUN&MOSTLY_NOUN&!@time_unit -> their
+  PREP|VERB&!@reporting|@clause_preposition|@auxiliary [they] ADJ? NNS|NN&!@time_unit|@auxiliary ==> their
+  PREP&!@clause_preposition [he] ADJ? NOUN&!VBZ|VBD -> his
+  PREP&!@clause_preposition|to|for [you] ADJ? @possession|@countable|@count_or_mass&NOUN&MOSTLY_NOUN&!@time_unit|@person|time => your
 "After “of”, use the possessive pronoun: “{phrase}”.": |
   a|an ADJ? friend|colleague|classmate|relative of [me|my] !NOUN|ADJ|NAME|NUM|and -> mine
   a|an ADJ? friend|colleague|classmate|relative of [him] -> his
@@ -60,6 +66,10 @@
   BOUNDARY|SUB|but|so|, some|many|most|these|those? ADJ? @person&NNS [they] MODAL|@auxiliary not? ADV? VERB|ADJ DET|NOUN|to|ADJ|@object_pronoun ->
   BOUNDARY|SUB|but|so|,|why this|the ADJ? @experience_noun|~program|technology|school&NOUN&!place [it] MODAL not? help|make|give @person|@object_pronoun VB|to|ADJ|DET ->
   BOUNDARY|because|think @abstract|@place_name|@language&NOUN|NAME&!time [it] is|has|can DET|ADJ|ADV|VB ->
+  BOUNDARY|SUB|but|so|think|, DET? ADJ? @person&NNS who|that VERB|MODAL WORD&!SUB|WH|CONJ|PRON|that|@reporting|PUNCT|MODAL|@clause_preposition** [,? they] MODAL|VERB|ADV WORD&!VERB|MODAL? WORD? WORD&!MODAL|@finite_be** BREAK|CONJ|SUB&!, ->
+  BOUNDARY|SUB|but|so|think|why DET? ADJ? @person|schools&NNS [they] MODAL|VERB|ADV not? WORD WORD&!MODAL|@finite_be* !MODAL|@finite_be =>
+  BOUNDARY|because|think|that VBG&VERB WORD&!VERB|MODAL|SUB|WH|PRON|PUNCT|CONJ|that** [it] is|MODAL|helps|makes&!CLITIC not? a|an|ADJ|ADV|help|be|@personal_object ->
+  BOUNDARY|SUB|, the|this|some|many|most ADJ? NOUN&!@time_unit|@calendar_period|@day_part|way|reason|thing|things|day [it] is DET|ADJ WORD&!VERB|MODAL** BREAK|CONJ|SUB ->
 "The noun before this clause is already its object, so leave out “{original}”.": |
   the|a ADJ* ~book|~car|~movie|~film|~house|~phone|~place|~city|~gift|~song|food|~thing|~laptop|~dress|~bag|~restaurant that|which @subject_pronoun|you @auxiliary|ADV? VERB&!@reporting|~make [it|them] BREAK|@finite_be|yesterday|last|PREP ->
   the|a ADJ* @person who|whom @subject_pronoun|you @auxiliary|ADV? VERB PREP? [him|her|them] BREAK|@finite_be|yesterday|last ->
@@ -70,6 +80,7 @@
   NOUN|, which [it] also|really? makes|helps|means|gives|allows @object_pronoun|that ->
   NOUN|, which [it] is|was not? a|an|my ADJ? NOUN BREAK|because|for ->
   something|thing|things that [it] MODAL? ~help @personal_object BREAK|in|a ->
+  @person&NNS that|who [they] have|are|need|want|do|can not? DET|ADJ|NOUN|VBG|to|VB ==>
 "Without a noun, use “{replacement}”.": |
   is|are|was|than|as [my] . -> mine
   is|are|was|than|as [your] . -> yours
@@ -79,3 +90,5 @@
   BOUNDARY my brother|father|uncle|son|grandfather and [her] wife|girlfriend -> his
   BOUNDARY my sister|mother|aunt|daughter|grandmother|wife ~love|~lose|~finish|~quit|~start|~enjoy [his] job|homework|studies|degree|career -> her
   BOUNDARY my brother|father|uncle|son|grandfather|husband ~love|~lose|~finish|~quit|~start|~enjoy [her] job|homework|studies|degree|career -> his
+"Use “who” before a verb.": |
+  NOUN [whom] VB|VBZ|VBD|MODAL&FINITE|MOSTLY_VERB|MODAL|@auxiliary -> who

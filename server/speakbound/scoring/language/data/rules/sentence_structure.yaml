@@ -48,6 +48,21 @@
   BOUNDARY|SUB|but|so [it] not? ADV? important|hard|difficult|easy|better|good|necessary|impossible to|for VB|@personal_object|@person -> $1 is
   BOUNDARY|because [it] not? a|an ADV? good|bad|great idea|thing|way -> $1 is
   PRON|NOUN will|would|should|can|could|might|must not? [a|an] ADV? ADJ NOUN BREAK|for|to|because&!, ==> be $1
+  BOUNDARY|CONJ|,|SUB|NOUN|ADJ|ADV|PRON&!like|of|about|~reason [that] why @subject_pronoun|you|it|DET|NOUN|is WORD&!@finite_be** .|,|BOUNDARY => $1 is
+  BOUNDARY|CONJ|SUB|, [this|that|it] one|a|an|the|my|your ADJ* of|NOUN&!@time_unit|way WORD&!VERB|MODAL* BREAK|that|why|because ==> $1 is
+  BOUNDARY|CONJ|SUB|,|think [there] a|an|no|many|some|always|so|lots|something|someone|nothing WORD&!VERB|MODAL|NNS* BREAK|that|who|to|why -> $1 is
+  BOUNDARY|CONJ|SUB|,|think [there] a? many|some|lots|lot|no|so of|many? ADJ? NNS !VERB|MODAL -> $1 are
+  BOUNDARY|CONJ|SUB|WH|, [we|they|you] not? supposed|allowed|required|willing|able to -> $1 are
+  BOUNDARY|CONJ|SUB|WH|,|think [it|that|this] not? going|gonna to|VB WORD&!@finite_be* !@finite_be -> $1 is
+  BOUNDARY|SUB|WH|but|so|,|think [we|they|you&!CLITIC] not|just|still|always|never? going|gonna -> $1 are
+  SUB|WH [we|they|you] not|just|still|always? VBG&VERB&!being|including -> $1 are
+  SUB|when [people|students|they|you|we] not? ADV? @predicate_adjective|@emotion_state&!VB|VBD BREAK|PREP|PRON&!- -> $1 are
+  BOUNDARY|SUB|but|so DET? [people|students] not|always VBG&VERB WORD&!FINITE|@auxiliary|MODAL** BREAK&!, -> $1 are
+  SUBJECT|PRON|NNS will|would|should|can|could|might|must not|also? [@degree_adverb? JJ&MOSTLY_ADJ&!VB|RB|VBN|VBD|UNKNOWN|VBG|likely] BREAK|PREP|SUB|WH|CONJ -> be $1 $2
+  PRON|NNS will|would|should|can|could|might|must not? [more|very|so|too JJ|VBN&!VB|RB|likely] -> be $1 $2
+  because|if|when [they|we|you] not? ADJ&!VBN|VBD|VB|NN|RB|VBG|other|same|next|UNKNOWN => $1 are
+  BOUNDARY|SUB|CONJ|well|, [it] not? ADV? okay|ok|fine|wonderful|better|worth|true|normal to|how|that|if|because|for|the -> $1 is
+  ~think|~know|~believe [it] not? ADV? better|good|okay|ok|bad|hard|easy to VB ==> $1 is
 "This clause needs a subject: “{replacement}”.": |
   BOUNDARY|because [is|was] not|@degree_adverb|so* @predicate_adjective|better|hard|true|raining|clear BREAK|PREP|SUB|WH|VERB|ADV&!?|- -> it $1
   because|if [is|was] a|an|the|my|not -> it $1
@@ -70,6 +85,18 @@
   BOUNDARY i think|believe [would|will] be -> it $1
   BOUNDARY|because [am] VBG|ADJ|not|a|very -> I am
   it|this|technology MODAL? ~make [easier|harder|difficult|easy|hard|possible|impossible] to|for VB|@personal_object -> it $1
+  BOUNDARY|CONJ|SUB|,|ADV|opinion&!that @subject_pronoun|you|people ADV? ~think|~believe|~know|~guess|~hope|~feel [is|was] not|@degree_adverb|so* ADJ|a|an|the|going|gonna|because -> it $1
+  ~think|~believe|~know|~say|~feel that [is] not? ADV* better|best|important|necessary|good|hard|easy|difficult|impossible|possible|true to|that|for -> it is
+  BOUNDARY|SUB|CONJ|,&!and|or also|sometimes|always|maybe|then|now [is|was] not? ADV* ADJ|a|an|going|gonna|because -> it $1
+  BOUNDARY [always is] -> it is always
+  why|when|if|because|although|since|unless [is|was] not? ADV* ADJ&!VBN|other|same|next BREAK|to|for|that|because&!, -> it $1
+  BOUNDARY|, but|so [is|was] not? ADV* ADJ|a|an|going|gonna|because|like|up WORD** .|, -> it $1
+  because|if|when [is|was] WH|like|going|gonna|your|our|their|something|more -> it $1
+  BOUNDARY [is|was] not? the|a|an|@degree_adverb|ADJ|because|like WORD&!@subject_pronoun|you|it|this|that** . -> it $1
+  BOUNDARY [does] not matter -> it does
+  because|if [has|helps|makes|gives|takes|depends|means] DET|@object_pronoun|on|that|to -> it $1
+  when [comes] to -> it comes
+  BOUNDARY sometimes|also|maybe|always|now|then ,? [is] ADV|ADJ|a|an|because WORD** .|, -> it is
 "To say that something exists, use “there is” or “there are”.": |
   there&START [have|has] many|some|several|NUM|lots|no ADJ? NNS|of -> are
   there&START [have|has] a lot of ADJ? NNS -> are

@@ -169,6 +169,15 @@
   BOUNDARY [it is&CLITIC] can|will|would|should VB -> it
   [ur] NOUN -> your
   BOUNDARY|SUB|CONJ [wee] MODAL|@auxiliary|need|want -> we
+  PREP|VERB|CONJ&!~be|@motion|~live|~work|~stay|~get|~arrive|~study|~sit|~stand|out|in|over|from [there] ADJ&!last|next? @possession|@person|~phone|~class|homework|~job|~goal|time|work&NOUN -> their
+  @subject_pronoun|you [though] that|it|i|about|of !VBG => thought
+  JJR WORD&!CONJ|SUB|PUNCT|MODAL|if|when** [then] VBG|others|other|before|just|usual&!FINITE -> than
+  rather|other [then] -> than
+  NOUN|ADJ|, [do to] the|no|a|their|lack|this|all ==> due to
+  @subject_pronoun|you [most] have|be|do|go|take|learn|make -> must
+  [weather] @subject_pronoun|you|it|to WORD&!PUNCT** or -> whether
+  if|when|that you|they|we [where] a|an|to|in|the|VBG|ADJ -> were
+  someone|people|person|what|who [your] ADJ|VBG to|with|about|for -> you're
 "Here “{replacement}” is written this way.": |
   [everyday] BREAK|PREP|CONJ|SUB|@subject_pronoun|@article|you|is -> every day
   [every day] life|activities|lives -> everyday
@@ -234,12 +243,20 @@
   to|MODAL [comeback] -> come back
   at [anytime] -> any time
   ~make|~keep|~find|~call|~push [my|your|them|him|her|our self] ADJ BREAK|CONJ|PREP -> $1:reflexive
+  VERB|PREP [everyone] of -> every one
+  for|after [awhile] -> a while
+  [you self] !NOUN|-|ADJ -> yourself
+  [they|there self|selves] !NOUN|-|ADJ -> themselves
+  CONJ|because|that|when|, [sometime] ,? @subject_pronoun|you|it|people|the|there -> sometimes
+  is|be|~have no|not? [anytime] left|for|to -> any time
 "A plural or a verb ending needs no apostrophe.": |
   [NN&MOSTLY_NOUN&!CAPITALIZED|@time_unit 's] are|were|have|should|would|do|who|that|to => $1:NNS
   [want|need|make|get|say|help|come|take|give|think|know 's] -> $1:VBZ
   some|many|most|all|these|those|other [@person&NN&!CAPITALIZED 's] BREAK|PRON|MODAL|PREP|who|that&!, -> $1:NNS
   !DET|ADJ|NAME [student|teacher|parent|kid|teenager&!CAPITALIZED 's] feel|think|get|go|want|learn|know|act|can|will|need|like -> $1:NNS
   their|our|students|peoples [life 's] BREAK|PREP|CONJ|SUB -> lives
+  some|many|most|all|these|those|other|of [NN&MOSTLY_NOUN&!CAPITALIZED|@time_unit 's] BREAK|SUB|CONJ|MODAL&!,|- => $1:NNS
+  PREP|VERB [other 's] BREAK|SUB|to|PREP&!,|- -> others
 "Use an apostrophe to show who something belongs to.": |
   [peoples] lives|life|eyes|opinions|minds|health|behavior|behaviour|feelings|attention|ideas|point|points -> people's
   my|his|her|our [friend|brother|sister|father|mother|teacher|uncle|neighbor|neighbour] car|house|name|birthday|wedding|job|room|phone|advice|office|book !NOUN -> $1 's
@@ -252,3 +269,13 @@
   a|my|his|her [master|bachelor] degree -> $1 's
   a|my|his|her [masters|bachelors] degree -> $1:NN 's
   other [people] @possession&NOUN BREAK|PREP|CONJ|SUB&!to -> $1 's
+  PREP|BOUNDARY|SUB|CONJ&!to|for DET? ADJ? [people|children|someone|somebody|everyone|anyone] ADJ&!VBG|VBN|else? NOUN&MOSTLY_NOUN&!@time_unit|@calendar_period|@day_part|@person|VBG|way|UNKNOWN|home|right => $1 's
+  VERB&!@ditransitive|@causative|@takes_adjective|~bring|~buy|~get|~wish|~cost|~save other? [people|someone|somebody|everyone] @possession&NOUN&MOSTLY_NOUN -> $1 's
+  PREP&!to|for DET? ADJ? [@person&NNS&!@always_plural|children|men|women] ADJ? @possession&NOUN&MOSTLY_NOUN -> $1 '
+  VERB&!@ditransitive|@causative|@takes_adjective|~bring|~buy|~get|~wish|~cost|~save DET? ADJ? [@person&NNS&!@always_plural|children|men|women] ADJ? @possession&NOUN&MOSTLY_NOUN -> $1 '
+  the|@possessive|a [@person&NN&!patient|professional|graduate|undergraduate|baby|user|student|customer|expert|adult|consumer|employee|child] @possession&NOUN&MOSTLY_NOUN&!advice|attention -> $1 's
+  with|from|in|of|about [NAME&UNKNOWN] statement|quote|words|opinion -> $1 's
+  [peoples] ADJ? NOUN&MOSTLY_NOUN&!@time_unit -> people's
+  PREP|VERB&!@ditransitive|@causative|~bring|~buy|~get|~take|~drive|~walk @possessive [@person&NNS&!@always_plural|children|men|women] ~house|room|car|~phone|~party|money&NOUN -> $1 '
+  !@ditransitive|@causative the|other [students|teachers|kids|parents] best|own effort|work|interest|time -> $1 '
+  the|our|my [schools] policy|menu|rules|cafeteria|principal|schedule -> school's

@@ -68,6 +68,7 @@
   BOUNDARY|, that day|night|morning|evening ,? i|we [@basic_action&VB&FINITE&!VBD] -> $1:VBD
   BOUNDARY in the past ,? NP [VB|VBZ&FINITE&!VBD|~have|~be|@reporting] -> $1:VBD
   BOUNDARY at that time ,? i [am|have|want|feel|think|live|work|know] !VBN -> $1:VBD
+  BOUNDARY @subject_pronoun VBD&FINITE&!VB|~be|did|@reporting|had WORD&!VERB|MODAL|SUB|WH|to** and|but|so then? @subject_pronoun [@basic_action&VB|VBZ&FINITE&!VBD|@reporting|@lasting_state] WORD&!@nonpast_time|@frequency_adverb** . -> $1:VBD
 "Use the present perfect for something that started in the past and is still true.": |
   [was|were&SUBJECT_PERSON] WORD&!VERB|JJS|first* since YEAR|@weekday|@month|last|yesterday -> have been
   [lived|worked|studied|knew&SUBJECT_PERSON] WORD&!VERB* since YEAR|@month|last|childhood -> have $1:VBN

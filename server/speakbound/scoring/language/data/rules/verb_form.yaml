@@ -2,6 +2,7 @@
   MODAL&!'d not? [VBN&VERB&!VB] by DET|NOUN|NAME -> be $1
   BOUNDARY DET? ADJ? NOUN|NAME|it [located|situated] in|on|near|at WORD&!VERB|MODAL** . -> is $1
   BOUNDARY the|this ADJ? NN&NOUN&!@person|company|government|team|city [built|written|founded|invented|established|published|discovered] in|by WORD&!VERB|MODAL** . -> was $1
+  BOUNDARY|SUB|WH|think [we|they|you suppose] to VB -> $1 are supposed
 "After “can”, “will”, “should” and similar verbs, use the base form: “{phrase}”.": |
   MODAL&!will|might|can|'d not? ADV? [to] VB =>
   SUBJECT MODAL&!can|could not? ADV? [to] VB ->
@@ -20,6 +21,7 @@
   do|does|did not [VBG&VERB] -> $1:VB
   BOUNDARY|WH does|did DET? ADJ? NOUN|NAME|this|that [VBZ&OFTEN_VERB&!~be] WORD&!VERB* ? -> $1:VB
   something|anything does|did [happened|happens] -> $1:VB
+  do|does|did&!CAPITALIZED not ADV? [VBZ&!VB|~be] DET|PRON|any -> $1:VB
 "After “to”, use the base form: “{phrase}”.": |
   @requires_to|able|how|order|going|~have|supposed&!~prefer|~agree|~tend|~start|~begin|~love to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|JJ|NNS] !NOUN -> $1:VB
   ~want|~need|~decide|~try|~like|~hope|~plan|~have|able|how|order&!NOUN to [VBD|VBN|VBZ|VBG&!VB|@base_homograph|@auxiliary] -> $1:VB
@@ -33,6 +35,11 @@
   nice|glad|happy|pleased to [VBG] -> $1:VB
   NOUN|ADJ|about to [VBD&!VB|JJ|NN|@base_homograph|@auxiliary] BREAK|DET|PREP|@object_pronoun => $1:VB
   ~remember|~forget|~learn|~start|~choose|going|~continue&!NOUN to [VBD&!VB|@base_homograph|@auxiliary] DET|PREP|ADV|PRON|BREAK -> $1:VB
+  WORD&!PREP|close|~talk|~listen|~speak|next to [VBZ&!NNS|@auxiliary] -> $1:VB
+  NOUN|ADJ|PRON|VERB|ADV&!~refer|~relate|~lead|~compare|due|similar|~listen|~talk|~give|access|attention to [VBD&MOSTLY_VERB&!VB|JJ|NN|@base_homograph|@auxiliary] DET|PRON|BREAK|PREP|WH|SUB|back|more&!by -> $1:VB
+  NOUN|ADJ|PRON|VERB to [VBD|VBN|VBZ&!VB|@base_homograph|@auxiliary] !BREAK ==> $1:VB
+  time|chance|opportunity|ability|enough|right|easy|hard|important|better|best|idea to [VBG&VERB] => $1:VB
+  MODAL VB&VERB and|or [VBG|VBZ&VERB&!VB|@participial_adjective] => $1:VB
 "After “have”, use the past participle: “{phrase}”.": |
   ~have ADV* [VBD&VERB&!VBN|VB|@auxiliary] -> $1:VBN
   SUBJECT&START ~have ADV* [did|was] => $1:VBN
@@ -40,6 +47,8 @@
   have|has [live|work|study|stay|wait] WORD&!VERB* for|since NUM|many|a -> $1:VBN
   could|would|should|must|might not? have [VB&MOSTLY_VERB&!VBN|like|NN] -> $1:VBN
   BOUNDARY|WH|long have|has @subject_pronoun|you ADV? [VB|VBD&VERB&!VBN] -> $1:VBN
+  BOUNDARY has|have anyone|someone|anybody|somebody ever? [VB|VBD&!VBN] -> $1:VBN
+  has|have|had [VB&VERB&OFTEN_VERB&!VBN|like|FINITE|@mass] @article|@possessive|many|me|us|him|them => $1:VBN
 "This verb needs no “be”: “{phrase}”.": |
   [@finite_be&FINITE ADV&!not? agree|disagree|depend|depends|belong|belongs|exist|consist|consists|agrees] -> $2 $3:$1
   [@finite_be&FINITE not ADV? agree|disagree|depend|belong|exist|know|understand|want|need|have|think|believe|remember|care|matter] -> do:$1 $2 $3 $4
@@ -63,6 +72,7 @@
   that|which|what|it [is make|help|give] @personal_object ADJ|feel|more -> $2:VBZ
   MODAL [be have|go|get|make|take|know|want|learn] DET|NOUN|@object_pronoun|more => $2
   it|that|this [is all? depended] on|upon -> $2 depends
+  @subject_pronoun [am|are ADV&!not? VB&MOSTLY_VERB&!VBN|JJ|JJR|like|@auxiliary|@often_passive] DET|@object_pronoun ==> $2 $3
 "After “be”, use the -ing form for an action in progress: “{phrase}”.": |
   @finite_be&SUBJECT_PERSON ADV* [go|work|study|try|look|wait|play|watch|talk|plan|live|learn|do|get|make|take|write|cook|sleep|eat|listen|stay|walk|sit|drive|think|speak|wear|prepare|apply|travel|use|have] !by|NOUN|to -> $1:VBG
   @finite_be&SUBJECT_PERSON ADV* [play|watch|study|learn|cook|eat|do|make|take|drink] NOUN|NAME -> $1:VBG
@@ -82,6 +92,9 @@
   ~be not? ADV? [allow|suppose] to -> $1:VBN
   ~be|~get ADV? [base] on -> based
   be|been|being|~get|am|are more|well|not|better? [prepare] for|to|BREAK -> prepared
+  ~get|~be|~become|~feel ADV* [VB&OFTEN_VERB&!VBN|JJ|JJR|RB|like|@auxiliary|@intransitive|@motion] by DET|NOUN|PRON|ADJ -> $1:VBN
+  ~be ADV? [VBZ&OFTEN_VERB&!@auxiliary] by ==> $1:VBN
+  ~get|~become ADV* [VB&!VBN|JJ|JJR|RB|like|@auxiliary|@intransitive|@mass|@uncountable] BREAK|PREP|CONJ|SUB|ADV ==> $1:VBN
 "The -ing form needs “be” before it: “{phrase}”.": |
   [i&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 am
   [he|she&START] not|still|just|now|also|currently? VBG&VERB&!being -> $1 is
@@ -96,12 +109,14 @@
   BOUNDARY|SUB [nothing|everything|everyone|this] not? going to VB WORD&!FINITE|@finite_be* BREAK|CONJ -> $1 is
   BOUNDARY|SUB|but|so [people|students] not? going|gonna to? have|get|think|want|feel -> $1 are
   BOUNDARY|SUB DET? [@person&NN] gonna VB -> $1 is
+  SUB|WH|but|so we|they|you [being] ADJ|more|very|so|a|an|on|in -> are
 "A past participle cannot stand alone: say “{phrase}”.": |
   i|we|they|you&START [never|already|always? been] -> have $1 $2
   he|she|it&START [never|already|always? been] -> has $1 $2
   i|we|they&START [never|already VBN&!VBD|VB] -> have $1 $2
   @subject_pronoun&START [VBN&FINITE&!VBD|VB|been|born] -> $1:VBD
   NNS that|who [been] -> have been
+  BOUNDARY|SUB|CONJ|WH @possessive|the [NN&NOUN] been VBG -> $1 has
 "A negative needs “do”, “does” or “did”: “{phrase}”.": |
   i|we|they|you&START [no|not] VB&!JJ|VBN -> do not
   he|she|it&START [no|not VB|VBZ&MOSTLY_VERB|like&!VBN|matter|~be] -> does not $2:VB
@@ -114,6 +129,9 @@
   BOUNDARY|SUB DET NN&NOUN [not VB|VBZ&MOSTLY_VERB&!VBN|~be|~have] DET|@object_pronoun WORD&!VERB|MODAL* BREAK|CONJ => does not $2:VB
   NNS that|who [no|not] have|want|like|know|need -> do not
   [have|has|had&FINITE no] many|much|enough|any -> do:$1 not have
+  BOUNDARY|SUB|when|but|so|, DET ADJ? @person|world|school&NN [no|not VB|VBZ&OFTEN_VERB&!VBN|~be|like] -> does not $2:VB
+  BOUNDARY|SUB|when|but|so|, DET? ADJ? @person&NNS [no|not] VB&OFTEN_VERB&!VBN|~be -> do not
+  BOUNDARY|SUB|when|but|so|, we|they|you|i [no|not] VB&OFTEN_VERB&!VBN|~be|only -> do not
 "Before an adjective, use “be” instead of “do”: “{phrase}”.": |
   [do|does|did&FINITE] not very? sure|able|afraid|ready|happy|interested|aware|hungry|tired|necessary|important|possible !NOUN -> be:$1
 "A modal verb cannot follow another helping verb: “{phrase}”.": |
@@ -139,3 +157,9 @@
   BOUNDARY|CONJ|because|, @subject_pronoun|people [use] to VB&VERB => used
 "Use the present perfect for a finished action: “{replacement}”.": |
   i [am finish] DET|BREAK|VBG -> have finished
+"Use “being”, not “been”, unless “have” comes before it.": |
+  @gerund_preposition|like|than|stop|keep|enjoy not? [been] -> being
+  BOUNDARY|however|that|because|think|, [been] ADJ|a|an|who|yourself|VBG|in|at WORD&!VERB|MODAL* VBZ|MODAL -> being
+"After a subject, “be” changes its form: “{phrase}”.": |
+  BOUNDARY|if|when|because|but|so|WH we|they|you [be] ADJ|VBG|DET|in|at|on -> are
+  BOUNDARY|when|because|but|so|WH he|she|it [be] ADJ|VBG|DET|in|at|on => is

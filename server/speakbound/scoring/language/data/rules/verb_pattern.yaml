@@ -28,6 +28,7 @@
   hobby|hobbies is|are [VB&MOSTLY_VERB] -> $1:VBG
   ~spend|~waste a? lot|lots? of? too|so? DET|NUM|more* ADJ? time|hours [VB&MOSTLY_VERB&!like|@auxiliary|VBN] => $1:VBG
   can|could not stop [to VB&VERB] -> $2:VBG
+  ~have a ADV? hard|difficult time [to VB&VERB] -> $2:VBG
 "After a preposition, use the -ing form: “{phrase}”.": |
   before|after|without [go|leave|eat|say|take|make|get|finish|do|think|ask|pay|come|read|watch|graduate] PREP|DET|NOUN|PRON|home|BREAK => $1:VBG
   instead of [VB&MOSTLY_VERB] -> $1:VBG
@@ -38,6 +39,9 @@
   without|before|after [to VB&MOSTLY_VERB] => $2:VBG
   instead of [to VB] -> $2:VBG
   BOUNDARY|NOUN instead [to VB] => of $2:VBG
+  @gerund_preposition&!for [be|have|do] ADJ|DET|NOUN|yourself|@object_pronoun => $1:VBG
+  of|by|about|without|from|in [VB&OFTEN_VERB&!like|VBN|JJ|JJR|@auxiliary|@mass] @article|@possessive|them|him|me|us|something ==> $1:VBG
+  @gerund_preposition VBG&VERB WORD&!VERB|MODAL|SUB|WH|PRON|to* and|or [VB&VERB&MOSTLY_VERB&!VBN|like|@auxiliary] DET|WH|@object_pronoun => $1:VBG
 "The pattern is “{phrase}”.": |
   ~succeed [to VB&VERB] -> in $2:VBG
   ~insist [to VB] -> on $2:VBG
@@ -100,6 +104,13 @@
   is not? a? good|bad idea [VB&OFTEN_VERB&!like|VBN|@auxiliary] @article|@possessive -> to $1
   the|my ADJ|principal? thing is [learn|have|make|get|find|know|keep] -> to $1
   ~have|~need|~get enough|more time [do|study|finish|learn|spend|relax|think|go|make] => to $1
+  ADJ|idea|time|way|opportunity|chance|option for DET? ADJ? @person|them|us|him|me&!her [VB&OFTEN_VERB&!like|@auxiliary|VBN|JJ|JJR] DET|PREP|PRON|NOUN|ADV|more&!of => to $1
+  way|goal|idea|thing|solution|reason WORD&!VERB|PUNCT|CONJ* to VB WORD&!VERB|CONJ* is [VB&OFTEN_VERB&!VBN|JJ|like|@auxiliary] ADV|DET|PRON|to|with => to $1
+  ~want|~need|~try|~decide|~pretend|~prefer|~choose|~forget&VERB&!VBN [VB&OFTEN_VERB&!like|VBN|JJ|help|please|VBD] ==> to $1
+  ~want|~need|~try|~pretend|~prefer|~decide&VERB [be|do|have] DET|ADJ|PRON|ADV|NOUN|VBG|in|at => to $1
+  ~want|~allow|~encourage|~force|~require|~expect&VERB the|their|your|our|my @person&NNS [VB&OFTEN_VERB&!like|VBN|JJ] DET|PRON|PREP|NOUN|ADV&!of => to $1
+  @subject_pronoun|you|students|people ~need [VBG&VERB&!NN] DET -> to $1:VB
+  got|~choose|~mean|~deserve|~promise|~learn&VERB [VB&VERB&MOSTLY_VERB&!VBN|like|JJ|NN|do|have] => to $1
 "To give a purpose, use “to” and the base verb.": |
   [for to] VB&VERB => to
   !@takes_for_gerund [for] VB&!@auxiliary|NN|JJ|JJR|VBN|VBD|RB|like|CAPITALIZED !-|POS -> to
@@ -110,6 +121,7 @@
   time [for] relax|read|cook BREAK -> to
   [for VBD&!VB|JJ|NN|@auxiliary|granted] BREAK|from|@article -> to $2:VB
   ~go|~come|~move|~travel WORD&!VERB* [for] study|work|learn|practice|play|watch @school_subject|@sport|@language|business|computer|movies -> to
+  [for] @subject_pronoun|you can VB -> so
 "After this verb, use the base form without “to”: “{phrase}”.": |
   ~let NP [to] VB ->
   ~make&VERB @personal_object|@person&!friends [to] VB&VERB ->
@@ -122,6 +134,7 @@
   would|'d rather not? [to] VB ->
   ~see|~hear|~watch me|him|her|them [to] cross|go|come|leave|sing|play|cry|run|enter ->
   why not [to] VB WORD** ? ->
+  ~make&VERB other|the|many|some|@possessive? ADJ? @person&NNS&!friends [to] VB&VERB ->
 "When an action is the subject, use the -ing form: “{replacement}”.": |
   BOUNDARY|because|think [VB&MOSTLY_VERB&!@auxiliary|VBD|like|@reporting|let|note|please|love|work|help|hope|need|change|use|travel|play|do|suppose|imagine|assume|ensure|check|consider] DET? ADJ* NOUN|NAME NOUN? is|helps|makes ADV|ADJ|DET|@personal_object -> $1:VBG
   BOUNDARY [read|play|use|study|watch|cook|drink|have] a|an? ADJ? NNS|@sport|@language|tv|water is|helps|makes -> $1:VBG
@@ -137,3 +150,6 @@
   , [have|be] a|an ADJ NOUN is DET|ADJ|ADV -> $1:VBG
   is|are the key to [have|be|get|make|become|achieve] -> $1:VBG
   between VBG WORD&!VERB* and|or [stay|go|be|do|take|have] -> $1:VBG
+  BOUNDARY ADV? ,? [VB&OFTEN_VERB&!@auxiliary|VBD|like|@stative|think|hope|feel|guess|see|let|note|please|suppose|imagine|assume|ensure|check|consider|remember|say|MOSTLY_NOUN|@mass] @article|@possessive|others|in|with|out|to|at|NNS|some|more|new WORD&!VERB|MODAL|SUB|WH|that|@subject_pronoun|you|it|there|this|what|so|but** is|can|will|helps|makes|would not? ADV? VB|ADJ|DET|@personal_object -> $1:VBG
+  BOUNDARY ADV? ,? [VB&MOSTLY_VERB&!@auxiliary|VBD|NN|JJ|like|@reporting|let|please|suppose|imagine|assume|ensure|consider] NOUN|ADJ WORD&!VERB|MODAL|SUB|WH|that|PRON|there|so|but** is|can|will|helps|makes|would -> $1:VBG
+  BOUNDARY|that|because|, [be] yourself|myself|ADJ&!it|that|sure|aware|careful is|can|helps|makes|means -> being

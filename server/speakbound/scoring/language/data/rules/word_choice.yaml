@@ -68,6 +68,11 @@
   [~steal] a|the bank&HEAD -> rob:$1
   SUBJECT ~do|MODAL not VERB NP? [too] . -> either
   [was dead] in YEAR -> died
+  !there ~be|~do|MODAL|to [no] VB&MOSTLY_VERB&!VBN|NN|JJ -> not
+  with|have|has [not&!CLITIC] NOUN&MOSTLY_NOUN BREAK|PREP&!, ==> no
+  ~feel|~get|~be|~become ADV? [worst] BREAK|CONJ|than|SUB&!- -> worse
+  [most] better -> much
+  ~enjoy|~like WORD&!more|less|better|rather|other|JJR|PUNCT|SUB* [than] VBG|NOUN -> more than
 "Use “for” with a length of time: “{phrase}”.": |
   [since] NUM&!YEAR @time_unit&NNS !ago|old|before|after|of|VERB -> for
   [since] a long time !ago -> for
@@ -107,3 +112,8 @@
   !there ~be [no] very|so? @predicate_adjective&!good|different BREAK|PREP|because&!,|- -> not
   ~feel|~be [a lot] @predicate_adjective&!different|JJR BREAK|PREP -> very
   !PREP [europe|asia|africa] countries|culture|food -> $1:adjective
+  [now in days] -> nowadays
+  [in the actuality] -> nowadays
+  BOUNDARY [in other hand] -> on the other hand
+  BOUNDARY [beside] that|this ,|@subject_pronoun -> besides
+  the [most part] of -> majority

@@ -35,6 +35,9 @@
   the [typically|normally|usually] high? NOUN&!JJ|VBG|VBN => $1:adverb_base
   ~dream|~wish MODAL? ~come [truth] -> true
   ~stay|~eat|~keep more? [health] BREAK|and|because -> healthy
+  @subject_pronoun|you|people|students|to|MODAL not? ADV? be|become|are|am more? [success] !NOUN -> successful
+  a|an|very|more [@has_adverb_base&!well] NOUN&!JJ|VBG|VBN|VB => $1:adverb_base
+  ~eat|more|a|is|are|be [health] food|foods|lunch|meals|options|choices => healthy
 "Use the noun here: “{phrase}”.": |
   the|@possessive&!her ADJ? [@has_noun&!NN|poor|strong|safe|true|live|beautiful|healthy|proud|able] of|between|BREAK|is|was&!,|-|"|“|(|/ -> $1:noun
   a|an ADJ? [@has_noun&VB&!NN|JJ] BREAK|PREP|SUB -> $1:noun
@@ -62,6 +65,9 @@
   @person&NNS [loss] DET|NOUN|ADJ -> lose
   you|and|never [loss] @possessive|hope|the => lose
   when|if you|they|we|i [success] -> succeed
+  NOUN|ADJ|VERB&!key|keys|way|road|path|~lead|~come|~contribute|secret|failure|essential|important|vital|route|barrier|barriers|ladder|door|step|steps|closer|close|crucial|critical|obstacle|obstacles|related to [success] in|BREAK|CONJ|SUB => succeed
+  @subject_pronoun|you|people|students MODAL? not|never? [loss|success|choice|advice|belief] DET|in|BREAK|enthusiasm|hope|to => $1:verb
+  to|not|never [loss] enthusiasm|hope|control|time|@possessive|weight -> lose
 "An adverb describes how something happens: “{phrase}”.": |
   @manner&VERB&!~grow|~fall|~think|~play|~eat|~run @degree_adverb? so? [@manner_adjective&!complete|active|patient|calm|happy|angry] BREAK|PREP|SUB|WH|every|yesterday|last|today&!,|-|of -> $1:RB
   ~grow|~fall [rapid|sharp|significant|dramatic|steady|gradual|slight|considerable|quick] BREAK|PREP -> $1:RB
@@ -77,6 +83,8 @@
   VERB&!~be|@linking|@takes_adjective|VBG @degree_adverb? [JJ&MOSTLY_ADJ&!RB|VBN|VBG] . ==> $1:RB
   @manner&VERB&!@takes_adjective NP&!@indefinite_pronoun|SUBJECT very [@manner_adjective] . -> $1:RB
   ~go|~play|~be|~exercise|time [outdoor] BREAK|is|with|because&!,|- -> outdoors
+  ~work|~learn|~study|~talk|~think|~act|~live|~finish&VERB more|very? [JJ&MOSTLY_ADJ&!RB|VBN|VBG|JJR|VB] BREAK|PREP|SUB|CONJ&!,|- ==> $1:RB
+  ~do|~play|~know|~treat|~understand it|them|him|me|you @degree_adverb? [good] BREAK|SUB|CONJ|PREP&!for -> well
 "Use an adverb before an adjective: “{phrase}”.": |
   ~be [@intensifying_adjective] @predicate_adjective|JJR|wrong|right|amazing !NOUN|ADJ -> $1:RB
   ~be [high] recommended|qualified|educated|skilled|motivated|developed -> highly

@@ -26,6 +26,7 @@
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [do NP VB] -> $2 $3
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [does DET? ADJ? NOUN|PRON|NAME VB] -> $2 $3 $4 $5:VBZ
   @takes_embedded_question|sure|idea @personal_object? WH time|much|long|often? [did DET? ADJ? NOUN|PRON|NAME VB] -> $2 $3 $4 $5:VBD
+  @takes_embedded_question|about|idea|of @personal_object? what|how|why|where [MODAL @subject_pronoun|you] VB WORD** . -> $2 $1:word
 "In a question, the helping verb comes before the subject: “{replacement}”.": |
   BOUNDARY WH time|old|much|long|often|many? NNS? [@subject_pronoun|you|it @finite_be|MODAL not&CLITIC?] WORD&!FINITE|@finite_be** ? -> $2:word $3 $1
   BOUNDARY WH long|many? NNS? [@subject_pronoun|you have|has] VBN WORD&!FINITE|@finite_be** ? -> $2:word $1
@@ -57,5 +58,6 @@
   [the all] NOUN&!time -> all the
   NOUN|it|he|she [not|no is] ADJ|DET|very -> is not
   ~give|~show|~send|~teach&VERB&!VBN [to me|him|us] a|an|some|many -> $2
+  @subject_pronoun|you [not|no are|am] -> $2 not
 "A time expression goes at the start or the end of the clause.": |
   BOUNDARY @subject_pronoun [yesterday VERB WORD&!CONJ|SUB|WH**] . -> $2 $3 $1

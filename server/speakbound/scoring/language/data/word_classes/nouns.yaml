@@ -124,4 +124,5 @@ narrative: story film movie novel book play report article chart graph table ser
 # After a word for a person, these nouns show a missing apostrophe: "other people opinions".
 possession: >-
   advice life future opinion behavior behaviour feeling mind idea attention health character
-  attitude personality mistake decision education grade name
+  attitude personality mistake decision education grade name permission mood
+  safety stress performance knowledge ability confidence dream interest success
