@@ -1,29 +1,17 @@
-import {randomUUID} from 'node:crypto';
-
-import {expect, test as baseTest} from './harness/fixtures';
+import {expect} from './harness/fixtures';
 import {
   chooseFile,
   createDraft,
   getTextbox,
-  openEditor,
   openEditorItem,
   pasteTranscript,
   pressButtons,
   publishItem,
   RECORDING_PATH,
-  retireItems,
   TRANSCRIPT,
 } from './steps/editor';
+import {test} from './steps/editorFixtures';
 import {finishSection, selectOptions, startTest} from './steps/tests';
-
-const test = baseTest.extend({
-  editor: async ({signInAs}, use) => use(await signInAs('editor@example.com')),
-  itemTitle: async ({editor}, use) => {
-    const title = `Item ${randomUUID().slice(0, 8)}`;
-    await use(title);
-    await retireItems(editor, title);
-  },
-});
 
 test('acceptance 11: a published item appears in the learner’s "New today" list', async ({
   page,
@@ -32,7 +20,6 @@ test('acceptance 11: a published item appears in the learner’s "New today" lis
   signInLearner,
 }) => {
   await createDraft(editor, itemTitle);
-  await openEditor(page);
   await openEditorItem(page, itemTitle);
 
   await publishItem(page);
@@ -47,7 +34,6 @@ test('a learner takes a listening test built from an audio file and a transcript
   itemTitle,
   signInLearner,
 }) => {
-  await openEditor(page);
   await pressButtons(page, 'New item', 'Listening test');
   await getTextbox(page, 'Title').fill(itemTitle);
   await pressButtons(page, /^Part 1/, /^Recording/);

@@ -1,6 +1,6 @@
 import {expect, test} from './harness/fixtures';
 
-test('a subtitle word pauses the clip and opens its card', async ({page, signInLearner}) => {
+test('a subtitle word opens its card over the paused clip', async ({page, signInLearner}) => {
   await signInLearner();
   await page.getByRole('tab', {name: 'Media'}).click();
   await page.getByRole('button', {name: 'The wrong suitcase'}).click();

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import {expect, type Page} from '@playwright/test';
 
-import {getButton} from './tests';
+import {getButton, selectOptions} from './tests';
 
 export const RECORDING_PATH = path.resolve(__dirname, '../audio/hometown.wav');
 export const TRANSCRIPT = readFileSync(RECORDING_PATH.replace('.wav', '.txt'), 'utf8');
@@ -83,4 +83,36 @@ export async function retireItems(editor, title: string) {
     const {version} = await editor.callApi('GET', `/editor/items/${id}`);
     await editor.callApi('POST', `/items/${id}/retire`, {version});
   }
+}
+
+export function createTextFile(text: string) {
+  return {name: 'import.txt', mimeType: 'text/plain', buffer: Buffer.from(text)};
+}
+
+export async function waitForText(page, text: string | RegExp) {
+  await expect(page.getByText(text).filter({visible: true}).first()).toBeVisible();
+}
+
+export async function scrollToHeading(page, name: string, block = 'start') {
+  await page
+    .getByRole('heading', {name, exact: true})
+    .evaluate((heading, options) => heading.scrollIntoView(options), {block});
+}
+
+export async function addQuestion(page, task: string, prompt: string) {
+  await pressButtons(page, 'Add a question');
+  await selectOptions(page, task);
+  await getTextbox(page, 'Question').fill(prompt);
+}
+
+export async function fillTextboxes(page, textsByName: Record<string, string>) {
+  for (const [name, text] of Object.entries(textsByName)) {
+    await getTextbox(page, name).last().fill(text);
+  }
+}
+
+export async function openPreview(page) {
+  await pressButtons(page, 'Preview as a learner');
+  await expect(page.getByRole('heading', {name: 'Preview'})).toBeVisible();
+  await expect(getButton(page, /^(Next|Done)$/)).toBeVisible();
 }

@@ -1,6 +1,7 @@
 import {
   type MutationState,
   skipToken,
+  useIsMutating,
   useMutation,
   useMutationState,
   useQuery,
@@ -66,4 +67,8 @@ export function useLatestAlignment(mediaKey: string | null): AlignmentState | un
   return useMutationState<AlignmentState>({filters: {mutationKey: ALIGNMENT_KEY}})
     .filter(state => state.variables?.mediaKey === mediaKey)
     .at(-1);
+}
+
+export function useIsAligning(): boolean {
+  return useIsMutating({mutationKey: ALIGNMENT_KEY}) > 0;
 }

@@ -72,6 +72,8 @@ export const editor = {
     unpublished: 'Learners see the earlier version until you publish.',
     draft: 'Saved {{date}} at {{time}}. Only editors can see it.',
     scheduled: 'Goes live {{date}} at {{time}}.',
+    scheduledUnsaved:
+      'The saved version goes live {{date}} at {{time}}. Save to include your changes.',
     published: 'Live since {{date}}.',
     retired: 'Hidden from learners. Their past attempts are kept.',
   },
@@ -143,6 +145,9 @@ export const editor = {
     title_other: '{{count}} things to fix',
     message: 'This item can’t be published yet.',
     show: 'Show me',
+    repeated: '{{location}} and {{count}} more',
+    aligning:
+      'We’re still finding when each line is spoken. Missing times will fill in by themselves.',
   },
   conflict: {
     title: 'Another editor changed this item',

@@ -127,6 +127,14 @@ describe('publishing', () => {
     expect(await screen.findByText(/^Goes live .* at 6:00 AM/)).toBeOnTheScreen();
   });
 
+  test('a scheduled item says that unsaved changes would miss its release', async () => {
+    await renderItem(createEditorApi(createEditorItem({}, {scheduledAt: '2100-01-01T06:00:00Z'})));
+
+    await typeText('Title', 'Tides');
+
+    expect(screen.getByText(/^The saved version goes live/)).toBeOnTheScreen();
+  });
+
   test('an item is retired after confirmation', async () => {
     const {api} = await renderItem();
     api.setResponse('post', '/items/{item_id}/retire', createEditorItem({}, {status: 'retired'}));
@@ -143,7 +151,7 @@ describe('a problem', () => {
     const error = {path: `${PART_PATH}.questions.0.prompt`, message: 'Enter the question.'};
     api.setResponse('post', '/editor/validation', {errors: [error]});
     await renderItem(api);
-    await pressElements('button', 'Publish', 'Section 1 · Part 1 · Question 1');
+    await pressElements('button', 'Publish', 'Reading · Part 1 · Question 1');
     return api;
   }
 

@@ -22,6 +22,7 @@ import {ItemForm} from './forms/ItemForm';
 import {type DraftState, useDraft} from './hooks/useDraft';
 import {useItemWorkflow} from './hooks/useItemWorkflow';
 import {formatItemKind} from './model/itemTemplates';
+import {listProblems} from './model/problems';
 
 const STATUS_CARD_HEIGHT = 78;
 
@@ -81,7 +82,7 @@ function ItemEditor({
         {root.errors.length > 0 && (
           <Notice
             tone="error"
-            title={t('problems.title', {count: root.errors.length})}
+            title={t('problems.title', {count: listProblems(root.errors).length})}
             message={t('problems.message')}
             action={{label: t('problems.show'), onPress: () => setOverlay('problems')}}
           />

@@ -5,7 +5,12 @@ import {FakeApiClient} from '../../../test/FakeApiClient';
 import {renderScreen} from '../../../test/render';
 import {MediaScreen} from './MediaScreen';
 
-const COMEDY = createItemSummary({kind: 'clip', genre: 'comedy', title: 'The wrong suitcase'});
+const COMEDY = createItemSummary({
+  kind: 'clip',
+  genre: 'comedy',
+  title: 'The wrong suitcase',
+  thumbnailUrl: '/media/suitcase.jpg',
+});
 const DRAMA = createItemSummary({kind: 'clip', genre: 'drama', title: 'Red ink', isLocked: true});
 
 function renderTab(items = [COMEDY, DRAMA]) {
@@ -56,4 +61,17 @@ test('a single featured clip is not an empty list', async () => {
   await screen.findByText(COMEDY.title);
 
   expect(screen.queryByText('No clips yet')).toBeNull();
+});
+
+test('a clip without a picture is not featured', async () => {
+  const newerClip = createItemSummary({
+    kind: 'clip',
+    title: 'New',
+    publishedAt: '2100-01-01T00:00:00Z',
+  });
+  await renderTab([newerClip, COMEDY]);
+
+  const [firstClip] = await screen.findAllByText(/^(New|The wrong suitcase)$/);
+
+  expect(firstClip).toHaveTextContent(COMEDY.title);
 });

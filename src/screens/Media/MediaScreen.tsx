@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -72,7 +72,7 @@ export function MediaScreen(): ReactElement {
 }
 
 type ClipGridProps = {
-  /** Newest first. The first one that the learner can open is featured. */
+  /** Newest first. The first one that the learner can open and that has a picture is featured. */
   clips: Schemas['ItemSummary'][];
   isSearching: boolean;
   /** Absent when no filter is set. */
@@ -83,7 +83,9 @@ type ClipGridProps = {
 function ClipGrid({clips, isSearching, onClearFilters, onRefresh}: ClipGridProps) {
   const {t} = useTranslation('media');
   const openItem = useOpenItem();
-  const featuredClip = isSearching ? undefined : clips.find(clip => !clip.isLocked);
+  const featuredClip = isSearching
+    ? undefined
+    : clips.find(clip => !clip.isLocked && clip.thumbnailUrl !== null);
   const emptyKey = onClearFilters ? 'noMatch' : 'empty';
   return (
     <ScreenList

@@ -21,14 +21,17 @@ export function ItemStatusCard({document, item, hasDraft}: ItemStatusCardProps):
   const status = item?.scheduledAt ? 'scheduled' : (item?.status ?? 'draft');
 
   function describeState() {
-    if (!item || hasDraft) {
-      return t(item ? 'state.unsaved' : 'state.new');
-    }
-    if (status === 'published' && item.hasUnpublishedChanges) {
-      return t('state.unpublished');
+    if (!item) {
+      return t('state.new');
     }
     const instant = item.scheduledAt ?? item.publishedAt ?? item.updatedAt;
-    return t(`state.${status}`, {date: formatDate(instant), time: formatTime(instant)});
+    const values = {date: formatDate(instant), time: formatTime(instant)};
+    if (hasDraft) {
+      return status === 'scheduled' ? t('state.scheduledUnsaved', values) : t('state.unsaved');
+    }
+    return status === 'published' && item.hasUnpublishedChanges
+      ? t('state.unpublished')
+      : t(`state.${status}`, values);
   }
 
   return (

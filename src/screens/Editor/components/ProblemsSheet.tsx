@@ -2,17 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Schemas} from '../../../api/types';
+import {useIsAligning} from '../../../api/editorMedia';
 import {Icon} from '../../../components/atoms/Icon';
 import {ListRow} from '../../../components/molecules/ListRow';
+import {Notice} from '../../../components/molecules/Notice';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {joinDetails} from '../../../utils/joinDetails';
 import {useFormItem} from '../fields/FormContext';
 import type {RevealTarget} from '../fields/FormScreen';
 import {PagedGroup} from '../fields/PagedGroup';
-import {findField} from '../model/field';
-import {formatFormTitle, listForms} from '../model/formPaths';
+import {formatLocation, listProblems, listReachableForms, type Problem} from '../model/problems';
 
 interface ProblemsSheetProps {
   /** Called for a field of the item's own form. */
@@ -25,14 +24,12 @@ export function ProblemsSheet({onReveal, onClose}: ProblemsSheetProps): ReactEle
   const {t} = useTranslation('editor');
   const navigation = useAppNavigation();
   const {itemId, root} = useFormItem();
+  const isAligning = useIsAligning();
+  const problems = listProblems(root.errors);
 
-  function renderError({path, message}: Schemas['FieldError'], index: number) {
-    // A tutorial's only section and part have no row in its form.
-    const forms = listForms(path).filter(
-      form =>
-        findField(root, form.path) &&
-        (root.value.kind === 'test' || (form.name !== 'sections' && form.name !== 'parts')),
-    );
+  function renderProblem({path, message, repeatCount}: Problem, index: number) {
+    const forms = listReachableForms(root, path);
+    const location = formatLocation(root.value, forms);
 
     function revealField() {
       const form = forms.at(-1);
@@ -48,7 +45,9 @@ export function ProblemsSheet({onReveal, onClose}: ProblemsSheetProps): ReactEle
       <ListRow
         key={index}
         title={message}
-        subtitle={joinDetails(...forms.map(formatFormTitle))}
+        subtitle={
+          repeatCount > 0 ? t('problems.repeated', {location, count: repeatCount}) : location
+        }
         leading={<Icon icon={CircleAlert} color="error" />}
         onPress={revealField}
       />
@@ -56,12 +55,9 @@ export function ProblemsSheet({onReveal, onClose}: ProblemsSheetProps): ReactEle
   }
 
   return (
-    <BottomSheet
-      isVisible
-      title={t('problems.title', {count: root.errors.length})}
-      onClose={onClose}
-    >
-      <PagedGroup>{root.errors.map(renderError)}</PagedGroup>
+    <BottomSheet isVisible title={t('problems.title', {count: problems.length})} onClose={onClose}>
+      {isAligning && <Notice message={t('problems.aligning')} />}
+      <PagedGroup>{problems.map(renderProblem)}</PagedGroup>
     </BottomSheet>
   );
 }

@@ -7,6 +7,7 @@ import {Badge} from '../../../components/atoms/Badge';
 import {Icon} from '../../../components/atoms/Icon';
 import {ListRow, type ListRowProps} from '../../../components/molecules/ListRow';
 import {getOwnError, type InputField} from '../model/field';
+import {listProblems} from '../model/problems';
 import {useOpenForm} from './FormContext';
 import {FieldAnchor} from './FormScreen';
 
@@ -16,7 +17,7 @@ type FormRowProps<Value> = ListRowProps & {
   emptyValue?: Value;
 };
 
-/** Opens the form of `field`, and counts the errors inside it. */
+/** Opens the form of `field`, and counts the problems inside it. */
 export function FormRow<Value>({
   field,
   emptyValue,
@@ -24,7 +25,7 @@ export function FormRow<Value>({
 }: FormRowProps<Value>): ReactElement {
   const {t} = useTranslation('editor');
   const openForm = useOpenForm();
-  const errorCount = field.errors.length;
+  const problemCount = listProblems(field.errors).length;
 
   function openField() {
     if (field.value === null && emptyValue) {
@@ -41,8 +42,8 @@ export function FormRow<Value>({
           getOwnError(field) ?? (field.value === null ? t('summary.optional') : rowProps.subtitle)
         }
         trailing={
-          errorCount > 0 ? (
-            <Badge tone="error" label={t('problems.badge', {count: errorCount})} />
+          problemCount > 0 ? (
+            <Badge tone="error" label={t('problems.badge', {count: problemCount})} />
           ) : (
             <Icon icon={field.value === null ? Plus : ChevronRight} color="textSecondary" />
           )

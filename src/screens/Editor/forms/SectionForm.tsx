@@ -19,7 +19,7 @@ import {NumberEditor} from '../fields/NumberEditor';
 import {TextEditor} from '../fields/TextEditor';
 import {createPart, createSection} from '../model/emptyValues';
 import {type Field, getField, listFields} from '../model/field';
-import {formatFormTitle} from '../model/formPaths';
+import {formatFormTitle, formatSectionName} from '../model/formPaths';
 import {listExamSections} from '../model/itemTemplates';
 
 type Section = Schemas['SectionDocument'];
@@ -53,16 +53,18 @@ function renderPartRows(section: Field<Section>) {
 }
 
 export function SectionList({field}: {field: Field<Section[]>}): ReactElement {
-  const {t} = useTranslation(['editor', 'common']);
+  const {t} = useTranslation('editor');
   const document = useFormItem().root.value;
   return (
     <FormList
       field={field}
       name="sections"
-      describeEntry={({section, title, durationSeconds}) => ({
-        title: title || t(`common:section.${section}`),
-        subtitle: durationSeconds ? formatDuration(durationSeconds) : t('section.untimed'),
-        leading: <SectionTile section={section} />,
+      describeEntry={entry => ({
+        title: formatSectionName(entry),
+        subtitle: entry.durationSeconds
+          ? formatDuration(entry.durationSeconds)
+          : t('section.untimed'),
+        leading: <SectionTile section={entry.section} />,
       })}
       renderNestedRows={renderPartRows}
       onAdd={addSection =>

@@ -1,3 +1,4 @@
+import type {Schemas} from '../../../api/types';
 import {i18n} from '../../../i18n';
 
 /** Each entry of a list with one of these names has a form of its own. */
@@ -48,4 +49,8 @@ export function listForms(path: string): FormLocation[] {
 /** "Question 3" or "Recording". */
 export function formatFormTitle({name, index = 0}: Omit<FormLocation, 'path'>): string {
   return i18n.t(`forms.${name}`, {ns: 'editor', number: index + 1});
+}
+
+export function formatSectionName({title, section}: Schemas['SectionDocument']): string {
+  return title || i18n.t(`section.${section}`);
 }
