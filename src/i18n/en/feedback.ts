@@ -84,12 +84,16 @@ export const feedback = {
     },
   },
   word: {
+    unclearTitle: 'Words we weren’t sure of',
+    flaggedTitle: 'Words to practise',
     you: 'You',
     model: 'Model',
     playYours: 'Hear yourself say “{{word}}”',
     playModel: 'Hear the model say “{{word}}”',
     sounds: 'Each sound, out of 100',
-    confirmHint: 'We may have misheard. Fix or confirm the transcript to get advice on each sound.',
+    confirmHint:
+      'We may have misheard. Tell us what you said to get advice on each sound and words to drill.',
+    confirmAction: 'Check the transcript',
     explanation: {
       clear: 'We understood this word easily.',
       low_confidence:
@@ -162,6 +166,7 @@ export const feedback = {
   content: {title: 'Words and ideas'},
   pace: {
     title: 'Pace and pauses',
+    hint: 'A pace of 120–170 words a minute is easiest to follow.',
     chart:
       'Timeline of your answer: {{wordsPerMinute}} words a minute. Long pauses: {{longPauseCount}}.',
     wordsPerMinute: 'words a minute',
@@ -197,7 +202,7 @@ export const feedback = {
       },
       accuracy: {
         title: 'Accuracy',
-        text: 'When you read or repeat a text, it’s how closely you matched it. In your own words, it’s your grammar. An unclear word never counts as a grammar mistake.',
+        text: 'When you read or repeat a text, it’s how closely you matched it. In your own words, it’s your grammar. An unclear word never counts as a grammar mistake, but many unclear words limit this score until you fix the transcript.',
       },
       fluency: {
         title: 'Fluency',
@@ -205,7 +210,7 @@ export const feedback = {
       },
       band: {
         title: 'Band or score',
-        text: 'These measures combine with your vocabulary and relevance. Very short, repetitive or off-topic answers score low. Interviews have no band.',
+        text: 'These measures combine with your vocabulary and relevance. Simple, very short, repetitive or off-topic answers score lower, and words read from the question don’t count. Interviews have no band.',
       },
       limits: {
         title: 'What it can’t do',

@@ -37,6 +37,11 @@ export const interviews = {
   },
   intro: {
     startAgain: 'Start again',
+    restart: {
+      title: 'Start again?',
+      message: 'You haven’t finished this interview. A new one starts with no answers.',
+      confirm: 'Start a new interview',
+    },
     listen: 'The interviewer asks aloud',
     listenHint: 'Hear a question again as often as you need.',
     answer: 'You answer in your own words',
@@ -80,7 +85,7 @@ export const interviews = {
     wordsPerMinute: 'Words a minute',
     longPauseCount: 'Long pauses',
     fillerCount: 'Fillers',
-    deliveryHint: 'A pace of 120–170 words a minute is easiest to follow.',
+
     redo: 'Answers to redo',
     complete: 'Complete answers',
     waiting: 'Not scored yet',

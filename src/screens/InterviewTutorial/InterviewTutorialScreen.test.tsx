@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {startTestAttempt} from '../../../test/attemptActions';
 import {createInterview, PLANS_QUESTION} from '../../../test/factories/interviews';
 import {FakeApiClient} from '../../../test/FakeApiClient';
+import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
 import {InterviewTutorialScreen} from './InterviewTutorialScreen';
 
@@ -49,6 +50,31 @@ test('an unfinished mock interview resumes', async () => {
 
   const [attemptId] = Object.keys(store.getState().attempts);
   expect(getCurrentRoute()).toEqual({name: 'MockInterview', params: {attemptId}});
+});
+
+test('asks before it replaces an unfinished mock interview', async () => {
+  const item = createInterview();
+  await renderItem(item, {prepareStore: store => startTestAttempt(store, item)});
+
+  await pressButton('Start again');
+
+  expect(screen.getByText('Start again?')).toBeOnTheScreen();
+});
+
+test('confirming the restart opens a new attempt', async () => {
+  const item = createInterview();
+  const {getCurrentRoute, store} = await renderItem(item, {
+    prepareStore: store => startTestAttempt(store, item),
+  });
+  const [firstAttemptId] = Object.keys(store.getState().attempts);
+
+  await pressButton('Start again');
+  await pressButton('Start a new interview');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'MockInterview',
+    params: {attemptId: expect.not.stringMatching(firstAttemptId)},
+  });
 });
 
 test.each([

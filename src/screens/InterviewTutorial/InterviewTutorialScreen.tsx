@@ -18,7 +18,8 @@ import {QueryFallback} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatInterviewLength, isMockInterview, listQuestions} from '../../utils/interviews';
-import {MockIntro, StartMockButton} from './components/MockIntro';
+import {MockIntro} from './components/MockIntro';
+import {StartMockButton} from './components/StartMockButton';
 
 export function InterviewTutorialScreen({
   navigation,

@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {invalidateAttempts} from '../../api/attempts';
@@ -8,12 +8,14 @@ import {useCatalogue} from '../../api/content';
 import {useProfile} from '../../api/profile';
 import type {Schemas} from '../../api/types';
 import {Column} from '../../components/atoms/Layout';
+import {Skeleton} from '../../components/atoms/Skeleton';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {ItemRow} from '../../components/molecules/ItemRow';
 import {ListGroup} from '../../components/molecules/ListGroup';
 import {ListRow} from '../../components/molecules/ListRow';
 import {SectionHeading} from '../../components/molecules/SectionHeading';
 import {SegmentedControl} from '../../components/molecules/SegmentedControl';
+import {SkeletonList} from '../../components/molecules/SkeletonList';
 import {QueryView} from '../../components/organisms/QueryView';
 import {ResumeCard} from '../../components/organisms/ResumeCard';
 import {ScreenList} from '../../components/templates/ScreenList';
@@ -22,14 +24,22 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {RefreshHandler} from '../../hooks/useRefreshControl';
 import {useResumableAttemptId} from '../../hooks/useResumableAttemptId';
 import {formatRelativeDate, formatTime} from '../../utils/formatDate';
-import {formatInterviewLength, isMockInterview, type InterviewType} from '../../utils/interviews';
+import {formatInterviewLength, type InterviewType, isMockInterview} from '../../utils/interviews';
 import {sortItems} from '../../utils/itemFilters';
 import {joinDetails} from '../../utils/joinDetails';
 import {MockSuggestion} from './components/MockSuggestion';
-import {useInterviewReports, type ReportReference} from './useInterviewReports';
+import {type ReportReference, useInterviewReports} from './useInterviewReports';
 
 const INTERVIEW_TYPES: InterviewType[] = ['visa', 'job', 'phd'];
 const MAX_REPORT_COUNT = 2;
+
+const SKELETON = (
+  <>
+    <Skeleton height={200} radius="hero" />
+    <Skeleton width="30%" height={24} />
+    <SkeletonList rowCount={4} />
+  </>
+);
 
 export function InterviewsScreen(): ReactElement {
   const {t} = useTranslation(['common', 'interviews']);
@@ -46,7 +56,7 @@ export function InterviewsScreen(): ReactElement {
         value={type}
         onChange={setSelectedType}
       />
-      <QueryView query={catalogue}>
+      <QueryView query={catalogue} skeleton={SKELETON}>
         {items => (
           <InterviewList
             key={type}

@@ -16,6 +16,7 @@ import {TabScreen} from '../../components/templates/TabScreen';
 import type {TabScreenProps} from '../../navigation/types';
 import {EXAMS, filterItems, sortItems} from '../../utils/itemFilters';
 import {LibraryLinks} from './components/LibraryLinks';
+import {PracticeSkeleton} from './components/PracticeSkeleton';
 import {SectionFilter} from './components/SectionFilter';
 import {TaskTypeFilter} from './components/TaskTypeFilter';
 import {usePracticeFilters} from './usePracticeFilters';
@@ -59,7 +60,7 @@ export function PracticeScreen(props: TabScreenProps<'Practice'>): ReactElement 
           onChangeText={filters.setQuery}
         />
       )}
-      <QueryView query={catalogue}>
+      <QueryView query={catalogue} skeleton={<PracticeSkeleton />}>
         {() => (
           <>
             <SectionFilter items={examItems} value={section} onChange={filters.setSection} />

@@ -17,9 +17,10 @@ import {ResultsScreen} from './ResultsScreen';
 
 const CHOICE = createQuestion();
 const SPEAKING = createQuestion({type: 'speaking', taskType: 'cue_card'});
+const REPEAT = createQuestion({type: 'speaking', taskType: 'listen_and_repeat'});
 const ESSAY = createQuestion({type: 'essay', taskType: 'essay'});
 const ITEM = createItem({
-  sections: [createSection({parts: [createPart({questions: [CHOICE, SPEAKING, ESSAY]})]})],
+  sections: [createSection({parts: [createPart({questions: [CHOICE, SPEAKING, REPEAT, ESSAY]})]})],
 });
 const BAND_SEVEN = {value: 7, minimum: 0, maximum: 9, band: null};
 
@@ -173,6 +174,12 @@ test('an unanswered task still has its sample answer', async () => {
   await pressButton('Sample answer');
 
   expect(screen.getByText('Mostly by bus.')).toBeOnTheScreen();
+});
+
+test('a Listen and Repeat task is named by its sentence', async () => {
+  await renderResults({reviews: [createQuestionReview(REPEAT, {sampleAnswer: 'Close the door.'})]});
+
+  expect(await screen.findByText('Close the door.')).toBeOnTheScreen();
 });
 
 test('answers that await a plan link to Plans', async () => {

@@ -33,9 +33,16 @@ export function getReviewPages(
   );
 }
 
+export function hasMistake({review}: ReviewPage): boolean {
+  return review.marks.includes(false);
+}
+
 function getStatus({marks, responseId}: Schemas['QuestionReview']): GridCell['status'] {
   if (marks.length === 0) {
     return responseId === null ? 'unanswered' : 'answered';
   }
-  return marks.every(Boolean) ? 'correct' : 'wrong';
+  if (marks.every(Boolean)) {
+    return 'correct';
+  }
+  return marks.some(Boolean) ? 'partlyCorrect' : 'wrong';
 }

@@ -68,8 +68,8 @@ function TestOverview({item}: {item: Schemas['ItemDetail']}) {
           item.format === 'mock' ? t('intro.timedLikeExam') : item.topic,
         )}
       />
-      {item.description !== '' && <Text>{item.description}</Text>}
       <ResumeCard itemId={item.id} />
+      {item.description !== '' && <Text>{item.description}</Text>}
       <SectionOutline sections={item.sections} />
       {(hasAudio || hasSpeaking) && (
         <>

@@ -12,6 +12,14 @@ import type {ButtonAction} from '../../atoms/Button';
 import {EmptyState} from '../../molecules/EmptyState';
 import {EvaluationProgress} from './EvaluationProgress';
 
+/** Sending the same file again would only repeat these refusals. */
+const RECORDING_FAULT_CODES = [
+  'recording_missing',
+  'recording_too_long',
+  'recording_too_short',
+  'recording_unreadable',
+];
+
 type EvaluationStatusViewProps = {
   state: EvaluationState;
   kind: 'speaking' | 'writing';
@@ -94,7 +102,11 @@ function RefusedAnswer({attemptId, errorCode}: {attemptId: string; errorCode: st
       illustration="error"
       title={t('title')}
       message={getErrorCodeMessage(errorCode)}
-      secondaryAction={createRetryAction(t('action'), retry)}
+      secondaryAction={
+        RECORDING_FAULT_CODES.includes(errorCode)
+          ? undefined
+          : createRetryAction(t('action'), retry)
+      }
     />
   );
 }

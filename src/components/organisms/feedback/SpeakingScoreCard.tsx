@@ -7,13 +7,11 @@ import {spacing} from '../../../theme/metrics';
 import {formatBand} from '../../../utils/formatScore';
 import {Divider} from '../../atoms/Divider';
 import {HeroCard} from '../../atoms/HeroCard';
-import {Column, Row} from '../../atoms/Layout';
+import {Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
-import {ScoreRing} from '../../molecules/ScoreRing';
 import {BandSummary} from './BandSummary';
+import {MeasureRings} from './MeasureRings';
 import {ScoreChange} from './ScoreChange';
-
-const MEASURES = ['pronunciation', 'accuracy', 'fluency'] as const;
 
 type SpeakingScoreCardProps = {
   feedback: Schemas['SpeakingFeedback'];
@@ -24,29 +22,12 @@ export function SpeakingScoreCard({
   feedback,
   previousScores,
 }: SpeakingScoreCardProps): ReactElement {
-  const {t} = useTranslation('feedback');
   const {band} = feedback;
   return (
     <HeroCard padding="lg">
       <Row wrap align="flex-start" style={styles.scores}>
         {band && <BandSummary value={band.value} maximum={band.maximum} range={band} />}
-        <Row gap="xs" align="flex-start" justify="space-around" style={styles.rings}>
-          {MEASURES.map(measure => (
-            <Column key={measure} align="center" style={measure !== 'accuracy' && styles.outerRing}>
-              <ScoreRing
-                size="small"
-                value={feedback[measure]}
-                max={100}
-                label={t(`measure.${measure}`)}
-              />
-              {previousScores?.[measure] != null && (
-                <Text variant="badge" color="accentText">
-                  {t('score.previousShort', {score: previousScores[measure]})}
-                </Text>
-              )}
-            </Column>
-          ))}
-        </Row>
+        <MeasureRings scores={feedback} previousScores={previousScores} style={styles.rings} />
       </Row>
       {band && <BandComparison band={band} previousValue={previousScores?.bandOrScore ?? null} />}
     </HeroCard>
@@ -89,6 +70,4 @@ function BandComparison({
 const styles = StyleSheet.create({
   scores: {rowGap: spacing.md, columnGap: spacing.xs},
   rings: {flexGrow: 1, marginRight: -10},
-  // Both outer columns are as wide as the longest label, which spaces the rings evenly.
-  outerRing: {minWidth: 78},
 });

@@ -17,7 +17,7 @@ type WordAudioButtonsProps = {
 
 /** Plays a word from the learner's recording, and in the phone's voice. */
 export function WordAudioButtons({
-  word: {word, startMs, endMs},
+  word: {word, startMs, endMs, status},
   recording,
   autoPlay,
   size = 'small',
@@ -36,12 +36,15 @@ export function WordAudioButtons({
           size={size}
         />
       )}
-      <SpeakButton
-        text={word}
-        caption={t('word.model')}
-        label={t('word.playModel', {word})}
-        size={size}
-      />
+      {/* A low-confidence word is usually misrecognised, so its model would teach another word. */}
+      {status !== 'low_confidence' && (
+        <SpeakButton
+          text={word}
+          caption={t('word.model')}
+          label={t('word.playModel', {word})}
+          size={size}
+        />
+      )}
     </Layout>
   );
 }

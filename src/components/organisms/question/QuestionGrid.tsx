@@ -1,3 +1,4 @@
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Flag from 'lucide-react-native/icons/flag';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,7 @@ const COMPLETIONS: Completion[] = ['answered', 'partial', 'unanswered'];
 
 export interface GridCell {
   question: Question;
-  status: Completion | 'correct' | 'wrong';
+  status: Completion | 'correct' | 'partlyCorrect' | 'wrong';
   isCurrent: boolean;
   isFlagged?: boolean;
   onPress: () => void;
@@ -85,6 +86,11 @@ function Cell({question, status, isCurrent, isFlagged = false, onPress}: GridCel
           <AnswerStatusIcon status={status} />
         </View>
       )}
+      {status === 'partlyCorrect' && (
+        <View style={styles.corner}>
+          <Icon icon={CircleMinus} tone="warning" />
+        </View>
+      )}
       {isFlagged && (
         <View style={[styles.corner, styles.flag]}>
           <Icon icon={Flag} tone="warning" size={12} isFilled />
@@ -110,6 +116,7 @@ const useStyles = createStyles(({colors, opacities, radii, spacing, tones}) => (
   unanswered: {borderColor: colors.borderStrong},
   partial: {borderColor: colors.text, borderStyle: 'dashed', backgroundColor: colors.surfaceMuted},
   answered: {borderColor: colors.inverse, backgroundColor: colors.inverse},
+  partlyCorrect: {borderColor: tones.warning.foreground, backgroundColor: tones.warning.background},
   current: {boxShadow: `0 0 0 3px ${colors.accent}`},
   pressed: {opacity: opacities.pressed},
   corner: {

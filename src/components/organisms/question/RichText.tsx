@@ -1,10 +1,13 @@
 import {Fragment, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {createStyles} from '../../../theme/createStyles';
 import {Text, type TextProps} from '../../atoms/Text';
 import {convertToPlainText, groupWords, parseRichText, type RichToken} from './richTokens';
+
+/** The width of a space at the default text size. */
+const WORD_GAP = 4;
 
 export type BlankRenderer = (blankIndex: number) => ReactNode;
 
@@ -27,6 +30,7 @@ export function RichText({
 }: RichTextProps): ReactElement {
   const {t} = useTranslation('tests');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const tokens = parseRichText(text);
   if (tokens.every(token => token.type === 'text')) {
     return (
@@ -62,7 +66,7 @@ export function RichText({
   }
 
   return (
-    <View style={[styles.words, isCentered && styles.centered]}>
+    <View style={[styles.words, {columnGap: WORD_GAP * fontScale}, isCentered && styles.centered]}>
       {/* A screen reader gets the whole text as one element in place of one for each word. */}
       <Text role={role} style={[StyleSheet.absoluteFill, styles.screenReaderText]}>
         {convertToPlainText(text, () => ` ${t('question.blank')} `)}
@@ -79,7 +83,7 @@ export function RichText({
 }
 
 const useStyles = createStyles(({colors, spacing}) => ({
-  words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs},
+  words: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xs},
   centered: {justifyContent: 'center'},
   word: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
   screenReaderText: {color: colors.transparent, overflow: 'hidden', pointerEvents: 'none'},

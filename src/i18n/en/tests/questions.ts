@@ -43,6 +43,7 @@ export const questionsText = {
     partial: 'Partly answered',
     unanswered: 'Not answered',
     correct: 'Correct',
+    partlyCorrect: 'Partly correct',
     wrong: 'Incorrect',
     missed: 'Correct answer',
     flagged: 'Flagged',

@@ -19,7 +19,8 @@ export const resultsText = {
     noScore: 'No score',
     nextScore_one: '{{count}} answer away from {{section}} {{score}}',
     nextScore_other: '{{count}} answers away from {{section}} {{score}}',
-    weakestTaskType: 'You missed {{missedCount}} in {{taskType}}. Practise this type.',
+    weakestTaskType_one: 'You lost {{count}} mark in {{taskType}}. Tap to practise it.',
+    weakestTaskType_other: 'You lost {{count}} marks in {{taskType}}. Tap to practise it.',
     byTaskType: 'Accuracy by question type',
     tasks: {speaking: 'Your spoken answers', essay: 'Your writing'},
     taskStatus: {

@@ -17,7 +17,8 @@ export const runnerText = {
     rules: {
       timer: {
         mock: 'The section ends when its clock does, even if you leave the app.',
-        practice: 'Tap the clock to pause it. It also pauses when you leave.',
+        practice:
+          'The section ends when its clock does. Tap the clock to pause it. Leaving pauses it too.',
       },
       audio: {
         mock: 'Recordings start automatically and can’t be paused.',

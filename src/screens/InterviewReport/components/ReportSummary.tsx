@@ -5,12 +5,11 @@ import {HeroCard} from '../../../components/atoms/HeroCard';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {ProgressBar} from '../../../components/atoms/ProgressBar';
 import {Text} from '../../../components/atoms/Text';
-import {ScoreRing} from '../../../components/molecules/ScoreRing';
 import {FeedbackCard} from '../../../components/organisms/feedback/FeedbackCard';
+import {MeasureRings} from '../../../components/organisms/feedback/MeasureRings';
 import type {InterviewExchange} from '../../../utils/interviews';
 import {countCriteria, type Delivery} from '../interviewReport';
 
-const SCORES = ['pronunciation', 'accuracy', 'fluency'] as const;
 const MEASURES = ['wordsPerMinute', 'longPauseCount', 'fillerCount'] as const;
 
 type ReportSummaryProps = {title: string; exchanges: InterviewExchange[]; delivery: Delivery};
@@ -33,18 +32,7 @@ export function ReportSummary({title, exchanges, delivery}: ReportSummaryProps):
             </>
           )}
         </Column>
-        <Row>
-          {SCORES.map(score => (
-            <Column key={score} flex={1}>
-              <ScoreRing
-                size="small"
-                value={delivery[score]}
-                max={100}
-                label={t(`feedback:measure.${score}`)}
-              />
-            </Column>
-          ))}
-        </Row>
+        <MeasureRings scores={delivery} />
       </HeroCard>
       <FeedbackCard title={t('report.delivery')}>
         <Row wrap gap="md" justify="space-between">
@@ -58,7 +46,7 @@ export function ReportSummary({title, exchanges, delivery}: ReportSummaryProps):
           ))}
         </Row>
         <Text variant="caption" color="textSecondary">
-          {t('report.deliveryHint')}
+          {t('feedback:pace.hint')}
         </Text>
       </FeedbackCard>
     </>

@@ -1,3 +1,4 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -58,6 +59,7 @@ export function ExchangeView({
       {turn?.kind === 'answer' && !isRecording && (
         <TextButton
           label={t(turn.followUpIndex === undefined ? 'mock.skipQuestion' : 'mock.skipFollowUp')}
+          icon={SkipForward}
           color="textSecondary"
           style={styles.skip}
           onPress={onSkip}

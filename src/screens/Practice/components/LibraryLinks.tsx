@@ -9,6 +9,7 @@ import {Column, Row} from '../../../components/atoms/Layout';
 import {SECTION_ICONS} from '../../../components/atoms/SectionTile';
 import {Text} from '../../../components/atoms/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import type {Exam} from '../../../utils/itemFilters';
 
 const LIBRARIES = [
@@ -25,6 +26,7 @@ interface LibraryLinksProps {
 export function LibraryLinks({items, exam}: LibraryLinksProps): ReactElement | null {
   const {t} = useTranslation('tests', {keyPrefix: 'library'});
   const navigation = useAppNavigation();
+  const {isVeryNarrow} = useWindowClass();
   const libraries = LIBRARIES.map(library => ({
     ...library,
     count: items.filter(item => item.kind === library.kind).length,
@@ -43,7 +45,7 @@ export function LibraryLinks({items, exam}: LibraryLinksProps): ReactElement | n
           onPress={() => navigation.navigate('Library', {kind, exam})}
         >
           <Row gap="sm">
-            <Icon icon={SECTION_ICONS[section]} tone={section} />
+            {!isVeryNarrow && <Icon icon={SECTION_ICONS[section]} tone={section} />}
             <Column flex={1}>
               <Text variant="labelSmall">{t(`${kind}.title`)}</Text>
               <Text variant="caption" tone={section}>

@@ -11,6 +11,7 @@ import {Text} from '../../../components/atoms/Text';
 import {ListenButton} from '../../../components/organisms/feedback/ListenButton';
 import {FigureCard} from '../../../components/organisms/figure/FigureCard';
 import {QuestionBodyContent} from '../../../components/organisms/question/QuestionBodyView';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {sizes, spacing} from '../../../theme/metrics';
 import type {AnswerRecorderProps} from './AnswerRecorder';
 
@@ -24,7 +25,9 @@ export function TaskCard({
   isAudioEnabled,
 }: AnswerRecorderProps & {isAudioEnabled: boolean}): ReactElement {
   const {t} = useTranslation('feedback');
+  const {isVeryNarrow} = useWindowClass();
   const {kind, text, audio} = getRecordingTask(question, target);
+  const headingVariant = isVeryNarrow ? 'label' : 'heading';
   return (
     <Card gap="sm">
       <Row gap="sm" justify="space-between" style={styles.header}>
@@ -39,7 +42,7 @@ export function TaskCard({
           />
         )}
       </Row>
-      <Text variant={text.length > MAX_HEADING_LENGTH ? 'passage' : 'heading'}>{text}</Text>
+      <Text variant={text.length > MAX_HEADING_LENGTH ? 'passage' : headingVariant}>{text}</Text>
       {kind === 'question' && question.body && <QuestionBodyContent body={question.body} />}
       {kind === 'question' && question.figure && <FigureCard figure={question.figure} />}
       {isMock && (

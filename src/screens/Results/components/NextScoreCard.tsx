@@ -40,7 +40,7 @@ export function NextScoreCard({result}: {result: Schemas['AttemptResult']}): Rea
           score: formatScaledScore(score),
         })}
         subtitle={t('results.weakestTaskType', {
-          missedCount: countMissedMarks(weakestTaskType),
+          count: countMissedMarks(weakestTaskType),
           taskType: t(`taskTypes:${taskType}`),
         })}
         trailing={<Icon icon={ChevronRight} color="textSecondary" />}

@@ -77,7 +77,7 @@ function SectionRow({sectionResult, hasBandColumn, onPress}: SectionRowProps) {
     >
       <SectionTile section={section} />
       <Column flex={1} gap="xs">
-        <Row wrap justify="space-between">
+        <Row wrap justify="space-between" style={styles.labels}>
           <Text variant="label">{t(`common:section.${section}`)}</Text>
           <Text variant="caption" color="textSecondary">
             {getCaption()}
@@ -109,6 +109,7 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
     borderRadius: radii.tile,
   },
   pressed: {backgroundColor: colors.surfacePressed},
+  labels: {columnGap: spacing.sm},
   score: {minWidth: 36},
   scoreWithBand: {minWidth: 52},
 }));

@@ -74,7 +74,7 @@ function TaskCard({
         )}
       </Row>
       <Text variant="label" numberOfLines={3}>
-        {question.referenceText ?? question.prompt}
+        {getTaskTitle(question, review)}
       </Text>
       {(responseId ?? review?.sampleAnswer) != null && (
         <Row wrap gap="sm">
@@ -130,6 +130,12 @@ function TaskScore({value, maximum = 0}: {value: number; maximum?: number}) {
       )}
     </Row>
   );
+}
+
+/** Every Listen and Repeat task has the same prompt. Its sentence arrives as the sample answer. */
+function getTaskTitle(question: Schemas['QuestionView'], review?: Schemas['QuestionReview']) {
+  const sentence = question.taskType === 'listen_and_repeat' ? review?.sampleAnswer : null;
+  return sentence ?? question.referenceText ?? question.prompt;
 }
 
 function getTaskStatus(responseId: string | null | undefined, result: TaskListProps['result']) {

@@ -12,7 +12,7 @@ import {SwitchRow} from '../../../components/molecules/SwitchRow';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
 import {type GridCell, QuestionGrid} from '../../../components/organisms/question/QuestionGrid';
 import {formatSectionTitle} from '../../../utils/formatSection';
-import type {ReviewPage} from '../reviewPages';
+import {hasMistake, type ReviewPage} from '../reviewPages';
 
 interface ReviewFooterProps {
   pages: ReviewPage[];
@@ -30,7 +30,7 @@ export function ReviewFooter({
   const {t} = useTranslation(['tests', 'common']);
   const [isGridVisible, setIsGridVisible] = useState(false);
   const [isMistakesOnly, setIsMistakesOnly] = useState(false);
-  const isIncluded = (page: ReviewPage) => !isMistakesOnly || page.status === 'wrong';
+  const isIncluded = (page: ReviewPage) => !isMistakesOnly || hasMistake(page);
   const previousPage = pages.slice(0, index).filter(isIncluded).at(-1);
   const nextPage = pages.slice(index + 1).find(isIncluded);
   const cells = pages
@@ -69,7 +69,7 @@ export function ReviewFooter({
         title={t('runner.grid.title')}
         onClose={() => setIsGridVisible(false)}
       >
-        {pages.some(page => page.status === 'wrong') && (
+        {pages.some(hasMistake) && (
           <MistakesSwitch value={isMistakesOnly} onChange={setIsMistakesOnly} />
         )}
         <SectionGrids cells={cells} />

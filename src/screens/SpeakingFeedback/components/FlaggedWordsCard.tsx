@@ -2,11 +2,11 @@ import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {Schemas} from '../../../api/types';
-import {Card} from '../../../components/atoms/Card';
+import {Button} from '../../../components/atoms/Button';
 import {Divider} from '../../../components/atoms/Divider';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
+import {FeedbackCard} from '../../../components/organisms/feedback/FeedbackCard';
 import {
   compareWordScores,
   findWeakestOccurrence,
@@ -15,16 +15,17 @@ import {
 import {WordAudioButtons} from '../../../components/organisms/feedback/WordAudioButtons';
 import {WordIpa} from '../../../components/organisms/feedback/WordIpa';
 import type {MediaUri} from '../../../hooks/useMediaUri';
+import type {TranscriptCardProps} from './TranscriptCard';
 
 const MAX_WORD_COUNT = 3;
-
-type FlaggedWordsCardProps = {feedback: Schemas['SpeakingFeedback']; recording: MediaUri};
 
 /** The lowest-scoring flagged words. The transcript gives access to the others. */
 export function FlaggedWordsCard({
   feedback,
   recording,
-}: FlaggedWordsCardProps): ReactElement | null {
+  isRescoring,
+  onEdit,
+}: TranscriptCardProps): ReactElement | null {
   const {t} = useTranslation('feedback');
   const words = [
     ...new Set(
@@ -36,20 +37,30 @@ export function FlaggedWordsCard({
   if (words.length === 0) {
     return null;
   }
+  const isRecognized = feedback.transcriptSource === 'recognized';
   return (
-    <Card gap="md">
+    <FeedbackCard title={t(isRecognized ? 'word.unclearTitle' : 'word.flaggedTitle')}>
       {words.map((word, index) => (
         <Fragment key={word.word}>
           {index > 0 && <Divider />}
           <FlaggedWord word={word} recording={recording} />
         </Fragment>
       ))}
-      {feedback.transcriptSource === 'recognized' && (
-        <Text variant="caption" color="textSecondary">
-          {t('word.confirmHint')}
-        </Text>
+      {isRecognized && (
+        <>
+          <Text variant="caption" color="textSecondary">
+            {t('word.confirmHint')}
+          </Text>
+          <Button
+            variant="soft"
+            size="medium"
+            label={t('word.confirmAction')}
+            isLoading={isRescoring}
+            onPress={onEdit}
+          />
+        </>
       )}
-    </Card>
+    </FeedbackCard>
   );
 }
 

@@ -34,6 +34,9 @@ export function PaceCard(props: PaceTimelineProps): ReactElement {
           </Card>
         ))}
       </Row>
+      <Text variant="caption" color="textSecondary">
+        {t('hint')}
+      </Text>
     </FeedbackCard>
   );
 }

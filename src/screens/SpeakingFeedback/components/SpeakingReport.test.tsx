@@ -7,6 +7,11 @@ import {
 } from '../../../../test/factories/evaluations';
 import {pressText, renderFeedback, RESPONSE_PARAMS} from '../../../../test/speakingFeedback';
 
+const CONFIRMED_FEEDBACK = {
+  transcriptSource: 'confirmed',
+  words: createSpokenWords('For three weeks.', {three: MISPRONOUNCED_THREE}),
+};
+
 test('shows the band with its range', async () => {
   await renderFeedback();
 
@@ -102,18 +107,30 @@ test('plays a pressed word until that word ends', async () => {
 });
 
 test('speaks a flagged word with the synthesizer', async () => {
-  const {services} = await renderFeedback();
+  const {services} = await renderFeedback(CONFIRMED_FEEDBACK);
 
   await act(async () => fireEvent.press(screen.getByText('Model')));
 
   expect(services.speechSynthesizer.speakText).toHaveBeenCalledWith('three', expect.anything());
 });
 
+test('offers no model of a word that may be misrecognised', async () => {
+  await renderFeedback();
+
+  expect(screen.getByRole('button', {name: 'Hear yourself say “three”'})).toBeOnTheScreen();
+  expect(screen.queryByText('Model')).toBeNull();
+});
+
+test('the unclear words lead to the transcript editor', async () => {
+  await renderFeedback();
+
+  await pressText('Check the transcript');
+
+  expect(screen.getByLabelText('What you said')).toBeOnTheScreen();
+});
+
 test('gives phoneme advice for a confirmed transcript', async () => {
-  await renderFeedback({
-    transcriptSource: 'confirmed',
-    words: createSpokenWords('For three weeks.', {three: MISPRONOUNCED_THREE}),
-  });
+  await renderFeedback(CONFIRMED_FEEDBACK);
 
   expect(screen.getByText('/θriː/')).toBeOnTheScreen();
   expect(screen.getByText(MISPRONOUNCED_THREE.weakestPhoneme.tip)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
@@ -17,6 +17,7 @@ import {FlaggedWordsCard} from './FlaggedWordsCard';
 import {PaceCard} from './PaceCard';
 import {SampleAnswerCard} from './SampleAnswerCard';
 import {TranscriptCard} from './TranscriptCard';
+import {TranscriptEditor} from './TranscriptEditor';
 
 type SpeakingReportProps = {
   evaluation: Schemas['EvaluationView'];
@@ -45,8 +46,7 @@ export function SpeakingReport({
       {feedback.relevance?.level === 'off_topic' && (
         <Notice tone="warning" title={t('offTopic.title')} message={t('offTopic.message')} />
       )}
-      <TranscriptCard evaluation={evaluation} feedback={feedback} recording={recording} />
-      <FlaggedWordsCard feedback={feedback} recording={recording} />
+      <TranscriptSection evaluation={evaluation} feedback={feedback} recording={recording} />
       <AdviceCard advice={feedback.advice} />
       {revision && (
         <RevisionCard
@@ -64,6 +64,31 @@ export function SpeakingReport({
       <ContentMeasuresCard feedback={feedback} />
       {feedback.transcriptSource !== 'reference' && <SampleAnswerCard evaluation={evaluation} />}
       <ScoringMethod kind="speaking" />
+    </>
+  );
+}
+
+/** The transcript and its flagged words, both of which open the transcript editor. */
+function TranscriptSection({evaluation, feedback, recording}: SpeakingReportProps) {
+  const [isEditorVisible, setIsEditorVisible] = useState(false);
+  const cardProps = {
+    feedback,
+    recording,
+    isRescoring: evaluation.status === 'pending',
+    onEdit: () => setIsEditorVisible(true),
+  };
+  return (
+    <>
+      <TranscriptCard {...cardProps} />
+      <FlaggedWordsCard {...cardProps} />
+      <TranscriptEditor
+        isVisible={isEditorVisible}
+        responseId={evaluation.responseId}
+        initialTranscript={evaluation.correctedTranscript ?? feedback.transcript}
+        recording={recording}
+        durationMs={feedback.durationMs}
+        onClose={() => setIsEditorVisible(false)}
+      />
     </>
   );
 }

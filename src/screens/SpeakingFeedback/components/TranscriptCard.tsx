@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
@@ -9,38 +9,42 @@ import {PlayButton} from '../../../components/molecules/PlayButton';
 import {FeedbackCard} from '../../../components/organisms/feedback/FeedbackCard';
 import type {SpokenWord} from '../../../components/organisms/feedback/spokenWords';
 import type {MediaUri} from '../../../hooks/useMediaUri';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {formatTimer} from '../../../utils/formatDuration';
-import {TranscriptEditor} from './TranscriptEditor';
 import {TranscriptText} from './TranscriptText';
 import {WordSheet} from './WordSheet';
 
-type TranscriptCardProps = {
-  evaluation: Schemas['EvaluationView'];
+export type TranscriptCardProps = {
   feedback: Schemas['SpeakingFeedback'];
   recording: MediaUri;
+  /** Whether a corrected transcript is being scored. */
+  isRescoring: boolean;
+  onEdit: () => void;
 };
 
 export function TranscriptCard({
-  evaluation,
   feedback,
   recording,
+  isRescoring,
+  onEdit,
 }: TranscriptCardProps): ReactElement {
   const {t} = useTranslation('feedback');
   const [selectedWord, setSelectedWord] = useState<SpokenWord | null>(null);
-  const [isEditorVisible, setIsEditorVisible] = useState(false);
+  const {isVeryNarrow} = useWindowClass();
   const isReference = feedback.transcriptSource === 'reference';
   const isConfirmed = feedback.transcriptSource === 'confirmed';
+  const editIcon = isVeryNarrow ? undefined : Pencil;
   const actions = (
     <>
       {!isReference && (
         <Button
           variant="secondary"
           size="small"
-          icon={isConfirmed ? Check : Pencil}
+          icon={isConfirmed ? Check : editIcon}
           label={t(isConfirmed ? 'transcript.confirmed' : 'transcript.fix')}
           aria-label={isConfirmed ? t('transcript.editConfirmed') : undefined}
-          isLoading={evaluation.status === 'pending'}
-          onPress={() => setIsEditorVisible(true)}
+          isLoading={isRescoring}
+          onPress={onEdit}
         />
       )}
       <PlayButton
@@ -64,14 +68,6 @@ export function TranscriptCard({
           onClose={() => setSelectedWord(null)}
         />
       )}
-      <TranscriptEditor
-        isVisible={isEditorVisible}
-        responseId={evaluation.responseId}
-        initialTranscript={evaluation.correctedTranscript ?? feedback.transcript}
-        recording={recording}
-        durationMs={feedback.durationMs}
-        onClose={() => setIsEditorVisible(false)}
-      />
     </FeedbackCard>
   );
 }

@@ -9,6 +9,7 @@ import {ButtonRow} from '../../../components/molecules/ButtonRow';
 import {Dialog} from '../../../components/organisms/Dialog';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useResumableAttemptId} from '../../../hooks/useResumableAttemptId';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {startAttempt} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {removeRunnerSession} from '../../../store/runnerSlice';
@@ -21,6 +22,7 @@ export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElemen
   const {t} = useTranslation('tests', {keyPrefix: 'intro'});
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const {isVeryNarrow} = useWindowClass();
   const openAttemptId = useResumableAttemptId(item.id);
   const [modeToConfirm, setModeToConfirm] = useState<Mode | null>(null);
 
@@ -35,19 +37,28 @@ export function StartActions({item}: {item: Schemas['ItemDetail']}): ReactElemen
   }
 
   const requestStart = openAttemptId === undefined ? startTest : setModeToConfirm;
+  // Resume is the primary action while an attempt is open.
+  const startVariant = openAttemptId === undefined ? 'primary' : 'secondary';
+  const labelKey = isVeryNarrow ? 'title' : 'start';
   return (
     <>
       {isMistakeReview(item) ? (
-        <Button label={t('mistakeReview.start')} onPress={() => requestStart('practice')} />
+        <Button
+          variant={startVariant}
+          label={t('mistakeReview.start')}
+          onPress={() => requestStart('practice')}
+        />
       ) : (
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('modes.practice.start')}
+            label={t(`modes.practice.${labelKey}`)}
+            aria-label={t('modes.practice.start')}
             onPress={() => requestStart('practice')}
           />
           <Button
-            label={t(isMockExam(item) ? 'modes.mock.start' : 'modes.exam.start')}
+            variant={startVariant}
+            label={t(isMockExam(item) ? 'modes.mock.start' : `modes.exam.${labelKey}`)}
             onPress={() => requestStart('mock')}
           />
         </ButtonRow>
