@@ -3,7 +3,7 @@ format: sectional
 exam: ielts
 section: listening
 title: Full listening test
-description: Four parts and 40 questions, from a phone call about a job to a lecture on building with earth.
+description: Four parts and 40 questions in 17 minutes of audio. The exam and the full mocks have about 30.
 topic: Mixed
 tier: basic
 authoredOn: 2027-01-07
@@ -183,7 +183,7 @@ sections:
                 evidence: C-R-O-X-T-O-N
       - title: Part 2
         instructions: You will hear a council officer telling a public meeting about plans for a town square.
-        previewSeconds: 30
+        previewSeconds: 60
         audio:
           voices:
             Officer: male_1
@@ -359,7 +359,7 @@ sections:
                 evidence: you'll come to it just before you reach the tower
       - title: Part 3
         instructions: You will hear two history students, Grace and Omar, discussing interviews with people who worked in a shoe factory.
-        previewSeconds: 30
+        previewSeconds: 60
         audio:
           voices:
             Grace: female_1
@@ -531,7 +531,7 @@ sections:
                 evidence: She's the one whose parents and grandparents had all worked there.
       - title: Part 4
         instructions: You will hear an architecture lecture about building with earth.
-        previewSeconds: 45
+        previewSeconds: 90
         audio:
           voices:
             Lecturer: female_1

@@ -43,7 +43,7 @@ sections:
             rubricCriteria:
               - label: Say what is already known
                 followUp: What has earlier work shown?
-                cues: [previous, existing, earlier, so far, literature, most studies, other researchers, already, until now, known]
+                cues: [previous, existing studies, existing methods, earlier, so far, literature, most studies, other researchers, already, until now, known]
               - label: Name the gap
                 followUp: What is still missing?
                 cues: [gap, little, unknown, missing, not yet, unclear, new, nobody studied, no one studied, first study, first time]
