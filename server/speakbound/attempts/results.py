@@ -71,6 +71,10 @@ def recompute_scores(attempt: Attempt) -> None:
             result.response_id = outcome.response_id
             result.band_or_score = outcome.score
 
+    for results in results_by_section.values():
+        if _counts_zeros(attempt.mode, results):
+            _zero_different_texts(results, outcomes)
+
     sections = [
         _build_section_result(exam, attempt.mode, results, outcomes)
         for results in results_by_section.values()
@@ -126,9 +130,17 @@ def _get_task_score(evaluation: Evaluation, exam: Exam | None) -> float | None:
     return round(fmean(values)) if values else None
 
 
-def _is_task_unanswered(task: QuestionResult, outcomes: dict[UUID, TaskOutcome]) -> bool:
-    outcome = outcomes.get(task.question_id)
-    return outcome.is_different_text if outcome else task.response_id is None
+def _counts_zeros(mode: AttemptMode, results: list[QuestionResult]) -> bool:
+    """Zeros alone would be the whole score while the section's answered tasks have none."""
+    has_score = any(result.mark_count or result.band_or_score is not None for result in results)
+    return mode is AttemptMode.MOCK and has_score
+
+
+def _zero_different_texts(results: list[QuestionResult], outcomes: dict[UUID, TaskOutcome]) -> None:
+    for result in results:
+        outcome = outcomes.get(result.question_id)
+        if outcome and outcome.is_different_text:
+            result.band_or_score = 0
 
 
 def _build_section_result(
@@ -147,26 +159,23 @@ def _build_section_result(
         for task in tasks
         if task.band_or_score is not None
     ]
-    # Zeros alone would be the whole score while the answered tasks have none.
-    if mode is AttemptMode.MOCK and (task_scores or mark_count):
-        task_scores += [
-            TaskScore(task.task_type, 0) for task in tasks if _is_task_unanswered(task, outcomes)
-        ]
+    if _counts_zeros(mode, results):
+        task_scores += [TaskScore(task.task_type, 0) for task in tasks if task.response_id is None]
 
     # The GRE reports "No Score" for a measure without a single answer.
     has_no_score = exam is Exam.GRE and not any(result.response_id for result in results)
     score = None if has_no_score else score_section(scale, correct_count, mark_count, task_scores)
     next_score = find_next_score(scale, correct_count, mark_count) if score and not tasks else None
-    task_outcomes = [outcomes[task.question_id] for task in tasks if task.question_id in outcomes]
+    answered_tasks = [task for task in tasks if task.question_id in outcomes]
+    pending_count = sum(outcomes[task.question_id].is_pending for task in answered_tasks)
+    unscored_count = sum(task.band_or_score is None for task in answered_tasks)
     return SectionResult(
         section=section,
         score=score,
         correct_count=correct_count,
         mark_count=mark_count,
-        pending_count=sum(outcome.is_pending for outcome in task_outcomes),
-        failed_count=sum(
-            not outcome.is_pending and outcome.score is None for outcome in task_outcomes
-        ),
+        pending_count=pending_count,
+        failed_count=unscored_count - pending_count,
         next_score=next_score[0] if next_score else None,
         marks_to_next_score=next_score[1] if next_score else None,
         task_maximum=scale.task_maximum,

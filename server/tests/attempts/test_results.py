@@ -27,6 +27,23 @@ def device(client, speaking_item):
     return Device(client, speaking_item)
 
 
+@pytest.fixture
+def take_mock_with_unscorable_answer(client, speaking_item):
+    """Return a function that takes a mock whose first answer scores 8, and returns its device."""
+
+    def take_mock(unscorable_reason):
+        device = Device(client, speaking_item, mode=AttemptMode.MOCK)
+        first, second = device.build_recording(0), device.build_recording(1)
+        device.submit_attempt(first, second)
+        device.upload_audio(first)
+        device.upload_audio(second)
+        finish_evaluation(first, band_or_score=8)
+        finish_evaluation(second, unscorable_reason=unscorable_reason)
+        return device
+
+    return take_mock
+
+
 def finish_evaluation(response, status=EvaluationStatus.DONE, **scores):
     db.session.merge(Evaluation(response_id=response.id, status=status, **scores))
     update_attempt_score(db.session.get(Evaluation, response.id).response.attempt_id)
@@ -97,18 +114,27 @@ def test_skipped_task_counts_as_zero_only_in_a_mock(client, speaking_item, mode,
     ("reason", "expected"), [(UnscorableReason.DIFFERENT_TEXT, 4), (UnscorableReason.SILENCE, 8)]
 )
 def test_unscorable_recording_counts_as_zero_only_for_a_different_sentence(
-    client, speaking_item, reason, expected
+    take_mock_with_unscorable_answer, reason, expected
 ):
-    device = Device(client, speaking_item, mode=AttemptMode.MOCK)
-    first, second = device.build_recording(0), device.build_recording(1)
-    device.submit_attempt(first, second)
-    device.upload_audio(first)
-    device.upload_audio(second)
+    assert get_outcome(take_mock_with_unscorable_answer(reason)) == ("scored", expected)
 
-    finish_evaluation(first, band_or_score=8)
-    finish_evaluation(second, unscorable_reason=reason)
 
-    assert get_outcome(device) == ("scored", expected)
+@pytest.mark.parametrize(
+    ("reason", "expected"), [(UnscorableReason.DIFFERENT_TEXT, 0), (UnscorableReason.SILENCE, None)]
+)
+def test_review_shows_the_zero_that_counts(take_mock_with_unscorable_answer, reason, expected):
+    result = take_mock_with_unscorable_answer(reason).get_result()
+
+    assert result["reviews"][1]["bandOrScore"] == expected
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected"), [(UnscorableReason.DIFFERENT_TEXT, 0), (UnscorableReason.SILENCE, 1)]
+)
+def test_zero_that_counts_is_no_failure(take_mock_with_unscorable_answer, reason, expected):
+    result = take_mock_with_unscorable_answer(reason).get_result()
+
+    assert result["sectionScores"][0]["failedCount"] == expected
 
 
 def test_speaking_section_without_a_recording_has_no_score(client, speaking_item):
