@@ -12,7 +12,7 @@ EXPECTED_COUNTS = {
     accounts.check_readiness: 1,
     accounts.sign_up: 3,
     accounts.log_in: 3,
-    accounts.sign_in_with_platform: 6,
+    accounts.sign_in_with_platform: 7,
     accounts.log_out: 2,
     accounts.request_password_reset: 1,
     accounts.change_password: 4,

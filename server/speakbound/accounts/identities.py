@@ -8,11 +8,14 @@ from speakbound.accounts.schemas import PlatformSignInRequest, SessionTokens
 from speakbound.accounts.sessions import create_session, revoke_user_sessions
 from speakbound.accounts.users import create_user, find_user_by_email
 from speakbound.database import db
+from speakbound.locks import acquire_transaction_lock
 from speakbound.services import get_services
 
 
 def sign_in_with_identity(request: PlatformSignInRequest) -> SessionTokens:
     verified = _get_verifier(request.provider).verify_identity(request)
+    # Two first sign-ins of one subject would otherwise both create an account.
+    acquire_transaction_lock(f"identity:{request.provider}:{verified.subject}")
     identity = db.session.get(Identity, (request.provider, verified.subject))
     user = db.session.get(User, identity.user_id) if identity else None
     if user is None or user.deleted_at is not None:

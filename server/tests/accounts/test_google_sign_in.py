@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -125,3 +126,14 @@ def test_account_created_before_the_purge_survives_it(google, sign_in, anonymous
 
     assert new_user_id != deleted["userId"]
     assert sign_in(google.create_token()).json["userId"] == new_user_id
+
+
+def test_concurrent_first_sign_ins_share_one_account(app, google, sign_in):
+    token = google.create_token()
+
+    def get_user_id(_index):
+        with app.app_context():
+            return sign_in(token).json["userId"]
+
+    with ThreadPoolExecutor(4) as executor:
+        assert len(set(executor.map(get_user_id, range(4)))) == 1
