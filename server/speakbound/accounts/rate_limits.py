@@ -44,3 +44,4 @@ limit_password_changes = limiter.limit("10 per 15 minutes", key_func=get_user_ke
 limit_receipts = limiter.limit("60 per 10 minutes", key_func=get_user_key)
 limit_attempt_saves = limiter.limit("120 per minute", key_func=get_user_key)
 limit_uploads = limiter.limit("200 per 10 minutes", key_func=get_user_key)
+limit_card_uploads = limiter.limit("600 per 10 minutes", key_func=get_user_key)

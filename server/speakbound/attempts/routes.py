@@ -24,8 +24,8 @@ from speakbound.attempts.schemas import (
 )
 from speakbound.attempts.service import save_attempt
 from speakbound.attempts.views import serialize_attempt_summary
-from speakbound.content.json_response import create_json_response
 from speakbound.content.schemas import ItemDetail
+from speakbound.json_response import create_json_response
 from speakbound.media.uploads import limit_body_size
 from speakbound.serialization import get_schema
 

@@ -7,8 +7,8 @@ from flask_smorest import Blueprint
 
 from speakbound.accounts.authentication import get_current_user
 from speakbound.content import service
-from speakbound.content.json_response import create_json_response
 from speakbound.content.schemas import CataloguePage, CatalogueQuery, ItemDetail
+from speakbound.json_response import create_json_response
 from speakbound.serialization import get_schema
 
 blueprint = Blueprint("content", __name__)

@@ -7,10 +7,10 @@ from flask_smorest import Blueprint
 
 from speakbound.accounts.authentication import get_current_user
 from speakbound.accounts.rate_limits import get_user_key
-from speakbound.content.json_response import create_json_response
 from speakbound.evaluations import service
 from speakbound.evaluations.schemas import EvaluationView, TranscriptCorrection
 from speakbound.extensions import limiter
+from speakbound.json_response import create_json_response
 from speakbound.serialization import get_schema
 
 blueprint = Blueprint("evaluations", __name__, url_prefix="/evals")

@@ -85,7 +85,7 @@ def _sync_purchase(
 ) -> None:
     verifier = _get_verifier(store)
     # Held from before the fetch, so that an older state cannot overwrite a newer one.
-    acquire_transaction_lock(reference.store_tx_id)
+    acquire_transaction_lock(f"purchase:{reference.store_tx_id}")
     purchase = verifier.fetch_purchase(reference)
     subscription = _find_subscription(store, store_tx_id=purchase.store_tx_id)
 

@@ -5,9 +5,8 @@ from flask_jwt_extended import jwt_required
 from flask_smorest import Blueprint
 
 from speakbound.accounts.authentication import get_current_user
-from speakbound.accounts.rate_limits import get_user_key
-from speakbound.content.json_response import create_json_response
-from speakbound.extensions import limiter
+from speakbound.accounts.rate_limits import limit_card_uploads
+from speakbound.json_response import create_json_response
 from speakbound.serialization import get_schema
 from speakbound.vocabulary.schemas import CardStatePage, CardStateQuery, CardStates, CardUpload
 from speakbound.vocabulary.uploads import store_upload
@@ -27,7 +26,7 @@ def get_card_states(query: CardStateQuery) -> Response:
 
 @blueprint.put("/cardprogress")
 @jwt_required()
-@limiter.limit("600 per 10 minutes", key_func=get_user_key)
+@limit_card_uploads
 @blueprint.arguments(get_schema(CardUpload))
 @blueprint.response(HTTPStatus.OK, get_schema(CardStates))
 def put_card_states(upload: CardUpload) -> Response:
