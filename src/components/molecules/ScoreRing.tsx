@@ -48,7 +48,8 @@ export function ScoreRing({
       weight="regular"
       color="textSecondary"
       align="center"
-      maxFontSizeMultiplier={1.3}
+      // Inside the ring the caption has no room to grow.
+      maxFontSizeMultiplier={size === 'large' ? 1 : 1.3}
     >
       {label}
     </Text>
