@@ -9,7 +9,7 @@ import {FakeApiClient} from './FakeApiClient';
 import {createFakeServices} from './fakeServices';
 import {renderWithProviders} from './render';
 
-export const ITEM_ID = 'item-1';
+const ITEM_ID = 'item-1';
 export const PART_PATH = 'sections.0.parts.0';
 
 export function createEditorItem(documentFields = {}, itemFields = {}) {

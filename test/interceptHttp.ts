@@ -1,6 +1,6 @@
 import FormData from 'react-native/Libraries/Network/FormData';
 
-export interface SentRequest {
+interface SentRequest {
   method: string;
   url: string;
   headers: Record<string, string>;

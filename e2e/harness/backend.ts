@@ -9,7 +9,7 @@ import {findFreePort, runProcess, startProcess, stopProcess, waitUntilServing} f
 /** The flows look up only common words, and the rest of the dictionary would slow every run. */
 const DICTIONARY_WORD_COUNT = 3000;
 
-export interface Backend {
+interface Backend {
   apiUrl: string;
   stopBackend: () => Promise<void>;
 }

@@ -7,7 +7,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 const START_TIMEOUT_MS = 120_000;
 const PROBE_INTERVAL_MS = 200;
 
-export interface ProcessOptions {
+interface ProcessOptions {
   cwd: string;
   env: NodeJS.ProcessEnv;
   logPath: string;

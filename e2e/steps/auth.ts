@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {Page} from '@playwright/test';
 
-export async function fillCredentials(page: Page, {email, password}) {
+async function fillCredentials(page: Page, {email, password}) {
   await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
   await page.getByRole('textbox', {name: 'Password'}).fill(password);
 }

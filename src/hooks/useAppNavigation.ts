@@ -3,7 +3,7 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 
 import type {RootParamList} from '../navigation/types';
 
-export type AppNavigation = NativeStackNavigationProp<RootParamList>;
+type AppNavigation = NativeStackNavigationProp<RootParamList>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

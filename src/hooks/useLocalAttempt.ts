@@ -7,7 +7,7 @@ import {importAttempt, selectAttempt} from '../store/attemptsSlice';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import type {LocalAttempt} from '../store/localAttempt';
 
-export interface LocalAttemptState {
+interface LocalAttemptState {
   attempt: LocalAttempt | undefined;
   item: Schemas['ItemDetail'] | undefined;
   /** Set only if the phone has no copy and the server's could not be read. */

@@ -1,7 +1,7 @@
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {retryGroup, selectGroupEntries} from '../store/syncQueueSlice';
 
-export interface SyncStatus {
+interface SyncStatus {
   /** Whether answers or the submission are still on the phone. */
   isAttemptUnsent: boolean;
   unsentRecordingCount: number;

@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {useTheme} from '../theme/useTheme';
@@ -16,7 +16,7 @@ import {wordsScreens} from './routes/words';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
-export type NavigationFlow = 'signedOut' | 'onboarding' | 'app';
+type NavigationFlow = 'signedOut' | 'onboarding' | 'app';
 
 const SCREENS_BY_FLOW: Record<NavigationFlow, ReactElement> = {
   signedOut: authScreens,

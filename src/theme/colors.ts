@@ -78,7 +78,7 @@ export const heroColors: Colors = {
   inverse: '#FFFFFF',
 };
 
-export type ToneColors = {foreground: string; background: string};
+type ToneColors = {foreground: string; background: string};
 
 type Hue = 'purple' | 'orange' | 'blue' | 'green' | 'red' | 'grey';
 

@@ -1,17 +1,17 @@
 import {
   brandColors,
+  type Colors,
   darkColors,
   darkTones,
   heroColors,
   lightColors,
   lightTones,
-  type Colors,
   type Tones,
 } from './colors';
 import {durations, opacities, radii, shadows, sizes, spacing} from './metrics';
 import {fonts, systemFonts, typography} from './typography';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 /** `hero` is the navy gradient; `page` is every other background. */
 export type Surface = 'page' | 'hero';

@@ -23,7 +23,7 @@ export interface InterviewExchange {
   answers: InterviewAnswer[];
 }
 
-export interface CriterionCoverage {
+interface CriterionCoverage {
   index: number;
   label: string;
   /** The index in `answers` of the first one that covers the criterion, or null. */

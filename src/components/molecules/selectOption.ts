@@ -1,6 +1,6 @@
 import type {IconComponent} from '../atoms/Icon';
 
-export type SelectOption<Value> = {
+type SelectOption<Value> = {
   value: Value;
   label: string;
   /** Shown only in an option sheet. */

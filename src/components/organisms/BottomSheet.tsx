@@ -22,7 +22,7 @@ import {IconButton} from '../atoms/IconButton';
 import {Column, Row} from '../atoms/Layout';
 import {Text} from '../atoms/Text';
 
-export type BottomSheetProps = {
+type BottomSheetProps = {
   isVisible: boolean;
   title: string;
   /** Replaces the visible title; `title` remains the accessible name. */

@@ -52,6 +52,7 @@ export const common = {
     lecture: 'Lecture',
     conversation: 'Conversation',
   },
+  mistakeReview: 'Review',
   genre: {cartoon: 'Cartoon', comedy: 'Comedy', documentary: 'Documentary', drama: 'Drama'},
   partOfSpeech: {
     noun: 'noun',

@@ -1,6 +1,6 @@
 import type {SyncEntry, SyncEntryKind} from '../../store/syncQueueSlice';
 
-export type GroupStatus = 'waiting' | 'sending' | 'retrying' | 'refused';
+type GroupStatus = 'waiting' | 'sending' | 'retrying' | 'refused';
 
 export function getGroupStatus(entries: SyncEntry[], isOnline: boolean): GroupStatus {
   if (entries.some(entry => entry.refusalCode !== null)) {

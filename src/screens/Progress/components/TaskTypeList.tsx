@@ -11,6 +11,7 @@ import {ListGroup} from '../../../components/molecules/ListGroup';
 import {ListRow} from '../../../components/molecules/ListRow';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
 import {useOpenPractice} from '../../../hooks/useOpenPractice';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {formatPercentage} from '../../../utils/formatScore';
 import {joinDetails} from '../../../utils/joinDetails';
 import type {Goal} from '../../../utils/profileOptions';
@@ -22,6 +23,7 @@ type TaskTypeListProps = {goal: Goal; taskTypes: Schemas['TaskTypeAccuracy'][]};
 export function TaskTypeList({goal, taskTypes}: TaskTypeListProps): ReactElement | null {
   const {t} = useTranslation(['progress', 'common', 'taskTypes']);
   const openPractice = useOpenPractice(goal);
+  const {isNarrow} = useWindowClass();
   const [isExpanded, setIsExpanded] = useState(false);
   if (taskTypes.length === 0) {
     return null;
@@ -46,7 +48,10 @@ export function TaskTypeList({goal, taskTypes}: TaskTypeListProps): ReactElement
             )}
             trailing={
               <Row gap="xs">
-                <Text variant="label">{formatPercentage(correctCount / markCount)}</Text>
+                {/* On a narrow screen a long name needs this width, and the subtitle has the figures. */}
+                {!isNarrow && (
+                  <Text variant="label">{formatPercentage(correctCount / markCount)}</Text>
+                )}
                 <Icon icon={ChevronRight} color="textSecondary" />
               </Row>
             }
