@@ -13,7 +13,7 @@ export interface Delivery extends Pick<Feedback, 'pronunciation' | 'accuracy' | 
 }
 
 /** Every outcome except `pending` and `complete` asks for another try. Length plays no part. */
-export type ExchangeOutcome =
+type ExchangeOutcome =
   'pending' | 'complete' | 'incomplete' | 'unclear' | 'skipped' | 'unscorable' | 'failed';
 
 export function getOutcome(exchange: InterviewExchange): ExchangeOutcome {

@@ -133,12 +133,23 @@ test('the nearest higher score links to the task type with the most missed marks
     ],
   });
 
-  await pressButton(/^2 answers away from Reading 7\.5/);
+  await pressButton(/^2 answers away from band 7\.5 in Reading/);
 
   expect(getCurrentRoute().params).toEqual({
     screen: 'Practice',
     params: {exam: 'ielts', taskType: 'true_false_not_given'},
   });
+});
+
+test('the nearest higher TOEFL score names its scale', async () => {
+  const score = {value: 4, minimum: 0, maximum: 30, band: 1};
+  await renderResults({
+    goal: 'toefl',
+    sectionScores: [createSectionResult({score, nextScore: 5, marksToNextScore: 1})],
+    taskTypes: [{section: 'reading', taskType: 'academic_passage', correctCount: 0, markCount: 4}],
+  });
+
+  expect(await screen.findByText('1 answer away from 5/30 in Reading')).toBeOnTheScreen();
 });
 
 test('a task score shows the maximum of its scale', async () => {

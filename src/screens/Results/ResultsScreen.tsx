@@ -42,6 +42,9 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
   // Until the submission arrives, the server still describes the attempt as in progress.
   const result = resultQuery.data?.submittedAt ? resultQuery.data : undefined;
 
+  if (item && result?.isAwaitingPlan) {
+    return <AwaitingPlan title={item.title} />;
+  }
   if (item && result) {
     return <ScoredResults item={item} result={result} onRefresh={resultQuery.refetch} />;
   }
@@ -82,6 +85,24 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
       ) : (
         <QueryFallback query={item ? resultQuery : itemQuery} skeleton={SKELETON} />
       )}
+    </StackScreen>
+  );
+}
+
+function AwaitingPlan({title}: {title: string}) {
+  const {t} = useTranslation(['tests', 'common']);
+  const navigation = useAppNavigation();
+  return (
+    <StackScreen title={title} backIcon="close">
+      <EmptyState
+        illustration="locked"
+        title={t('results.awaitingPlan.title')}
+        message={t('results.awaitingPlan.message')}
+        action={{
+          label: t('common:actions.seePlans'),
+          onPress: () => navigation.navigate('Plans', {}),
+        }}
+      />
     </StackScreen>
   );
 }

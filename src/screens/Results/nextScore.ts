@@ -2,7 +2,7 @@ import type {Schemas} from '../../api/types';
 
 type Accuracy = Schemas['TaskTypeAccuracy'];
 
-export interface NextScore {
+interface NextScore {
   section: Schemas['SectionResult']['section'];
   score: Pick<Schemas['ScaledScore'], 'value' | 'maximum'>;
   missingMarkCount: number;

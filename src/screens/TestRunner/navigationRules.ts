@@ -2,7 +2,7 @@ import type {Schemas} from '../../api/types';
 import type {RunnerSession} from '../../store/runnerSession';
 import type {TestPage} from '../../utils/testPages';
 
-export interface RuleInput {
+interface RuleInput {
   session: Pick<RunnerSession, 'mode' | 'endedTrackIds'>;
   section: Schemas['SectionView'];
 }

@@ -12,7 +12,7 @@ const PLOT_HEIGHT = 160;
 const LABEL_GAP = 8;
 const LABEL_LINE_HEIGHT = 15;
 
-export interface PlotScale {
+interface PlotScale {
   ticks: number[];
   left: number;
   categoryWidth: number;

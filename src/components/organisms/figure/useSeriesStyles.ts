@@ -2,7 +2,7 @@ import {useTheme} from '../../../theme/useTheme';
 
 const DASH_PATTERNS = [undefined, [7, 5], [1, 5], [9, 4, 1, 4], [3, 5], [12, 6]];
 
-export interface SeriesStyle {
+interface SeriesStyle {
   color: string;
   /** Tells lines apart without colour. */
   dashPattern: number[] | undefined;

@@ -9,7 +9,7 @@ import {Text} from '../../atoms/Text';
 import {TranslationPanel, type WordSelection} from '../TranslationPanel';
 import {createGlossSplitter, getSentenceId, splitSentences, type TextRun} from './passageText';
 
-export interface PassageViewProps {
+interface PassageViewProps {
   passage: Schemas['Passage'];
   /** The item's lexicon. Without it no word is underlined, as in a mock. */
   lexicon?: Schemas['LexiconEntryView'][];

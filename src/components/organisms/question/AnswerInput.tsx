@@ -90,8 +90,6 @@ const useStyles = createStyles(({colors, fonts, typography}) => ({
     alignSelf: 'stretch',
     minWidth: 0,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     color: colors.text,
     fontFamily: fonts.semibold,
     fontSize: typography.label.fontSize,

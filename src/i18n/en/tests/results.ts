@@ -17,8 +17,10 @@ export const resultsText = {
     },
     scoring: 'Scoring…',
     noScore: 'No score',
-    nextScore_one: '{{count}} answer away from {{section}} {{score}}',
-    nextScore_other: '{{count}} answers away from {{section}} {{score}}',
+    nextBand_one: '{{count}} answer away from band {{score}} in {{section}}',
+    nextBand_other: '{{count}} answers away from band {{score}} in {{section}}',
+    nextScore_one: '{{count}} answer away from {{score}}/{{maximum}} in {{section}}',
+    nextScore_other: '{{count}} answers away from {{score}}/{{maximum}} in {{section}}',
     weakestTaskType_one: 'You lost {{count}} mark in {{taskType}}. Tap to practise it.',
     weakestTaskType_other: 'You lost {{count}} marks in {{taskType}}. Tap to practise it.',
     byTaskType: 'Accuracy by question type',
@@ -47,17 +49,19 @@ export const resultsText = {
     },
     notice: {
       refused: 'Part of this test wasn’t sent',
-      awaitingPlan: 'Your answers are kept. They will be marked when you have a plan again.',
+
       unsentRecordings_one:
         '{{count}} recording is waiting to be sent. Its score will appear here.',
       unsentRecordings_other:
         '{{count}} recordings are waiting to be sent. Their scores will appear here.',
       pending_one: '{{count}} answer is still being scored. This page updates automatically.',
       pending_other: '{{count}} answers are still being scored. This page updates automatically.',
-      failed_one:
-        '{{count}} answer has no score and doesn’t count against you. Open its feedback to see why.',
-      failed_other:
-        '{{count}} answers have no score and don’t count against you. Open their feedback to see why.',
+      failed_one: '{{count}} answer couldn’t be scored. Open its feedback to see why.',
+      failed_other: '{{count}} answers couldn’t be scored. Open their feedback to see why.',
+    },
+    awaitingPlan: {
+      title: 'Your answers are kept',
+      message: 'We’ll mark them as soon as you have a plan again.',
     },
     unfinished: {
       title: 'This test wasn’t finished',

@@ -34,10 +34,11 @@ export function NextScoreCard({result}: {result: Schemas['AttemptResult']}): Rea
     >
       <ListRow
         leading={<Icon icon={Target} size={sizes.iconLarge} />}
-        title={t('results.nextScore', {
+        title={t(exam === 'ielts' ? 'results.nextBand' : 'results.nextScore', {
           count: missingMarkCount,
           section: t(`common:section.${section}`),
           score: formatScaledScore(score),
+          maximum: score.maximum,
         })}
         subtitle={t('results.weakestTaskType', {
           count: countMissedMarks(weakestTaskType),

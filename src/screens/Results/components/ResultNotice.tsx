@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
 import {Notice} from '../../../components/molecules/Notice';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import {getErrorCodeMessage, getErrorMessage} from '../../../i18n/errorMessages';
@@ -27,7 +26,6 @@ export function ResultNotice({
   onRetry,
 }: ResultNoticeProps): ReactElement | null {
   const {t} = useTranslation(['tests', 'common']);
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const {isAttemptUnsent, unsentRecordingCount, refusalCode, retry} = useSyncStatus(attemptId);
   const sections = result?.sectionScores ?? [];
@@ -54,13 +52,7 @@ export function ResultNotice({
       />
     );
   }
-  if (result?.isAwaitingPlan) {
-    const action = {
-      label: t('common:actions.seePlans'),
-      onPress: () => navigation.navigate('Plans', {}),
-    };
-    return <Notice tone="warning" message={t('results.notice.awaitingPlan')} action={action} />;
-  }
+
   if (result && unsentRecordingCount > 0) {
     return (
       <Notice

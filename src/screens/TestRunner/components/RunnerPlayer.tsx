@@ -1,3 +1,4 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -62,7 +63,7 @@ function MockPlayer({pageTrack: {id: trackId, track, previewSeconds}}: {pageTrac
     return session.endedTrackIds.includes(trackId) ? null : (
       <>
         <TrackErrorNotice onRetry={retry} />
-        <TextButton label={t('track.skip')} onPress={endTrack} />
+        <TextButton icon={ArrowRight} label={t('track.skip')} onPress={endTrack} />
       </>
     );
   }
