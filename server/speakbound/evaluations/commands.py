@@ -1,19 +1,14 @@
-"""Commands that run the scorers over a JSON Lines manifest and print one JSON line per entry."""
+"""Commands that run the scorers over a manifest."""
 
-import json
-from collections.abc import Callable
 from dataclasses import dataclass, field
 from pathlib import Path
-from typing import TypeVar, cast
 
-import click
 from flask.cli import AppGroup
-from marshmallow import EXCLUDE, ValidationError
 from marshmallow.validate import Length
 
 from speakbound.config import get_config
 from speakbound.enums import Goal
-from speakbound.errors import flatten_validation_messages
+from speakbound.evaluations.manifests import manifest_argument, process_manifest
 from speakbound.evaluations.prompts import SPEAKING_EXAMS
 from speakbound.scoring.language.essay.evaluation import evaluate_essay
 from speakbound.scoring.language.limits import MAX_TEXT_LENGTH
@@ -23,15 +18,10 @@ from speakbound.scoring.speech.errors import UnscorableRecordingError, Unsupport
 from speakbound.scoring.speech.evaluation import evaluate_recording
 from speakbound.scoring.speech.preload import preload_speech_models
 from speakbound.scoring.speech.results import SpeakingTask
-from speakbound.serialization import JsonObject, dump_dataclass, get_schema
-
-T = TypeVar("T")
+from speakbound.serialization import JsonObject, dump_dataclass
 
 speaking_commands = AppGroup("speaking", help="Score recordings.")
 writing_commands = AppGroup("writing", help="Score and correct texts.")
-manifest_argument = click.argument(
-    "manifest_path", type=click.Path(exists=True, dir_okay=False, path_type=Path)
-)
 
 UNSCORED_FIELDS: JsonObject = {
     "transcript": "",
@@ -65,7 +55,7 @@ class WritingManifestEntry:
 def evaluate_recordings(manifest_path: Path) -> None:
     """Score each line's audioPath, with optional referenceText, prompt and exam."""
     preload_speech_models()
-    _process_manifest(
+    process_manifest(
         manifest_path,
         SpeakingManifestEntry,
         lambda entry: _evaluate_recording_entry(entry, manifest_path.parent),
@@ -76,7 +66,7 @@ def evaluate_recordings(manifest_path: Path) -> None:
 @manifest_argument
 def evaluate_essays(manifest_path: Path) -> None:
     """Score each line's text, with optional prompt and exam."""
-    _process_manifest(
+    process_manifest(
         manifest_path,
         WritingManifestEntry,
         lambda entry: dump_dataclass(
@@ -89,46 +79,9 @@ def evaluate_essays(manifest_path: Path) -> None:
 @manifest_argument
 def correct_texts(manifest_path: Path) -> None:
     """Correct and rephrase each line's text."""
-    _process_manifest(
+    process_manifest(
         manifest_path, WritingManifestEntry, lambda entry: dump_dataclass(revise_text(entry.text))
     )
-
-
-def _process_manifest(
-    manifest_path: Path, entry_class: type[T], process_entry: Callable[[T], JsonObject]
-) -> None:
-    """An invalid line prints its error in place, so that output and input lines correspond."""
-    errors = []
-    for line_number, line in enumerate(manifest_path.read_bytes().splitlines(), start=1):
-        if not line.strip():
-            continue
-        try:
-            entry = get_schema(cast(type, entry_class)).load(_parse_line(line), unknown=EXCLUDE)
-        except ValidationError as error:
-            cause = next(flatten_validation_messages(error.messages))
-            errors.append(
-                ": ".join(filter(None, [f"line {line_number}", cause.path, cause.message]))
-            )
-            output: JsonObject = {"status": "invalid_input", "error": errors[-1]}
-        else:
-            output = process_entry(entry)
-        click.echo(json.dumps(output))
-    if errors:
-        raise click.ClickException("\n".join(errors))
-
-
-def _parse_line(line: bytes) -> JsonObject:
-    try:
-        values = json.loads(line)
-    except ValueError as error:
-        raise ValidationError(f"Not valid JSON: {error}") from error
-    if not isinstance(values, dict):
-        raise ValidationError("Not a JSON object.")
-    if isinstance(values.get("exam"), str):
-        values["exam"] = values["exam"].lower()
-    # Speech corpora commonly name this field "audio".
-    values.setdefault("audioPath", values.get("audio"))
-    return {name: value for name, value in values.items() if value is not None}
 
 
 def _evaluate_recording_entry(entry: SpeakingManifestEntry, base_directory: Path) -> JsonObject:
