@@ -6,7 +6,7 @@ export function getOfflineBanner(page: Page) {
   return page.getByRole('alert').filter({hasText: 'Offline'});
 }
 
-export async function startDownload(page: Page) {
+async function startDownload(page: Page) {
   await getButton(page, 'Download for offline').click();
   await getButton(page, 'Download').click();
 }
