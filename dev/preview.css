@@ -30,8 +30,8 @@ body,
   scrollbar-width: none;
 }
 
-#root input,
-#root textarea {
+input,
+textarea {
   outline: none;
 }
 
