@@ -28,6 +28,7 @@ class RequestRefusedError(Exception):
 class HttpClient:
     def __init__(self, port: int, access_token: str = "") -> None:
         self.access_token = access_token
+        self.headers = dict(PROXY_HEADERS)
         self.durations_by_route: dict[str, list[float]] = defaultdict(list)
         self._pool = HTTPConnectionPool(HOST, port, retries=False, timeout=TIMEOUT_SECONDS)
 
@@ -61,7 +62,7 @@ class HttpClient:
         )
         headers = {"Authorization": f"Bearer {self.access_token}", "Content-Type": content_type}
         started_at = time.perf_counter()
-        response = self._pool.urlopen(method, path, content, PROXY_HEADERS | headers)
+        response = self._pool.urlopen(method, path, content, self.headers | headers)
         self.durations_by_route[route].append(time.perf_counter() - started_at)
         if response.status >= HTTPStatus.BAD_REQUEST:
             raise RequestRefusedError(f"{route} has status={response.status}: {response.data!r}")
