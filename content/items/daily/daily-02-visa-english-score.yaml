@@ -24,4 +24,4 @@ sections:
                 cues: [IELTS, TOEFL, PTE, Duolingo, Cambridge, test, exam, waiver, waived, interview, taught in English, Pearson, Oxford, English certificate, not need, exempt]
               - label: Give the result
                 followUp: What was the result?
-                cues: [<number>, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]
+                cues: [got <number>, <number> point, <number> out of, <number> in, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]

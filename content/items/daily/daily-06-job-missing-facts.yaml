@@ -27,4 +27,4 @@ sections:
                 cues: [because, since, so that, reason, that is why, which means, in order to, that way, so I, compared, estimated, risk, based on, assumed, guessed, judged, weighed, safest, worst case, experience, relied on, figured, due to, as it, thanks to, therefore]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, we finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, was happy, pleased, approved, percent, went well, right decision, got better, much better]

@@ -24,4 +24,4 @@ sections:
                 cues: [confident, comfortable, experienced, best, familiar, good at, mainly, <name>, strongest, skilled, proficient, know well, most often, regression, statistics, interviews, microscopy, PCR, programming]
               - label: Say what you did with it
                 followUp: What have you used it for?
-                cues: [I used, wrote, built, analyzed, measured, ran, designed, conducted, my project, my thesis, my research, my study, my work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question, applied, modelled, simulated, processed, trained, collected, coded, every day, internship]
+                cues: [I used, wrote, built, analyzed, measured, ran, designed, conducted, my project, my thesis, my research, my study, my own work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question, applied, modelled, simulated, processed, trained, collected, coded, every day, internship]

@@ -24,4 +24,4 @@ sections:
                 cues: [happy to, open to, able to, ready, prefer, cannot, willing to travel, willing to move, willing to relocate, can travel, can move, can relocate, would move, would travel, no problem, not mind, fine, glad, flexible, love to, rather not, not able]
               - label: Give a limit or a time
                 followUp: How often, or from when?
-                cues: [<duration>, <date>, up to, notice, as long as, depends, any time, immediately, <number> percent, <number> times, <number> trips, occasionally, short trips, provided, within, no limit, anywhere, not more than, only if]
+                cues: [<duration>, <date>, up to, notice period, month notice, as long as, depends, anytime, whenever, immediately, <number> percent, <number> times, <number> trips, occasionally, short trips, provided, within, no limit, anywhere, not more than, only if]

@@ -24,4 +24,4 @@ sections:
                 cues: [<name>, professor, supervisor, teacher, her work, his work, their work, her book, his book, her idea, his idea, she showed, he showed, she argued, he argued, mentor]
               - label: Describe the effect on you
                 followUp: What do you do differently now?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, changed, influenced, inspired, made me, my project, my thesis, my research, my study, my work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question, shaped, because of her, because of him, thanks to, the way I, I always, led me, convinced me]
+                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, showed me, changed, influenced, inspired, made me, my project, my thesis, my research, my study, my own work, my dissertation, my field, my topic, my proposal, my own, my experiment, my question, shaped, because of her, because of him, thanks to, the way I, I always, led me, convinced me]

@@ -27,4 +27,4 @@ sections:
                 cues: [privately, in private, spoke, explained, example, asked, described, told, one-to-one, took aside, coffee, sat down, talked, specific, politely, gently, alone]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, changed, thanked, stopped, apologized, grateful, better, never again, appreciated, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, we finished, afterwards, it worked, turned out, changed, thanked, stopped, apologized, grateful, got better, much better, never again, appreciated, fell, rose, delivered, won, achieved, success, was happy, pleased, approved, percent, went well, right decision]

@@ -27,4 +27,4 @@ sections:
                 cues: [tested, trial, pilot, backup, reserve, research, prepared, asked, started small, small group, plan B, fallback, savings, safety net, advice, step by step, limited, in case, prototype]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, paid off, worth it, learned, highest, did not work, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, we finished, afterwards, it worked, turned out, paid off, worth it, learned, highest, did not work, fell, rose, delivered, won, achieved, success, was happy, pleased, approved, percent, went well, right decision, got better, much better]

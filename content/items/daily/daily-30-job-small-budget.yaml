@@ -27,4 +27,4 @@ sections:
                 cues: [decided, chose, focused, prioritized, borrowed, instead, reused, cut, free, volunteers, second-hand, open source, ourselves, myself, essential, cheaper, simplified, shared, dropped, most important]
               - label: Give the outcome
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, after that, since then, was happy, pleased, approved, percent, went well, right decision, better]
+                cues: [as a result, in the end, finally, eventually, result, outcome, on time, improved, increased, reduced, saved, agreed, succeeded, solved, we finished, afterwards, it worked, turned out, fell, rose, delivered, won, achieved, success, was happy, pleased, approved, percent, went well, right decision, got better, much better]

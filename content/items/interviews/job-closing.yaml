@@ -55,7 +55,7 @@ sections:
             rubricCriteria:
               - label: Give a date
                 followUp: What is the earliest date?
-                cues: [<date>, <duration>, immediately, right away, as soon as, any time]
+                cues: [<date>, <duration>, immediately, right away, as soon as, anytime, whenever]
               - label: Mention any commitments
                 followUp: Is there anything you need to finish first?
                 cues: [notice, finish, thesis, exams, move, free, available, no commitments, hand over, contract, resign]
@@ -94,4 +94,4 @@ sections:
                 cues: [interested, excited, keen, enthusiastic, would love]
               - label: Restate your fit
                 followUp: What should we remember about you?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, fit, contribute, I can, I know, years in, years of, knowledge, qualified]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, fit, contribute, I can, I know, years of experience, knowledge, qualified]

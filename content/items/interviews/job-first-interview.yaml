@@ -25,7 +25,7 @@ sections:
                 cues: [currently, at the moment, I am a, I am an, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
               - label: Give one achievement
                 followUp: What work are you proud of?
-                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: What made you apply for this job?
@@ -37,7 +37,7 @@ sections:
                 cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
               - label: Say what you bring
                 followUp: What could you contribute?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, bring, I can, I know, years in, years of, knowledge, qualified]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, bring, I can, I know, years of experience, knowledge, qualified]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about a piece of work that did not go to plan.
@@ -49,7 +49,7 @@ sections:
                 cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the result
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: How do you cope when there is too much to do?

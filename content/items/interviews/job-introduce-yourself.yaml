@@ -35,7 +35,7 @@ sections:
                 cues: [currently, at the moment, I am a, I am an, finishing, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
               - label: Give one achievement
                 followUp: What is one thing you have achieved?
-                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
               - label: Connect it to this job
                 followUp: And what brings you to this position?
                 cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
@@ -47,7 +47,7 @@ sections:
             rubricCriteria:
               - label: Name one strength
                 followUp: Which single strength would you choose?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years in, years of, knowledge, qualified, patient, reliable, organised, creative, calm, hardworking, communication, leadership]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years of experience, knowledge, qualified, patient, reliable, organised, creative, calm, hardworking, communication, leadership]
               - label: Prove it with an example
                 followUp: When did that strength make a difference?
                 cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]
@@ -62,7 +62,7 @@ sections:
                 cues: [responsible, in charge, my job was, duties, managed, handled, my role, look after, take care, deal with, tasks, I worked on]
               - label: Give a result
                 followUp: What improved because of your work?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Why did you choose your field?

@@ -25,7 +25,7 @@ sections:
                 cues: [currently, I am a, I am an, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
               - label: Give one achievement
                 followUp: What have you achieved so far?
-                cues: [built, led, created, designed, won, managed, as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, launched, founded, started, award, prize, promoted, published, delivered, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
               - label: Connect it to this job
                 followUp: How does that bring you to us?
                 cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
@@ -40,7 +40,7 @@ sections:
                 cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
               - label: Link it to yourself
                 followUp: Why does that suit you?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me, I can, I know, years in, years of, knowledge, qualified]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me, I can, I know, years of experience, knowledge, qualified]
           - type: speaking
             taskType: interview_question
             prompt: Which achievement are you proudest of?
@@ -55,7 +55,7 @@ sections:
                 cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the result
                 followUp: What was the result?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about working with someone who was not doing their share.
@@ -67,7 +67,7 @@ sections:
                 cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the outcome
                 followUp: What happened after that?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: What would your last supervisor say you need to improve?

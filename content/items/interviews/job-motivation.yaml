@@ -34,7 +34,7 @@ sections:
                 cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
               - label: Say what you bring
                 followUp: What would you add to the team?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, contribute, bring, I can, I know, years in, years of, knowledge, qualified]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, contribute, bring, I can, I know, years of experience, knowledge, qualified]
           - type: speaking
             taskType: interview_question
             prompt: Why should we hire you?

@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name your field
                 followUp: What is your subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, I studied, I am studying, specialise, my field]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, I studied, I am studying, specialise, my field]
               - label: Mention a project
                 followUp: Have you done a thesis or a project?
                 cues: [thesis, project, dissertation, research, paper, I wrote, experiment, fieldwork]
@@ -61,7 +61,7 @@ sections:
                 cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, lab, centre, your department, equipment, facility, archive]
               - label: Link it to your research
                 followUp: How does that fit your plans?
-                cues: [my question, my research, my project, my interest, my work, my topic, my thesis, my plan, I need, match, fit, want to study]
+                cues: [my question, my research, my project, my interest, my own work, my topic, my thesis, my plan, I need, match, fit, want to study]
           - type: speaking
             taskType: interview_question
             prompt: What kind of supervision suits you?

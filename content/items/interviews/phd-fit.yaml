@@ -34,7 +34,7 @@ sections:
                 cues: [laboratory, lab, centre, archive, facility, group, trial, professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, your department, equipment, collection]
               - label: Link it to your research
                 followUp: Why does your work need that?
-                cues: [my question, my research, my project, my interest, my work, my topic, my thesis, my plan, I need, match, fit, want to study]
+                cues: [my question, my research, my project, my interest, my own work, my topic, my thesis, my plan, I need, match, fit, want to study]
           - type: speaking
             taskType: interview_question
             prompt: Who would you like to work with, and why?
@@ -46,7 +46,7 @@ sections:
                 cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
               - label: Refer to their work
                 followUp: Which piece of their work interests you?
-                cues: [paper, article, study, book, published, research on, work on]
+                cues: [paper, article, her study, his study, their study, your study, book, published, research on, work on]
           - type: speaking
             taskType: interview_question
             prompt: What would you bring to our group?
@@ -55,7 +55,7 @@ sections:
             rubricCriteria:
               - label: Name your skills
                 followUp: Which skills do you have already?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years in, years of, knowledge, qualified]
+                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years of experience, knowledge, qualified]
               - label: Show how others gain
                 followUp: How would that help your colleagues?
                 cues: [share, help, teach, contribute, support, collaborate]

@@ -49,7 +49,7 @@ sections:
             rubricCriteria:
               - label: Name a change
                 followUp: Which decision would you take differently?
-                cues: [I would, instead, change, more, larger, earlier]
+                cues: [would use, would add, would change, would test, would collect, would include, would try, would start, would plan, would run, would repeat, would compare, instead, change, more data, more time, more samples, more participants, larger, earlier]
               - label: Explain why
                 followUp: What would that improve?
                 cues: [because, since, reason, that is why, so that, due to, as it, which means, bias, reliable, so I can, so we can, in order to, allow, way to]
@@ -76,7 +76,7 @@ sections:
                 cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
               - label: Refer to their work
                 followUp: What do you know of their research?
-                cues: [paper, article, study, book, published, research on, work on]
+                cues: [paper, article, her study, his study, their study, your study, book, published, research on, work on]
           - type: speaking
             taskType: interview_question
             prompt: Tell us about a time you depended on other people to get research done.
@@ -88,7 +88,7 @@ sections:
                 cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
               - label: Give the outcome
                 followUp: How did it turn out?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: Finally, is there anything you need to know from us?

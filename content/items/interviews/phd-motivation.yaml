@@ -56,7 +56,7 @@ sections:
             rubricCriteria:
               - label: Name a likely path
                 followUp: What kind of position would you aim for?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, postdoc, academia, industry, professor]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, postdoc, academia, industry, professor]
               - label: Link it to the program
                 followUp: How would this program prepare you?
                 cues: [training, your program, this program, skills, prepare, teaching]
@@ -95,4 +95,4 @@ sections:
                 cues: [apply again, reapply, try again, continue, next year, other programs]
               - label: Give a concrete step
                 followUp: How would you use the year?
-                cues: [assistant, paper, publish, course, work, improve, feedback]
+                cues: [assistant, paper, publish, course, work as, look for work, find work, improve, feedback]

@@ -73,7 +73,7 @@ sections:
                 cues: [limitation, small sample, bias, weakness, cannot claim, only, limited, just <number>, too few, too small, too short]
               - label: Say how to overcome it
                 followUp: How could a later study deal with that?
-                cues: [I would, next step, future, larger, address, could, should, repeat, more data, more participants]
+                cues: [would use, would add, would change, would test, would collect, would include, would try, would start, would plan, would run, would repeat, would compare, next step, future, larger, address, could use, could add, could test, could collect, could repeat, should, repeat, more data, more participants]
           - type: speaking
             taskType: interview_question
             prompt: Explain your research to someone outside your field.

@@ -79,7 +79,7 @@ sections:
             rubricCriteria:
               - label: Name who benefits
                 followUp: Who would use the work?
-                cues: [researchers, governments, patients, farmers, industry, teachers, companies, policy, communities, engineers, historians, doctors, nurses, hospitals, students, children, scientists, workers, families, public, society]
+                cues: [researchers, governments, patients, farmers, industry, teachers, companies, policy, communities, engineers, historians, doctors, nurses, hospitals, students, children, scientists, workers, families, general public, society]
               - label: Say how
                 followUp: What could they do differently?
                 cues: [could use, would know, decide, improve, help, allow, design, they could, they can, they would, enable, save, reduce]

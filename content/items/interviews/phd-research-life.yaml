@@ -61,7 +61,7 @@ sections:
                 cues: [wanted, thought, believed, preferred, view, disagreed]
               - label: Say how it was settled
                 followUp: How did you resolve it?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, finished, compromise, decided, delivered, won, achieved, success, after that, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, compromise, decided, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
           - type: speaking
             taskType: interview_question
             prompt: What would you do if you found an error in your published work?

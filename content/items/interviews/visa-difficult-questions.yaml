@@ -55,7 +55,7 @@ sections:
             rubricCriteria:
               - label: Account for the time
                 followUp: What did you do during that period?
-                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, employed, retired, worked, prepared, internship, looked after, volunteered, studied, just graduated]
+                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, self-employed, retired, worked, prepared, internship, looked after, volunteered, studied, just graduated]
               - label: Give dates or a length of time
                 followUp: When exactly did you graduate?
                 cues: [<date>, <duration>]
@@ -79,7 +79,7 @@ sections:
             rubricCriteria:
               - label: Say where, or that you have not
                 followUp: Which countries have you visited?
-                cues: [<name>, went to, visited, never, first time, first trip, not traveled]
+                cues: [<name>, went to, I visited, never, first time, first trip, not traveled]
               - label: Give the purpose and length
                 followUp: Why did you go, and for how long?
                 cues: [<duration>, holiday, vacation, conference, business, never, first time, first trip, not traveled]

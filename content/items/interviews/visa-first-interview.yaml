@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name your course
                 followUp: What will you study?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Name the university
                 followUp: Where will you study?
                 cues: [university, college, institute, school, at <name>]
@@ -37,7 +37,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your goal
                 followUp: What do you want to do with it?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal]
           - type: speaking
             taskType: interview_question
             prompt: How many hours of classes will you have each week?
@@ -61,7 +61,7 @@ sections:
                 cues: [IELTS, TOEFL, PTE, Duolingo, Cambridge, test, exam, waiver, waived, interview, taught in English, Pearson, Oxford, English certificate, not need, exempt]
               - label: Give the result
                 followUp: What was the result?
-                cues: [<number>, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]
+                cues: [got <number>, <number> point, <number> out of, <number> in, scored, passed, band, accepted, exempt, waived, not required, overall, result, level, not need]
           - type: speaking
             taskType: interview_question
             prompt: Who is supporting you financially?
@@ -70,7 +70,7 @@ sections:
             rubricCriteria:
               - label: Name your sponsor
                 followUp: Who will pay your fees?
-                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children, sponsor, employer, government, myself, scholarship]
+                cues: [father, mother, parents, family pay, family support, family will, brother pay, brother support, brother will, grandparents pay, grandparents support, grandparents will, husband pay, husband support, husband will, employer pay, employer support, employer will, university pay, from my family, from my brother, my savings, my own money, loan, sponsor, government, myself, scholarship]
               - label: Give an amount
                 followUp: How much is available?
                 cues: [<amount>]
@@ -82,7 +82,7 @@ sections:
             rubricCriteria:
               - label: Name their work
                 followUp: What kind of work is that?
-                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, employed, retired]
+                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, self-employed, retired]
               - label: Give their income
                 followUp: Roughly how much do they earn in a year?
                 cues: [<amount>]
@@ -94,7 +94,7 @@ sections:
             rubricCriteria:
               - label: Say where, or that you have not
                 followUp: Which countries have you visited?
-                cues: [<name>, went to, visited, never, first time, first trip, not traveled]
+                cues: [<name>, went to, I visited, never, first time, first trip, not traveled]
               - label: Give the purpose and length
                 followUp: Why did you go, and for how long?
                 cues: [<duration>, holiday, vacation, conference, business, never, first time, first trip, not traveled]
@@ -121,7 +121,7 @@ sections:
                 cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
               - label: Name the work you want
                 followUp: What work will you do?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]
           - type: speaking
             taskType: interview_question
             prompt: What ties do you have to your home country?

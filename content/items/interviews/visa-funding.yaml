@@ -31,7 +31,7 @@ sections:
             rubricCriteria:
               - label: Name your sponsor
                 followUp: Who exactly is paying?
-                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children, sponsor, employer, government, myself, my own]
+                cues: [father, mother, parents, family pay, family support, family will, brother pay, brother support, brother will, grandparents pay, grandparents support, grandparents will, husband pay, husband support, husband will, employer pay, employer support, employer will, university pay, from my family, from my brother, my savings, my own money, loan, sponsor, government, myself, my own]
               - label: Name the source of the money
                 followUp: Where does that money come from?
                 cues: [savings, salary, income, loan, scholarship, deposit, bank account, rent, assistantship, earn]
@@ -58,7 +58,7 @@ sections:
             rubricCriteria:
               - label: Name their work
                 followUp: What kind of work is that?
-                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, employed, retired]
+                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, self-employed, retired]
               - label: Give their income
                 followUp: Roughly how much do they earn in a year?
                 cues: [<amount>]

@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name the course
                 followUp: What is the title of the course?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Give its length
                 followUp: How long is it?
                 cues: [<duration>, one-year, three-year]
@@ -82,7 +82,7 @@ sections:
             rubricCriteria:
               - label: Name your goal
                 followUp: What position are you aiming for?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]
               - label: Say why you need the course
                 followUp: Why do you need this course for that?
                 cues: [require, need, skill, qualify, help me, because, since, reason, that is why, so that, due to, as it, which means]

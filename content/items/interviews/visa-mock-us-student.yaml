@@ -25,7 +25,7 @@ sections:
                 cues: [university, college, institute, school, at <name>]
               - label: Name the degree
                 followUp: And which degree?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
           - type: speaking
             taskType: interview_question
             prompt: Out of all the schools in the United States, why that one?
@@ -37,7 +37,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your work or goal
                 followUp: Why does that matter to you?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about your academic background.
@@ -46,7 +46,7 @@ sections:
             rubricCriteria:
               - label: Say what you studied
                 followUp: What was your subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, high school]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, high school]
               - label: Say when
                 followUp: When did you finish?
                 cues: [<date>, <duration>]
@@ -58,7 +58,7 @@ sections:
             rubricCriteria:
               - label: Name your sponsor
                 followUp: Who is your sponsor?
-                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children, sponsor, employer, government, myself, university]
+                cues: [father, mother, parents, family pay, family support, family will, brother pay, brother support, brother will, grandparents pay, grandparents support, grandparents will, husband pay, husband support, husband will, employer pay, employer support, employer will, university pay, from my family, from my brother, my savings, my own money, loan, sponsor, government, myself]
               - label: Give the amount
                 followUp: How much is that each year?
                 cues: [<amount>]
@@ -73,7 +73,7 @@ sections:
             rubricCriteria:
               - label: Name their work
                 followUp: What do they do?
-                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, employed, retired]
+                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, self-employed, retired]
               - label: Give their income
                 followUp: What is their annual income?
                 cues: [<amount>]
@@ -97,4 +97,4 @@ sections:
                 cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
               - label: Name the work you want
                 followUp: What job do you have in mind?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]

@@ -34,7 +34,7 @@ sections:
                 cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
               - label: Name the work you want
                 followUp: What kind of job will you look for?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]
           - type: speaking
             taskType: interview_question
             prompt: What ties do you have to your home country?
@@ -55,7 +55,7 @@ sections:
             rubricCriteria:
               - label: Name the role it leads to
                 followUp: Which position could you get with this degree?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, promotion]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, promotion, senior position, promotion]
               - label: Say what it adds
                 followUp: What will you be able to do that you cannot do now?
                 cues: [require, skill, qualify, able to, lead, knowledge, learn]

@@ -32,7 +32,7 @@ sections:
             rubricCriteria:
               - label: Name your subject and degree
                 followUp: Which degree is that, and in what subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
               - label: Say how long it takes
                 followUp: How long does the program last?
                 cues: [<duration>, semesters, two-year, one-year, four-year]
@@ -47,7 +47,7 @@ sections:
                 cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
               - label: Link it to your goal
                 followUp: How will that help you after you graduate?
-                cues: [career, job, become, work as, work for, work in, position, role, join, own business, profession, teach, analyst, engineer, developer, consultant, nurse, doctor, accountant, goal, plan]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal, plan]
           - type: speaking
             taskType: interview_question
             prompt: Which other universities did you apply to?
@@ -80,7 +80,7 @@ sections:
             rubricCriteria:
               - label: State your background
                 followUp: What did you study before?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, business, economics, management, medicine, health, law, design, education, finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, studied, graduated, high school]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, studied, graduated, high school]
               - label: Explain the connection or the change
                 followUp: Why is this course the next step for you?
                 cues: [build on, next step, related, continue, deeper, advanced, change, switch, connect, same field]
