@@ -29,6 +29,7 @@ export const interviews = {
     sentenceHint: 'Tap a sentence to hear it, or its microphone to say it.',
     readSentence: 'Read sentence {{number}} aloud',
     practise: 'Practise this answer',
+    practiseShort: 'Practise',
     nextQuestion: 'Next question',
     readAloud: 'Read the sample aloud',
     readAloudHint: 'Feedback on every sound.',

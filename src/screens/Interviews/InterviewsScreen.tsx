@@ -25,7 +25,7 @@ import type {RefreshHandler} from '../../hooks/useRefreshControl';
 import {useResumableAttemptId} from '../../hooks/useResumableAttemptId';
 import {formatRelativeDate, formatTime} from '../../utils/formatDate';
 import {formatInterviewLength, type InterviewType, isMockInterview} from '../../utils/interviews';
-import {sortItems} from '../../utils/itemFilters';
+import {sortItems} from '../../utils/sortItems';
 import {joinDetails} from '../../utils/joinDetails';
 import {MockSuggestion} from './components/MockSuggestion';
 import {type ReportReference, useInterviewReports} from './useInterviewReports';

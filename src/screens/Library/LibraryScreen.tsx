@@ -9,7 +9,9 @@ import {ExamSelect} from '../../components/organisms/ExamSelect';
 import {QueryView} from '../../components/organisms/QueryView';
 import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
-import {EXAMS, filterItems, type ItemFilters, sortItems} from '../../utils/itemFilters';
+import {EXAMS} from '../../utils/exams';
+import {filterItems, type ItemFilters} from '../../utils/itemFilters';
+import {sortItems} from '../../utils/sortItems';
 
 const RECORDING_FORMATS = ['lecture', 'conversation'] as const;
 

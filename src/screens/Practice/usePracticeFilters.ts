@@ -2,7 +2,8 @@ import {useEffect, useState} from 'react';
 
 import {useProfile} from '../../api/profile';
 import type {TabScreenProps} from '../../navigation/types';
-import {type Exam, EXAMS, type ItemFilters} from '../../utils/itemFilters';
+import {type Exam, EXAMS} from '../../utils/exams';
+import type {ItemFilters} from '../../utils/itemFilters';
 
 interface PracticeFilters extends Pick<ItemFilters, 'exam' | 'section' | 'taskType'> {
   /** Undefined while the search field is closed. */

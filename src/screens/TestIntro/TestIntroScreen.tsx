@@ -23,7 +23,7 @@ import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatDuration} from '../../utils/formatDuration';
 import {isMistakeReview} from '../../utils/isMistakeReview';
-import {isMockExam} from '../../utils/itemFilters';
+import {isMockExam} from '../../utils/exams';
 import {joinDetails} from '../../utils/joinDetails';
 import {getTestPages} from '../../utils/testPages';
 import {MicrophoneCheck} from './components/MicrophoneCheck';

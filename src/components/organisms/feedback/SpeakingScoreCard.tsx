@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {Schemas} from '../../../api/types';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {spacing} from '../../../theme/metrics';
 import {formatBand} from '../../../utils/formatScore';
 import {Divider} from '../../atoms/Divider';
@@ -22,12 +23,17 @@ export function SpeakingScoreCard({
   feedback,
   previousScores,
 }: SpeakingScoreCardProps): ReactElement {
+  const {isNarrow} = useWindowClass();
   const {band} = feedback;
   return (
     <HeroCard padding="lg">
       <Row wrap align="flex-start" style={styles.scores}>
         {band && <BandSummary value={band.value} maximum={band.maximum} range={band} />}
-        <MeasureRings scores={feedback} previousScores={previousScores} style={styles.rings} />
+        <MeasureRings
+          scores={feedback}
+          previousScores={previousScores}
+          style={[styles.rings, !isNarrow && styles.besideBand]}
+        />
       </Row>
       {band && <BandComparison band={band} previousValue={previousScores?.bandOrScore ?? null} />}
     </HeroCard>
@@ -69,5 +75,7 @@ function BandComparison({
 
 const styles = StyleSheet.create({
   scores: {rowGap: spacing.md, columnGap: spacing.xs},
-  rings: {flexGrow: 1, marginRight: -10},
+  rings: {flexGrow: 1},
+  // Offsets the spare width of the last ring's column, so that the rings fit beside the band.
+  besideBand: {marginRight: -10},
 });

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Mic from 'lucide-react-native/icons/mic';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/atoms/Button';
@@ -9,6 +9,7 @@ import {Column} from '../../../components/atoms/Layout';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {ListRow} from '../../../components/molecules/ListRow';
 import {BottomSheet} from '../../../components/organisms/BottomSheet';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 
 type PracticeButtonProps = {
   sampleAnswer: string | null;
@@ -17,6 +18,7 @@ type PracticeButtonProps = {
 
 export function PracticeButton({sampleAnswer, onPractise}: PracticeButtonProps): ReactElement {
   const {t} = useTranslation('interviews', {keyPrefix: 'tutorial'});
+  const {isVeryNarrow} = useWindowClass();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function startPractice(referenceText?: string) {
@@ -26,7 +28,11 @@ export function PracticeButton({sampleAnswer, onPractise}: PracticeButtonProps):
 
   return (
     <Column flex={1}>
-      <Button icon={Mic} label={t('practise')} onPress={() => setIsSheetVisible(true)} />
+      <Button
+        icon={Mic}
+        label={t(isVeryNarrow ? 'practiseShort' : 'practise')}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('practise')}

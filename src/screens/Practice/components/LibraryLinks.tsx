@@ -10,7 +10,7 @@ import {SECTION_ICONS} from '../../../components/atoms/SectionTile';
 import {Text} from '../../../components/atoms/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useWindowClass} from '../../../hooks/useWindowClass';
-import type {Exam} from '../../../utils/itemFilters';
+import type {Exam} from '../../../utils/exams';
 
 const LIBRARIES = [
   {kind: 'audio', section: 'listening'},

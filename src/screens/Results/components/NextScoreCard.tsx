@@ -10,7 +10,7 @@ import {ListRow} from '../../../components/molecules/ListRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {sizes} from '../../../theme/metrics';
 import {formatScaledScore} from '../../../utils/formatResult';
-import {EXAMS} from '../../../utils/itemFilters';
+import {EXAMS} from '../../../utils/exams';
 import {countMissedMarks, findNearestScore} from '../nextScore';
 
 /** Names the nearest higher score and opens the practice that would earn it. */

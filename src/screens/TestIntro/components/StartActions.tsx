@@ -14,7 +14,7 @@ import {startAttempt} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
 import {removeRunnerSession} from '../../../store/runnerSlice';
 import {isMistakeReview} from '../../../utils/isMistakeReview';
-import {isMockExam} from '../../../utils/itemFilters';
+import {isMockExam} from '../../../utils/exams';
 
 type Mode = Schemas['AttemptUpload']['mode'];
 

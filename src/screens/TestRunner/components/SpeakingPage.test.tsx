@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 
 import {
   createPart,
@@ -50,6 +51,16 @@ test('practice offers another recording', async () => {
   await recordAnswer(services, 5000);
 
   expect(screen.getByRole('button', {name: 'Record again'})).toBeOnTheScreen();
+});
+
+test('a recording that is too short scrolls its notice into view', async () => {
+  const {services} = await renderRunner('practice', createSections());
+  const {scrollToEnd} = screen.UNSAFE_getByType(ScrollView).instance;
+  scrollToEnd.mockClear();
+
+  await recordAnswer(services, 2000);
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('a mock starts recording when the spoken question ends', async () => {

@@ -10,6 +10,7 @@ import {RecorderButton} from '../../../components/molecules/RecorderButton';
 import {TrackErrorNotice} from '../../../components/molecules/TrackErrorNotice';
 import {RecorderPanel} from '../../../components/organisms/RecorderPanel';
 import {StackScreen} from '../../../components/templates/StackScreen';
+import {useScrollToRecorderIssue} from '../../../hooks/useScrollToRecorderIssue';
 import {useStoreValue} from '../../../hooks/useStoreValue';
 import {useWindowClass} from '../../../hooks/useWindowClass';
 import {formatQuestionPosition} from '../../../utils/formatSection';
@@ -31,6 +32,7 @@ export function SpeakingPage({page, pages, navigation}: PageProps): ReactElement
   const {recorder, prompt, response, isListening} = task;
   const status = useStoreValue(recorder, state => state.status);
   const isIdle = status === 'idle';
+  const scrollRef = useScrollToRecorderIssue(recorder);
 
   const pageTrack = getPageTrack(page);
   const {setOverlay} = navigation;
@@ -59,6 +61,7 @@ export function SpeakingPage({page, pages, navigation}: PageProps): ReactElement
       title={formatQuestionPosition(page.question, section, windowClass)}
       actions={<RunnerTimer />}
       progress={(page.pageIndex + 1) / pages.length}
+      scrollRef={scrollRef}
       footer={isIdle ? <IdleActions task={task} navigation={navigation} /> : activeFooter}
     >
       {/* The source material gives way to the timer once the task starts. */}

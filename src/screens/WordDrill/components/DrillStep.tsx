@@ -8,6 +8,7 @@ import type {SpokenWord} from '../../../components/organisms/feedback/spokenWord
 import {RecorderPanel} from '../../../components/organisms/RecorderPanel';
 import {StackScreen} from '../../../components/templates/StackScreen';
 import {useRecording} from '../../../hooks/useRecording';
+import {useScrollToRecorderIssue} from '../../../hooks/useScrollToRecorderIssue';
 import {useStoreValue} from '../../../hooks/useStoreValue';
 import {saveRecording} from '../../../store/attemptsSlice';
 import {useAppDispatch} from '../../../store/hooks';
@@ -46,6 +47,7 @@ export function DrillStep({
       setResponseId(dispatch(action).payload.responseId);
     },
   });
+  const scrollRef = useScrollToRecorderIssue(recorder);
   const isIdle = useStoreValue(recorder, state => state.status === 'idle');
   const hasIssue = useStoreValue(recorder, state => state.issue !== null);
   const hasResult = responseId !== null && isIdle && !hasIssue;
@@ -65,6 +67,7 @@ export function DrillStep({
         <StatusPill label={t('drill.position', {number: drillIndex + 1, total: drillCount})} />
       }
       progress={(drillIndex + 1) / drillCount}
+      scrollRef={scrollRef}
       footer={footer}
     >
       {hasResult && (
