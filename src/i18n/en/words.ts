@@ -24,7 +24,7 @@ export const words = {
     dueMessage: 'Cards that you know move up a box and come back less often.',
     idleTitle: 'You’re all caught up',
     idleMessage: 'Your cards come back when it’s time to see them again.',
-    firstTitle: 'Learn words and keep them',
+    firstTitle: 'Learn words that stick',
     firstMessage: 'Hard words come back soon. Easy ones wait up to 16 days.',
   },
   deck: {

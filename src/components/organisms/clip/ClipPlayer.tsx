@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {findMediaLink, type MediaSource} from '../../../api/media';
 import type {Schemas} from '../../../api/types';
+import {Playback} from '../../../audio/Playback';
 import {useMediaUri} from '../../../hooks/useMediaUri';
 import {useTrackPlayback} from '../../../hooks/useTrackPlayback';
 import {useWindowClass} from '../../../hooks/useWindowClass';
@@ -32,7 +33,6 @@ export function ClipPlayer({
   lexiconKey,
   children,
 }: ClipPlayerProps): ReactElement {
-  const styles = useStyles();
   const {isShort} = useWindowClass();
   const scrollRef = useRef<ScrollView>(null);
   const {video: track, media, lexicon} = item;
@@ -40,7 +40,7 @@ export function ClipPlayer({
   const initialEntry = lexicon.find(entry => entry.key === lexiconKey);
   const initialPositionMs = (initialEntry && findLineWithWord(lines, initialEntry)?.startMs) ?? 0;
   const {playback} = useTrackPlayback({track, media, source, initialPositionMs, autoPlay: true});
-  const thumbnail = useMediaUri(findMediaLink(media, item.thumbnailKey), source);
+
   const [selection, setSelection] = useState<WordSelection | null>(null);
 
   function selectWord(word: WordSelection) {
@@ -63,22 +63,7 @@ export function ClipPlayer({
         stickyHeaderIndices={isShort ? [] : [0]}
         showsVerticalScrollIndicator={false}
       >
-        <Column style={styles.header}>
-          <HeroBackground style={styles.player}>
-            <ClipThumbnail uri={thumbnail.uri}>
-              <PlaybackView playback={playback} style={StyleSheet.absoluteFill} />
-            </ClipThumbnail>
-            <Column style={styles.panel}>
-              <ClipSubtitle
-                playback={playback}
-                lines={lines}
-                lexicon={lexicon}
-                onSelectWord={selectWord}
-              />
-              <ClipControls playback={playback} track={track} />
-            </Column>
-          </HeroBackground>
-        </Column>
+        <PlayerCard item={item} source={source} playback={playback} onSelectWord={selectWord} />
         <Column gap="md">
           {lexicon.length > 0 && <ClipWords item={item} onPlay={playLine} onSelect={selectWord} />}
           {children}
@@ -86,6 +71,36 @@ export function ClipPlayer({
       </ScrollView>
       <TranslationPanel selection={selection} onClose={() => setSelection(null)} />
     </>
+  );
+}
+
+type PlayerCardProps = {
+  item: Schemas['ItemDetail'];
+  source: MediaSource;
+  playback: Playback;
+  onSelectWord: (selection: WordSelection) => void;
+};
+
+function PlayerCard({item, source, playback, onSelectWord}: PlayerCardProps) {
+  const styles = useStyles();
+  const thumbnail = useMediaUri(findMediaLink(item.media, item.thumbnailKey), source);
+  return (
+    <Column style={styles.header}>
+      <HeroBackground style={styles.player}>
+        <ClipThumbnail uri={thumbnail.uri}>
+          <PlaybackView playback={playback} style={StyleSheet.absoluteFill} />
+        </ClipThumbnail>
+        <Column style={styles.panel}>
+          <ClipSubtitle
+            playback={playback}
+            lines={item.video?.lines ?? []}
+            lexicon={item.lexicon}
+            onSelectWord={onSelectWord}
+          />
+          <ClipControls playback={playback} track={item.video} />
+        </Column>
+      </HeroBackground>
+    </Column>
   );
 }
 

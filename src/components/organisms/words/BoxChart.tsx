@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {StudiedCard} from '../../../hooks/useStudiedCards';
+import {useWindowClass} from '../../../hooks/useWindowClass';
 import {BOXES, getIntervalDays} from '../../../store/cardSchedule';
 import {createStyles} from '../../../theme/createStyles';
 import {Column, Row} from '../../atoms/Layout';
@@ -11,8 +12,6 @@ import {Text} from '../../atoms/Text';
 const MIN_BAR_HEIGHT = 4;
 const BAR_HEIGHT_RANGE = 32;
 const MAX_LABEL_SCALE = 1.3;
-/** The narrowest window, relative to the text size, in which "16 days" fits a column. */
-const MIN_SINGLE_LINE_WIDTH = 310;
 
 function summarizeBoxes(cards: StudiedCard[]) {
   return BOXES.map(box => ({
@@ -56,9 +55,9 @@ export function BoxChart({cards}: {cards: StudiedCard[]}): ReactElement {
 
 function BoxLabels({box}: {box: number}) {
   const {t} = useTranslation('words', {keyPrefix: 'box'});
-  const {width, fontScale} = useWindowDimensions();
+  const {isVeryNarrow} = useWindowClass();
   // Every interval takes two lines if the longest needs them, so that the columns stay level.
-  const intervalKey = width / fontScale < MIN_SINGLE_LINE_WIDTH ? 'stackedInterval' : 'interval';
+  const intervalKey = isVeryNarrow ? 'stackedInterval' : 'interval';
   const textProps = {
     variant: 'badge',
     align: 'center',

@@ -1,9 +1,9 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Tone} from '../../../theme/colors';
 import {isDialogue, type LexiconEntry} from '../../../utils/wordCards';
-import {Column} from '../../atoms/Layout';
+import {Column, Row} from '../../atoms/Layout';
 import {Text} from '../../atoms/Text';
 import {ExampleText} from './ExampleText';
 import {SpeechBubble} from './SpeechBubble';
@@ -14,10 +14,17 @@ interface CardDetailsProps {
   /** The sentence that a saved word came from. */
   sentence?: string;
   translationTone?: Tone;
+  /** A button beside the definition. */
+  action?: ReactNode;
 }
 
 /** The back of a card: definition, translation and examples. */
-export function CardDetails({entry, sentence, translationTone}: CardDetailsProps): ReactElement {
+export function CardDetails({
+  entry,
+  sentence,
+  translationTone,
+  action,
+}: CardDetailsProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'card'});
   const turns = entry.examples.filter(isDialogue).flatMap(text => text.split('\n'));
   const sentences = entry.examples.filter(text => !isDialogue(text));
@@ -28,9 +35,14 @@ export function CardDetails({entry, sentence, translationTone}: CardDetailsProps
       {entry.definition === '' ? (
         <Text color="textSecondary">{t('noDefinition')}</Text>
       ) : (
-        <Text variant="label" weight="regular">
-          {entry.definition}
-        </Text>
+        <Row gap="sm">
+          <Column flex={1}>
+            <Text variant="label" weight="regular">
+              {entry.definition}
+            </Text>
+          </Column>
+          {action}
+        </Row>
       )}
       <TranslationCard translations={entry.translations} tone={translationTone} />
       <Examples label={t('source')} texts={sources} entry={entry} />

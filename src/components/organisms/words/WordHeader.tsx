@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useMaxTitleScale} from '../../../hooks/useMaxTitleScale';
@@ -53,20 +53,13 @@ export function WordTitle({
   );
 }
 
-export function WordHeader({
-  entry,
-  action,
-}: {
-  entry: LexiconEntry;
-  action?: ReactNode;
-}): ReactElement {
+export function WordHeader({entry}: {entry: LexiconEntry}): ReactElement {
   return (
     <Row gap="sm">
       <Column flex={1}>
         <WordTitle entry={entry} />
       </Column>
       <SpeakButton text={entry.word} />
-      {action}
     </Row>
   );
 }

@@ -41,11 +41,11 @@ export function LookupResult(props: LookupResultProps): ReactElement {
         <Notice message={t('baseForm', {form: word, word: mainEntry.word})} />
       )}
       <Card gap="md">
-        <WordHeader
+        <WordHeader entry={mainEntry} />
+        <CardDetails
           entry={mainEntry}
           action={otherEntries.length > 0 && <SaveSenseButton word={word} entry={mainEntry} />}
         />
-        <CardDetails entry={mainEntry} />
       </Card>
       {otherEntries.length > 0 && (
         <>
