@@ -1,5 +1,5 @@
 import type {TabParamList} from '../navigation/types';
-import {EXAMS} from '../utils/itemFilters';
+import {EXAMS} from '../utils/exams';
 import type {Goal} from '../utils/profileOptions';
 import {useAppNavigation} from './useAppNavigation';
 

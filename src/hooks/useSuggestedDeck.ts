@@ -1,7 +1,8 @@
 import {useCatalogue} from '../api/content';
 import {useProfile} from '../api/profile';
 import type {Schemas} from '../api/types';
-import {filterItems, sortItems} from '../utils/itemFilters';
+import {filterItems} from '../utils/itemFilters';
+import {sortItems} from '../utils/sortItems';
 import type {StudiedCard} from './useStudiedCards';
 
 /** Returns an open deck with new cards: one that is started, or else one for the learner's goal. */

@@ -3,7 +3,7 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Schemas} from '../api/types';
-import type {Exam} from '../utils/itemFilters';
+import type {Exam} from '../utils/exams';
 import type {Section} from '../utils/sections';
 import type {AccountParamList} from './routes/account';
 import type {AuthParamList, OnboardingParamList} from './routes/auth';

@@ -1,12 +1,8 @@
-import {isAfter} from 'date-fns/isAfter';
-import {subHours} from 'date-fns/subHours';
-
 import type {Schemas} from '../api/types';
+import type {Exam} from './exams';
 import type {Section} from './sections';
 
 type Item = Schemas['ItemSummary'];
-
-export type Exam = NonNullable<Item['exam']>;
 
 /** An absent field matches every item. */
 export interface ItemFilters {
@@ -19,23 +15,7 @@ export interface ItemFilters {
   query?: string;
 }
 
-export const EXAMS: Exam[] = ['ielts', 'toefl', 'gre'];
-
 const SECTION_ORDER: Section[] = ['listening', 'reading', 'speaking', 'writing', 'verbal', 'quant'];
-const FORMAT_ORDER: Item['format'][] = [
-  'level_check',
-  'short_mock',
-  'mock',
-  'sectional',
-  'topical',
-  'lecture',
-  'conversation',
-  null,
-];
-
-const NEW_ITEM_HOURS = 24;
-
-const titleCollator = new Intl.Collator('en', {numeric: true});
 
 export function filterItems(
   items: Item[],
@@ -59,30 +39,6 @@ export function filterItems(
 /** The iOS keyboard types a curly apostrophe. */
 function normalizeText(text: string): string {
   return text.toLowerCase().replace(/’/g, "'");
-}
-
-/** Orders the items that the learner can open first, then by format, recency and title. */
-export function sortItems(items: Item[]): Item[] {
-  return [...items].sort(
-    (first, second) =>
-      Number(first.isLocked) - Number(second.isLocked) ||
-      FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
-      getRecency(second) - getRecency(first) ||
-      titleCollator.compare(first.title, second.title),
-  );
-}
-
-/** Topical tests arrive daily. The other formats are series, which keep the order of their titles. */
-function getRecency({format, publishedAt}: Item): number {
-  return format === 'topical' && publishedAt !== null ? Date.parse(publishedAt) : 0;
-}
-
-export function isNewItem({publishedAt}: Item, now: Date): boolean {
-  return publishedAt !== null && isAfter(publishedAt, subHours(now, NEW_ITEM_HOURS));
-}
-
-export function isMockExam({format}: Pick<Item, 'format'>): boolean {
-  return format === 'mock' || format === 'short_mock';
 }
 
 export function listSections(items: Item[]): Section[] {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Exam} from '../../utils/itemFilters';
+import type {Exam} from '../../utils/exams';
 import {SelectChip} from './SelectChip';
 
 interface ExamSelectProps {

@@ -5,7 +5,7 @@ import {ResultsScreen} from '../../screens/Results/ResultsScreen';
 import {ReviewScreen} from '../../screens/Review/ReviewScreen';
 import {TestIntroScreen} from '../../screens/TestIntro/TestIntroScreen';
 import {TestRunnerScreen} from '../../screens/TestRunner/TestRunnerScreen';
-import type {Exam} from '../../utils/itemFilters';
+import type {Exam} from '../../utils/exams';
 import {Stack} from '../Stack';
 
 export type TestsParamList = {

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../api/types';
-import {isNewItem, sortItems} from '../../utils/itemFilters';
+import {isNewItem} from '../../utils/isNewItem';
+import {sortItems} from '../../utils/sortItems';
 import type {Goal} from '../../utils/profileOptions';
 
 type Item = Schemas['ItemSummary'];

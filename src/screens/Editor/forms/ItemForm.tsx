@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {ListGroup} from '../../../components/molecules/ListGroup';
 import {SectionHeading} from '../../../components/molecules/SectionHeading';
-import {EXAMS} from '../../../utils/itemFilters';
+import {EXAMS} from '../../../utils/exams';
 import {SelectEditor, SwitchEditor} from '../fields/ChoiceEditors';
 import {FormList} from '../fields/FormList';
 import {FieldError} from '../fields/FormScreen';

@@ -1,6 +1,6 @@
 import type {Schemas} from '../../../api/types';
 import {i18n} from '../../../i18n';
-import type {Exam} from '../../../utils/itemFilters';
+import type {Exam} from '../../../utils/exams';
 import type {Goal} from '../../../utils/profileOptions';
 import type {Section} from '../../../utils/sections';
 import {createSection, EMPTY_DOCUMENT, EMPTY_PASSAGE, EMPTY_TRACK} from './emptyValues';

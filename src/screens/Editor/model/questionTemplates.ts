@@ -1,5 +1,5 @@
 import type {Schemas} from '../../../api/types';
-import type {Exam} from '../../../utils/itemFilters';
+import type {Exam} from '../../../utils/exams';
 import type {Section} from '../../../utils/sections';
 import {hasOptionsPerBlank, synchronizeBlanks} from './answerKeys';
 import {EMPTY_BODY, EMPTY_FIGURE, EMPTY_QUESTION, EMPTY_SOLUTION, EMPTY_TRACK} from './emptyValues';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {ChipRow} from '../../../components/molecules/ChipRow';
 import {SegmentedControl} from '../../../components/molecules/SegmentedControl';
-import {type Exam, EXAMS} from '../../../utils/itemFilters';
+import {type Exam, EXAMS} from '../../../utils/exams';
 
 const MATERIAL_KINDS = ['decks', 'tutorials'] as const;
 

@@ -3,7 +3,9 @@ import {useState} from 'react';
 import {useCatalogue} from '../../../api/content';
 import type {Schemas} from '../../../api/types';
 import type {StudiedCard} from '../../../hooks/useStudiedCards';
-import {type Exam, filterItems, sortItems} from '../../../utils/itemFilters';
+import type {Exam} from '../../../utils/exams';
+import {filterItems} from '../../../utils/itemFilters';
+import {sortItems} from '../../../utils/sortItems';
 import type {MaterialFiltersProps, MaterialKind} from '../components/MaterialFilters';
 
 interface StudyMaterial {
