@@ -41,11 +41,8 @@ def store_recording(user: User, response_id: UUID, audio_file: BinaryIO) -> None
     response = _get_own_response(user, response_id)
     if response.audio_key:
         return
-    max_seconds = _get_max_seconds(response)
-    # Returns the connection to the pool during decoding.
-    db.session.commit()
     try:
-        _check_duration(audio_file, max_seconds)
+        _check_duration(audio_file, _get_max_seconds(response))
     except RecordingRefusedError as error:
         _record_refusal(user, response, error.code)
         raise
