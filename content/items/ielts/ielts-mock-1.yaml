@@ -192,13 +192,13 @@ sections:
                 explanation: The drive is wide; it is the bridge that is low.
                 evidence: you'll need to warn the driver about the bridge on the way in
               - acceptedText: 16|16th|sixteenth
-                explanation: She gets the keys on the twelfth but moves four days later.
+                explanation: She gets the keys on the twelfth and turns down the nineteenth. She moves on the sixteenth.
                 evidence: So I'd like to move on the sixteenth.
               - acceptedText: mirror
                 explanation: The piano has been sold. She is nervous about the mirror.
                 evidence: The only thing I'm nervous about is a mirror
               - acceptedText: wardrobe
-                explanation: She will take the bed apart herself and leave the wardrobe to the staff.
+                explanation: She will take the bed apart herself, and the table stays in one piece. That leaves the wardrobe.
                 evidence: I'd like your people to do the wardrobe
           - type: cloze
             taskType: table_completion
@@ -221,7 +221,7 @@ sections:
                 explanation: £560 is the normal price; she pays less because she is moving midweek.
                 evidence: I can do it for five hundred and twenty
               - acceptedText: kitchen
-                explanation: She packs her clothes and books, and the staff pack the kitchen.
+                explanation: She packs her clothes, her books and the shed, and the staff pack the kitchen.
                 evidence: we come the afternoon before and pack up the kitchen
               - acceptedText: cleaning
                 explanation: “Used to” shows that storage is no longer included. Cleaning has replaced it.

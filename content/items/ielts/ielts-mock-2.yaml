@@ -187,13 +187,13 @@ sections:
                 explanation: “Across the road from” means opposite. The hospital is a mile away.
                 evidence: directly opposite the stadium
               - acceptedText: 15|fifteen
-                explanation: Forty minutes is the time on foot.
+                explanation: Forty minutes is the time on foot, and twenty is the wait between evening buses.
                 evidence: there's a bus from the end of our road, and that only takes fifteen
               - acceptedText: translator
                 explanation: His wife is the dentist, and he used to be a police officer.
                 evidence: these days I work from home as a translator
               - acceptedText: rabbit
-                explanation: The dog has died, so the rabbit is the only pet.
+                explanation: The dog has died and the cat lives next door, so the rabbit is the only pet.
                 evidence: We do have a rabbit
               - acceptedText: balcony
                 explanation: The bathroom is shared. “Private” paraphrases “its own”.
@@ -611,13 +611,13 @@ sections:
                 explanation: “Diffuser” is the textbook's word, but they decide to write “tray”.
                 evidence: ours was only an old metal tray
               - acceptedText: bacteria
-                explanation: The layer only looks like mud. “Largely made up of” means consisting mainly of.
+                explanation: The layer only looks like mud, and hardly any algae could grow. “Largely made up of” means consisting mainly of.
                 evidence: it's largely made up of bacteria
               - acceptedText: gravel
                 explanation: They discussed charcoal but did not use it.
                 evidence: No, we talked about it, but we used gravel.
               - acceptedText: copper
-                explanation: The rubber pipe was replaced.
+                explanation: Plastic is what the textbook shows, and their rubber hose was replaced.
                 evidence: so we replaced it with copper
           - type: multi
             taskType: multiple_answers
