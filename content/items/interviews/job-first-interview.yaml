@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Say what you do now
                 followUp: What are you doing at the moment?
-                cues: [currently, at the moment, I am a, I am an, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
+                cues: [currently, at the moment, I am a, I am an, graduated, work as, right now, these days, final year, last semester, I am studying, I work at, I work for, I work in, I work on, I am finishing, <name> student, at present, my current]
               - label: Give one achievement
                 followUp: What work are you proud of?
-                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, increased, reduced, rose, succeeded, founded, award, prize, promoted, published, achieved, success, percent, improved by, I improved our, I solved, fell by, fell from, saved <number>, saved money, saved time, I delivered, came first, top of my, proud, reached <number>]
           - type: speaking
             taskType: interview_question
             prompt: What made you apply for this job?
@@ -34,10 +34,10 @@ sections:
             rubricCriteria:
               - label: Say something specific about the employer
                 followUp: What do you know about us?
-                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation, I noticed your, I noticed that you, I saw that you, I heard that you, you have, you offer, your work, your brand, your clients]
               - label: Say what you bring
                 followUp: What could you contribute?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, bring, I can, I know, years of experience, knowledge, qualified]
+                cues: [experience, skill, good at, strength, able to, know how, worked with, background, bring, years of experience, knowledge, qualified, I can offer, I can contribute, I can help, I can use, I am trained, good with, I speak, I know how]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about a piece of work that did not go to plan.
@@ -46,10 +46,10 @@ sections:
             rubricCriteria:
               - label: Say what you did
                 followUp: What did you do about it?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
+                cues: [I decided, I asked, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I tested, I listed, I showed, I offered, I told, I compared, I led, I fixed, I helped, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected, I started by, I made a new, I made sure, I took over, I took charge, I met with, I found another, I apologised, I redid]
               - label: Give the result
                 followUp: How did it end?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, increased, reduced, rose, succeeded, we finished, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent, it improved, things improved, improved by, problem solved, fell by, fell from, saved <number>, saved money, saved time, they agreed, he agreed, she agreed, we agreed, we delivered, we launched, after that, thanks to that, went well]
           - type: speaking
             taskType: interview_question
             prompt: How do you cope when there is too much to do?
@@ -58,10 +58,10 @@ sections:
             rubricCriteria:
               - label: Describe your method
                 followUp: How do you decide what comes first?
-                cues: [list, prioritise, deadline, importance, plan, urgent, schedule]
+                cues: [list, prioritise, deadline, importance, urgent, schedule, I plan, make plan, priority, break into, one at a time, delegate, calendar]
               - label: Give an example
                 followUp: When did you last have to do that?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]
+                cues: [for example, for instance, last year, last month, last week, in my last, one time, one day, ago, at my last, I once, once I, once we, once my, once a customer, during my, when I was, I recently]
           - type: speaking
             taskType: interview_question
             prompt: Which skill would you most like to develop?
@@ -70,10 +70,10 @@ sections:
             rubricCriteria:
               - label: Name the skill and why
                 followUp: Why that one?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, so I can, so we can, in order to, allow, way to]
+                cues: [because, since, reason, that is why, so that, due to, so I can, so we can, in order to, would help, to be able, so as to]
               - label: Say what you are doing
                 followUp: Have you taken any steps yet?
-                cues: [practise, joined, course, started, working on, reading, lessons, learning, every week, training]
+                cues: [practise, joined, lessons, every week, I started, I have been, I am learning, taking course, online course, training course, I am reading, working on it, signed up]
           - type: speaking
             taskType: interview_question
             prompt: Do you have any questions for us?
@@ -85,4 +85,4 @@ sections:
                 cues: [could you, can you, what does, what would, how do, how is, how often, would like to know, I wonder, what are, is there, are there, who would, who will, what is, what will, when will, when can, do you, how many, how long, would I, will I, my question]
               - label: Make it about the work
                 followUp: Would you like to know anything about the role itself?
-                cues: [role, team, project, success, training, challenge]
+                cues: [success, this role, my role, your team, team work, team like, big team, which team, who team, which project, what project, what training, about training, biggest challenge, tasks, typical day, responsibilities, first months, would I work]

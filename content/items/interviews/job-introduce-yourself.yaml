@@ -32,13 +32,13 @@ sections:
             rubricCriteria:
               - label: Say what you do now
                 followUp: What are you doing at the moment?
-                cues: [currently, at the moment, I am a, I am an, finishing, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
+                cues: [currently, at the moment, I am a, I am an, graduated, work as, right now, these days, final year, last semester, I am studying, I work at, I work for, I work in, I work on, I am finishing, <name> student, at present, my current]
               - label: Give one achievement
                 followUp: What is one thing you have achieved?
-                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, increased, reduced, rose, succeeded, founded, award, prize, promoted, published, achieved, success, percent, improved by, I improved our, I solved, fell by, fell from, saved <number>, saved money, saved time, I delivered, came first, top of my, proud, reached <number>]
               - label: Connect it to this job
                 followUp: And what brings you to this position?
-                cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
+                cues: [this role, this job, this position, your team, your company, join you, with you, I applied, why I am here, work here]
           - type: speaking
             taskType: interview_question
             prompt: What is your greatest strength?
@@ -47,10 +47,10 @@ sections:
             rubricCriteria:
               - label: Name one strength
                 followUp: Which single strength would you choose?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, I can, I know, years of experience, knowledge, qualified, patient, reliable, organised, creative, calm, hardworking, communication, leadership]
+                cues: [skill, good at, strength, able to, patient, reliable, creative, calm, hardworking, communication, leadership, very organised, well organised, I am organised, good with, quick learner, learn quickly, attention to detail, problem solving]
               - label: Prove it with an example
                 followUp: When did that strength make a difference?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, one time, one day, during, ago, at my last]
+                cues: [for example, for instance, last year, last month, last week, in my last, one time, one day, ago, at my last, I once, once I, once we, once my, once a customer, during my, when I was, I recently]
           - type: speaking
             taskType: interview_question
             prompt: Walk me through your most recent role.
@@ -59,10 +59,10 @@ sections:
             rubricCriteria:
               - label: Describe your responsibilities
                 followUp: What were you responsible for?
-                cues: [responsible, in charge, my job was, duties, managed, handled, my role, look after, take care, deal with, tasks, I worked on]
+                cues: [responsible, duties, handled, look after, take care, deal with, tasks, I worked on, I managed, I was in charge, my role was to, my main job]
               - label: Give a result
                 followUp: What improved because of your work?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, increased, reduced, rose, succeeded, we finished, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent, it improved, things improved, improved by, problem solved, fell by, fell from, saved <number>, saved money, saved time, they agreed, he agreed, she agreed, we agreed, we delivered, we launched, after that, thanks to that, went well]
           - type: speaking
             taskType: interview_question
             prompt: Why did you choose your field?
@@ -71,10 +71,10 @@ sections:
             rubricCriteria:
               - label: Tell how it began
                 followUp: When did you first become interested?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, started, began, at school, internship, semester, first year, second year, third year, at my last, at my old, at work, while I was]
+                cues: [last year, last summer, last spring, last term, when I was, in my last, in my previous, in my first, at university, one time, final year, at school, internship, first year, second year, third year, at my last, at my old, at work, while I was, in <date>, last month, last week, <duration> ago, I once, once I, during my, last semester, it started, it began, interest began, as a child, since childhood, first became, introduced me, grew up]
               - label: Say what keeps you interested
                 followUp: What do you enjoy about it now?
-                cues: [enjoy, love, like, fascinate, satisfying, excite, motivate]
+                cues: [enjoy, love, fascinate, satisfying, excite, motivate, I like, still like, keeps me]
           - type: speaking
             taskType: interview_question
             prompt: How would your colleagues describe you?
@@ -83,10 +83,10 @@ sections:
             rubricCriteria:
               - label: Name one or two qualities
                 followUp: Which words would they use?
-                cues: [would say, describe me, reliable, calm, helpful, organised, friendly, honest, creative, careful, hardworking, patient, easy to work with, they think I]
+                cues: [would say, describe me, reliable, calm, friendly, honest, creative, careful, hardworking, patient, easy to work with, they think I, they say, see me as, call me, I am helpful, very helpful, well organised, very organised]
               - label: Give evidence
                 followUp: What have they seen that makes them think so?
-                cues: [for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last, review, feedback, told me, one time, one day, during, ago, at my last]
+                cues: [for example, for instance, last year, last month, last week, in my last, review, one time, one day, ago, at my last, I once, once I, once we, once my, once a customer, during my, when I was, I recently, feedback from, feedback said, told me that, thanked me, voted, always ask me, come to me]
           - type: speaking
             taskType: interview_question
             prompt: What has studying or working abroad taught you?
@@ -95,7 +95,7 @@ sections:
             rubricCriteria:
               - label: Name a lesson
                 followUp: What is the main thing you learned?
-                cues: [learned, taught me, realised, lesson, since then, now I, next time, I now, I always, these days, showed me, discovered, understood]
+                cues: [taught me, lesson, since then, now I, next time, I now, I always, these days, showed me, understood, I learned, I realised]
               - label: Show how you use it
                 followUp: How does that affect the way you work?
-                cues: [now I, at work, team, meeting, colleagues, customers]
+                cues: [now I, at work, my team, with customers, with colleagues, in meetings, helps me, I use, I always, every day, these days]

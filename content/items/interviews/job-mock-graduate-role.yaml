@@ -22,13 +22,13 @@ sections:
             rubricCriteria:
               - label: Say what you do now
                 followUp: What is your situation at present?
-                cues: [currently, I am a, I am an, studying, student, graduated, work as, I work, right now, these days, final year, last semester]
+                cues: [currently, I am a, I am an, graduated, work as, right now, these days, final year, last semester, I am studying, I work at, I work for, I work in, I work on, I am finishing, <name> student, at present, my current]
               - label: Give one achievement
                 followUp: What have you achieved so far?
-                cues: [I built, we built, I led, won, as a result, on time, improved, increased, reduced, fell, rose, saved, succeeded, solved, founded, award, prize, promoted, published, delivered, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [I built, we built, I led, won, increased, reduced, rose, succeeded, founded, award, prize, promoted, published, achieved, success, percent, improved by, I improved our, I solved, fell by, fell from, saved <number>, saved money, saved time, I delivered, came first, top of my, proud, reached <number>]
               - label: Connect it to this job
                 followUp: How does that bring you to us?
-                cues: [this role, this job, this position, your team, your company, applied, join you, with you, here]
+                cues: [this role, this job, this position, your team, your company, join you, with you, I applied, why I am here, work here]
           - type: speaking
             taskType: interview_question
             prompt: There are many employers in this field. Why us?
@@ -37,10 +37,10 @@ sections:
             rubricCriteria:
               - label: Say something specific about the employer
                 followUp: What have you learned about us?
-                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, I noticed, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation]
+                cues: [your company, your product, your team, your customers, your service, your app, your firm, you opened, you launched, I read, mission, your projects, you make, you build, you are known, leader in, admire, your culture, your values, your reputation, I noticed your, I noticed that you, I saw that you, I heard that you, you have, you offer, your work, your brand, your clients]
               - label: Link it to yourself
                 followUp: Why does that suit you?
-                cues: [experience, skill, good at, strength, trained, able to, know how, worked with, background, my goal, my interest, matters to me, I can, I know, years of experience, knowledge, qualified]
+                cues: [background, my goal, my interest, matters to me, my experience, I have experience, my skills, my values, suits me, fits my, matches my, I want grow, I want learn, I care, important to me, I have worked, I studied]
           - type: speaking
             taskType: interview_question
             prompt: Which achievement are you proudest of?
@@ -49,13 +49,13 @@ sections:
             rubricCriteria:
               - label: Set the scene
                 followUp: When was this?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, internship, semester, first year, second year, third year, at my last, at my old, at work, at school, while I was]
+                cues: [last year, last summer, last spring, last term, when I was, in my last, in my previous, in my first, at university, one time, final year, internship, first year, second year, third year, at my last, at my old, at work, at school, while I was, in <date>, last month, last week, <duration> ago, I once, once I, during my, last semester]
               - label: Say what you did
                 followUp: What was your own part?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
+                cues: [I decided, I asked, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I tested, I listed, I showed, I offered, I told, I compared, I led, I fixed, I helped, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected, I started by, I made a new, I made sure, I took over, I took charge, I met with, I found another, I apologised, I redid]
               - label: Give the result
                 followUp: What was the result?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, increased, reduced, rose, succeeded, we finished, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent, it improved, things improved, improved by, problem solved, fell by, fell from, saved <number>, saved money, saved time, they agreed, he agreed, she agreed, we agreed, we delivered, we launched, after that, thanks to that, went well]
           - type: speaking
             taskType: interview_question
             prompt: Tell me about working with someone who was not doing their share.
@@ -64,10 +64,10 @@ sections:
             rubricCriteria:
               - label: Say what you did
                 followUp: How did you approach them?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
+                cues: [I decided, I asked, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I tested, I listed, I showed, I offered, I told, I compared, I led, I fixed, I helped, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected, I started by, I made a new, I made sure, I took over, I took charge, I met with, I found another, I apologised, I redid]
               - label: Give the outcome
                 followUp: What happened after that?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, result, outcome, on time, increased, reduced, rose, succeeded, we finished, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent, it improved, things improved, improved by, problem solved, fell by, fell from, saved <number>, saved money, saved time, they agreed, he agreed, she agreed, we agreed, we delivered, we launched, after that, thanks to that, went well]
           - type: speaking
             taskType: interview_question
             prompt: What would your last supervisor say you need to improve?
@@ -79,7 +79,7 @@ sections:
                 cues: [tend to, weakness, struggle, difficult, not good at, nervous, too much, sometimes I, I am too, impatient, shy, perfectionist, need to improve, bad at, lack]
               - label: Describe your remedy
                 followUp: How are you working on it?
-                cues: [now I, working on, practise, started, course, try to, these days, I ask, I prepare, I remind, learning, lessons]
+                cues: [now I, practise, these days, I prepare, I remind, lessons, I have started, I have been, I am learning, working on it, working on that, taking course, I try, ask for feedback]
           - type: speaking
             taskType: interview_question
             prompt: Suppose you found an error in work that had already gone to a customer. What would you do?
@@ -88,10 +88,10 @@ sections:
             rubricCriteria:
               - label: Be open about it
                 followUp: Who would you inform?
-                cues: [tell, inform, report, contact, admit, explain]
+                cues: [inform, contact, admit, would report, report it, would tell, tell manager, tell customer, tell them, would explain, call customer, apologise, let know, honest]
               - label: Fix it and prevent it
                 followUp: How would you stop it from happening again?
-                cues: [prevent, next time, checklist, process, avoid, in future]
+                cues: [prevent, next time, checklist, avoid, in future, correct it, corrected version, fix it, fix mistake, not happen again, add check, find cause, change process]
           - type: speaking
             taskType: interview_question
             prompt: We are nearly out of time. What would you like to ask me?

@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name your field
                 followUp: What is your subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, I studied, I am studying, specialise, my field]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, specialise, my field, I studied at, studied <name>, my subject, linguistics, sociology, philosophy, literature, politics, geography, geology, statistics, nursing, agriculture, architecture, anthropology, ecology, my degree]
               - label: Mention a project
                 followUp: Have you done a thesis or a project?
-                cues: [thesis, project, dissertation, research, paper, I wrote, experiment, fieldwork]
+                cues: [thesis, dissertation, I wrote, fieldwork, my paper, wrote paper, published paper, my research, research on, research project, my project, project on, project about, final project, my experiment, worked on project]
           - type: speaking
             taskType: interview_question
             prompt: What is the most interesting thing you have found out in your own work?
@@ -34,10 +34,10 @@ sections:
             rubricCriteria:
               - label: Describe the method
                 followUp: How did you study it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
+                cues: [experiment, survey, interview, simulation, analyse, archive, dataset, fieldwork, observed, questionnaire, participants, case study, trial, I compared, we compared, by comparing, I used, we used, I tested, we tested, by testing, I measured, we measured, by measuring, <number> samples, collected samples, built model, collected data, data from]
               - label: Give the finding
                 followUp: What was the result?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest, saw that, learned that, finding, proved, significant]
+                cues: [discovered, turned out, conclude, saw that, learned that, proved, significant, I found, we found, found that, main finding, result was that, results showed, showed that, data showed, study showed, suggest that, it emerged, no difference, surprising]
           - type: speaking
             taskType: interview_question
             prompt: Which question would you like to work on next?
@@ -46,10 +46,10 @@ sections:
             rubricCriteria:
               - label: State a question
                 followUp: What exactly would you try to find out?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
+                cues: [whether, understand how, understand why, find out, study how, study why, want to know, curious, hypothesis, look at how, look at why, effect of, relationship between, question is whether, question is how, question is why, question of who, my question, next question, research question, investigate how, investigate why, investigate what, want investigate, would investigate, how affect, wonder, want understand]
               - label: Say why it matters
                 followUp: Why is that worth knowing?
-                cues: [matter, important, help, because, since, reason, that is why, so that, due to, as it, which means, save, improve, reduce, prevent, protect, impact]
+                cues: [matter, important, because, since, reason, that is why, so that, due to, which means, save, prevent, protect, impact, could help, would help, will help, could reduce, would reduce, could improve, would improve, benefit]
           - type: speaking
             taskType: interview_question
             prompt: And why would you like to do that with us?
@@ -58,10 +58,10 @@ sections:
             rubricCriteria:
               - label: Name a person or resource
                 followUp: Who here could supervise you?
-                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, lab, centre, your department, equipment, facility, archive]
+                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, centre, your department, equipment, facility, archive, lab here, <name> lab, the lab has, you have]
               - label: Link it to your research
                 followUp: How does that fit your plans?
-                cues: [my question, my research, my project, my interest, my own work, my topic, my thesis, my plan, I need, match, fit, want to study]
+                cues: [my question, my research, my project, my interest, my own work, my topic, my plan, match, fit, want to study, I need for, what I need, I would need, for my thesis, my hypothesis, my proposal]
           - type: speaking
             taskType: interview_question
             prompt: What kind of supervision suits you?
@@ -73,7 +73,7 @@ sections:
                 cues: [prefer, independent, weekly, every week, regular, feedback]
               - label: Draw on experience
                 followUp: What has worked for you before?
-                cues: [last supervisor, my supervisor, my thesis, worked well, for example, for instance, such as, last year, last month, last week, once, recently, when I, in my last]
+                cues: [last supervisor, worked well, for example, for instance, last year, last month, last week, once, recently, in my last, during my, when I was, when I wrote, in my master, for my thesis, my supervisor met, my supervisor and I, my supervisor gave, helped me, worked for me, used to meet]
           - type: speaking
             taskType: interview_question
             prompt: What do you expect to be hardest about doctoral work?
@@ -82,7 +82,7 @@ sections:
             rubricCriteria:
               - label: Name a real difficulty
                 followUp: Which part worries you most?
-                cues: [hardest, difficult, challenge, without a result, uncertainty, isolation, writing, failure]
+                cues: [hardest, difficult, challenge, without a result, uncertainty, isolation, failure, writing up, academic writing, writing thesis, the writing will, worry, afraid, motivation, lonely, stress, fail]
               - label: Say how you will handle it
                 followUp: How will you deal with it?
-                cues: [manage, routine, plan, goals, ask, support, schedule, cope]
+                cues: [routine, goals, schedule, cope, I will ask, I will talk, I will set, I will keep, I will make, I will try, I will join, I will break, I would ask, ask for help, I plan, my plan, support from, manage it, manage that, manage by, deal with, handle]

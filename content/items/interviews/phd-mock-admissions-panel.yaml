@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name a question that drives you
                 followUp: What do you want to understand?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
+                cues: [whether, understand how, understand why, find out, study how, study why, want to know, curious, hypothesis, look at how, look at why, effect of, relationship between, question is whether, question is how, question is why, question of who, my question, next question, research question, investigate how, investigate why, investigate what, want investigate, would investigate, how affect, wonder, want understand]
               - label: Refer to your experience
                 followUp: Where did that interest come from?
-                cues: [project, thesis, job, lab, worked, internship]
+                cues: [internship, I worked, my work, my thesis, my job, my project, in a lab, during my, my master, my experience]
           - type: speaking
             taskType: interview_question
             prompt: Take two minutes to describe the project you know best.
@@ -34,13 +34,13 @@ sections:
             rubricCriteria:
               - label: State the question
                 followUp: What was the research question?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
+                cues: [whether, understand how, understand why, find out, study how, study why, want to know, curious, hypothesis, look at how, look at why, effect of, relationship between, question is whether, question is how, question is why, question of who, my question, next question, research question, investigate how, investigate why, investigate what, want investigate, would investigate, how affect, wonder, want understand, I investigated, we investigated, my aim, our aim, project was about]
               - label: Describe the method
                 followUp: How did you test it?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, tested, data, observed, questionnaire, participants, case study, trial]
+                cues: [experiment, survey, interview, simulation, analyse, archive, dataset, fieldwork, observed, questionnaire, participants, case study, trial, I compared, we compared, by comparing, I used, we used, I tested, we tested, by testing, I measured, we measured, by measuring, <number> samples, collected samples, built model, collected data, data from]
               - label: Give the finding
                 followUp: And the outcome?
-                cues: [found, showed, result, discovered, turned out, conclude, suggest, saw that, learned that, finding, proved, significant]
+                cues: [discovered, turned out, conclude, saw that, learned that, proved, significant, I found, we found, found that, main finding, result was that, results showed, showed that, data showed, study showed, suggest that, it emerged, no difference, surprising]
           - type: speaking
             taskType: interview_question
             prompt: If you could start that project again, what would you change?
@@ -49,10 +49,10 @@ sections:
             rubricCriteria:
               - label: Name a change
                 followUp: Which decision would you take differently?
-                cues: [would use, would add, would change, would test, would collect, would include, would try, would start, would plan, would run, would repeat, would compare, instead, change, more data, more time, more samples, more participants, larger, earlier]
+                cues: [would use, would add, would change, would test, would collect, would include, would try, would start, would plan, would run, would repeat, would compare, more data, more time, more samples, more participants, larger, would have, next time, instead of, start earlier, differently]
               - label: Explain why
                 followUp: What would that improve?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, bias, reliable, so I can, so we can, in order to, allow, way to]
+                cues: [because, since, reason, that is why, so that, due to, which means, bias, reliable, so I can, so we can, in order to, would allow, would make, would give, then I could, otherwise]
           - type: speaking
             taskType: interview_question
             prompt: How would you take that work further here?
@@ -61,10 +61,10 @@ sections:
             rubricCriteria:
               - label: State the next question
                 followUp: What would you ask next?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
+                cues: [whether, understand how, understand why, find out, study how, study why, want to know, curious, hypothesis, look at how, look at why, effect of, relationship between, question is whether, question is how, question is why, question of who, my question, next question, research question, investigate how, investigate why, investigate what, want investigate, would investigate, how affect, wonder, want understand, extend]
               - label: Give a feasible first step
                 followUp: What would your first study be?
-                cues: [method, experiment, survey, interview, model, simulation, measure, analyse, compare, sample, archive, dataset, fieldwork, pilot, start with, tested, data, observed, questionnaire, participants, case study, trial]
+                cues: [pilot, first I, first we, first step, first year, first study, first experiment, would start, start by, will start, would collect, would run, would test, would measure, would compare, would survey, would interview, would analyse, replicate, case study]
           - type: speaking
             taskType: interview_question
             prompt: Whose work in this department is closest to yours?
@@ -73,10 +73,10 @@ sections:
             rubricCriteria:
               - label: Name a person
                 followUp: Who, specifically?
-                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work]
+                cues: [professor, doctor <name>, Dr <name>, supervisor, her group, his group, your group, your lab, her lab, his lab, her work, his work, your work, <name>]
               - label: Refer to their work
                 followUp: What do you know of their research?
-                cues: [paper, article, her study, his study, their study, your study, book, published, research on, work on]
+                cues: [her study, his study, their study, your study, research on, work on, her paper, his paper, their paper, your paper, paper on, paper about, recent paper, her book, his book, he studies, she studies, her work, his work, their work]
           - type: speaking
             taskType: interview_question
             prompt: Tell us about a time you depended on other people to get research done.
@@ -85,10 +85,10 @@ sections:
             rubricCriteria:
               - label: Say what you did
                 followUp: What was your part in making it work?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I found, I took, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I changed, I met, I tested, I listed, I showed, I offered, I told, I compared, I gave, I led, I fixed, I helped, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected, I started by, I took charge]
               - label: Give the outcome
                 followUp: How did it turn out?
-                cues: [as a result, in the end, finally, result, outcome, on time, improved, increased, reduced, fell, rose, saved, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, percent]
+                cues: [as a result, in the end, finally, on time, agreed, succeeded, solved, we finished, delivered, won, achieved, success, it worked, was happy, satisfied, pleased, approved, good result, we got, we published, went well, after that, turned out]
           - type: speaking
             taskType: interview_question
             prompt: Finally, is there anything you need to know from us?

@@ -32,10 +32,10 @@ sections:
             rubricCriteria:
               - label: Name a question that drives you
                 followUp: What do you want to find out?
-                cues: [whether, question, investigate, understand how, understand why, find out, examine, study how, study why, problem, want to know, curious, hypothesis, look at how, look at why, effect of, affect, relationship between]
+                cues: [whether, understand how, understand why, find out, study how, study why, want to know, curious, hypothesis, look at how, look at why, effect of, relationship between, question is whether, question is how, question is why, question of who, my question, next question, research question, investigate how, investigate why, investigate what, want investigate, would investigate, how affect, wonder, want understand]
               - label: Refer to research you have done
                 followUp: What research experience have you had?
-                cues: [project, thesis, dissertation, lab, assistant, paper, internship]
+                cues: [internship, my paper, published paper, wrote paper, my thesis, my project, project on, research project, in a lab, research assistant, lab assistant, my research, research experience]
           - type: speaking
             taskType: interview_question
             prompt: Why is this the right time for you?
@@ -44,10 +44,10 @@ sections:
             rubricCriteria:
               - label: Say what has prepared you
                 followUp: What have you done that prepares you?
-                cues: [worked, experience, finished, master, background, completed]
+                cues: [background, I worked, I finished, my master, my experience, I have experience, prepared me, I now have, I have learned, years in industry]
               - label: Show commitment
                 followUp: Are you prepared for how long it takes?
-                cues: [ready, commit, prepared, years, long term]
+                cues: [ready, commit, prepared, long term, <number> years of research, next <number> years, give <number> years, spend <number> years, I am sure, determined, dedicate]
           - type: speaking
             taskType: interview_question
             prompt: What do you hope to do after the doctorate?
@@ -56,10 +56,10 @@ sections:
             rubricCriteria:
               - label: Name a likely path
                 followUp: What kind of position would you aim for?
-                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, postdoc, academia, industry, professor]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, postdoc, academia, industry, professor, industrial research, academic, faculty position]
               - label: Link it to the program
                 followUp: How would this program prepare you?
-                cues: [training, your program, this program, skills, prepare, teaching]
+                cues: [training, your program, this program, skills, prepare, teaching experience, teaching here, would help me, will help me]
           - type: speaking
             taskType: interview_question
             prompt: How did you become interested in this field?
@@ -68,10 +68,10 @@ sections:
             rubricCriteria:
               - label: Describe a specific moment
                 followUp: Was there a particular experience that started it?
-                cues: [last year, last summer, last spring, last term, when I was, during, in my last, in my previous, in my first, at university, once, one time, <date>, ago, final year, internship, semester, first year, second year, third year, at my last, at my old, at work, at school, while I was]
+                cues: [last year, last summer, last spring, last term, when I was, in my last, in my previous, in my first, at university, one time, final year, internship, first year, second year, third year, at my last, at my old, at work, at school, while I was, in <date>, last month, last week, <duration> ago, I once, once I, during my, last semester, it started, it began, as a child, one day, I remember, grew up]
               - label: Say what you did next
                 followUp: How did you follow that interest?
-                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I checked, I changed, I started, I met, I tested, I listed, I showed, I offered, I told, I compared, I joined, I read, I took, I found, I gave, I ran, I used, I led, I fixed, I helped, I planned, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected]
+                cues: [I decided, I asked, I made, I organised, I suggested, I proposed, I created, I built, I called, I wrote, I talked, I spoke, I set up, I explained, I changed, I met, I tested, I listed, I showed, I offered, I told, I compared, I joined, I read, I gave, I led, I fixed, I helped, I prepared, I analysed, I collected, I contacted, I divided, I assigned, I introduced, I replaced, I rewrote, I repeated, I reviewed, I trained, I persuaded, I negotiated, I corrected, I started by, I took charge, after that, then I, took course]
           - type: speaking
             taskType: interview_question
             prompt: What do you expect to be hardest about doctoral work?
@@ -80,10 +80,10 @@ sections:
             rubricCriteria:
               - label: Name a real difficulty
                 followUp: Which part worries you most?
-                cues: [hardest, difficult, challenge, without a result, uncertainty, isolation, writing, failure]
+                cues: [hardest, difficult, challenge, without a result, uncertainty, isolation, failure, writing up, academic writing, writing thesis, the writing will, worry, afraid, motivation, lonely, stress, fail]
               - label: Say how you will handle it
                 followUp: How will you deal with it?
-                cues: [manage, routine, plan, goals, ask, support, schedule, cope]
+                cues: [routine, goals, schedule, cope, I will ask, I will talk, I will set, I will keep, I will make, I will try, I will join, I will break, I would ask, ask for help, I plan, my plan, support from, manage it, manage that, manage by, deal with, handle]
           - type: speaking
             taskType: interview_question
             prompt: What will you do if you are not admitted this year?
@@ -92,7 +92,7 @@ sections:
             rubricCriteria:
               - label: Show lasting interest
                 followUp: Would you try again?
-                cues: [apply again, reapply, try again, continue, next year, other programs]
+                cues: [apply again, reapply, try again, continue, next year, other programs, not give up]
               - label: Give a concrete step
                 followUp: How would you use the year?
-                cues: [assistant, paper, publish, course, work as, look for work, find work, improve, feedback]
+                cues: [work as, look for work, find work, feedback, would publish, will publish, write paper, take course, improve my, research assistant]

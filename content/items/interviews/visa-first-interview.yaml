@@ -22,10 +22,10 @@ sections:
             rubricCriteria:
               - label: Name your course
                 followUp: What will you study?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, MSc, MS in]
               - label: Name the university
                 followUp: Where will you study?
-                cues: [university, college, institute, school, at <name>]
+                cues: [university, college, institute, school, at <name>, going to <name>, attend <name>]
           - type: speaking
             taskType: interview_question
             prompt: What attracted you to this program?
@@ -34,7 +34,7 @@ sections:
             rubricCriteria:
               - label: Give a specific feature
                 followUp: Which part of the program matters most to you?
-                cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
+                cues: [module, course in, course on, class in, curriculum, laboratory, lab, specialisation, placement, internship, final project, industry project, real projects, capstone, research on, research center, research group, professor <name>, program includes, it offers, they offer, co-op]
               - label: Link it to your goal
                 followUp: What do you want to do with it?
                 cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal]
@@ -46,10 +46,10 @@ sections:
             rubricCriteria:
               - label: Give the figure
                 followUp: About how many hours is it?
-                cues: [<duration>, <number> classes, <number> courses, <number> credits, <number> lectures, <number> a week, about <number>, around <number>]
+                cues: [<number> classes, <number> courses, <number> credits, <number> lectures, <number> a week, about <number>, around <number>, <number> hours]
               - label: Describe the other work
                 followUp: What will you do outside class?
-                cues: [reading, assignments, homework, project, library, lab, research, independent, prepare, study, essays, revision, coursework, group work, on my own, exercises, thesis, tutorials]
+                cues: [reading, assignments, homework, library, lab, independent, prepare, essays, revision, coursework, group work, on my own, exercises, thesis, tutorials, group project, my project, study in, study at home, self-study, rest of the time, outside class]
           - type: speaking
             taskType: interview_question
             prompt: Which English test did you take, and what was your score?
@@ -70,7 +70,7 @@ sections:
             rubricCriteria:
               - label: Name your sponsor
                 followUp: Who will pay your fees?
-                cues: [father, mother, parents, family pay, family support, family will, brother pay, brother support, brother will, grandparents pay, grandparents support, grandparents will, husband pay, husband support, husband will, employer pay, employer support, employer will, university pay, from my family, from my brother, my savings, my own money, loan, sponsor, government, myself, scholarship]
+                cues: [father, mother, parents, family pay, family support, family will, brother pay, brother support, brother will, grandparents pay, grandparents support, grandparents will, husband pay, husband support, husband will, employer pay, employer support, employer will, university pay, from my family, from my brother, my savings, my own money, loan, sponsor, government, scholarship, pay myself, by myself, support myself, uncle will]
               - label: Give an amount
                 followUp: How much is available?
                 cues: [<amount>]
@@ -82,7 +82,7 @@ sections:
             rubricCriteria:
               - label: Name their work
                 followUp: What kind of work is that?
-                cues: [work as, work for, work at, work in, own a, run a, business, engineer, teacher, doctor, manager, accountant, farmer, nurse, self-employed, retired]
+                cues: [work as, work for, work at, work in, run a, engineer, teacher, doctor, accountant, farmer, nurse, self-employed, retired, he is a, she is a, he manages, she manages, father is a manager, mother is a manager, he owns, she owns, we own, they own, parents own, father owns, mother owns, family business, has business, his business, her business, businessman, businesswoman]
               - label: Give their income
                 followUp: Roughly how much do they earn in a year?
                 cues: [<amount>]
@@ -97,7 +97,7 @@ sections:
                 cues: [<name>, went to, I visited, never, first time, first trip, not traveled]
               - label: Give the purpose and length
                 followUp: Why did you go, and for how long?
-                cues: [<duration>, holiday, vacation, conference, business, never, first time, first trip, not traveled]
+                cues: [<duration>, holiday, vacation, conference, first time, first trip, not traveled, business trip, on business, for business, for work, never traveled, never left, tourist, wedding]
           - type: speaking
             taskType: interview_question
             prompt: Do you have relatives in the country where you will study?
@@ -109,7 +109,7 @@ sections:
                 cues: [aunt, uncle, cousin, brother, sister, no relatives, nobody, no one, no family, not have]
               - label: Say where your close family lives
                 followUp: Where do your parents live?
-                cues: [parents live, family live, family is, return, go back, come back, back home, home country, my country, my city, hometown, at home]
+                cues: [parents live, family live, family is, back home, home country, my country, my city, at home, parents are here, parents are in, family here, lives here, my hometown is]
           - type: speaking
             taskType: interview_question
             prompt: Where do you see yourself once the course is over?
@@ -118,7 +118,7 @@ sections:
             rubricCriteria:
               - label: Say where you intend to be
                 followUp: In which country will that be?
-                cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home]
+                cues: [return, go back, come back, back home, home country, my country, my city, at home, in my hometown, in my own country]
               - label: Name the work you want
                 followUp: What work will you do?
                 cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]
@@ -130,7 +130,7 @@ sections:
             rubricCriteria:
               - label: Mention people
                 followUp: Which members of your family are there?
-                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children]
+                cues: [father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children, fiancee, fiance, engaged, married, grandmother, grandfather]
               - label: Mention work or other commitments
                 followUp: Do you have work, property or other commitments there?
-                cues: [job, business, house, property, land, employer, manager, professional, company, career]
+                cues: [professional, career, my employer, my job, job offer, job waiting, own house, our house, my house, inherit, family business, we own, I own, take over, my manager]

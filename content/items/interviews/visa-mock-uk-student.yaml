@@ -22,7 +22,7 @@ sections:
             rubricCriteria:
               - label: Name the course
                 followUp: What is the title of the course?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, MSc, MS in]
               - label: Give its length
                 followUp: How long is it?
                 cues: [<duration>, one-year, three-year]
@@ -34,10 +34,10 @@ sections:
             rubricCriteria:
               - label: Say what you compared
                 followUp: Which other universities did you look at?
-                cues: [compared, considered, looked at, applied to, <name>]
+                cues: [compared, considered, looked at, applied to, <name>, offer from, other universities]
               - label: Give your reason
                 followUp: What decided your choice?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
+                cues: [because, since, reason, that is why, so that, due to, which means, module, course in, course on, class in, curriculum, laboratory, lab, specialisation, placement, internship, too expensive, cheaper, did not offer, did not include, did not have, only one]
           - type: speaking
             taskType: interview_question
             prompt: What do you expect to learn that you do not know already?
@@ -46,10 +46,10 @@ sections:
             rubricCriteria:
               - label: Name course content
                 followUp: Which modules will teach you that?
-                cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty, subject]
+                cues: [module, course in, course on, class in, curriculum, laboratory, lab, specialisation, placement, internship, final project, industry project, real projects, capstone, research on, research center, research group, professor <name>, program includes, it offers, they offer, co-op, learn how, learn about, will learn, course covers]
               - label: Relate it to your background
                 followUp: What experience do you have so far?
-                cues: [job, worked, studied, degree, experience, background]
+                cues: [experience, background, I worked, my work, my job, my bachelor, my degree, first degree, I studied, already know, so far, never learned, never used]
           - type: speaking
             taskType: interview_question
             prompt: What do you know about the city where you will be living?
@@ -61,7 +61,7 @@ sections:
                 cues: [north, south, east, west, England, Scotland, Wales, capital, London, coast]
               - label: Say where you will stay
                 followUp: Have you arranged somewhere to live?
-                cues: [hall, room, flat, apartment, house, residence]
+                cues: [hall, room, flat, apartment, house, residence, stay with, live with, booked, on campus]
           - type: speaking
             taskType: interview_question
             prompt: What is your monthly budget, and who provides it?
@@ -73,7 +73,7 @@ sections:
                 cues: [<amount>]
               - label: Name the source
                 followUp: Where does that money come from?
-                cues: [savings, salary, income, loan, scholarship, deposit, bank account, rent, assistantship, earn, father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, children]
+                cues: [savings, salary, income, loan, scholarship, deposit, bank account, rent, assistantship, father, mother, parents, uncle, aunt, brother, sister, grandparents, husband, wife, family, sponsor]
           - type: speaking
             taskType: interview_question
             prompt: How does this qualification fit your long-term plans?
@@ -85,4 +85,4 @@ sections:
                 cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant]
               - label: Say why you need the course
                 followUp: Why do you need this course for that?
-                cues: [require, need, skill, qualify, help me, because, since, reason, that is why, so that, due to, as it, which means]
+                cues: [require, qualify, help me, because, since, reason, that is why, so that, due to, which means, I need, need degree, skills I, give me skills, without this, promotion, promoted]

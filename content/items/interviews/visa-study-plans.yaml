@@ -32,7 +32,7 @@ sections:
             rubricCriteria:
               - label: Name your subject and degree
                 followUp: Which degree is that, and in what subject?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, MSc, MS in]
               - label: Say how long it takes
                 followUp: How long does the program last?
                 cues: [<duration>, semesters, two-year, one-year, four-year]
@@ -44,10 +44,10 @@ sections:
             rubricCriteria:
               - label: Give a specific feature of the course
                 followUp: What does this university offer that others do not?
-                cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty]
+                cues: [module, course in, course on, class in, curriculum, laboratory, lab, specialisation, placement, internship, final project, industry project, real projects, capstone, research on, research center, research group, professor <name>, program includes, it offers, they offer, co-op]
               - label: Link it to your goal
                 followUp: How will that help you after you graduate?
-                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal, plan]
+                cues: [career, want job, find job, get job, apply job, look for job, my job, job as, future job, become, work as, work for, want work, plan work, will work, would work, going to work, want join, plan join, will join, own business, profession, want teach, plan teach, will teach, as an analyst, as an engineer, as a developer, as a consultant, as a nurse, as a doctor, as an accountant, goal, I plan, my plan, help me]
           - type: speaking
             taskType: interview_question
             prompt: Which other universities did you apply to?
@@ -59,7 +59,7 @@ sections:
                 cues: [<number>, <name>, only this, only one]
               - label: Explain your final choice
                 followUp: Why did you accept this offer?
-                cues: [because, since, reason, that is why, so that, due to, as it, which means, better, prefer]
+                cues: [because, since, reason, that is why, so that, due to, which means, better, prefer, best, cheaper, scholarship]
           - type: speaking
             taskType: interview_question
             prompt: Why not study this subject in your own country?
@@ -68,10 +68,10 @@ sections:
             rubricCriteria:
               - label: Show that you looked at home
                 followUp: Which programs did you consider in your own country?
-                cues: [return, go back, come back, back home, home country, my country, my city, hometown, at home, local, looked at, considered]
+                cues: [home country, my country, my city, at home, local, looked at, considered, universities at home, universities here, courses here, in my own country]
               - label: Name what is different abroad
                 followUp: What exactly can you learn abroad that you cannot learn there?
-                cues: [module, course in, course on, class in, curriculum, laboratory, lab, professor, specialisation, research, placement, internship, project, faculty, equipment, practical, training, not offer, not available, not have, not teach]
+                cues: [module, course in, course on, class in, curriculum, laboratory, lab, specialisation, placement, internship, equipment, practical, training, not offer, not available, not have, not teach, final project, industry project, real projects, capstone, research on, research center, research group, professor <name>, program includes, it offers, they offer, co-op]
           - type: speaking
             taskType: interview_question
             prompt: How does this course relate to your earlier studies?
@@ -80,7 +80,7 @@ sections:
             rubricCriteria:
               - label: State your background
                 followUp: What did you study before?
-                cues: [master in, degree in, bachelor in, major in, engineering, science, in business, study business, business administration, economics, in management, study management, business management, medicine, public health, in health, law, in design, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, studied, graduated, high school]
+                cues: [master in, degree in, bachelor in, major in, engineering, science, study business, business administration, economics, study management, business management, medicine, public health, law, study design, graphic design, in education, study education, in finance, study finance, arts, mathematics, biology, chemistry, physics, history, psychology, nursing, accounting, architecture, linguistics, marketing, pharmacy, agriculture, literature, music, technology, analytics, MBA, PhD, diploma, high school, I studied, graduated from, my bachelor]
               - label: Explain the connection or the change
                 followUp: Why is this course the next step for you?
                 cues: [build on, next step, related, continue, deeper, advanced, change, switch, connect, same field]
