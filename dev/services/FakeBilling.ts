@@ -5,6 +5,7 @@ import type {
   Plan,
   PlanOffer,
   PurchaseOutcome,
+  RestoreOutcome,
 } from '../../src/services/Billing';
 import type {KeyValueStore} from '../../src/services/KeyValueStore';
 
@@ -64,7 +65,10 @@ export class FakeBilling implements Billing {
     return 'purchased';
   }
 
-  async restorePurchases(): Promise<number> {
+  async restorePurchases(): Promise<RestoreOutcome> {
+    if ((await this.keyValueStore.getItem(BILLING_SCENARIO_KEY)) === 'cancelled') {
+      return 'cancelled';
+    }
     const purchase = await this.readPurchase();
     if (purchase === null) {
       return 0;

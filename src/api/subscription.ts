@@ -11,6 +11,7 @@ import type {
   Plan,
   PlanOffer,
   PurchaseOutcome,
+  RestoreOutcome,
   StoreReceipt,
 } from '../services/Billing';
 import {useServices} from '../services/ServicesContext';
@@ -83,8 +84,7 @@ export function usePurchasePlan(): UseMutationResult<PurchaseOutcome, Error, Pla
   return useMutation({mutationFn: plan => billing.purchasePlan(plan)});
 }
 
-/** The result is the number of restored purchases. */
-export function useRestorePurchases(): UseMutationResult<number, Error, void> {
+export function useRestorePurchases(): UseMutationResult<RestoreOutcome, Error, void> {
   const {billing} = useServices();
   return useMutation({mutationFn: () => billing.restorePurchases()});
 }

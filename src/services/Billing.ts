@@ -28,6 +28,9 @@ export interface BillingAccount {
 /** `pending` awaits a parent's approval or a slow payment method. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
+/** The number of restored purchases, unless the learner closed the store's password prompt. */
+export type RestoreOutcome = number | 'cancelled';
+
 /** What the store reports on this device. The server alone decides access. */
 export interface BillingStatus {
   ownedPlan: Plan | null;
@@ -43,7 +46,7 @@ export interface Billing {
   connectAccount(account: BillingAccount): () => void;
   listPlans(): Promise<PlanOffer[]>;
   purchasePlan(plan: Plan): Promise<PurchaseOutcome>;
-  /** Verifies the store account's current purchases and resolves to their count. */
-  restorePurchases(): Promise<number>;
+  /** Verifies the store account's current purchases. */
+  restorePurchases(): Promise<RestoreOutcome>;
   getStatus(): Promise<BillingStatus>;
 }

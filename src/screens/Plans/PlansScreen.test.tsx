@@ -111,6 +111,21 @@ test('a restore without purchases says so', async () => {
   expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
 });
 
+test('a cancelled restore shows no notice', async () => {
+  const {services} = await renderPlans();
+  let resolveRestore;
+  jest
+    .spyOn(services.billing, 'restorePurchases')
+    .mockReturnValue(new Promise(resolve => (resolveRestore = resolve)));
+  await pressButton('Restore purchases');
+  await screen.findByRole('button', {name: /^Restoring/});
+
+  resolveRestore('cancelled');
+
+  await screen.findByRole('button', {name: 'Restore purchases'});
+  expect(screen.queryByText(/^Nothing (to restore|was restored)/)).not.toBeOnTheScreen();
+});
+
 test('a purchase of another account is explained', async () => {
   const {api} = await renderPlans();
   api.setError('post', '/subscriptions/verify', {status: 409, code: 'purchase_owner_mismatch'});

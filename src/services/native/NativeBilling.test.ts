@@ -167,3 +167,15 @@ test('a restore counts only paid purchases', async () => {
 
   expect(await createBilling().billing.restorePurchases()).toBe(1);
 });
+
+test('a restore whose password prompt is closed is cancelled', async () => {
+  iap.restorePurchases.mockRejectedValue({code: 'user-cancelled'});
+
+  expect(await createBilling().billing.restorePurchases()).toBe('cancelled');
+});
+
+test('a restore that the store fails is rejected', async () => {
+  iap.restorePurchases.mockRejectedValue({code: 'network-error'});
+
+  await expect(createBilling().billing.restorePurchases()).rejects.toEqual({code: 'network-error'});
+});

@@ -20,6 +20,7 @@ import type {
   Plan,
   PlanOffer,
   PurchaseOutcome,
+  RestoreOutcome,
   Store,
 } from '../Billing';
 import {getNativeErrorCode} from './nativeErrorCode';
@@ -98,9 +99,16 @@ export class NativeBilling implements Billing {
     }
   }
 
-  async restorePurchases(): Promise<number> {
+  async restorePurchases(): Promise<RestoreOutcome> {
     await initConnection();
-    await restorePurchases();
+    try {
+      await restorePurchases();
+    } catch (error) {
+      if (getNativeErrorCode(error) === ErrorCode.UserCancelled) {
+        return 'cancelled';
+      }
+      throw error;
+    }
     const purchases = await getAvailablePurchases();
     const outcomes = await Promise.all(purchases.map(purchase => this.completePurchase(purchase)));
     return outcomes.filter(outcome => outcome === 'purchased').length;

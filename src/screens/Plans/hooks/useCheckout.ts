@@ -40,7 +40,7 @@ export function useCheckout(activePlan: Plan | null, itemId: string | undefined)
     }
     setNotice(null);
     restore.mutate(undefined, {
-      onSuccess: count => setNotice(completeRestore(count)),
+      onSuccess: outcome => setNotice(outcome === 'cancelled' ? null : completeRestore(outcome)),
       onError: error => setNotice(getErrorNotice(error, 'restoreFailed')),
     });
   }
