@@ -107,6 +107,7 @@ export const account = {
     unsentWork: 'Unsent work',
     editor: 'Editor',
     editorDetail: 'Publish and retire study material',
+    version: 'Speakbound {{version}}',
   },
   appearance: {title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark'},
   reminder: {

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {version} from '../../../app.json';
 import {createProfile, createSubscription} from '../../../test/factories/accounts';
 import {createItem} from '../../../test/factories/content';
 import {FakeApiClient} from '../../../test/FakeApiClient';
@@ -112,4 +113,10 @@ test('signing out warns about unsent work', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText('Some work isn’t sent yet')).toBeOnTheScreen();
+});
+
+test('the version of the app is shown', async () => {
+  await renderSettings();
+
+  expect(screen.getByText(`Speakbound ${version}`)).toBeOnTheScreen();
 });

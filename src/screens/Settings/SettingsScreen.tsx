@@ -2,8 +2,10 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {version} from '../../../app.json';
 import {type Profile, useProfile} from '../../api/profile';
 import {useSubscription} from '../../api/subscription';
+import {Text} from '../../components/atoms/Text';
 import {ListGroup} from '../../components/molecules/ListGroup';
 import {ListRow} from '../../components/molecules/ListRow';
 import {SectionHeading} from '../../components/molecules/SectionHeading';
@@ -57,6 +59,9 @@ function SettingsContent({profile}: {profile: Profile}) {
       <AboutLinks />
       <SectionHeading title={t('settings.groups.account')} />
       <AccountSettings hasPassword={profile.hasPassword} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('settings.version', {version})}
+      </Text>
     </>
   );
 }
