@@ -11,6 +11,7 @@ import numpy as np
 from speakbound.scoring.language.results import RelevanceLevel, TopicRelevance
 from speakbound.scoring.language.tables import DATA_DIRECTORY
 from speakbound.scoring.language.topic_profiles import (
+    TopicProfile,
     build_topic_profile,
     measure_focus,
     measure_word_overlap,
@@ -19,8 +20,12 @@ from speakbound.scoring.language.topic_profiles import (
 RELEVANCE_MODEL_PATH = DATA_DIRECTORY / "relevance_model.json"
 _MIN_ANSWER_STEM_COUNT = 6
 _MIN_PROMPT_STEM_COUNT = 4
+# Without this cap, a long essay with a rich vocabulary would need an unreachable similarity.
+_MAX_COUNTED_STEM_COUNT = 50
 _MIN_PARTLY_ON_TOPIC_SCORE = 30
 _MIN_ON_TOPIC_SCORE = 50
+# Below this score the odds are about even or worse, which is too weak to tell the learner.
+MIN_CONFIRMED_RELEVANCE_SCORE = 75
 # A verdict limits the band, so the odds must be well against an answer before it gets one.
 _SCORE_BY_LOG_ODDS = {
     -5.0: 0,
@@ -81,9 +86,13 @@ def extract_relevance_features(
         "prompt_overlap": math.sqrt(measure_word_overlap(answer, topic)),
         "sample_similarity": float(answer.vector @ sample.vector),
         "sample_overlap": math.sqrt(measure_word_overlap(answer, sample)),
-        "answer_log_length": math.log1p(len(answer.stem_counts)),
-        "prompt_log_length": math.log1p(len(topic.stem_counts)),
-        "sample_log_length": math.log1p(len(sample.stem_counts)),
+        "answer_log_length": _measure_log_length(answer),
+        "prompt_log_length": _measure_log_length(topic),
+        "sample_log_length": _measure_log_length(sample),
         "answer_focus": measure_focus(answer),
         "prompt_focus": measure_focus(topic),
     }
+
+
+def _measure_log_length(profile: TopicProfile) -> float:
+    return math.log1p(min(len(profile.stem_counts), _MAX_COUNTED_STEM_COUNT))

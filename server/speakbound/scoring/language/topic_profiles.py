@@ -47,7 +47,7 @@ def build_topic_profile(text: str) -> TopicProfile:
     ]
     stem_counts = Counter(map(get_stem, lemmas))
     stem_weights = {
-        get_stem(lemma): _weigh_lemma(lemma) * (1 + math.log(stem_counts[get_stem(lemma)]))
+        get_stem(lemma): weigh_lemma(lemma) * (1 + math.log(stem_counts[get_stem(lemma)]))
         for lemma in lemmas
     }
     phrases = map("_".join, pairwise(map(get_stem, split_words(text))))
@@ -82,7 +82,7 @@ def _load_field_vectors() -> FloatArray:
     return np.array([embed_stems(dict.fromkeys(stems, 1.0)) for stems in fields])
 
 
-def _weigh_lemma(lemma: str) -> float:
+def weigh_lemma(lemma: str) -> float:
     if lemma in _UBIQUITOUS_LEMMAS:
         return _MIN_STEM_WEIGHT
     weight = _UNINFORMATIVE_ZIPF - get_zipf_frequency(lemma)

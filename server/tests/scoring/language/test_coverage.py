@@ -19,9 +19,8 @@ def is_covered(cue, transcript):
         ("go back", "I will return next year."),
         ("organize", "I organised the event."),
         ("part time", "I had a part-time job."),
-        ("collect samples", "I gathered water samples."),
     ],
-    ids=["lemma", "synonym", "order", "phrase", "phrase-cue", "british", "hyphen", "wordnet"],
+    ids=["lemma", "synonym", "order", "phrase", "phrase-cue", "british", "hyphen"],
 )
 def test_paraphrase_covers_a_cue(cue, transcript):
     assert is_covered(cue, transcript)
@@ -88,6 +87,10 @@ def test_function_word_keeps_its_position():
 )
 def test_cue_of_function_words_needs_all_of_them(cue, transcript, expected):
     assert is_covered(cue, transcript) is expected
+
+
+def test_willing_does_not_match_the_modal_verb():
+    assert not is_covered("willing", "I will stay here.")
 
 
 def test_possessive_must_match():

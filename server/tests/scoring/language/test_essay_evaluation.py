@@ -3,8 +3,10 @@ from pathlib import Path
 
 import pytest
 
+from benchmarks.language.train_sentence_order import shuffle_sentences
 from speakbound.scoring.language.essay.evaluation import evaluate_essay
 from speakbound.scoring.language.essay.exams import SCALE_BY_EXAM
+from speakbound.scoring.language.essay.sentence_order import has_misordered_sentences
 from speakbound.scoring.language.limits import MAX_TEXT_LENGTH
 from speakbound.scoring.language.results import (
     EssayCheckKind,
@@ -109,6 +111,26 @@ def test_reversed_paragraphs_lower_the_band():
     evaluation = evaluate_essay("\n\n".join(reversed(PARAGRAPHS)), TASK)
 
     assert evaluation.band_or_score <= evaluate_essay(STRONG_ESSAY, TASK).band_or_score - 1
+
+
+def test_shuffled_sentences_are_misordered():
+    text = shuffle_sentences(STRONG_ESSAY, random.Random(0))
+
+    assert has_misordered_sentences(text)
+
+
+def test_weak_evidence_of_relevance_gives_no_relevance_check():
+    task = EssayTask(prompt="Describe a time when you changed your mind.")
+
+    checks = evaluate_essay(STRONG_ESSAY, task).checks
+
+    assert EssayCheckKind.RELEVANCE not in [check.kind for check in checks]
+
+
+def test_essay_about_its_prompt_passes_the_relevance_check():
+    checks = evaluate_essay(STRONG_ESSAY, TASK).checks
+
+    assert EssayCheckKind.RELEVANCE in [check.kind for check in checks if check.is_passed]
 
 
 def test_repeated_paragraph_gets_a_low_band():

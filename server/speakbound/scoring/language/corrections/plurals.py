@@ -36,7 +36,7 @@ def find_singular_generic_subjects(sentence: Sentence) -> Iterator[Edit]:
         is_plural_verb = clause.verb.has_label("are", "were", "have", "do") or (
             head.has_label("@person") and clause.verb.has_label("VB", "MODAL")
         )
-        if is_bare and is_count_noun and is_plural_verb and not head.has_label("@relative"):
+        if is_bare and is_count_noun and is_plural_verb and not head.has_label("@relative", "man"):
             plural = inflect_lemma(head.word, "NNS")
             reason = f"To speak in general, use the plural: “{plural}”."
             yield replace_token(head, plural, ChangeKind.PLURAL, reason).add_evidence(clause.verb)

@@ -86,3 +86,4 @@ convince: convince persuade
 weak: weak poor
 grade: grade mark score
 enrol: enrol enroll register sign_up
+collect: collect gather

@@ -2,7 +2,13 @@
 
 from speakbound.scoring.language.essay.inspection import EssayInspection
 from speakbound.scoring.language.lexical_measures import MIN_REPETITIVE_FRACTION
-from speakbound.scoring.language.results import EssayCheck, EssayCheckKind, RelevanceLevel
+from speakbound.scoring.language.relevance import MIN_CONFIRMED_RELEVANCE_SCORE
+from speakbound.scoring.language.results import (
+    EssayCheck,
+    EssayCheckKind,
+    RelevanceLevel,
+    TopicRelevance,
+)
 
 _MESSAGE_BY_RELEVANCE_LEVEL = {
     RelevanceLevel.ON_TOPIC: "Your answer is about the topic of the task.",
@@ -14,12 +20,8 @@ _MESSAGE_BY_RELEVANCE_LEVEL = {
 def build_checks(essay: EssayInspection) -> list[EssayCheck]:
     """Return the checks. Those that need a prompt are omitted when the task has none."""
     checks = [_check_length(essay), _check_paragraphing(essay), _check_repetition(essay)]
-    if level := essay.relevance_level:
-        is_relevant = level == RelevanceLevel.ON_TOPIC
-        checks.append(_check_copied_prompt(essay))
-        checks.append(
-            EssayCheck(EssayCheckKind.RELEVANCE, is_relevant, _MESSAGE_BY_RELEVANCE_LEVEL[level])
-        )
+    if essay.relevance:
+        checks += [_check_copied_prompt(essay), *_check_relevance(essay.relevance)]
     return checks
 
 
@@ -47,7 +49,7 @@ def _check_paragraphing(essay: EssayInspection) -> EssayCheck:
     if essay.paragraph_count < minimum_paragraphs:
         message = f"{count}. Use at least {minimum_paragraphs}, with one main idea in each."
         return EssayCheck(EssayCheckKind.PARAGRAPHING, False, message)
-    if essay.has_misordered_signposts:
+    if essay.is_misordered:
         message = (
             "Your points seem out of order. Introduce the topic, give each point, then conclude."
         )
@@ -60,6 +62,15 @@ def _check_repetition(essay: EssayInspection) -> EssayCheck:
         return EssayCheck(EssayCheckKind.REPETITION, True, "You do not repeat yourself much.")
     message = f"{essay.repetitiveness:.0%} of your words repeat earlier phrases and earn nothing."
     return EssayCheck(EssayCheckKind.REPETITION, False, message)
+
+
+def _check_relevance(relevance: TopicRelevance) -> list[EssayCheck]:
+    """Return no check for an essay that is on topic only for lack of evidence against it."""
+    is_passed = relevance.level == RelevanceLevel.ON_TOPIC
+    if is_passed and relevance.score < MIN_CONFIRMED_RELEVANCE_SCORE:
+        return []
+    message = _MESSAGE_BY_RELEVANCE_LEVEL[relevance.level]
+    return [EssayCheck(EssayCheckKind.RELEVANCE, is_passed, message)]
 
 
 def _check_copied_prompt(essay: EssayInspection) -> EssayCheck:

@@ -46,8 +46,6 @@ def build_essay_advice(essay: EssayInspection, checks: list[EssayCheck]) -> list
     if not essay.words:
         return []
     failures = {check.kind: check.message for check in checks if not check.is_passed}
-    sentences = split_sentences(essay.text)
-    middle_quote = quote_sentence(essay.text, sentences[len(sentences) // 2].start)
     items = []
     if essay.relevance_level == RelevanceLevel.OFF_TOPIC:
         items.append(advice.build_relevance_advice(essay.text))
@@ -58,10 +56,19 @@ def build_essay_advice(essay: EssayInspection, checks: list[EssayCheck]) -> list
             essay.requirements.minimum_words - essay.own_word_count, "more word"
         )
         detail = f"Write at least {missing_words}. Add a reason or an example to a point like this."
-        items.append(LanguageAdvice("Develop your ideas further", detail, middle_quote, None))
+        quote = _quote_undeveloped_point(essay.text)
+        items.append(LanguageAdvice("Develop your ideas further", detail, quote, None))
     if message := failures.get(EssayCheckKind.PARAGRAPHING):
-        items.append(LanguageAdvice("Organize your paragraphs", message, middle_quote, None))
+        items.append(LanguageAdvice("Organise your paragraphs", message, None, None))
     return [*items, *advice.build_revision_advice(essay.revision)][: advice.MAX_ADVICE_COUNT]
+
+
+def _quote_undeveloped_point(text: str) -> str:
+    """Quote the shortest statement in the body, which excludes a greeting and a closing line."""
+    sentences = list(zip(split_sentences(text), analyze_text(text), strict=True))
+    statements = [span for span, sentence in sentences[1:-1] if sentence.clauses]
+    shortest = min(statements, key=lambda span: span.end - span.start, default=sentences[0][0])
+    return quote_sentence(text, shortest.start)
 
 
 def _describe_cohesion(essay: EssayInspection) -> str:

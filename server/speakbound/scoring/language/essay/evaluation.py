@@ -12,6 +12,7 @@ from speakbound.scoring.language.essay.exams import SCALE_BY_EXAM, ExamScale, ge
 from speakbound.scoring.language.essay.features import build_size_features, extract_features
 from speakbound.scoring.language.essay.inspection import EssayInspection, inspect_essay
 from speakbound.scoring.language.essay.model import MIN_LANGUAGE_SCORE, Trait, load_essay_model
+from speakbound.scoring.language.essay.structure import count_developed_paragraphs
 from speakbound.scoring.language.results import (
     EssayCheckKind,
     EssayCriterionScore,
@@ -107,7 +108,9 @@ def _predict_language_scores(essay: EssayInspection) -> tuple[float, dict[Trait,
     values = extract_features(text, essay.own_revision) | extract_construction_features(text)
     relative_size = build_size_features(
         essay.own_word_count * _TRAINING_MINIMUM_WORDS / requirements.minimum_words,
-        essay.paragraph_count * _TRAINING_MINIMUM_PARAGRAPHS / requirements.minimum_paragraphs,
+        count_developed_paragraphs(text)
+        * _TRAINING_MINIMUM_PARAGRAPHS
+        / requirements.minimum_paragraphs,
     )
     # The training corpus has no shuffled or looped text, so the model cannot recognize it.
     multiplier = measure_order_plausibility(text) * float(
@@ -138,6 +141,6 @@ def _convert_to_exam_scores(
         scores[Trait.OVERALL] = min(scores[Trait.OVERALL], scale.off_topic_score)
     if essay.paragraph_count < essay.requirements.minimum_paragraphs:
         scores[Trait.COHESION] *= _FEW_PARAGRAPHS_MULTIPLIER
-    if essay.has_misordered_signposts:
+    if essay.is_misordered:
         scores[Trait.COHESION] *= _MISORDER_MULTIPLIER
     return scores

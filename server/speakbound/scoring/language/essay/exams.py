@@ -61,8 +61,8 @@ _CRITERION_NAMES_BY_EXAM = {
         "Lexical Resource",
         "Grammatical Range and Accuracy",
     ),
-    EssayExam.TOEFL: ("Relevance and Elaboration", "Organization", "Word Choice", "Grammar"),
-    EssayExam.GRE: ("Position and Development", "Organization", "Vocabulary", "Standard English"),
+    EssayExam.TOEFL: ("Relevance and Elaboration", "Organisation", "Word Choice", "Grammar"),
+    EssayExam.GRE: ("Position and Development", "Organisation", "Vocabulary", "Standard English"),
 }
 
 

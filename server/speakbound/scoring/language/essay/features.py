@@ -3,25 +3,28 @@
 import math
 import re
 from collections import Counter
-from statistics import fmean
+from statistics import fmean, pstdev
 
 from speakbound.scoring.language import lexical_measures
+from speakbound.scoring.language.analysis.lexicon import is_function_word
 from speakbound.scoring.language.analysis.sentences import (
     Sentence,
     analyze_text,
     list_content_tokens,
 )
 from speakbound.scoring.language.analysis.tokenizer import split_words
+from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.analysis.vocabulary import is_known_word
 from speakbound.scoring.language.analysis.word_frequency import get_spoken_zipf_frequency
 from speakbound.scoring.language.edits import MECHANICS_KINDS
-from speakbound.scoring.language.essay.structure import count_paragraphs
+from speakbound.scoring.language.essay.structure import count_developed_paragraphs
 from speakbound.scoring.language.results import ChangeKind, TextRevision
 from speakbound.scoring.language.word_order import list_context_gains, split_sentence_words
 
 Features = dict[str, float]
 
 _MAX_COUNTED_PARAGRAPHS = 5
+_TYPICAL_WORD_COUNT = 400
 _MIN_RUN_ON_WORD_COUNT = 45
 # Heaps' law: the number of distinct words grows with this power of the word count.
 _HEAPS_EXPONENT = 0.65
@@ -32,25 +35,35 @@ _COUNTED_LABELS = ("NOUN", "ADJ", "ADV", "PREP", "PRON", "MODAL", "CONJ", "SUB",
 
 
 def extract_features(text: str, revision: TextRevision) -> Features:
-    """Return the dense features of `text`. Only the two size features depend on its length."""
+    """Return the dense features of `text`. Only the size features depend on its length."""
     sentence_words = [words for words in split_sentence_words(text) if words]
     words = split_words(text)
     return {
-        **build_size_features(len(words), count_paragraphs(text)),
+        **build_size_features(len(words), count_developed_paragraphs(text)),
+        **_extract_layout_features(text, sentence_words),
         **_extract_error_features(revision, len(words)),
         **_extract_vocabulary_features(words),
         **_extract_phrasing_features(sentence_words),
         **_extract_syntax_features(analyze_text(text), len(words)),
-        "misplaced_space_rate": math.sqrt(
-            len(_SPACE_BEFORE_PUNCTUATION.findall(text)) / len(words)
-        ),
     }
 
 
 def build_size_features(word_count: float, paragraph_count: float) -> Features:
     return {
         "log_word_count": math.log(word_count),
+        "squared_log_length_ratio": math.log(word_count / _TYPICAL_WORD_COUNT) ** 2,
         "paragraph_count": min(paragraph_count, _MAX_COUNTED_PARAGRAPHS),
+    }
+
+
+def _extract_layout_features(text: str, sentence_words: list[list[str]]) -> Features:
+    lengths = list(map(len, sentence_words))
+    word_count = sum(lengths)
+    return {
+        "sentence_length_variation": pstdev(lengths) / fmean(lengths),
+        "misplaced_space_rate": math.sqrt(
+            len(_SPACE_BEFORE_PUNCTUATION.findall(text)) / word_count
+        ),
     }
 
 
@@ -71,8 +84,10 @@ def _extract_error_features(revision: TextRevision, word_count: int) -> Features
 
 
 def _extract_vocabulary_features(words: list[str]) -> Features:
+    unknown_words = {word for word in words if word.isalpha() and not is_known_word(word)}
     known_words = {word for word in words if is_known_word(word)} or set(words)
     return {
+        "unknown_word_rate": math.sqrt(len(unknown_words) / len(words)),
         "diversity": lexical_measures.measure_diversity(words),
         "sophistication": math.sqrt(lexical_measures.measure_sophistication(words)),
         "repetitiveness": lexical_measures.measure_repetitiveness(words),
@@ -102,4 +117,16 @@ def _extract_syntax_features(sentences: list[Sentence], word_count: int) -> Feat
         for label in _COUNTED_LABELS
     }
     lemmas = [token.get_lemma() for token in list_content_tokens(sentences)]
-    return {**features, "content_diversity": lexical_measures.measure_diversity(lemmas)}
+    return {
+        **features,
+        "content_diversity": lexical_measures.measure_diversity(lemmas),
+        "clauseless_sentence_rate": fmean(not sentence.clauses for sentence in sentences),
+        "stray_capital_rate": math.sqrt(sum(map(_has_stray_capital, tokens)) / word_count),
+    }
+
+
+def _has_stray_capital(token: Token) -> bool:
+    """Return whether a function word or a verb has a capital letter inside a sentence."""
+    is_medial = token.previous.has_label("WORD", ",") and token.previous.tag != "NAME"
+    is_common_word = is_function_word(token.word) or token.has_label("MOSTLY_VERB")
+    return is_medial and is_common_word and token.text.istitle() and token.word != "i"

@@ -5,12 +5,18 @@ from dataclasses import dataclass
 from speakbound.scoring.language.analysis.tokenizer import split_words
 from speakbound.scoring.language.essay import structure
 from speakbound.scoring.language.essay.exams import TaskRequirements, get_requirements
+from speakbound.scoring.language.essay.sentence_order import has_misordered_sentences
 from speakbound.scoring.language.lexical_measures import (
     MIN_REPETITIVE_FRACTION,
     measure_repetitiveness,
 )
 from speakbound.scoring.language.relevance import assess_relevance
-from speakbound.scoring.language.results import EssayTask, RelevanceLevel, TextRevision
+from speakbound.scoring.language.results import (
+    EssayTask,
+    RelevanceLevel,
+    TextRevision,
+    TopicRelevance,
+)
 from speakbound.scoring.language.revision import revise_text
 
 
@@ -26,10 +32,14 @@ class EssayInspection:
     own_word_count: int
     copied_word_count: int
     paragraph_count: int
-    has_misordered_signposts: bool
+    is_misordered: bool
     repetitiveness: float
-    relevance_level: RelevanceLevel | None
+    relevance: TopicRelevance | None
     requirements: TaskRequirements
+
+    @property
+    def relevance_level(self) -> RelevanceLevel | None:
+        return self.relevance.level if self.relevance else None
 
 
 def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
@@ -52,9 +62,10 @@ def inspect_essay(text: str, task: EssayTask) -> EssayInspection:
         own_word_count=_count_own_words(own_text, prompt),
         copied_word_count=structure.count_copied_words(text, prompt),
         paragraph_count=structure.count_paragraphs(text),
-        has_misordered_signposts=structure.has_misordered_signposts(text),
+        is_misordered=structure.has_misordered_signposts(text)
+        or has_misordered_sentences(own_text),
         repetitiveness=measure_repetitiveness(words),
-        relevance_level=relevance.level if relevance else None,
+        relevance=relevance,
         requirements=get_requirements(task),
     )
 

@@ -6,6 +6,7 @@ from itertools import pairwise
 from speakbound.scoring.language.analysis.tokenizer import split_sentences, split_words
 from speakbound.scoring.language.lexical_measures import list_ngrams
 
+_MIN_DEVELOPED_PARAGRAPH_FRACTION = 0.1
 _COPIED_PHRASE_LENGTH = 8
 _MIN_DUPLICATE_WORD_COUNT = 4
 _MIN_REDUNDANT_FRACTION = 0.9
@@ -26,6 +27,12 @@ _BACKWARD_LINK = re.compile(
 
 def count_paragraphs(text: str) -> int:
     return sum(1 for line in text.splitlines() if line.strip())
+
+
+def count_developed_paragraphs(text: str) -> int:
+    """Return the number of paragraphs that are more than a title, a greeting or a stray line."""
+    lengths = [len(split_words(line)) for line in text.splitlines()]
+    return sum(length >= _MIN_DEVELOPED_PARAGRAPH_FRACTION * sum(lengths) for length in lengths)
 
 
 def count_copied_words(text: str, prompt: str) -> int:

@@ -7,13 +7,16 @@ from itertools import pairwise
 
 from speakbound.scoring.language.analysis.lexicon import is_function_word
 from speakbound.scoring.language.analysis.sentences import Sentence
+from speakbound.scoring.language.analysis.stems import get_stem, load_groups_by_stem
 from speakbound.scoring.language.analysis.tokenizer import tokenize_sentence
+from speakbound.scoring.language.analysis.tokens import Token
 from speakbound.scoring.language.interview.entities import PREDICATE_BY_ENTITY
 from speakbound.scoring.language.interview.negation import NEGATORS, find_negated_tokens
-from speakbound.scoring.language.interview.synonyms import get_phrase_groups, get_word_keys
 
 _MAX_CONTENT_WORD_GAP = 5
 _MAX_FUNCTION_WORD_GAP = 2
+# The stems of these are other common words: "will" and "even".
+_UNSTEMMED_WORDS = ("willing", "evening")
 _ENTITY = re.compile(f"({'|'.join(PREDICATE_BY_ENTITY)})")
 _OPTIONAL_WORDS = (
     "@article",
@@ -68,11 +71,11 @@ def _parse_terms(part: str) -> Iterator[CueTerm]:
         yield CueTerm({part})
         return
     for token in tokenize_sentence(part.replace("-", " ")):
-        if phrase_groups := get_phrase_groups(token):
+        if phrase_groups := _get_phrase_groups(token):
             yield CueTerm(phrase_groups)
-        elif token.word[0].isalnum() and not get_phrase_groups(token.previous):
+        elif token.word[0].isalnum() and not _get_phrase_groups(token.previous):
             yield CueTerm(
-                get_word_keys(token.word),
+                _get_word_keys(token.word),
                 is_function_word(token.word),
                 token.has_label(*_OPTIONAL_WORDS),
             )
@@ -84,10 +87,10 @@ def list_answer_words(sentence: Sentence) -> list[AnswerWord]:
     for token in sentence.tokens:
         if token.has_label("WORD"):
             keys = {entity for entity, is_entity in PREDICATE_BY_ENTITY.items() if is_entity(token)}
-            keys |= get_phrase_groups(token)
+            keys |= _get_phrase_groups(token)
             is_negated = token in negated_tokens or token.has_label(*NEGATORS)
             parts = ["would"] if token.word == "'d" else token.word.split("-")
-            words += [AnswerWord(keys | get_word_keys(part), is_negated) for part in parts]
+            words += [AnswerWord(keys | _get_word_keys(part), is_negated) for part in parts]
     return words
 
 
@@ -123,3 +126,14 @@ def _match_terms(cue: Cue, words: list[AnswerWord], first_index: int) -> list[in
             return []
         indices.append(min(candidates, key=lambda index: abs(index - indices[-1] - 1)))
     return indices
+
+
+def _get_word_keys(word: str) -> set[str]:
+    stem = word if word in _UNSTEMMED_WORDS else get_stem(word)
+    return {stem, *load_groups_by_stem("interview_synonyms").get(stem, ())}
+
+
+def _get_phrase_groups(first: Token) -> set[str]:
+    """Return the synonym groups of the two-word phrase that starts at `first`."""
+    phrase = f"{get_stem(first.word)}_{get_stem(first.next.word)}"
+    return load_groups_by_stem("interview_synonyms").get(phrase, set())

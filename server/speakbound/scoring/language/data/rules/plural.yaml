@@ -77,15 +77,15 @@
   BOUNDARY|SUB|CONJ|, some|most|all|other ADJ? [@countable|@count_or_mass&NN&HEAD&!@unit|@mass|time|way|kind|sort|type|part|point|reason|room|paper] VB|MODAL|are|were|they -> $1:NNS
   all the|these|those|@possessive ADJ? [thing|problem|reason|student|idea|goal|activity|question|mistake|class&HEAD&!class] -> $1:NNS
   some|any|all|most|many of the|@possessive ADJ? [@countable&NN&HEAD&!@mass|way|lot] !VBZ => $1:NNS
-  PREP|VERB some|more|less|fewer|other|different ADJ? [@countable&NN&HEAD&!@mass|@bare_in_idiom|@uncountable] !of -> $1:NNS
+  PREP|VERB some|more|less|fewer|other|different ADJ&!UNKNOWN? [@countable&NN&HEAD&!@mass|@bare_in_idiom|@uncountable] !of -> $1:NNS
   PREP|VERB more|other|different|various ADJ? [@countable|@count_or_mass|@person&NN&HEAD&!@mass|time|room|paper|JJ] => $1:NNS
-  PREP|VERB&!~be|~become|as|by|per|from|to ADJ? [@person&NN&HEAD&!JJ|@relative|man|person|principal|president|coach|guy|baby|engineer] BREAK|SUB|who|that|PREP|WH&!,|-|/ => $1:NNS
+  PREP|VERB&!~be|~become|as|by|per|from|to|VBN ADJ? [@person&NN&HEAD&!JJ|@relative|man|person|principal|president|coach|guy|baby|engineer] BREAK|SUB|who|that|PREP|WH&!,|-|/ => $1:NNS
   @person&NNS and|or [@person&NN&HEAD&!JJ|@relative|principal|audience] => $1:NNS
   !DET|ADJ|NOUN|POS|NUM [@person&NN&!JJ|@relative|principal] and @person&NNS -> $1:NNS
   BOUNDARY|SUB|CONJ|, [other] VB&MOSTLY_VERB|MODAL|are|have|do&!JJ|NN -> others
   people 's [life&HEAD] -> lives
   different [kind|type] of -> $1:NNS
-  PREP|VERB&!of|by|per|as|~be|~become|~have|~keep|in ADJ? [@countable|@count_or_mass&NN&HEAD&!@mass|@uncountable|@school_subject|@destination|@unit|@relative|@bare_in_idiom|time|JJ|man|job] => $1:NNS
+  PREP|VERB&!of|by|per|as|~be|~become|~have|~keep|in|VBN ADJ? [@countable|@count_or_mass&NN&HEAD&!@mass|@uncountable|@school_subject|@destination|@unit|@relative|@bare_in_idiom|time|JJ|man|job] => $1:NNS
   people|students|we|teenagers|kids|children WORD&!SUB|WH|someone|person|everyone|that|who** their|our own? [life|phone|cellphone|brain&HEAD] BREAK|PREP|CONJ|SUB&!of|- -> $1:NNS
   their|our [goal|mistake|grade|skill|problem|parent&HEAD] ==> $1:NNS
 "“People” is already plural.": |

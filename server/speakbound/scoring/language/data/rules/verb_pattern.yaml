@@ -150,6 +150,6 @@
   , [have|be] a|an ADJ NOUN is DET|ADJ|ADV -> $1:VBG
   is|are the key to [have|be|get|make|become|achieve] -> $1:VBG
   between VBG WORD&!VERB* and|or [stay|go|be|do|take|have] -> $1:VBG
-  BOUNDARY ADV? ,? [VB&OFTEN_VERB&!@auxiliary|VBD|like|@stative|think|hope|feel|guess|see|let|note|please|suppose|imagine|assume|ensure|check|consider|remember|say|MOSTLY_NOUN|@mass] @article|@possessive|others|in|with|out|to|at|NNS|some|more|new WORD&!VERB|MODAL|SUB|WH|that|@subject_pronoun|you|it|there|this|what|so|but** is|can|will|helps|makes|would not? ADV? VB|ADJ|DET|@personal_object -> $1:VBG
+  BOUNDARY ADV? ,? [VB&OFTEN_VERB&!@auxiliary|VBD|like|@stative|think|hope|feel|guess|see|let|note|please|suppose|imagine|assume|ensure|check|consider|remember|say|MOSTLY_NOUN|@mass|access] @article|@possessive|others|in|with|out|to|at|NNS|some|more|new WORD&!VERB|MODAL|SUB|WH|that|@subject_pronoun|you|it|there|this|what|so|but** is|can|will|helps|makes|would not? ADV? VB|ADJ|DET|@personal_object -> $1:VBG
   BOUNDARY ADV? ,? [VB&MOSTLY_VERB&!@auxiliary|VBD|NN|JJ|like|@reporting|let|please|suppose|imagine|assume|ensure|consider] NOUN|ADJ WORD&!VERB|MODAL|SUB|WH|that|PRON|there|so|but** is|can|will|helps|makes|would -> $1:VBG
   BOUNDARY|that|because|, [be] yourself|myself|ADJ&!it|that|sure|aware|careful is|can|helps|makes|means -> being

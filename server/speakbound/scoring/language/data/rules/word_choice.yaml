@@ -73,6 +73,7 @@
   ~feel|~get|~be|~become ADV? [worst] BREAK|CONJ|than|SUB&!- -> worse
   [most] better -> much
   ~enjoy|~like WORD&!more|less|better|rather|other|JJR|PUNCT|SUB* [than] VBG|NOUN -> more than
+  VERB|PREP|@personal_object&!than|each|every [other] one BREAK|CONJ|SUB -> another
 "Use “for” with a length of time: “{phrase}”.": |
   [since] NUM&!YEAR @time_unit&NNS !ago|old|before|after|of|VERB -> for
   [since] a long time !ago -> for
