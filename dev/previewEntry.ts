@@ -35,7 +35,7 @@ registerApp({
   microphonePermission: new BrowserMicrophonePermission(),
   networkMonitor: new BrowserNetworkMonitor(__API_BASE_URL__),
   platformSignIn: new FakePlatformSignIn(),
-  reminderScheduler: new ConsoleReminderScheduler(),
+  reminderScheduler: new ConsoleReminderScheduler(keyValueStore),
   screenWakeLock: {acquireLock: () => () => undefined},
   secureStore: new BrowserSecureStore(),
   speechSynthesizer: new BrowserSpeechSynthesizer(),

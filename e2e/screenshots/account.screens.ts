@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns';
 
+import {NOTIFICATION_PERMISSION_KEY} from '../../dev/services/ConsoleReminderScheduler';
 import {BILLING_SCENARIO_KEY} from '../../dev/services/FakeBilling';
 import {setStoredValue} from '../harness/accounts';
 import {expect, test} from '../harness/fixtures';
@@ -97,11 +98,29 @@ test('settings', async ({page, signInLearner, captureScreen}) => {
   await page.getByRole('radio', {name: '7.0'}).click();
 
   await page.getByRole('switch', {name: 'Daily reminder'}).click();
-  await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
+  await page.getByText(/^Speakbound \d/).scrollIntoViewIfNeeded();
   await captureScreen('settings-end');
 
   await getButton(page, 'Sign out').click();
   await captureScreen('settings-sign-out');
+});
+
+test('settings with blocked notifications', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner();
+  await openSettings(page);
+  await setStoredValue(page, NOTIFICATION_PERMISSION_KEY, 'denied');
+  await page.getByRole('switch', {name: 'Daily reminder'}).click();
+  await getButton(page, 'Open settings').scrollIntoViewIfNeeded();
+  await captureScreen('settings-notifications-blocked');
+});
+
+test('a render error', async ({page, signInLearner, captureScreen}) => {
+  // Formatting this date throws while the account card renders.
+  await overrideSubscription(page, {expiresAt: 'invalid'});
+  await signInLearner({plan: 'FULL_1Y'});
+  await openSettings(page);
+  await expect(page.getByText('Your answers and recordings are safe')).toBeVisible();
+  await captureScreen('crash');
 });
 
 test('settings offline', async ({page, signInLearner, setOffline, captureScreen}) => {
