@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {createSubscription} from '../../../test/factories/accounts';
 import {acceptAttemptUploads, createAttemptResult} from '../../../test/factories/attempts';
 import {
   createItem,
@@ -12,6 +13,7 @@ import {FakeApiClient} from '../../../test/FakeApiClient';
 import {createFakeServices} from '../../../test/fakeServices';
 import {pressButton} from '../../../test/formActions';
 import {renderScreen} from '../../../test/render';
+import {advanceSeconds} from '../../../test/runner';
 import {saveAnswer, startAttempt, submitAttempt} from '../../store/attemptsSlice';
 import {ResultsScreen} from './ResultsScreen';
 
@@ -38,8 +40,7 @@ function createSectionResult(overrides = {}) {
   };
 }
 
-function createApi(overrides = {}) {
-  const api = new FakeApiClient();
+function setResult(api, overrides = {}) {
   const defaults = {
     format: 'mock',
     score: BAND_SEVEN,
@@ -50,6 +51,11 @@ function createApi(overrides = {}) {
   api.setResponse('get', '/attempts/{attempt_id}', ({path}) =>
     createAttemptResult({id: path.attempt_id, ...defaults, ...overrides}),
   );
+}
+
+function createApi(overrides = {}) {
+  const api = new FakeApiClient();
+  setResult(api, overrides);
   api.setResponse('get', '/attempts/{attempt_id}/item', ITEM);
   acceptAttemptUploads(api);
   return api;
@@ -59,6 +65,9 @@ function createApi(overrides = {}) {
 function renderResults(overrides = {}) {
   return renderScreen(ResultsScreen, {api: createApi(overrides), params: {attemptId: 'attempt-1'}});
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 test('a mock shows its estimated band', async () => {
   await renderResults();
@@ -197,6 +206,18 @@ test('answers that await a plan link to Plans', async () => {
   await renderResults({isAwaitingPlan: true, score: null, correctCount: null, sectionScores: []});
 
   expect(await screen.findByRole('button', {name: 'See plans'})).toBeOnTheScreen();
+});
+
+test('answers that awaited a plan show their score after a purchase, without any action', async () => {
+  const api = createApi({isAwaitingPlan: true, score: null, sectionScores: []});
+  api.setResponse('get', '/subscriptions/status', createSubscription('FULL_1Y'));
+  await renderScreen(ResultsScreen, {api, params: {attemptId: 'attempt-1'}});
+  await screen.findByText('Your answers are kept');
+
+  setResult(api);
+  await advanceSeconds(2);
+
+  expect(await screen.findByText('31 of 40')).toBeOnTheScreen();
 });
 
 test('an abandoned attempt has no score', async () => {

@@ -16,6 +16,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {selectAttempt} from '../../store/attemptsSlice';
 import {useAppSelector} from '../../store/hooks';
 import {isMistakeReview} from '../../utils/isMistakeReview';
+import {AwaitingPlan} from './components/AwaitingPlan';
 import {NextScoreCard} from './components/NextScoreCard';
 import {ResultNotice} from './components/ResultNotice';
 import {ResultsLayout} from './components/ResultsLayout';
@@ -43,7 +44,7 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
   const result = resultQuery.data?.submittedAt ? resultQuery.data : undefined;
 
   if (item && result?.isAwaitingPlan) {
-    return <AwaitingPlan title={item.title} />;
+    return <AwaitingPlan title={item.title} refetchResult={resultQuery.refetch} />;
   }
   if (item && result) {
     return <ScoredResults item={item} result={result} onRefresh={resultQuery.refetch} />;
@@ -85,24 +86,6 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
       ) : (
         <QueryFallback query={item ? resultQuery : itemQuery} skeleton={SKELETON} />
       )}
-    </StackScreen>
-  );
-}
-
-function AwaitingPlan({title}: {title: string}) {
-  const {t} = useTranslation(['tests', 'common']);
-  const navigation = useAppNavigation();
-  return (
-    <StackScreen title={title} backIcon="close">
-      <EmptyState
-        illustration="locked"
-        title={t('results.awaitingPlan.title')}
-        message={t('results.awaitingPlan.message')}
-        action={{
-          label: t('common:actions.seePlans'),
-          onPress: () => navigation.navigate('Plans', {}),
-        }}
-      />
     </StackScreen>
   );
 }
