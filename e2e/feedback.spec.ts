@@ -65,7 +65,7 @@ test('Fix transcript accepts only a text that the recording supports', async ({
   await expect(getButton(page, /^Transcript confirmed/)).toBeVisible();
 });
 
-test('a corrupt recording is explained, and recording again gives feedback', async ({
+test('a corrupt recording can be replaced by one that gets feedback', async ({
   page,
   signInLearner,
 }) => {

@@ -19,22 +19,30 @@ test('an answer that misses a point gets the follow-up for it', async ({page}) =
   await expect(page.getByText('Where will you study?')).toBeVisible();
 });
 
-test('a downloaded interview survives an offline restart and its report arrives later', async ({
-  page,
-  setOffline,
-}) => {
-  await downloadOpenItem(page);
-  await setOffline(true);
-  await getButton(page, 'Start interview').click();
-  await answerInterviewer(page);
-  await expect(page.getByText('What attracted you to this program?')).toBeVisible();
+test.describe('a downloaded interview that was started offline', () => {
+  const SECOND_PROMPT = 'What attracted you to this program?';
 
-  await page.reload();
-  await getButton(page, 'Resume').click();
-  await skipQuestions(page, 3);
-  await getButton(page, 'See your report').click();
-  await expect(page.getByText('Your report will arrive later')).toBeVisible();
-  await setOffline(false);
+  test.beforeEach(async ({page, setOffline}) => {
+    await downloadOpenItem(page);
+    await setOffline(true);
+    await getButton(page, 'Start interview').click();
+    await answerInterviewer(page);
+    await expect(page.getByText(SECOND_PROMPT)).toBeVisible();
+    await page.reload();
+    await getButton(page, 'Resume').click();
+  });
 
-  await expect(page.getByText('1 of 8')).toBeVisible();
+  test('resumes at the same question after a restart', async ({page}) => {
+    await expect(page.getByRole('status', {name: 'Question 2 of 4'})).toBeVisible();
+  });
+
+  test('gets its report after reconnecting', async ({page, setOffline}) => {
+    await skipQuestions(page, 3);
+    await getButton(page, 'See your report').click();
+    await expect(page.getByText('Your report will arrive later')).toBeVisible();
+
+    await setOffline(false);
+
+    await expect(page.getByText('1 of 8')).toBeVisible();
+  });
 });

@@ -54,32 +54,21 @@ test('a restarted app offers Resume with the answers intact', async ({page, sign
   await expect(page.getByRole('textbox', {name: 'Question 1'})).toHaveValue('Forest');
 });
 
-test('the IELTS short mock is scored from its answers', async ({page, signInLearner}) => {
-  await signInLearner({goal: 'ielts', plan: 'FULL_1Y'});
+const SHORT_MOCK_RESULTS = [
+  {exam: 'ielts', rawScores: {Listening: '7 of 8', Reading: '11 of 13'}, taskCount: 4},
+  {exam: 'toefl', rawScores: {Reading: '11 of 12', Listening: '4 of 4'}, taskCount: 4},
+  {exam: 'gre', rawScores: {Verbal: '4 of 5', Quant: '5 of 5'}, taskCount: 1},
+] as const;
 
-  await takeShortMock(page, 'ielts');
+for (const {exam, rawScores, taskCount} of SHORT_MOCK_RESULTS) {
+  test(`the ${exam} short mock is scored from its answers`, async ({page, signInLearner}) => {
+    await signInLearner({goal: exam, plan: 'FULL_1Y'});
 
-  await expect(getSectionScore(page, 'Listening')).toContainText('7 of 8');
-  await expect(getSectionScore(page, 'Reading')).toContainText('11 of 13');
-  await expect(getButton(page, 'See feedback')).toHaveCount(4);
-});
+    await takeShortMock(page, exam);
 
-test('the TOEFL short mock is scored from its answers', async ({page, signInLearner}) => {
-  await signInLearner({goal: 'toefl', plan: 'FULL_1Y'});
-
-  await takeShortMock(page, 'toefl');
-
-  await expect(getSectionScore(page, 'Reading')).toContainText('11 of 12');
-  await expect(getSectionScore(page, 'Listening')).toContainText('4 of 4');
-  await expect(getButton(page, 'See feedback')).toHaveCount(4);
-});
-
-test('the GRE short mock is scored from its answers', async ({page, signInLearner}) => {
-  await signInLearner({goal: 'gre', plan: 'FULL_1Y'});
-
-  await takeShortMock(page, 'gre');
-
-  await expect(getSectionScore(page, 'Verbal')).toContainText('4 of 5');
-  await expect(getSectionScore(page, 'Quant')).toContainText('5 of 5');
-  await expect(getButton(page, 'See feedback')).toHaveCount(1);
-});
+    for (const [section, rawScore] of Object.entries(rawScores)) {
+      await expect(getSectionScore(page, section)).toContainText(rawScore);
+    }
+    await expect(getButton(page, 'See feedback')).toHaveCount(taskCount);
+  });
+}

@@ -11,7 +11,13 @@ import {
   submitAndOpenFeedback,
   submitTranscript,
 } from '../steps/feedback';
-import {finishSectionEarly, getButton, recordAnswer, startSection} from '../steps/tests';
+import {
+  closeSheet,
+  finishSectionEarly,
+  getButton,
+  recordAnswer,
+  startSection,
+} from '../steps/tests';
 
 const ESSAY = `The chart compare the ways that students travelled to a university in two different years. Overall, cars became much less popular, while more students chose to cycle or take the bus.
 
@@ -38,10 +44,6 @@ async function scrollToHeading(page, name) {
     heading.style.scrollMarginTop = '32px';
     heading.scrollIntoView();
   });
-}
-
-async function closeSheet(page) {
-  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
 }
 
 test.beforeEach(({signInLearner}) => signInLearner({plan: 'FULL_1Y'}));
@@ -74,6 +76,11 @@ test('speaking feedback', async ({page, captureScreen}) => {
   await getButton(page, 'Read it aloud').click();
   await expect(getButton(page, 'Start recording')).toBeVisible();
   await captureScreen('record-read-aloud');
+
+  await getButton(page, 'Start recording').click();
+  await expect(getButton(page, 'Finish answer')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await captureScreen('record-discard');
 });
 
 test('re-recording', async ({page, captureScreen, setOffline}) => {
@@ -107,6 +114,14 @@ test('re-recording', async ({page, captureScreen, setOffline}) => {
 test('evaluation states', async ({page, captureScreen}) => {
   await recordAndOpenFeedback(page, 4);
   await expect(getHeading(page, 'You said')).toBeVisible();
+
+  await overrideEvaluations(page, {
+    speaking: createSpeakingFeedback({relevance: {score: 8, level: 'off_topic'}, drills: []}),
+  });
+  await expect(page.getByText('Off topic')).toBeVisible();
+  await captureScreen('speaking-feedback-off-topic');
+  await scrollToHeading(page, 'Words we weren’t sure of');
+  await captureScreen('speaking-feedback-unclear-words');
 
   await overrideEvaluations(page, {speaking: null, status: 'failed'});
   await expect(getHeading(page, 'Feedback unavailable, retry')).toBeVisible();
@@ -166,4 +181,8 @@ test('writing feedback', async ({page, captureScreen}) => {
   await overrideEvaluations(page, {writing: {status: 'too_short', bandOrScore: null}});
   await expect(getHeading(page, 'We couldn’t score this')).toBeVisible();
   await captureScreen('writing-feedback-unscorable');
+
+  await overrideEvaluations(page, {writing: null, status: 'pending'});
+  await expect(page.getByText('Reading your answer')).toBeVisible();
+  await captureScreen('writing-feedback-scoring');
 });

@@ -69,6 +69,11 @@ test('recording', async ({page, captureScreen}) => {
   await getButton(page, 'Record your answer').click();
   await expect(getButton(page, 'Finish answer')).toBeVisible();
   await captureScreen('mock-interview-recording');
+
+  await getButton(page, 'Save and leave').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Start again').click();
+  await captureScreen('mock-interview-restart');
 });
 
 test.describe('without permissions', () => {

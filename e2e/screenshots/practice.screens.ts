@@ -30,6 +30,8 @@ test('practice loading and error', async ({page, signInLearner, captureScreen}) 
     failure.then(() => route.fulfill({status: 500, json: {code: 'server_error'}})),
   );
   await signInLearner();
+  await page.getByRole('tab', {name: 'Interviews'}).click();
+  await captureScreen('interviews-loading');
   await page.getByRole('tab', {name: 'Practice'}).click();
   await captureScreen('practice-loading');
 

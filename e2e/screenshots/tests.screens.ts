@@ -2,12 +2,14 @@ import {createFigure} from '../../test/factories/questions';
 import {expect, test} from '../harness/fixtures';
 import {SHORT_MOCK_TITLE, takeShortMock} from '../steps/shortMocks';
 import {
+  closeSheet,
   fillBlanks,
   finishRecordingAfter,
   finishSectionEarly,
   getButton,
   openItem,
   showNextPage,
+  skipSections,
   startSection,
   startTest,
 } from '../steps/tests';
@@ -68,8 +70,11 @@ test('practice mode', async ({page, signInLearner, captureScreen}) => {
   await page.getByRole('textbox', {name: 'Your notes'}).fill('14 July is full\nbring gloves');
   await captureScreen('runner-notes');
 
-  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await closeSheet(page);
   await showNextPage(page);
+  await getButton(page, /^Pause the clock/).click();
+  await captureScreen('runner-paused');
+
   await getButton(page, 'All questions').click();
   await captureScreen('runner-grid');
 
@@ -90,7 +95,7 @@ test('practice mode', async ({page, signInLearner, captureScreen}) => {
   await page.getByRole('link', {name: 'ridicule'}).click();
   await captureScreen('runner-translation');
 
-  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await closeSheet(page);
   await getButton(page, 'Close').click();
   await captureScreen('runner-exit');
 
@@ -126,7 +131,7 @@ test('speaking and unsent results', async ({page, signInLearner, setOffline, cap
   await getButton(page, 'Sample answer').nth(1).click();
   await captureScreen('results-sample-answer');
 
-  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+  await closeSheet(page);
   await page.getByText('Map labelling').scrollIntoViewIfNeeded();
   await captureScreen('results-accuracy');
 
@@ -143,8 +148,28 @@ test('listening before the questions', async ({page, signInLearner, captureScree
   await startTest(page, SHORT_MOCK_TITLE, 'mock');
   await skipSections(page, 1);
   await showNextPage(page);
+  await captureScreen('runner-skip-warning');
+
   await getButton(page, 'Skip question').click();
   await captureScreen('runner-listening');
+});
+
+test('spoken question', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await startTest(page, SHORT_MOCK_TITLE, 'mock');
+  // The request never completes, so the question does not end during the capture.
+  await page.route('**/media/**', () => undefined);
+  await skipSections(page, 3);
+  await expect(page.getByText('Your turn comes when the voice stops.')).toBeVisible();
+  await captureScreen('speaking-listening');
+});
+
+test('recording that fails to load', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await page.route('**/media/**', route => route.abort());
+  await startTest(page, SHORT_MOCK_TITLE, 'mock');
+  await expect(getButton(page, 'Continue without it')).toBeVisible();
+  await captureScreen('runner-track-failed');
 });
 
 test('calculator', async ({page, signInLearner, captureScreen}) => {
@@ -207,10 +232,3 @@ test.describe('without the microphone permission', () => {
     await captureScreen('speaking-microphone-denied');
   });
 });
-
-async function skipSections(page, sectionCount: number) {
-  for (let index = 0; index < sectionCount; index += 1) {
-    await finishSectionEarly(page);
-    await startSection(page);
-  }
-}

@@ -1,17 +1,14 @@
 import {expect, type Page} from '@playwright/test';
 
 import {SHORT_MOCK_TITLE} from './shortMocks';
-import {finishSectionEarly, getButton, recordAnswer, startSection, startTest} from './tests';
+import {finishSectionEarly, getButton, recordAnswer, skipSections, startTest} from './tests';
 
 const IELTS_SECTIONS = ['listening', 'reading', 'writing', 'speaking'];
 
 /** Opens the first question of a section of the IELTS short mock, in practice mode. */
 export async function openSection(page: Page, section: 'writing' | 'speaking') {
   await startTest(page, SHORT_MOCK_TITLE, 'practice');
-  for (let index = 0; index < IELTS_SECTIONS.indexOf(section); index += 1) {
-    await finishSectionEarly(page);
-    await startSection(page);
-  }
+  await skipSections(page, IELTS_SECTIONS.indexOf(section));
 }
 
 /** Submits the test from its last section and opens the feedback of the only answer. */

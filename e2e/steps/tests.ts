@@ -6,6 +6,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
 }
 
+export async function closeSheet(page: Page) {
+  await page.getByRole('dialog').getByRole('button', {name: 'Close'}).click();
+}
+
 /** Finds a test or library item through the search field of Practice, and opens it. */
 export async function openItem(page: Page, title: string) {
   await page.getByRole('tab', {name: 'Practice'}).click();
@@ -60,7 +64,15 @@ export async function finishSectionEarly(page: Page) {
   await confirmFinish(page);
 }
 
-export async function confirmFinish(page: Page) {
+/** Ends `sectionCount` sections early and opens the first question of the next one. */
+export async function skipSections(page: Page, sectionCount: number) {
+  for (let index = 0; index < sectionCount; index += 1) {
+    await finishSectionEarly(page);
+    await startSection(page);
+  }
+}
+
+async function confirmFinish(page: Page) {
   await expect(getButton(page, 'Keep working')).toBeVisible();
   await getButton(page, /^(Finish section|Submit test)$/).click();
 }
