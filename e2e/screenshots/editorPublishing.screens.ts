@@ -1,3 +1,4 @@
+import {expect} from '../harness/fixtures';
 import {
   createDraft,
   getTextbox,
@@ -27,6 +28,11 @@ test('conflict', async ({page, editor, captureScreen}) => {
   await captureScreen('editor-retire');
 });
 
+/** The toast repeats the status and covers its card. */
+async function waitForToastToClose(page, status: string) {
+  await expect(page.getByText(status, {exact: true}).filter({visible: true})).toHaveCount(1);
+}
+
 test('scheduled item', async ({page, editor, captureScreen}) => {
   const {document} = await createDraft(editor, 'Discounts in a sale');
   await openEditorItem(page, document.title);
@@ -34,10 +40,12 @@ test('scheduled item', async ({page, editor, captureScreen}) => {
   await page.getByRole('tab', {name: 'Later'}).click();
   await pressButtons(page, 'Schedule');
   await waitForText(page, /^Goes live/);
+  await waitForToastToClose(page, 'Scheduled');
   await captureScreen('editor-scheduled');
 
   await pressButtons(page, 'More actions', 'Retire', 'Retire');
   await waitForText(page, /^Hidden from learners/);
+  await waitForToastToClose(page, 'Retired');
   await captureScreen('editor-retired');
 });
 

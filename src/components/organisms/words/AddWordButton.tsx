@@ -25,14 +25,19 @@ export function AddWordButton({
   const {t} = useTranslation('words', {keyPrefix: 'savedWords'});
   const lookup = useDictionaryLookup(knownEntry ? '' : word);
   const entry = knownEntry ?? lookup.data?.mainEntry ?? null;
-  const {status, save, remove} = useSavedWord({word, sentence, entry});
+  const {status, saveSense, removeCard} = useSavedWord({word, sentence, entry});
 
   if (status === 'unsaved') {
-    return <Button label={t('add')} icon={Plus} variant={variant} onPress={save} />;
+    return <Button label={t('add')} icon={Plus} variant={variant} onPress={saveSense} />;
   }
   if (status === 'otherSense' && knownEntry) {
     return (
-      <Button label={t('replace')} caption={t('replaceHint')} variant={variant} onPress={save} />
+      <Button
+        label={t('replace')}
+        caption={t('replaceHint')}
+        variant={variant}
+        onPress={saveSense}
+      />
     );
   }
   return (
@@ -41,7 +46,7 @@ export function AddWordButton({
       caption={t('removeHint')}
       icon={Check}
       variant="secondary"
-      onPress={remove}
+      onPress={removeCard}
     />
   );
 }

@@ -21,8 +21,8 @@ interface SavedWordState {
   /** `otherSense`: the word is saved, but not with `entry`. */
   status: 'unsaved' | 'saved' | 'otherSense';
   /** Replaces the sense and the sentence of a word that is already saved. */
-  save: () => void;
-  remove: () => void;
+  saveSense: () => void;
+  removeCard: () => void;
 }
 
 /** A word that is saved before its lookup ends is stored under its inflected form. */
@@ -46,7 +46,7 @@ export function useSavedWord(source: WordSource): SavedWordState {
   const savedStatus = isOtherSense ? 'otherSense' : 'saved';
   return {
     status: savedWord ? savedStatus : 'unsaved',
-    save: () => dispatch(saveWord({...source, cardId: savedWord?.cardId})),
-    remove: () => savedWord && dispatch(removeWord({cardId: savedWord.cardId})),
+    saveSense: () => dispatch(saveWord({...source, cardId: savedWord?.cardId})),
+    removeCard: () => savedWord && dispatch(removeWord({cardId: savedWord.cardId})),
   };
 }

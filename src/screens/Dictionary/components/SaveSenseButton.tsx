@@ -13,7 +13,7 @@ type SaveSenseButtonProps = {word: string; entry: LexiconEntry};
 export function SaveSenseButton({word, entry}: SaveSenseButtonProps): ReactElement {
   const {t} = useTranslation('words', {keyPrefix: 'senses'});
   const sentence = findExampleSentence(entry.examples);
-  const {status, save, remove} = useSavedWord({word, sentence, entry});
+  const {status, saveSense, removeCard} = useSavedWord({word, sentence, entry});
   const isSaved = status === 'saved';
   return (
     <IconButton
@@ -21,7 +21,7 @@ export function SaveSenseButton({word, entry}: SaveSenseButtonProps): ReactEleme
       variant={isSaved ? 'soft' : 'secondary'}
       isFilled={isSaved}
       label={t(isSaved ? 'remove' : 'save', {definition: entry.definition})}
-      onPress={isSaved ? remove : save}
+      onPress={isSaved ? removeCard : saveSense}
     />
   );
 }
