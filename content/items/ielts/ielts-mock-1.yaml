@@ -176,7 +176,7 @@ sections:
               title: 'Swift and Steady Removals: enquiry'
               rows:
                 - [Name, 'Joanna {{1}}']
-                - [New address, '2 {{2}} Road, Milton']
+                - [New address, '{{2}} Road, Milton']
                 - [Tell the driver about, 'a low {{3}}']
                 - [Date of move, '{{4}} May']
                 - [Needs special care, 'a large {{5}}']
@@ -185,7 +185,7 @@ sections:
               - acceptedText: Morwick
                 explanation: The surname is spelled out letter by letter.
                 evidence: M-O-R-W-I-C-K
-              - acceptedText: Meadow
+              - acceptedText: Meadow|2 Meadow|two Meadow
                 explanation: The house is on the corner of Church Lane, but its address is in Meadow Road.
                 evidence: the postal address is number two, Meadow Road
               - acceptedText: bridge
