@@ -122,6 +122,7 @@ CORRECT_SENTENCES = [
     "The best cook I know is a dentist.",
     "If it's a palace that attracts crowds, tickets can pay for it.",
     "Few people realise how much water it takes.",
+    "They hushed it up for years.",
     "I support random assignment.",
     "Hyun-woo cooked bibimbap for Mr. Okonkwo.",
 ]

@@ -32,6 +32,7 @@ def test_paraphrase_covers_a_cue(cue, transcript):
         ("<amount>", "He has saved forty thousand dollars.", True),
         ("<amount>", "The fee is £18,500.", True),
         ("<amount>", "We have 30 lakh rupees.", True),
+        ("<amount>", "Her income is two million rupees.", True),
         ("<amount>", "It costs roughly forty grand.", True),
         ("<amount>", "I graduated in 2021 with two friends.", False),
         ("<number>", "Sales rose by 15%.", True),

@@ -1,5 +1,6 @@
 """Typing errors that produce another real word: "of curse", "work harden than"."""
 
+import math
 from collections.abc import Iterator
 from functools import cache, lru_cache
 
@@ -76,9 +77,12 @@ def _measure_association(first_word: str, second_word: str) -> float:
 def _get_min_gain(token: Token, replacement: str) -> float:
     if token.has_label("UNKNOWN") and token.word not in load_zipf_frequencies():
         return _MIN_GAIN_OF_UNLISTED_WORD
-    # With one noun in place of another, the sentence is grammatical and may be intended.
-    are_nouns = token.has_label("MOSTLY_NOUN") and "MOSTLY_NOUN" in get_entry(replacement).labels
-    if measure_consonant_distance(token.word, replacement) == 0 and not are_nouns:
+    # With one noun or past form in place of another, the sentence may be as intended.
+    shared_labels = token.labels.intersection(get_entry(replacement).labels)
+    if "VBD" in shared_labels:
+        return math.inf
+    is_similar_sound = measure_consonant_distance(token.word, replacement) == 0
+    if is_similar_sound and "MOSTLY_NOUN" not in shared_labels:
         return _MIN_GAIN_OF_SIMILAR_SOUND
     return _MIN_GAIN_OF_OTHER_SOUND
 

@@ -92,4 +92,4 @@
   one of the [peoples] -> people
   many|some|other|young|old|most|of|lot [peoples] !of|and|POS|NOUN|NN|NNS => people
   BOUNDARY the? [peoples] are|were|in|think|like|have|can -> people
-  DET|PREP|VERB|ADJ|SUB|CONJ|BOUNDARY&!indigenous|native|all|two|both|ancient|tribal|these|different|the [peoples] !of|and|POS|NOUN => people
+  PREP|VERB|SUB|CONJ|BOUNDARY|new|some|many [peoples] !of|and|POS|NOUN => people

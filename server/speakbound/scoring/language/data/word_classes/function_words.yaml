@@ -77,7 +77,9 @@ duration_modifier: a an few many some several long about almost over
 offensive: >-
   fuck fucking fucked fucker shit shits bitch bitches cunt cock cocks dick pussy whore slut nigger
   faggot fag ass asses asshole piss pissed rape raped raping porn penis tits bastard retard retarded
-currency: won lakh lakhs crore crores usd gbp rmb yuan riyals dirhams
+currency: >-
+  dollar dollars pound pounds euro euros rupee rupees peso pesos riyal riyals dirham dirhams dinar
+  dinars lakh lakhs crore crores won yen yuan usd gbp rmb
 ends_adverbial: >-
   country hometown opinion example instance conclusion addition hand fact result day days year week
   month night morning weekend summer past

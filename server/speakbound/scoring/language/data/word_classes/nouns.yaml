@@ -119,7 +119,6 @@ experience_noun: >-
   movie film book story lesson lecture game match trip journey job subject topic news experience
   idea place show result work activity course holiday speech instruction explanation question exam
   presentation meeting party concert video novel ending situation weather
-currency: dollar pound euro rupee yuan peso riyal dirham dinar lakh crore usd gbp rmb
 narrative: story film movie novel book play report article chart graph table series
 # After a word for a person, these nouns show a missing apostrophe: "other people opinions".
 possession: >-
