@@ -30,7 +30,7 @@ _MIN_LENGTH_BY_DISTANCES = {
     (3, 0): 9,
 }
 _RARE_CANDIDATE_EXTRA_LENGTH = 1
-_MAX_SLIP_DISTANCE = 2
+_MAX_TRANSPOSITION_DISTANCE = 2
 _MAX_LETTER_DISTANCE = 3
 _MAX_CANDIDATE_COUNT = 30
 _MIN_SPLIT_PART_LENGTH = 2
@@ -55,8 +55,8 @@ def list_spelling_candidates(word: str) -> dict[str, float]:
     )
     for candidate, distance, _ in matches:
         consonant_distance = measure_consonant_distance(word, candidate)
-        if distance <= _MAX_SLIP_DISTANCE and sorted(candidate) == sorted(word):
-            # Swapped letters are a typing slip, whatever they do to the sound.
+        if distance <= _MAX_TRANSPOSITION_DISTANCE and sorted(candidate) == sorted(word):
+            # A transposition is a typing error, so its effect on the sound is ignored.
             consonant_distance = 0
         min_length = _MIN_LENGTH_BY_DISTANCES.get((int(distance), consonant_distance), math.inf)
         if get_spoken_zipf_frequency(candidate) < _MIN_COMMON_WORD_ZIPF:
