@@ -38,6 +38,18 @@ def upload_answer(client, speaking_item):
 
 
 @pytest.fixture
+def evaluate_answer(client, upload_answer, run_jobs):
+    """Return a function that takes the arguments of `upload_answer` and returns the evaluation."""
+
+    def score_upload(*arguments, **fields):
+        response_id = upload_answer(*arguments, **fields)
+        run_jobs()
+        return client.get(f"/evals/{response_id}").json
+
+    return score_upload
+
+
+@pytest.fixture
 def replace_scorer(monkeypatch):
     """Return a function that makes scoring raise `error`, or work again if it is None."""
     real_scorer = execution.score_response

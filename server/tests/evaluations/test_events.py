@@ -16,19 +16,22 @@ def connect_socket(app, monkeypatch):
     return lambda auth: server.test_client(app, auth=auth)
 
 
-def test_finished_event_reaches_only_the_owner(
-    client, create_client, connect_socket, upload_answer, run_jobs
-):
-    owner_socket = connect_socket({"token": client.tokens.access_token})
-    other_socket = connect_socket({"token": create_client().tokens.access_token})
-    response_id = upload_answer(create_silence(4))
+def test_finished_event_reaches_the_owner(client, connect_socket, evaluate_answer):
+    socket = connect_socket({"token": client.tokens.access_token})
 
-    run_jobs()
+    evaluation = evaluate_answer(create_silence(4))
 
-    (event,) = owner_socket.get_received()
+    (event,) = socket.get_received()
     assert event["name"] == "evaluationFinished"
-    assert event["args"][0]["responseId"] == str(response_id)
-    assert other_socket.get_received() == []
+    assert event["args"][0]["responseId"] == evaluation["responseId"]
+
+
+def test_finished_event_does_not_reach_another_user(create_client, connect_socket, evaluate_answer):
+    socket = connect_socket({"token": create_client().tokens.access_token})
+
+    evaluate_answer(create_silence(4))
+
+    assert socket.get_received() == []
 
 
 @pytest.mark.parametrize("auth", [None, {}, {"token": 5}, {"token": "invalid"}])

@@ -1,5 +1,6 @@
 import pytest
 
+from speakbound.content.documents.question import RubricCriterion
 from speakbound.content.enums import ItemKind
 from speakbound.enums import InterviewType, TaskType
 from tests.factories.content import ContentItemFactory, SpeakingQuestionFactory
@@ -8,10 +9,13 @@ LONG_SAMPLE_ANSWER = "I led the project. " * 30
 
 
 @pytest.fixture
-def evaluate_short_answer(client, upload_answer, run_jobs):
-    def evaluate_answer(interview_type, sample_answer=LONG_SAMPLE_ANSWER):
+def evaluate_interview_answer(evaluate_answer):
+    def evaluate_for_question(interview_type, sample_answer=LONG_SAMPLE_ANSWER, **fields):
         question = SpeakingQuestionFactory(
-            task_type=TaskType.INTERVIEW_QUESTION, resp_sec=120, sample_answer=sample_answer
+            task_type=TaskType.INTERVIEW_QUESTION,
+            resp_sec=120,
+            sample_answer=sample_answer,
+            **fields,
         )
         item = ContentItemFactory(
             kind=ItemKind.TUTORIAL,
@@ -20,27 +24,41 @@ def evaluate_short_answer(client, upload_answer, run_jobs):
             questions=[question],
             is_free_sample=True,
         )
-        response_id = upload_answer(item=item)
-        run_jobs()
-        return client.get(f"/evals/{response_id}").json["speaking"]
+        return evaluate_answer(item=item)
 
-    return evaluate_answer
+    return evaluate_for_question
 
 
-def test_short_visa_answer_is_not_judged_on_length(evaluate_short_answer):
-    feedback = evaluate_short_answer(InterviewType.VISA)
+def test_answer_reports_criterion_coverage(evaluate_interview_answer):
+    criteria = [
+        RubricCriterion(label="Say who cooks", cues=["cook dinner"], follow_up="Who cooks?"),
+        RubricCriterion(label="Give a budget", cues=["<amount>"], follow_up="What does it cost?"),
+    ]
+
+    coverage = evaluate_interview_answer(InterviewType.VISA, rubric_criteria=criteria)["coverage"]
+
+    assert [criterion["isCovered"] for criterion in coverage] == [True, False]
+
+
+def test_short_visa_answer_gets_no_advice_on_length(evaluate_interview_answer):
+    feedback = evaluate_interview_answer(InterviewType.VISA)["speaking"]
 
     assert "content" not in [advice["category"] for advice in feedback["advice"]]
+
+
+def test_short_visa_answer_gets_no_score_that_depends_on_length(evaluate_interview_answer):
+    feedback = evaluate_interview_answer(InterviewType.VISA)["speaking"]
+
     assert (feedback["vocabulary"], feedback["band"]) == (None, None)
 
 
-def test_short_job_answer_is_asked_for_more(evaluate_short_answer):
-    feedback = evaluate_short_answer(InterviewType.JOB)
+def test_short_job_answer_is_asked_for_more(evaluate_interview_answer):
+    feedback = evaluate_interview_answer(InterviewType.JOB)["speaking"]
 
     assert feedback["advice"][0]["title"] == "Say more"
 
 
-def test_job_answer_as_long_as_its_sample_is_long_enough(evaluate_short_answer):
-    feedback = evaluate_short_answer(InterviewType.JOB, sample_answer="I led the project.")
+def test_job_answer_as_long_as_its_sample_is_long_enough(evaluate_interview_answer):
+    feedback = evaluate_interview_answer(InterviewType.JOB, "I led the project.")["speaking"]
 
     assert "Say more" not in [advice["title"] for advice in feedback["advice"]]

@@ -52,7 +52,7 @@ def test_job_fails_after_its_last_try(client, upload_answer, run_jobs, replace_s
     assert db.session.get(Evaluation, response_id).try_count == MAX_TRY_COUNT
 
 
-def test_job_whose_process_dies_is_retried_and_then_fails(
+def test_job_whose_process_dies_on_every_try_fails(
     client, upload_answer, run_jobs, replace_scorer, recover_after
 ):
     response_id = upload_answer()

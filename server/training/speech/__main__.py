@@ -6,6 +6,7 @@ from pathlib import Path
 
 import click
 from sklearn.exceptions import ConvergenceWarning
+from threadpoolctl import threadpool_limits
 
 from speakbound.scoring.speech.networks import COEFFICIENTS_DIRECTORY, Networks
 from speakbound.scoring.speech.text_matching import match_text
@@ -36,15 +37,20 @@ def train_speech_scorer(data_directory: Path, cache_directory: Path) -> None:
     """
     # The number of epochs is fixed on purpose, as a regularizer.
     warnings.simplefilter("ignore", ConvergenceWarning)
+    # The order of a parallel sum, and so each coefficient, would depend on the core count.
+    threadpool_limits(limits=1)
     cache_directory.mkdir(parents=True, exist_ok=True)
+    click.echo("Recognizing the clips that are not cached", err=True)
     utterances = load_utterances(data_directory / "speechocean762")
     clips = [
         clip for variant in Variant for clip in load_clips(utterances, variant, cache_directory)
     ]
+    click.echo("Fitting the phoneme classifier", err=True)
     networks = CrossValidatedNetworks()
     train_phoneme_classifier(
         [clip for clip in clips if clip.variant in SENTENCE_VARIANTS], networks
     )
+    click.echo("Fitting the scoring networks", err=True)
     figures = train_scoring_networks(clips, networks)
     write_coefficients(networks.final)
     for label, value in figures.items():
@@ -71,6 +77,8 @@ def train_scoring_networks(clips: list[Clip], networks: CrossValidatedNetworks) 
     return (
         report.measure_pronunciation()
         | report.measure_flagged_words()
+        | report.measure_confidence()
+        | report.measure_corrections(all_matches)
         | report.measure_acceptance(all_matches, wrong_matches)
         | report.measure_deviations(deviation_examples)
     )

@@ -13,6 +13,24 @@ from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray
 
 Signal = NDArray[np.floating]
 
+IMPULSE_RESPONSE_SAMPLES = SAMPLE_RATE // 2
+REVERBERATION_DECAY_SECONDS_RANGE = (0.02, 0.07)
+REVERBERATION_GAIN_RANGE = (0.1, 0.5)
+ROOM_SPEECH_TO_NOISE_DB_RANGE = (15, 30)
+LOUD_SPEECH_TO_NOISE_DB_RANGE = (5, 15)
+NON_SPEECH_SECONDS_RANGE = (1, 12)
+NON_SPEECH_PEAK_RANGE = (0.05, 0.8)
+NOISE_FLOOR_GAIN = 0.002
+NOISE_CORNER_HZ = 20
+PULSE_HZ_RANGE = (0.3, 5)
+KNOCK_INTERVAL_SECONDS_RANGE = (0.15, 2.5)
+KNOCK_DECAY_SECONDS_RANGE = (0.01, 0.12)
+MELODY_NOTE_COUNTS = [1, 4, 12, 24]
+LOWEST_NOTE_HZ = 55
+MELODY_SEMITONE_COUNT = 52
+SEMITONES_PER_OCTAVE = 12
+MAX_HARMONIC_COUNT = 6
+
 
 def change_tempo(samples: FloatArray, factor: float) -> FloatArray:
     """Speed `samples` up by `factor` without changing their pitch."""
@@ -34,52 +52,67 @@ def change_tempo(samples: FloatArray, factor: float) -> FloatArray:
 
 
 def simulate_room(samples: FloatArray, random: Generator) -> FloatArray:
-    """Add reverberation, and background noise 15-30 dB below the speech."""
-    times = np.arange(SAMPLE_RATE // 2) / SAMPLE_RATE
-    impulse_response = random.normal(size=len(times)) * np.exp(-times / random.uniform(0.02, 0.07))
-    impulse_response *= random.uniform(0.1, 0.5) / np.linalg.norm(impulse_response)
+    """Add reverberation and background noise."""
+    times = np.arange(IMPULSE_RESPONSE_SAMPLES) / SAMPLE_RATE
+    impulse_response = random.normal(size=len(times))
+    impulse_response *= np.exp(-times / random.uniform(*REVERBERATION_DECAY_SECONDS_RANGE))
+    impulse_response *= random.uniform(*REVERBERATION_GAIN_RANGE) / np.linalg.norm(impulse_response)
     impulse_response[0] = 1
     length = len(samples) + len(times)
     spectrum = np.fft.rfft(samples, length) * np.fft.rfft(impulse_response, length)
-    noise_gain = samples.std() * 10 ** (-random.uniform(15, 30) / 20)
-    noise = _create_noise(len(samples), random) * noise_gain
+    noise = _create_background(samples, ROOM_SPEECH_TO_NOISE_DB_RANGE, random)
     return np.asarray(np.fft.irfft(spectrum, length)[: len(samples)] + noise, dtype=np.float32)
 
 
+def add_loud_noise(samples: FloatArray, random: Generator) -> FloatArray:
+    noise = _create_background(samples, LOUD_SPEECH_TO_NOISE_DB_RANGE, random)
+    return np.asarray(samples + noise, dtype=np.float32)
+
+
 def create_non_speech(random: Generator) -> FloatArray:
-    """Return 1-12 s of noise, pulsing noise, knocks or a melody."""
-    sample_count = int(random.uniform(1, 12) * SAMPLE_RATE)
+    """Return noise, pulsing noise, knocks or a melody."""
+    sample_count = int(random.uniform(*NON_SPEECH_SECONDS_RANGE) * SAMPLE_RATE)
     create_signal = NON_SPEECH_GENERATORS[random.integers(len(NON_SPEECH_GENERATORS))]
     signal = create_signal(sample_count, random)
-    signal = signal / np.abs(signal).max() + _create_noise(sample_count, random) * 0.002
-    return np.asarray(signal * random.uniform(0.05, 0.8), dtype=np.float32)
+    signal = signal / np.abs(signal).max() + _create_noise(sample_count, random) * NOISE_FLOOR_GAIN
+    return np.asarray(signal * random.uniform(*NON_SPEECH_PEAK_RANGE), dtype=np.float32)
+
+
+def _create_background(
+    samples: FloatArray, speech_to_noise_db_range: tuple[int, int], random: Generator
+) -> Signal:
+    gain = samples.std() * 10 ** (-random.uniform(*speech_to_noise_db_range) / 20)
+    return np.asarray(_create_noise(len(samples), random) * gain)
 
 
 def _create_noise(sample_count: int, random: Generator) -> Signal:
     """Return unit-variance noise with a spectrum between white and brown."""
     spectrum = np.fft.rfft(random.normal(size=sample_count))
     frequencies = np.fft.rfftfreq(sample_count, 1 / SAMPLE_RATE)
-    noise = np.fft.irfft(spectrum / (frequencies + 20) ** random.uniform(0, 1), sample_count)
+    attenuations = (frequencies + NOISE_CORNER_HZ) ** random.uniform(0, 1)
+    noise = np.fft.irfft(spectrum / attenuations, sample_count)
     return np.asarray(noise / noise.std())
 
 
 def _create_pulsing_noise(sample_count: int, random: Generator) -> Signal:
-    phases = np.pi * random.uniform(0.3, 5) * np.arange(sample_count) / SAMPLE_RATE
+    phases = np.pi * random.uniform(*PULSE_HZ_RANGE) * np.arange(sample_count) / SAMPLE_RATE
     return np.asarray(_create_noise(sample_count, random) * np.sin(phases) ** 2)
 
 
 def _create_knocks(sample_count: int, random: Generator) -> Signal:
-    seconds_since_knock = (np.arange(sample_count) / SAMPLE_RATE) % random.uniform(0.15, 2.5)
-    envelope = np.exp(-seconds_since_knock / random.uniform(0.01, 0.12))
+    interval_seconds = random.uniform(*KNOCK_INTERVAL_SECONDS_RANGE)
+    seconds_since_knock = (np.arange(sample_count) / SAMPLE_RATE) % interval_seconds
+    envelope = np.exp(-seconds_since_knock / random.uniform(*KNOCK_DECAY_SECONDS_RANGE))
     return np.asarray(_create_noise(sample_count, random) * envelope)
 
 
 def _create_melody(sample_count: int, random: Generator) -> Signal:
-    note_count = random.choice([1, 4, 12, 24])
-    frequencies = 55 * 2 ** (random.integers(0, 52, note_count) / 12)
+    note_count = random.choice(MELODY_NOTE_COUNTS)
+    semitones = random.integers(0, MELODY_SEMITONE_COUNT, note_count)
+    frequencies = LOWEST_NOTE_HZ * 2 ** (semitones / SEMITONES_PER_OCTAVE)
     note_indexes = np.arange(sample_count) * note_count // sample_count
     phases = 2 * np.pi * np.cumsum(frequencies[note_indexes]) / SAMPLE_RATE
-    harmonics = np.arange(1, random.integers(2, 8))
+    harmonics = 1 + np.arange(random.integers(1, MAX_HARMONIC_COUNT, endpoint=True))
     return np.asarray(np.sin(np.outer(phases, harmonics)) @ (1 / harmonics))
 
 

@@ -14,12 +14,20 @@ from speakbound.scoring.speech.audio import SAMPLE_RATE, FloatArray, decode_audi
 from speakbound.scoring.speech.limits import MAX_RECORDING_SECONDS
 from speakbound.scoring.speech.recognition import RecognizedSegment, recognize_segments
 from speakbound.scoring.speech.segmentation import find_sound_segments
-from training.speech.audio_effects import change_tempo, create_non_speech, simulate_room
+from training.speech.audio_effects import (
+    add_loud_noise,
+    change_tempo,
+    create_non_speech,
+    simulate_room,
+)
 
 FOLD_COUNT = 5
 MAX_MISPRONOUNCED_ACCURACY = 6
 BABBLE_VOICE_COUNT = 8
+BABBLE_ATTENUATION = 10
+TEMPO_FACTOR_RANGE = (1.15, 1.6)
 EXCERPT_SECONDS_RANGE = (0.35, 0.8)
+EXCERPT_PADDING_SAMPLES = SAMPLE_RATE // 4
 JOINED_SENTENCE_COUNTS = [2, 4, 6, 3, 5]
 
 
@@ -31,6 +39,8 @@ class Variant(StrEnum):
     JOINED = auto()
     # A word or two, for the speech detector alone: its text and rating are unknown.
     EXCERPT = auto()
+    # For the speech detector alone: the noise would lower the rating by an unknown amount.
+    NOISY = auto()
     REVERSED = auto()
     BABBLE = auto()
     NON_SPEECH = auto()
@@ -43,13 +53,14 @@ STRIDE_BY_VARIANT = {
     Variant.ROOM: 7,
     Variant.JOINED: 20,
     Variant.EXCERPT: 11,
+    Variant.NOISY: 8,
     Variant.REVERSED: 9,
     Variant.BABBLE: 61,
     Variant.NON_SPEECH: 13,
 }
 SENTENCE_VARIANTS = {Variant.ORIGINAL, Variant.FASTER, Variant.ROOM}
 RATED_VARIANTS = {*SENTENCE_VARIANTS, Variant.JOINED}
-SPEECH_VARIANTS = {*RATED_VARIANTS, Variant.EXCERPT}
+SPEECH_VARIANTS = {*RATED_VARIANTS, Variant.EXCERPT, Variant.NOISY}
 
 
 @dataclass(frozen=True)
@@ -131,7 +142,7 @@ def _select_utterances(utterances: list[Utterance], variant: Variant) -> list[Ut
     stride = STRIDE_BY_VARIANT[variant]
     if variant is not Variant.JOINED:
         return utterances[::stride]
-    # The corpus lists 20 consecutive sentences for each speaker.
+    # The stride is the number of consecutive sentences that the corpus lists for each speaker.
     groups = [
         utterances[start : start + count]
         for start, count in zip(range(0, len(utterances), stride), cycle(JOINED_SENTENCE_COUNTS))
@@ -157,19 +168,22 @@ def _create_samples(
         case Variant.ORIGINAL | Variant.JOINED:
             return samples
         case Variant.FASTER:
-            return change_tempo(samples, random.uniform(1.15, 1.6))
+            return change_tempo(samples, random.uniform(*TEMPO_FACTOR_RANGE))
         case Variant.ROOM:
             return simulate_room(samples, random)
         case Variant.EXCERPT:
             half_length = int(random.uniform(*EXCERPT_SECONDS_RANGE) * SAMPLE_RATE / 2)
             peak_index = max(int(np.abs(samples).argmax()), half_length)
             excerpt = samples[peak_index - half_length : peak_index + half_length]
-            return np.pad(excerpt, SAMPLE_RATE // 4)
+            return np.pad(excerpt, EXCERPT_PADDING_SAMPLES)
+        case Variant.NOISY:
+            return add_loud_noise(samples, random)
         case Variant.REVERSED:
             return samples[::-1]
         case Variant.BABBLE:
             indexes = random.integers(len(utterances), size=BABBLE_VOICE_COUNT)
             voices = [np.resize(read_samples(utterances[index]), len(samples)) for index in indexes]
-            return np.asarray(np.mean([voice / voice.std() for voice in voices], axis=0) / 10)
+            mixture = np.mean([voice / voice.std() for voice in voices], axis=0)
+            return np.asarray(mixture / BABBLE_ATTENUATION)
         case Variant.NON_SPEECH:
             return create_non_speech(random)

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
+from functools import partial
 
 import numpy as np
 from numpy.typing import ArrayLike
@@ -14,6 +15,7 @@ from speakbound.scoring.speech.networks import DenseNetwork, NetworkName, Networ
 from training.speech.corpus import FOLD_COUNT, Clip
 
 RANDOM_SEED = 0
+MAX_LOGISTIC_ITERATION_COUNT = 500
 DETECTOR_STATE_IMPORTANCE = 0.3
 
 FitFunction = Callable[[FloatArray, FloatArray], DenseNetwork]
@@ -67,7 +69,8 @@ def fit_logistic(
 ) -> DenseNetwork:
     """A feature with an importance below 1 is regularized more strongly."""
     scaler = Standardizer(features, importances)
-    model = LogisticRegression(max_iter=500).fit(scaler.transform(features), targets)
+    model = LogisticRegression(max_iter=MAX_LOGISTIC_ITERATION_COUNT)
+    model.fit(scaler.transform(features), targets)
     return scaler.export_network([model.coef_.T], [model.intercept_])
 
 
@@ -84,26 +87,26 @@ def get_state_importances(features: FloatArray, state_importance: float) -> Floa
     return importances
 
 
-def fit_classifier(
-    features: FloatArray, targets: FloatArray, *, unit_count: int, epoch_count: int, alpha: float
+def fit_perceptron(
+    features: FloatArray,
+    targets: FloatArray,
+    *,
+    model_class: type[MLPClassifier] | type[MLPRegressor],
+    unit_count: int,
+    epoch_count: int,
+    alpha: float,
 ) -> DenseNetwork:
+    """Fit one hidden layer of `unit_count` units. `alpha` is the L2 penalty."""
     scaler = Standardizer(features)
-    model = MLPClassifier(
-        hidden_layer_sizes=[unit_count], alpha=alpha, max_iter=epoch_count, random_state=RANDOM_SEED
-    )
-    model.fit(scaler.transform(features), targets.astype(int))
-    return scaler.export_network(model.coefs_, model.intercepts_)
-
-
-def fit_regressor(
-    features: FloatArray, targets: FloatArray, *, unit_count: int, epoch_count: int, alpha: float
-) -> DenseNetwork:
-    scaler = Standardizer(features)
-    model = MLPRegressor(
+    model = model_class(
         hidden_layer_sizes=[unit_count], alpha=alpha, max_iter=epoch_count, random_state=RANDOM_SEED
     )
     model.fit(scaler.transform(features), targets)
     return scaler.export_network(model.coefs_, model.intercepts_)
+
+
+fit_classifier = partial(fit_perceptron, model_class=MLPClassifier)
+fit_regressor = partial(fit_perceptron, model_class=MLPRegressor)
 
 
 class Standardizer:

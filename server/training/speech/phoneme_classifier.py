@@ -28,6 +28,7 @@ from training.speech.estimators import (
     fit_classifier,
     stack_examples,
 )
+from training.speech.sphinx import decode_utterance
 
 SEED_CLIPS_PER_PHONEME = 10
 MIN_SEED_TOTAL_SCORE = 8
@@ -69,12 +70,12 @@ def _label_with_pocketsphinx(clip: Clip, decoder: Decoder) -> Examples:
     for entry in entries:
         if not decoder.lookup_word(entry):
             decoder.add_word(entry, entry.replace("_", " "), update=False)
-    pcm = (read_samples(clip.utterance) * (2**15 - 1)).astype(np.int16).tobytes()
+    samples = read_samples(clip.utterance)
     decoder.reinit_feat()
     decoder.set_align_text(" ".join(entries))
-    _decode_utterance(decoder, pcm)
+    decode_utterance(decoder, samples)
     decoder.set_alignment()
-    _decode_utterance(decoder, pcm)
+    decode_utterance(decoder, samples)
 
     segment = clip.segments[0]
     centres_ms = segment.start_ms + FRAME_MS * (np.arange(len(segment.states)) + 0.5)
@@ -84,12 +85,6 @@ def _label_with_pocketsphinx(clip: Clip, decoder: Decoder) -> Examples:
         class_index = CLASS_INDEX_BY_PHONEME.get(phoneme.name, silence_index)
         labels[centres_ms >= phoneme.start * POCKETSPHINX_FRAME_MS] = class_index
     return Examples(clip, segment.states, labels)
-
-
-def _decode_utterance(decoder: Decoder, pcm: bytes) -> None:
-    decoder.start_utt()
-    decoder.process_raw(pcm, full_utt=True)
-    decoder.end_utt()
 
 
 def _label_with_classifier(clips: Sequence[Clip], classifier: DenseNetwork) -> Iterator[Examples]:

@@ -4,10 +4,12 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from statistics import correlation, fmean
 
-from speakbound.scoring.speech.correction import MIN_UNSUPPORTED_PROBABILITY
+from speakbound.scoring.speech.correction import MIN_UNSUPPORTED_PROBABILITY, verify_correction
+from speakbound.scoring.speech.errors import UnsupportedTranscriptError
 from speakbound.scoring.speech.networks import NetworkName
 from speakbound.scoring.speech.pronunciation import score_known_text, score_recognized_text
 from speakbound.scoring.speech.reading import MIN_DEVIATION_PROBABILITY
+from speakbound.scoring.speech.spoken_words import MIN_CLEAR_CONFIDENCE
 from speakbound.scoring.speech.text_matching import TextMatch, is_same_text
 from speakbound.scoring.speech.transcription import Transcription
 from speakbound.scoring.speech.word_scores import ScoredWord
@@ -15,6 +17,7 @@ from training.speech.corpus import Clip, Variant
 from training.speech.estimators import CrossValidatedNetworks, Examples
 from training.speech.pronunciation import measure_variant_shifts
 from training.speech.ratings import get_phoneme_ratings, get_rated_word
+from training.speech.verification import mark_correct_tokens
 
 MAX_FAULTY_PHONEME_RATING = 0.7
 
@@ -36,7 +39,7 @@ class ValidationReport:
         return _measure_scores("known text", known) | _measure_scores("recognized text", recognized)
 
     def measure_flagged_words(self) -> Figures:
-        clips = [clip for clip in self._list_clips(Variant.ORIGINAL) if clip.utterance.is_adult]
+        clips = self._list_adult_clips(Variant.ORIGINAL)
         flagged = [
             (clip, word)
             for clip in clips
@@ -58,6 +61,32 @@ class ValidationReport:
                 rating <= MAX_FAULTY_PHONEME_RATING for rating in weakest_ratings
             ),
         }
+
+    def measure_confidence(self) -> Figures:
+        outcomes: dict[str, list[bool]] = {"clear": [], "low-confidence": []}
+        for clip in self._list_adult_clips(Variant.ORIGINAL):
+            transcription = self.transcriptions[clip]
+            marks = mark_correct_tokens(clip, transcription.tokens)
+            for confidence, is_correct in zip(transcription.confidences, marks, strict=True):
+                group = "clear" if confidence >= MIN_CLEAR_CONFIDENCE else "low-confidence"
+                outcomes[group].append(is_correct)
+        return {
+            f"{group} words, adults: share spoken": fmean(marks)
+            for group, marks in outcomes.items()
+        }
+
+    def measure_corrections(self, matches: Mapping[Clip, TextMatch]) -> Figures:
+        """Submit the true text as the correction of each misrecognized clip."""
+        figures = {}
+        for variant in (Variant.ORIGINAL, Variant.JOINED):
+            clips = [
+                clip
+                for clip in self._list_adult_clips(variant)
+                if clip in matches and matches[clip].discrepancies
+            ]
+            label = f"true transcript accepted, adults, {variant} (n={len(clips)})"
+            figures[label] = fmean(map(self._accepts_true_transcript, clips))
+        return figures
 
     def measure_acceptance(
         self, matches: Mapping[Clip, TextMatch], wrong_matches: Mapping[Clip, TextMatch]
@@ -91,6 +120,17 @@ class ValidationReport:
 
     def _list_clips(self, variant: Variant) -> list[Clip]:
         return [clip for clip in self.transcriptions if clip.variant is variant]
+
+    def _list_adult_clips(self, variant: Variant) -> list[Clip]:
+        return [clip for clip in self._list_clips(variant) if clip.utterance.is_adult]
+
+    def _accepts_true_transcript(self, clip: Clip) -> bool:
+        held_out = self.networks.get_held_out(clip)
+        try:
+            verify_correction(clip.utterance.text, self.transcriptions[clip], held_out)
+        except UnsupportedTranscriptError:
+            return False
+        return True
 
     def _measure_same_text_share(
         self, clips: Sequence[Clip], matches: Mapping[Clip, TextMatch]

@@ -8,6 +8,7 @@ from numpy.random import Generator
 from speakbound.scoring.speech.dictionary import look_up_pronunciations
 
 FUNCTION_WORDS = ["a", "an", "the", "the", "to", "is", "are", "have", "of", "in", "on", "for"]
+UNRELATED_WORD_COUNTS = [1, 1, 2, 4]
 CONFUSED_SPELLINGS = [
     *[("t", "th"), ("s", "th"), ("f", "th"), ("w", "v"), ("b", "v"), ("l", "r"), ("r", "l")],
     *[("p", "f"), ("s", "sh"), ("n", "l"), ("i", "ea"), ("ee", "i"), ("e", "a"), ("a", "u")],
@@ -27,7 +28,8 @@ def edit_text(text: str, other_text: str, random: Generator) -> TextEdit:
     words = text.split()
     index = int(random.integers(len(words)))
     word = words[index].lower()
-    other_words = other_text.lower().split()[-random.choice([1, 1, 2, 4]) :]
+    other_words = other_text.lower().split()[-random.choice(UNRELATED_WORD_COUNTS) :]
+    # Each option is the number of words to remove, and the words to insert.
     options: list[tuple[int, list[str]]] = [
         (0, other_words),
         (0, [str(random.choice(FUNCTION_WORDS))]),

@@ -14,7 +14,7 @@ from speakbound.scoring.speech.text_matching import (
     extract_verification_features,
     match_text,
 )
-from speakbound.scoring.speech.tokens import tokenize_text
+from speakbound.scoring.speech.tokens import TextToken, tokenize_text
 from speakbound.scoring.speech.transcription import (
     AlignedSegment,
     Transcription,
@@ -23,7 +23,7 @@ from speakbound.scoring.speech.transcription import (
     extract_speech_features,
     join_speech_segments,
 )
-from training.speech.corpus import SENTENCE_VARIANTS, SPEECH_VARIANTS, Clip
+from training.speech.corpus import SENTENCE_VARIANTS, SPEECH_VARIANTS, Clip, Variant
 from training.speech.estimators import (
     RANDOM_SEED,
     CrossValidatedNetworks,
@@ -59,7 +59,7 @@ def train_transcription(
         for clip in clips
         for segment in segments[clip]
         # A sentence's extra segment can be a breath or a click, so its label is unknown.
-        if len(clip.segments) == 1 or clip.variant not in SENTENCE_VARIANTS
+        if len(clip.segments) == 1 or clip.variant not in {*SENTENCE_VARIANTS, Variant.NOISY}
     ]
     networks.fit_network(NetworkName.SPEECH_DETECTOR, speech_examples, fit_state_logistic)
     confidence_examples = [
@@ -113,13 +113,17 @@ def train_deviation_detector(
     return examples
 
 
+def mark_correct_tokens(clip: Clip, recognized: Sequence[TextToken]) -> list[bool]:
+    """Return whether each recognized token is the word that the speaker read."""
+    discrepancies = find_discrepancies(tokenize_text(clip.utterance.text), recognized)
+    wrong_indexes = {index for discrepancy in discrepancies for index in discrepancy.recognized}
+    return [index not in wrong_indexes for index in range(len(recognized))]
+
+
 def _label_recognized_words(clip: Clip, segments: Sequence[AlignedSegment]) -> Examples:
     recognized = [item.token for segment in segments for item in segment.evidence]
-    is_correct = np.ones(len(recognized), dtype=bool)
-    for discrepancy in find_discrepancies(tokenize_text(clip.utterance.text), recognized):
-        is_correct[discrepancy.recognized] = False
     features = [row for segment in segments for row in extract_confidence_features(segment)]
-    return Examples(clip, features, is_correct)
+    return Examples(clip, features, mark_correct_tokens(clip, recognized))
 
 
 def _pair_with_other_texts(clips: Sequence[Clip]) -> Iterator[tuple[Clip, str]]:

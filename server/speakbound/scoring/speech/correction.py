@@ -1,22 +1,71 @@
 """Checks a learner's corrected transcript against the recording."""
 
+from dataclasses import dataclass
+
 from lemminflect import getAllLemmas
 
 from speakbound.scoring.speech.comparison import Discrepancy
 from speakbound.scoring.speech.errors import UnsupportedTranscriptError
 from speakbound.scoring.speech.networks import Networks
-from speakbound.scoring.speech.reading import is_mispronunciation
-from speakbound.scoring.speech.text_matching import TextMatch, find_deviations, is_same_text
+from speakbound.scoring.speech.reading import ReadToken, is_mispronunciation, list_expected_tokens
+from speakbound.scoring.speech.text_matching import (
+    TextMatch,
+    find_deviations,
+    is_same_text,
+    match_text,
+)
 from speakbound.scoring.speech.tokens import TextToken
+from speakbound.scoring.speech.transcription import Transcription
 from speakbound.scoring.speech.word_scores import MIN_PRACTICE_WORD_LENGTH
 
 MIN_UNSUPPORTED_PROBABILITY = 0.6
 # The detector misjudges some honest edits, so one among many does not refuse them all.
 MAX_UNSUPPORTED_SHARE = 0.2
+# The time limit often cuts an answer off in mid-phrase, and such a fragment may be deleted.
+MAX_FRAGMENT_WORD_COUNT = 2
 
 
-def verify_correction(match: TextMatch, networks: Networks) -> None:
-    """Raise UnsupportedTranscriptError unless the audio supports the edited words."""
+@dataclass(frozen=True)
+class VerifiedCorrection:
+    """`uncorrected_count` final words of the recognized transcript follow `reading` unchanged."""
+
+    reading: list[ReadToken]
+    uncorrected_count: int
+
+
+def verify_correction(
+    transcript: str, transcription: Transcription, networks: Networks
+) -> VerifiedCorrection:
+    """Raise UnsupportedTranscriptError unless the audio supports the edited words.
+
+    A `transcript` that stops early corrects the part of the recording that it covers.
+    """
+    match = match_text(transcript, transcription)
+    omitted_count = _count_omitted_final_words(match, networks)
+    if omitted_count:
+        ending = " ".join(token.text for token in transcription.tokens[-omitted_count:])
+        match = match_text(f"{transcript} {ending}", transcription)
+    _verify_edits(match, networks)
+    reading = [
+        item
+        for item in list_expected_tokens(match)
+        if item.evidence and item.token.offset < len(transcript)
+    ]
+    if not reading:
+        raise UnsupportedTranscriptError("transcript has no word that the recording contains")
+    is_fragment = omitted_count <= MAX_FRAGMENT_WORD_COUNT
+    return VerifiedCorrection(reading, 0 if is_fragment else omitted_count)
+
+
+def _count_omitted_final_words(match: TextMatch, networks: Networks) -> int:
+    """Words that the recognizer invented are no deviation, so deleting them omits nothing."""
+    for edit in find_deviations(match, networks, MIN_UNSUPPORTED_PROBABILITY):
+        if edit.recognized.stop == len(match.transcription.evidence):
+            return max(len(edit.recognized) - len(edit.expected), 0)
+    return 0
+
+
+def _verify_edits(match: TextMatch, networks: Networks) -> None:
     if not match.discrepancies:
         return
     if not is_same_text(match, networks):

@@ -14,6 +14,7 @@ from speakbound.scoring.speech.feedback import FeedbackBuilder
 from speakbound.scoring.speech.limits import MAX_RECORDING_SECONDS, MAX_SPOKEN_TEXT_LENGTH
 from speakbound.scoring.speech.networks import load_networks
 from speakbound.scoring.speech.recognition import recognize_segments
+from speakbound.scoring.speech.recording_faults import find_recording_fault
 from speakbound.scoring.speech.results import SpeakingFeedback, SpeakingTask, UnscorableReason
 from speakbound.scoring.speech.transcription import build_transcription
 
@@ -51,7 +52,8 @@ def evaluate_samples(
     if all(token.is_filler for token in transcription.tokens):
         raise UnscorableRecordingError(UnscorableReason.NO_SPEECH)
 
-    builder = FeedbackBuilder(task, transcription, len(samples) // SAMPLES_PER_MS, networks)
+    duration_ms, fault = len(samples) // SAMPLES_PER_MS, find_recording_fault(samples)
+    builder = FeedbackBuilder(task, transcription, duration_ms, fault, networks)
     if task.reference_text:
         return builder.score_reading(task.reference_text)
     if corrected_transcript:

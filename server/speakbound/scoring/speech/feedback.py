@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
-from speakbound.scoring.language.assessment import assess_language
-from speakbound.scoring.language.results import CharacterSpan, LanguageAssessment
+from speakbound.scoring.language.results import LanguageAssessment
 from speakbound.scoring.speech.acoustics import TokenEvidence
-from speakbound.scoring.speech.advice import choose_advice
+from speakbound.scoring.speech.advice.selection import choose_advice
+from speakbound.scoring.speech.answer_language import assess_answer_language
 from speakbound.scoring.speech.band import (
     convert_level_to_band,
     estimate_answer_level,
@@ -19,8 +20,10 @@ from speakbound.scoring.speech.fluency import WordTiming, measure_fluency, score
 from speakbound.scoring.speech.networks import Networks
 from speakbound.scoring.speech.phonemes import count_syllables
 from speakbound.scoring.speech.pronunciation import score_known_text, score_recognized_text
-from speakbound.scoring.speech.reading import TokenOutcome, list_expected_tokens, resolve_reading
+from speakbound.scoring.speech.reading import TokenOutcome, resolve_reading
+from speakbound.scoring.speech.recording_faults import RecordingFault
 from speakbound.scoring.speech.results import (
+    MAX_SCORE,
     FluencyMeasures,
     SpeakingFeedback,
     SpeakingTask,
@@ -32,6 +35,7 @@ from speakbound.scoring.speech.results import (
 from speakbound.scoring.speech.spoken_words import (
     describe_reading,
     describe_recognized_words,
+    join_spoken_words,
     list_flagged_words,
 )
 from speakbound.scoring.speech.text_matching import is_same_text, match_text
@@ -48,6 +52,7 @@ class FeedbackBuilder:
     task: SpeakingTask
     transcription: Transcription
     duration_ms: int
+    recording_fault: RecordingFault | None
     networks: Networks
 
     def score_reading(self, reference_text: str) -> SpeakingFeedback:
@@ -68,7 +73,7 @@ class FeedbackBuilder:
         flagged_words = list_flagged_words(words)
         feedback = SpeakingFeedback(
             transcript_source=TranscriptSource.REFERENCE,
-            transcript=_join_spoken_words(words),
+            transcript=join_spoken_words(words),
             duration_ms=self.duration_ms,
             pronunciation=pronunciation,
             accuracy=accuracy,
@@ -83,26 +88,37 @@ class FeedbackBuilder:
             revision=None,
             drills=create_drills(flagged_words, reference_text),
         )
-        return replace(feedback, advice=choose_advice(feedback, self.task))
+        return replace(feedback, advice=choose_advice(feedback, self.task, self.recording_fault))
 
     def score_recognized_answer(self) -> SpeakingFeedback:
         words = describe_recognized_words(self.transcription)
-        language = self._assess_language(words)
+        language = assess_answer_language(words, self.task)
         return self._build_answer_feedback(
             TranscriptSource.RECOGNIZED, words, language, self._estimate_level(language)
         )
 
     def score_corrected_answer(self, transcript: str) -> SpeakingFeedback:
-        match = match_text(transcript, self.transcription)
-        verify_correction(match, self.networks)
-        reading = [item for item in list_expected_tokens(match) if item.evidence]
-        scored_words = score_words(list_attempted_words(reading), self.transcription, self.networks)
-        words = describe_reading(reading, scored_words, self.transcription.frames)
-        language = self._assess_language(words)
-        recognized_language = self._assess_language(describe_recognized_words(self.transcription))
-        max_level = self._estimate_level(recognized_language) + MAX_CORRECTION_GAIN
-        level = min(self._estimate_level(language), max_level)
+        correction = verify_correction(transcript, self.transcription, self.networks)
+        attempted_words = list_attempted_words(correction.reading)
+        scored_words = score_words(attempted_words, self.transcription, self.networks)
+        recognized_words = describe_recognized_words(self.transcription)
+        words = [
+            *describe_reading(correction.reading, scored_words, self.transcription.frames),
+            *recognized_words[len(recognized_words) - correction.uncorrected_count :],
+        ]
+        language = assess_answer_language(words, self.task)
+        recognized_level = self._estimate_level(assess_answer_language(recognized_words, self.task))
+        level = min(self._estimate_level(language), recognized_level + MAX_CORRECTION_GAIN)
         return self._build_answer_feedback(TranscriptSource.CONFIRMED, words, language, level)
+
+    @cached_property
+    def _answer_pronunciation(self) -> int:
+        """Measured on the recognized words, like `_answer_measures`, so no edit changes it."""
+        return score_recognized_text(self.transcription, self.networks)
+
+    @cached_property
+    def _answer_measures(self) -> FluencyMeasures:
+        return self._measure_fluency(self.transcription.evidence)
 
     def _build_answer_feedback(
         self,
@@ -111,16 +127,13 @@ class FeedbackBuilder:
         language: LanguageAssessment,
         level: float,
     ) -> SpeakingFeedback:
-        """Pronunciation and fluency come from the recognized words, so no edit can change them."""
-        measures = self._measure_fluency(self.transcription.evidence)
+        measures = self._answer_measures
         flagged_words = list_flagged_words(words)
-        is_confirmed = source is TranscriptSource.CONFIRMED
-        drill_text = language.revision.corrected_text if is_confirmed else self.task.sample_answer
         feedback = SpeakingFeedback(
             transcript_source=source,
-            transcript=_join_spoken_words(words),
+            transcript=join_spoken_words(words),
             duration_ms=self.duration_ms,
-            pronunciation=score_recognized_text(self.transcription, self.networks),
+            pronunciation=self._answer_pronunciation,
             accuracy=language.grammar_accuracy,
             fluency=score_fluency(measures),
             # The vocabulary measure is scaled down for an answer of few words.
@@ -132,29 +145,14 @@ class FeedbackBuilder:
             measures=measures,
             advice=[],
             revision=language.revision,
-            drills=create_drills(flagged_words, drill_text or ""),
+            drills=create_drills(flagged_words, language.revision.corrected_text),
         )
-        return replace(feedback, advice=choose_advice(feedback, self.task, language))
+        advice = choose_advice(feedback, self.task, self.recording_fault, language)
+        return replace(feedback, advice=advice)
 
     def _estimate_level(self, language: LanguageAssessment) -> float:
-        pronunciation = score_recognized_text(self.transcription, self.networks)
-        fluency = score_fluency(self._measure_fluency(self.transcription.evidence))
-        return estimate_answer_level(pronunciation, fluency, language, self.task)
-
-    def _assess_language(self, words: Sequence[SpokenWord]) -> LanguageAssessment:
-        """A low-confidence word may be misheard, so it is protected from corrections."""
-        protected_spans = []
-        offset = 0
-        for word in words:
-            if word.status is WordStatus.LOW_CONFIDENCE:
-                protected_spans.append(CharacterSpan(offset, offset + len(word.text)))
-            offset += len(word.text) + 1
-        return assess_language(
-            _join_spoken_words(words),
-            prompt=self.task.prompt,
-            sample_answer=self.task.sample_answer,
-            protected_spans=protected_spans,
-        )
+        fluency = score_fluency(self._answer_measures)
+        return estimate_answer_level(self._answer_pronunciation, fluency, language, self.task)
 
     def _measure_fluency(self, evidence: Sequence[TokenEvidence]) -> FluencyMeasures:
         timings = [
@@ -170,10 +168,6 @@ class FeedbackBuilder:
         return measure_fluency(timings, filler_count + self.transcription.hesitation_count)
 
 
-def _join_spoken_words(words: Sequence[SpokenWord]) -> str:
-    return " ".join(word.text for word in words if word.status is not WordStatus.MISSED)
-
-
 def _score_text_accuracy(scored_words: Sequence[ScoredWord], words: Sequence[SpokenWord]) -> int:
     """Return the share of the reference that was spoken. A doubtful word earns partial credit."""
     credit = sum(
@@ -183,4 +177,4 @@ def _score_text_accuracy(scored_words: Sequence[ScoredWord], words: Sequence[Spo
     statuses = [word.status for word in words]
     expected_count = len(scored_words) + statuses.count(WordStatus.MISSED)
     added_weight = ADDED_WORD_WEIGHT * statuses.count(WordStatus.ADDED)
-    return round(100 * credit / (expected_count + added_weight))
+    return round(MAX_SCORE * credit / (expected_count + added_weight))

@@ -7,7 +7,7 @@ from itertools import pairwise
 import numpy as np
 
 from speakbound.scoring.speech.curves import Curve, interpolate_curve
-from speakbound.scoring.speech.results import FluencyMeasures, PaceInterval, SpeechPause
+from speakbound.scoring.speech.results import MAX_SCORE, FluencyMeasures, PaceInterval, SpeechPause
 
 MS_PER_MINUTE = 60_000
 MIN_PAUSE_MS = 250
@@ -51,7 +51,7 @@ def measure_fluency(timings: Sequence[WordTiming], filler_count: int) -> Fluency
 
 
 def score_fluency(measures: FluencyMeasures) -> int:
-    run_score = pause_score = 100.0
+    run_score = pause_score = float(MAX_SCORE)
     if measures.pauses:
         syllables_per_word = measures.syllables_per_minute / max(measures.words_per_minute, 1)
         run_syllables = measures.mean_run_words * syllables_per_word

@@ -5,6 +5,8 @@ from enum import StrEnum
 
 from speakbound.scoring.language.results import TextRevision, TopicRelevance
 
+MAX_SCORE = 100
+
 
 class SpeakingExam(StrEnum):
     IELTS = "ielts"
@@ -45,7 +47,7 @@ class UnscorableReason(StrEnum):
 
 
 class WordStatus(StrEnum):
-    """LOW_CONFIDENCE occurs only in recognized text; MISSED and ADDED only with a reference."""
+    """LOW_CONFIDENCE occurs only in unconfirmed words; MISSED and ADDED only with a reference."""
 
     CLEAR = "clear"
     LOW_CONFIDENCE = "low_confidence"

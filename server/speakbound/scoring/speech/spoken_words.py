@@ -6,7 +6,13 @@ from dataclasses import replace
 from speakbound.scoring.speech.acoustics import AcousticFrames, TokenEvidence
 from speakbound.scoring.speech.phonemes import convert_to_ipa_symbols, format_ipa, strip_stress
 from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
-from speakbound.scoring.speech.results import PhonemeScore, SpokenWord, WeakestPhoneme, WordStatus
+from speakbound.scoring.speech.results import (
+    MAX_SCORE,
+    PhonemeScore,
+    SpokenWord,
+    WeakestPhoneme,
+    WordStatus,
+)
 from speakbound.scoring.speech.tips import TIP_BY_PHONEME
 from speakbound.scoring.speech.tokens import TextToken
 from speakbound.scoring.speech.transcription import Transcription
@@ -21,7 +27,7 @@ def describe_recognized_words(transcription: Transcription) -> list[SpokenWord]:
         is_clear = confidence >= MIN_CLEAR_CONFIDENCE
         status = WordStatus.CLEAR if is_clear else WordStatus.LOW_CONFIDENCE
         word = _create_timed_word(evidence, status, transcription.frames)
-        words.append(replace(word, score=round(100 * confidence)))
+        words.append(replace(word, score=round(MAX_SCORE * confidence)))
     return words
 
 
@@ -33,7 +39,7 @@ def describe_reading(
     words = []
     for item in reading:
         if item.evidence is None:
-            words.append(_create_word(item.token, WordStatus.MISSED))
+            words.append(create_untimed_word(item.token, WordStatus.MISSED))
         elif item.outcome is TokenOutcome.ADDED:
             words.append(_create_timed_word(item.evidence, WordStatus.ADDED, frames))
         else:
@@ -41,18 +47,27 @@ def describe_reading(
     return words
 
 
+def join_spoken_words(words: Sequence[SpokenWord]) -> str:
+    return " ".join(word.text for word in words if word.status is not WordStatus.MISSED)
+
+
 def list_flagged_words(words: Sequence[SpokenWord]) -> list[SpokenWord]:
     """Return each unclear or mispronounced word once, the lowest score first."""
     word_by_spelling: dict[str, SpokenWord] = {}
     for word in sorted(words, key=lambda word: word.score or 0):
-        if word.status is WordStatus.MISPRONOUNCED or (
-            word.status is WordStatus.LOW_CONFIDENCE and len(word.word) >= MIN_PRACTICE_WORD_LENGTH
-        ):
+        if _is_flagged(word):
             word_by_spelling.setdefault(word.word.lower(), word)
     return list(word_by_spelling.values())
 
 
-def _create_word(token: TextToken, status: WordStatus) -> SpokenWord:
+def _is_flagged(word: SpokenWord) -> bool:
+    if word.status is WordStatus.LOW_CONFIDENCE:
+        # A word without `ipa` is not in the dictionary, so the recognizer probably invented it.
+        return word.ipa is not None and len(word.word) >= MIN_PRACTICE_WORD_LENGTH
+    return word.status is WordStatus.MISPRONOUNCED
+
+
+def create_untimed_word(token: TextToken, status: WordStatus) -> SpokenWord:
     return SpokenWord(
         text=token.text,
         word=token.word,
@@ -69,7 +84,8 @@ def _create_word(token: TextToken, status: WordStatus) -> SpokenWord:
 def _create_timed_word(
     evidence: TokenEvidence, status: WordStatus, frames: AcousticFrames
 ) -> SpokenWord:
-    word = _create_word(evidence.token, WordStatus.FILLER if evidence.token.is_filler else status)
+    token = evidence.token
+    word = create_untimed_word(token, WordStatus.FILLER if token.is_filler else status)
     start_ms, end_ms = frames.get_time_range_ms(evidence.frames)
     ipa = format_ipa(evidence.form.phonemes) if evidence.form.is_in_dictionary else None
     return replace(word, start_ms=start_ms, end_ms=end_ms, ipa=ipa)
@@ -83,9 +99,9 @@ def _describe_scored_word(scored: ScoredWord, frames: AcousticFrames) -> SpokenW
     symbols = convert_to_ipa_symbols(scored.evidence.form.phonemes)
     return replace(
         word,
-        score=round(100 * (1 - scored.error_probability)),
+        score=round(MAX_SCORE * (1 - scored.error_probability)),
         phonemes=[
-            PhonemeScore(symbol, round(100 * score))
+            PhonemeScore(symbol, round(MAX_SCORE * score))
             for symbol, score in zip(symbols, scored.phoneme_scores.tolist(), strict=True)
         ],
         weakest_phoneme=_find_weakest_phoneme(scored, symbols) if scored.is_mispronounced else None,

@@ -29,12 +29,16 @@ from speakbound.scoring.speech.comparison import (
 )
 from speakbound.scoring.speech.networks import NetworkName, Networks
 from speakbound.scoring.speech.tokens import TextToken, tokenize_text
-from speakbound.scoring.speech.transcription import Transcription, summarize_evidence
+from speakbound.scoring.speech.transcription import SUMMARY_SIZE, Transcription, summarize_evidence
 
 UNRECOGNIZED_SKIP_COST = 18.0
 MIN_SAME_TEXT_PROBABILITY = 0.75
 CONTEXT_TOKEN_COUNT = 6
-EMPTY_SUMMARY = [0.0] * 4
+EMPTY_SUMMARY = [0.0] * SUMMARY_SIZE
+# Bounds that keep the features of a long discrepancy within the range of the training sentences.
+MAX_TOTAL_FIT_LOSS = 200
+FIT_LOSS_SCALE = 10
+MAX_LENGTH_DIFFERENCE = 3
 
 
 @dataclass(frozen=True)
@@ -132,18 +136,20 @@ def extract_deviation_features(match: TextMatch, discrepancy: Discrepancy) -> li
     first_frame = min(item.frames.start for item in neighbours + aligned)
     stop_frame = max(item.frames.stop for item in neighbours + aligned)
     fit_losses = match.fit_losses[first_frame:stop_frame]
+    total_fit_loss = np.clip(fit_losses.sum(), -MAX_TOTAL_FIT_LOSS, MAX_TOTAL_FIT_LOSS)
+    length_difference = len(expected_tokens) - len(recognized)
     return [
         *_summarize_if_any(aligned),
         *_summarize_if_any(recognized),
         *summarize_evidence(transcription.evidence[context]),
         min((float(item.phoneme_fits.min()) for item in aligned), default=0.0),
         measure_sound_similarity(expected_tokens, recognized_tokens),
-        float(np.arcsinh(np.clip(fit_losses.sum(), -200, 200) / 10)),
+        float(np.arcsinh(total_fit_loss / FIT_LOSS_SCALE)),
         float(fit_losses.mean()),
         (len(expected_tokens) - len(aligned)) / max(len(expected_tokens), 1),
         float(not aligned),
         float(not recognized),
-        float(np.clip(len(expected_tokens) - len(recognized), -3, 3)),
+        float(np.clip(length_difference, -MAX_LENGTH_DIFFERENCE, MAX_LENGTH_DIFFERENCE)),
     ]
 
 

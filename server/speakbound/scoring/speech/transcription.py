@@ -13,6 +13,7 @@ from speakbound.scoring.speech.acoustics import (
     compute_path_fits,
 )
 from speakbound.scoring.speech.alignment import AlignmentCandidate, align_tokens
+from speakbound.scoring.speech.context import get_context
 from speakbound.scoring.speech.networks import NetworkName, Networks
 from speakbound.scoring.speech.recognition import RecognizedSegment
 from speakbound.scoring.speech.tokens import TextToken, tokenize_text
@@ -21,6 +22,9 @@ from speakbound.scoring.speech.tokens import TextToken, tokenize_text
 RECOGNIZED_SKIP_COST = 25.0
 MIN_SPEECH_PROBABILITY = 0.8
 WELL_FITTING_LOG_PROBABILITY = -1.5
+MAX_COUNTED_PHONEMES = 12
+CONFIDENCE_CONTEXT_TOKEN_COUNT = 2
+SUMMARY_SIZE = 4
 
 
 @dataclass(frozen=True)
@@ -96,7 +100,7 @@ def join_speech_segments(
 
 
 def summarize_evidence(evidence: Sequence[TokenEvidence]) -> list[float]:
-    """Return length-independent averages of one or more tokens."""
+    """Return SUMMARY_SIZE length-independent averages of one or more tokens."""
     phoneme_fits = np.concatenate([item.phoneme_fits for item in evidence])
     decoder_fits = np.array([item.decoder_fit for item in evidence])
     return [
@@ -121,7 +125,7 @@ def extract_speech_features(segment: AlignedSegment, frames: AcousticFrames) -> 
         *summarize_evidence(segment.evidence),
         float(best_fits.mean()),
         float(path_fits.mean()),
-        float(np.log1p(min(len(well_fitting_phonemes), 12))),
+        float(np.log1p(min(len(well_fitting_phonemes), MAX_COUNTED_PHONEMES))),
         segment.skipped_count / (segment.skipped_count + len(segment.evidence)),
         *frames.states[in_segment].mean(axis=0).tolist(),
     ]
@@ -131,7 +135,9 @@ def extract_confidence_features(segment: AlignedSegment) -> list[list[float]]:
     return [
         [
             *summarize_evidence([item]),
-            *summarize_evidence(segment.evidence[max(index - 2, 0) : index + 3]),
+            *summarize_evidence(
+                get_context(segment.evidence, index, CONFIDENCE_CONTEXT_TOKEN_COUNT)
+            ),
             float(item.phoneme_fits.min()),
             float(np.log(len(item.phoneme_fits))),
         ]

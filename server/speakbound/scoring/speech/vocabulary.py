@@ -35,7 +35,8 @@ class TokenVocabulary:
     def get_case_variants(self, token_id: int) -> list[int]:
         """Return the ids of the tokens that differ from `token_id` at most in capitalization."""
         piece = self.pieces[token_id]
-        variants = {piece, piece.lower(), piece.title(), piece.upper()}
+        # Sorted, because the order of a set would change the rounding of sums between processes.
+        variants = sorted({piece, piece.lower(), piece.title(), piece.upper()})
         return [self._id_by_piece[variant] for variant in variants if variant in self._id_by_piece]
 
     def get_punctuation_ids(self) -> list[int]:

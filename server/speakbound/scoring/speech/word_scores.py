@@ -13,6 +13,7 @@ from speakbound.scoring.speech.acoustics import (
 )
 from speakbound.scoring.speech.alignment import get_class_indexes
 from speakbound.scoring.speech.audio import FloatArray
+from speakbound.scoring.speech.context import get_context
 from speakbound.scoring.speech.networks import NetworkName, Networks
 from speakbound.scoring.speech.phonemes import PHONEME_CLASSES
 from speakbound.scoring.speech.reading import ReadToken, TokenOutcome
@@ -20,7 +21,8 @@ from speakbound.scoring.speech.transcription import Transcription, summarize_evi
 
 CONTEXT_WORD_COUNT = 6
 MIN_FLAGGED_ERROR_PROBABILITY = 0.5
-MIN_REPLACED_PHONEME_LOSS = 5.0
+# In log probability. A lower value finds more replaced sounds, and flags more correct words.
+MIN_REPLACED_PHONEME_LOSS = 4.0
 MIN_RECOGNIZED_CONTEXT_SHARE = 0.6
 # Fluent speakers also reduce short words such as "of", so an unclear one is not worth a drill.
 MIN_PRACTICE_WORD_LENGTH = 4
@@ -94,7 +96,9 @@ def extract_phoneme_features(
     matrices = []
     for index, word in enumerate(words):
         evidence = word.evidence
-        context = [neighbour.evidence for neighbour in words[_get_context_range(index)]]
+        context = [
+            neighbour.evidence for neighbour in get_context(words, index, CONTEXT_WORD_COUNT)
+        ]
         mean_duration = np.concatenate([np.diff(item.boundaries) for item in context]).mean()
         word_features = [*_describe_word(word), *summarize_evidence(context)]
         columns = [
@@ -119,7 +123,7 @@ def extract_word_features(
             *_describe_word(word),
             float(phoneme_scores[index].mean()),
             float(phoneme_scores[index].min()),
-            float(np.concatenate(phoneme_scores[_get_context_range(index)]).mean()),
+            float(np.concatenate(get_context(phoneme_scores, index, CONTEXT_WORD_COUNT)).mean()),
         ]
         for index, word in enumerate(words)
     ]
@@ -132,7 +136,7 @@ def _find_replaced_phoneme(
 
     The experts seldom marked such a slip by a clear speaker, so the word network misses it.
     """
-    word, context = words[index], words[_get_context_range(index)]
+    word, context = words[index], get_context(words, index, CONTEXT_WORD_COUNT)
     recognized_share = np.mean([item.outcome is TokenOutcome.RECOGNIZED for item in context])
     if (
         word.outcome is TokenOutcome.RECOGNIZED
@@ -142,10 +146,6 @@ def _find_replaced_phoneme(
         return None
     losses = average_by_phoneme(recognized_fits, word.evidence) - word.evidence.phoneme_fits
     return int(losses.argmax()) if losses.max() >= MIN_REPLACED_PHONEME_LOSS else None
-
-
-def _get_context_range(index: int) -> slice:
-    return slice(max(index - CONTEXT_WORD_COUNT, 0), index + CONTEXT_WORD_COUNT + 1)
 
 
 def _describe_word(word: AttemptedWord) -> list[float]:

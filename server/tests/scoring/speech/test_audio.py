@@ -25,13 +25,20 @@ def test_duration_is_counted_in_samples():
     assert measure_duration_seconds(encode_audio(create_silence(2.5)), max_seconds=60) == 2.5
 
 
-def test_decoding_stops_at_the_duration_limit():
+@pytest.mark.parametrize("read_audio", [decode_audio, measure_duration_seconds])
+def test_decoding_stops_at_the_duration_limit(read_audio):
     audio_file = encode_audio(create_silence(600))
 
     with pytest.raises(AudioTooLongError, match="max_seconds=5"):
-        decode_audio(audio_file, max_seconds=5)
+        read_audio(audio_file, max_seconds=5)
 
     assert audio_file.tell() < len(audio_file.getvalue()) / 2
+
+
+def test_duration_is_counted_at_the_sample_rate_of_the_file():
+    duration_seconds = measure_duration_seconds(SPEECH_DIRECTORY / "library.webm", max_seconds=60)
+
+    assert duration_seconds == pytest.approx(len(load_speech("library")) / SAMPLE_RATE, abs=0.1)
 
 
 @pytest.mark.parametrize(

@@ -21,8 +21,11 @@ def test_british_spelling_has_the_pronunciation_of_the_american_one():
     assert look_up_pronunciations("prioritise") == look_up_pronunciations("prioritize") != []
 
 
-def test_unlisted_word_gets_a_guessed_pronunciation():
+def test_unlisted_word_is_not_found():
     assert look_up_pronunciations("zhubin") == []
+
+
+def test_unlisted_word_gets_a_guessed_pronunciation():
     assert get_pronunciations("zhubin")[0][-3:] == ("B", "IH1", "N")
 
 

@@ -64,7 +64,13 @@ def test_mispronounced_word_names_its_weakest_phoneme():
 
     (word,) = [word for word in feedback.words if word.status is WordStatus.MISPRONOUNCED]
     assert (word.word, word.ipa, word.weakest_phoneme.ipa) == ("rice", "raɪs", "r")
-    assert "tongue back" in word.weakest_phoneme.tip
+
+
+def test_mispronounced_word_gets_advice_on_its_weakest_phoneme():
+    advice = evaluate_reading("lice", RICE_TEXT).advice[0]
+
+    assert advice.title == "Say “rice” more clearly"
+    assert "tongue back" in advice.detail
 
 
 def test_flagged_word_gets_a_drill_sentence():

@@ -28,10 +28,15 @@ def test_silence_has_no_lines():
     assert transcribe_lines(create_silence(3)) == []
 
 
-def test_line_starts_just_before_its_first_word(samples, second_onset_ms):
+def test_lines_do_not_overlap(samples):
     first, second = align_lines(samples, [LIBRARY_TEXT, COOKING_TEXT])
 
     assert first.end_ms <= second.start_ms
+
+
+def test_line_starts_just_before_its_first_word(samples, second_onset_ms):
+    _, second = align_lines(samples, [LIBRARY_TEXT, COOKING_TEXT])
+
     assert second_onset_ms - 400 < second.start_ms < second_onset_ms
 
 

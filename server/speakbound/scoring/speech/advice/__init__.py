@@ -1,0 +1,1 @@
+"""The changes that would raise a speaking score most."""
