@@ -8,11 +8,8 @@ const PHONE = {viewport: {width: 390, height: 844}, insets: {top: 47, bottom: 34
 const SMALL_PHONE = {viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}};
 
 const DEFAULT_VARIANT = {suffix: 'light', colorScheme: 'light', ...PHONE};
-const VARIANTS = [
-  DEFAULT_VARIANT,
-  {suffix: 'dark', colorScheme: 'dark', ...PHONE},
-  {suffix: 'small', colorScheme: 'light', ...SMALL_PHONE},
-];
+export const SMALL_VARIANT = {suffix: 'small', colorScheme: 'light', ...SMALL_PHONE};
+const VARIANTS = [DEFAULT_VARIANT, {suffix: 'dark', colorScheme: 'dark', ...PHONE}, SMALL_VARIANT];
 
 /** A running timer or level meter never gives two equal pictures. */
 const MAX_SCREENSHOT_COUNT = 4;
@@ -59,14 +56,14 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Returns `captureScreen(name)`, which saves and checks the current screen in every variant. */
+/** Returns `captureScreen(name, variants?)`, which saves and checks the screen in each variant. */
 export async function createScreenCapture(page: Page, outputDirectory: string) {
   const session = await page.context().newCDPSession(page);
   await mkdir(outputDirectory, {recursive: true});
   await applyVariant(page, session, DEFAULT_VARIANT);
 
-  return async (name: string) => {
-    for (const variant of VARIANTS) {
+  return async (name: string, variants = VARIANTS) => {
+    for (const variant of variants) {
       const fileName = `${name}-${variant.suffix}.png`;
       await applyVariant(page, session, variant);
       await writeFile(path.join(outputDirectory, fileName), await takeStableScreenshot(page));

@@ -1,5 +1,6 @@
 import {expect, test} from '../harness/fixtures';
-import {SHORT_MOCK_TITLE} from '../steps/shortMocks';
+import {submitChoices} from '../steps/progress';
+import {SHORT_MOCK_TITLE, takeShortMock} from '../steps/shortMocks';
 import {
   fillBlanks,
   finishSectionEarly,
@@ -77,6 +78,49 @@ test('results that await a plan', async ({page, signInLearner, captureScreen}) =
   }));
   await expect(getButton(page, 'See plans')).toBeVisible();
   await captureScreen('results-awaiting-plan');
+});
+
+test('unmarked review', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner();
+  await submitWithResult(page, () => ({reviews: []}));
+  await getButton(page, /^Listening/).click();
+  await expect(page.getByRole('heading', {name: 'Not marked yet'})).toBeVisible();
+  await captureScreen('review-unmarked');
+});
+
+test('abandoned attempt', async ({page, createLearner, signInAs, captureScreen}) => {
+  const learner = await createLearner();
+  await submitChoices(learner, 'IELTS level check', [2]);
+  const [summary] = (await learner.callApi('GET', '/attempts')).attempts;
+  const result = await learner.callApi('GET', `/attempts/${summary.id}`);
+  // The server abandons an attempt only after 24 hours.
+  const overrides = {state: 'abandoned', submittedAt: null};
+  await page.route('**/attempts?*', route =>
+    route.fulfill({json: {attempts: [{...summary, ...overrides}], nextCursor: null}}),
+  );
+  await page.route('**/attempts/*', route => route.fulfill({json: {...result, ...overrides}}));
+  await signInAs(learner);
+  await getButton(page, 'See progress').click();
+  await getButton(page, /Not finished/).click();
+  await expect(getButton(page, 'Open the test')).toBeVisible();
+  await captureScreen('results-unfinished');
+});
+
+test('wrong sentence in a TOEFL mock', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({goal: 'toefl', plan: 'FULL_1Y'});
+  // The microphone plays hometown.wav, which is not the sentence to repeat.
+  await takeShortMock(page, 'toefl');
+  await expect(getButton(page, /^Speaking.*Estimate/)).toBeVisible({timeout: 120_000});
+  await expect(page.getByText('0.0', {exact: true})).toBeVisible();
+  await expect(page.getByText(/couldn’t be scored/)).toBeHidden();
+  await page
+    .getByRole('heading', {name: 'Your spoken answers'})
+    .evaluate(heading => heading.scrollIntoView());
+  await captureScreen('results-wrong-sentence');
+
+  await getButton(page, 'See feedback').first().click();
+  await expect(page.getByRole('heading', {name: 'We heard different words'})).toBeVisible();
+  await captureScreen('speaking-feedback-wrong-sentence');
 });
 
 test('refused submission', async ({page, signInLearner, captureScreen}) => {

@@ -25,12 +25,17 @@ In 2005, the car was the most common choice, and only a small group of students 
 
 Twenty years later, the picture was very different. The share of drivers fell sharply, and cycling became more popular than before. Bus use also grew, but walking stayed at almost the same level. These informations show that students now prefer cheaper and greener transport, and that the bicycle had the biggest increase of all the ways of travelling.`;
 
-/** Reopens the feedback screen with `overrides` applied to every evaluation. */
-async function overrideEvaluations(page, overrides) {
+/** Applies `overrides` to every evaluation that the app reads from now on. */
+async function routeEvaluations(page, overrides) {
   await page.route('**/evals/*', async route => {
     const response = await route.fetch();
     await route.fulfill({response, json: {...(await response.json()), ...overrides}});
   });
+}
+
+/** Reopens the feedback screen with `overrides` applied to every evaluation. */
+async function overrideEvaluations(page, overrides) {
+  await routeEvaluations(page, overrides);
   await getButton(page, 'Back').click();
   await getButton(page, 'See feedback').click();
 }
@@ -163,6 +168,18 @@ test('word drill', async ({page, captureScreen}) => {
   await getButton(page, 'Start recording').click();
   await expect(getHeading(page, 'Not quite yet')).toBeVisible();
   await captureScreen('word-drill-result');
+
+  const clearWords = createSpokenWords(createSpeakingFeedback().transcript, {three: {score: 90}});
+  await routeEvaluations(page, {speaking: createSpeakingFeedback({words: clearWords})});
+  await getButton(page, 'Try again').click();
+  await expect(getHeading(page, 'Clear this time')).toBeVisible();
+  await captureScreen('word-drill-clear');
+
+  await getButton(page, 'Finish').click();
+  await routeEvaluations(page, {speaking: createSpeakingFeedback({drills: []})});
+  await getButton(page, 'Drill 1 word').click();
+  await expect(getHeading(page, 'Nothing to drill')).toBeVisible();
+  await captureScreen('word-drill-empty');
 });
 
 test('writing feedback', async ({page, captureScreen}) => {

@@ -40,6 +40,19 @@ test('practice loading and error', async ({page, signInLearner, captureScreen}) 
   await captureScreen('practice-error');
 });
 
+test('catalogue without interviews', async ({page, signInLearner, captureScreen}) => {
+  await page.route('**/content*', async route => {
+    const response = await route.fetch();
+    const cataloguePage = await response.json();
+    const items = cataloguePage.items.filter(item => item.interviewType === null);
+    await route.fulfill({response, json: {...cataloguePage, items}});
+  });
+  await signInLearner();
+  await page.getByRole('tab', {name: 'Interviews'}).click();
+  await expect(getButton(page, 'Check again')).toBeVisible();
+  await captureScreen('interviews-empty');
+});
+
 test('listening library', async ({page, signInLearner, captureScreen}) => {
   await signInLearner({plan: 'FULL_1Y'});
   await page.getByRole('tab', {name: 'Practice'}).click();

@@ -1,5 +1,7 @@
 import {createFigure} from '../../test/factories/questions';
 import {expect, test} from '../harness/fixtures';
+import {SMALL_VARIANT} from '../harness/screenshots';
+import {openSection} from '../steps/feedback';
 import {SHORT_MOCK_TITLE, takeShortMock} from '../steps/shortMocks';
 import {
   closeSheet,
@@ -141,6 +143,20 @@ test('speaking and unsent results', async ({page, signInLearner, setOffline, cap
 
   await getButton(page, 'All questions').click();
   await captureScreen('review-grid');
+});
+
+test('recording that is too short', async ({page, signInLearner, captureScreen}) => {
+  await signInLearner({plan: 'FULL_1Y'});
+  await openSection(page, 'speaking');
+  await getButton(page, 'Skip').click();
+  await page.setViewportSize(SMALL_VARIANT.viewport);
+  await getButton(page, 'Start preparation').click();
+  await getButton(page, 'Start speaking now').click();
+  await getButton(page, 'Finish answer').click();
+  await expect(page.getByText('Too short')).toBeInViewport({ratio: 1});
+  await expect(page.getByText('Hold the phone close')).toBeInViewport({ratio: 1});
+  // A taller variant would reset the scroll offset.
+  await captureScreen('speaking-too-short', [SMALL_VARIANT]);
 });
 
 test('listening before the questions', async ({page, signInLearner, captureScreen}) => {

@@ -49,13 +49,14 @@ export const feedback = {
   },
   unscorable: {
     title: 'We couldn’t score this',
+    differentTextTitle: 'We heard different words',
     unreadable_audio: 'The recording is damaged, so we can’t hear it. Please record it again.',
     too_long: 'The recording is longer than we can score. Record a shorter answer.',
     silence: 'The recording is silent. Check that the microphone isn’t covered, then record again.',
     no_speech:
       'We heard sound but no English speech. Find a quieter place and hold the phone closer.',
     different_text:
-      'That didn’t sound like the sentence to say. Listen to it once more and use the same words.',
+      'Only the given sentence earns marks. Listen to it once more and say it word for word.',
     too_short: 'There isn’t enough writing to judge. Aim for several full sentences next time.',
     not_english: 'This doesn’t read as English, so we can’t give it a score.',
   },

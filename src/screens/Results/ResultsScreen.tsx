@@ -72,7 +72,7 @@ export function ResultsScreen({navigation, route}: RootScreenProps<'Results'>): 
   // A cached result can predate the submission.
   const isUnfinished = resultQuery.isSuccess && !resultQuery.isFetching;
   return (
-    <StackScreen title={t('results.title')} backIcon="close">
+    <StackScreen title={item?.title ?? t('results.title')} backIcon="close">
       {item && isUnfinished ? (
         <EmptyState
           illustration="test"

@@ -76,7 +76,7 @@ test('a mispronounced word names its weakest phoneme', async () => {
 test('a different sentence gets no score', async () => {
   await recordFirstDrill({unscorableReason: 'different_text'});
 
-  expect(await screen.findByText('We couldn’t score this')).toBeOnTheScreen();
+  expect(await screen.findByText('We heard different words')).toBeOnTheScreen();
 });
 
 test('Skip shows the next word', async () => {

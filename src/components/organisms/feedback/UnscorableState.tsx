@@ -9,5 +9,7 @@ type UnscorableStateProps = {reason: NonNullable<Schemas['EvaluationView']['unsc
 /** Explains why a recording has no score. */
 export function UnscorableState({reason}: UnscorableStateProps): ReactElement {
   const {t} = useTranslation('feedback', {keyPrefix: 'unscorable'});
-  return <EmptyState illustration="microphone" title={t('title')} message={t(reason)} />;
+  // In a mock, Results shows a score of zero for different text.
+  const title = t(reason === 'different_text' ? 'differentTextTitle' : 'title');
+  return <EmptyState illustration="microphone" title={title} message={t(reason)} />;
 }
