@@ -10,7 +10,7 @@ import {Text} from '../../atoms/Text';
 import {SpeakButton} from '../../molecules/SpeakButton';
 
 /** Words of this length overflow a line at the next larger size. */
-const LONG_WORD_PATTERN = /\S{12}/;
+const LONG_WORD_PATTERN = /\S{11}/;
 const NARROW_LONG_WORD_PATTERN = /\S{9}/;
 
 interface WordTitleProps {
