@@ -11,9 +11,9 @@ export function formatScore(score: number | null | undefined): string {
 }
 
 /** "+0.5", "−2" or "0". */
-export function formatScoreChange(change: number): string {
-  const magnitude = formatScore(Math.abs(change));
-  if (magnitude === '0') {
+export function formatScoreChange(change: number, formatMagnitude = formatScore): string {
+  const magnitude = formatMagnitude(Math.abs(change));
+  if (Number(magnitude) === 0) {
     return magnitude;
   }
   return `${change > 0 ? '+' : '−'}${magnitude}`;

@@ -3,10 +3,12 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {formatScoreChange} from '../../../utils/formatScore';
+import {type formatScore, formatScoreChange} from '../../../utils/formatScore';
 import {Badge} from '../../atoms/Badge';
 
-export function ScoreChange({change}: {change: number}): ReactElement {
+type ScoreChangeProps = {change: number; formatMagnitude?: typeof formatScore};
+
+export function ScoreChange({change, formatMagnitude}: ScoreChangeProps): ReactElement {
   const {t} = useTranslation('feedback');
   if (change === 0) {
     return <Badge tone="neutral" label={t('score.unchanged')} />;
@@ -15,7 +17,7 @@ export function ScoreChange({change}: {change: number}): ReactElement {
     <Badge
       tone={change > 0 ? 'accent' : 'warning'}
       icon={change > 0 ? TrendingUp : TrendingDown}
-      label={formatScoreChange(change)}
+      label={formatScoreChange(change, formatMagnitude)}
     />
   );
 }

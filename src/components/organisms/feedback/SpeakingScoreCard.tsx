@@ -60,7 +60,7 @@ function BandComparison({
             <Text variant="labelSmall">
               {t('score.previous', {score: formatBand(previousValue)})}
             </Text>
-            <ScoreChange change={band.value - previousValue} />
+            <ScoreChange change={band.value - previousValue} formatMagnitude={formatBand} />
           </Row>
         )}
         {band.toeflBand !== null && (

@@ -65,6 +65,15 @@ test('shows the earlier scores beside the new ones', async () => {
   expect(screen.getByText('was 70')).toBeOnTheScreen();
 });
 
+test('writes a gain of a whole band with one decimal', async () => {
+  await renderFeedback(
+    {},
+    {previousScores: {pronunciation: 70, accuracy: 61, fluency: 83, bandOrScore: 5}},
+  );
+
+  expect(screen.getByText('+1.0')).toBeOnTheScreen();
+});
+
 test('warns when it is off topic', async () => {
   await renderFeedback({relevance: {score: 8, level: 'off_topic'}});
 
