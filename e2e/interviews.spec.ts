@@ -1,5 +1,10 @@
 import {expect, test} from './harness/fixtures';
-import {answerInterviewer, openLevelCheck, skipQuestions} from './steps/interviews';
+import {
+  answerInterviewer,
+  LEVEL_CHECK_QUESTION_COUNT,
+  openLevelCheck,
+  skipQuestions,
+} from './steps/interviews';
 import {downloadOpenItem} from './steps/offline';
 import {getButton} from './steps/tests';
 
@@ -33,16 +38,16 @@ test.describe('a downloaded interview that was started offline', () => {
   });
 
   test('resumes at the same question after a restart', async ({page}) => {
-    await expect(page.getByRole('status', {name: 'Question 2 of 4'})).toBeVisible();
+    await expect(page.getByRole('status', {name: 'Question 2 of 10'})).toBeVisible();
   });
 
   test('gets its report after reconnecting', async ({page, setOffline}) => {
-    await skipQuestions(page, 3);
+    await skipQuestions(page, LEVEL_CHECK_QUESTION_COUNT - 1);
     await getButton(page, 'See your report').click();
     await expect(page.getByText('Your report will arrive later')).toBeVisible();
 
     await setOffline(false);
 
-    await expect(page.getByText('1 of 8')).toBeVisible();
+    await expect(page.getByText('1 of 20')).toBeVisible();
   });
 });

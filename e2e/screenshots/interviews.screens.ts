@@ -1,5 +1,10 @@
 import {expect, test} from '../harness/fixtures';
-import {answerInterviewer, openLevelCheck, skipQuestions} from '../steps/interviews';
+import {
+  answerInterviewer,
+  LEVEL_CHECK_QUESTION_COUNT,
+  openLevelCheck,
+  skipQuestions,
+} from '../steps/interviews';
 import {getButton} from '../steps/tests';
 
 test.use({microphoneFile: 'visa.wav'});
@@ -40,7 +45,7 @@ test('conversation', async ({page, captureScreen}) => {
   await captureScreen('interviews-resume');
   await getButton(page, 'Resume').click();
   await getButton(page, 'Skip the follow-up').click();
-  await skipQuestions(page, 1);
+  await skipQuestions(page, LEVEL_CHECK_QUESTION_COUNT - 3);
   await getButton(page, 'See your report').click();
   await expect(page.getByRole('heading', {name: 'Delivery'})).toBeVisible();
   await captureScreen('interview-report');
@@ -55,7 +60,7 @@ test('offline', async ({page, captureScreen, setOffline}) => {
   await getButton(page, 'Start interview').click();
   await setOffline(true);
   await answerInterviewer(page);
-  await skipQuestions(page, 3);
+  await skipQuestions(page, LEVEL_CHECK_QUESTION_COUNT - 1);
   await captureScreen('mock-interview-offline');
   await getButton(page, 'See your report').click();
   await captureScreen('interview-report-offline');

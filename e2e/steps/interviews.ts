@@ -5,6 +5,8 @@ import {finishRecordingAfter, getButton} from './tests';
 /** The length of `visa.wav`, which names a course and a sponsor but no university or amount. */
 const ANSWER_SECONDS = 7;
 
+export const LEVEL_CHECK_QUESTION_COUNT = 10;
+
 export async function openLevelCheck(page: Page) {
   await page.getByRole('tab', {name: 'Interviews'}).click();
   await getButton(page, 'Take this interview').click();
