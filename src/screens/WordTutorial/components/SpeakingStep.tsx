@@ -55,6 +55,7 @@ export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement 
           {track && <PlayButton {...media} label={t('play')} />}
         </Row>
         <Button
+          variant={responseId ? 'secondary' : 'primary'}
           icon={Mic}
           label={t(responseId ? 'recordAgain' : 'record')}
           onPress={() => openRecorder()}
@@ -62,7 +63,6 @@ export function SpeakingStep({item, question}: SpeakingStepProps): ReactElement 
       </HeroCard>
       {attemptId !== undefined && responseId !== undefined && (
         <Button
-          variant="soft"
           label={t('feedback')}
           onPress={() => navigation.navigate('SpeakingFeedback', {attemptId, responseId})}
         />
