@@ -236,6 +236,22 @@ test('a cached result without a submission gives way to the error of its refetch
   expect(await screen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();
 });
 
+test('a submission that was refused for lack of a plan leads to Plans', async () => {
+  const api = createApi();
+  api.setError('put', '/attempts/{attempt_id}', {status: 403, code: 'plan_required'});
+  const params = ({dispatch}) => {
+    const {attemptId} = dispatch(startAttempt({item: ITEM, mode: 'mock'})).payload;
+    dispatch(submitAttempt({attemptId}));
+    return {attemptId};
+  };
+  const {getCurrentRoute} = await renderScreen(ResultsScreen, {api, params});
+  await screen.findByText('Part of this test wasn’t sent');
+
+  await pressButton('See plans');
+
+  expect(getCurrentRoute().name).toBe('Plans');
+});
+
 describe('an attempt that was submitted offline', () => {
   let services;
 

@@ -4,7 +4,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
+import {Button} from '../../../components/atoms/Button';
 import {Notice} from '../../../components/molecules/Notice';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import {getErrorCodeMessage, getErrorMessage} from '../../../i18n/errorMessages';
@@ -26,6 +28,7 @@ export function ResultNotice({
   onRetry,
 }: ResultNoticeProps): ReactElement | null {
   const {t} = useTranslation(['tests', 'common']);
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const {isAttemptUnsent, unsentRecordingCount, refusalCode, retry} = useSyncStatus(attemptId);
   const sections = result?.sectionScores ?? [];
@@ -35,12 +38,20 @@ export function ResultNotice({
 
   if (refusalCode !== null) {
     return (
-      <Notice
-        tone="error"
-        title={t('results.notice.refused')}
-        message={getErrorCodeMessage(refusalCode)}
-        action={{label: retryLabel, onPress: retry}}
-      />
+      <>
+        <Notice
+          tone="error"
+          title={t('results.notice.refused')}
+          message={getErrorCodeMessage(refusalCode)}
+          action={{label: retryLabel, onPress: retry}}
+        />
+        {refusalCode === 'plan_required' && (
+          <Button
+            label={t('common:actions.seePlans')}
+            onPress={() => navigation.navigate('Plans', {})}
+          />
+        )}
+      </>
     );
   }
   if (error && onRetry && isOnline && !isAttemptUnsent) {
