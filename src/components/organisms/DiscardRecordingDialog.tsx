@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -15,6 +16,7 @@ export function DiscardRecordingDialog({recorder}: {recorder: Recorder}): ReactE
   return (
     <LeaveConfirmation
       isDestructive
+      icon={Trash}
       title={t('record.discard.title')}
       message={t('record.discard.message')}
       confirmLabel={t('common:actions.discard')}

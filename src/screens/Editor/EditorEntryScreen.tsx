@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -50,6 +51,7 @@ export function EditorEntryScreen({
       {editor.hasUnsavedChanges && (
         <LeaveConfirmation
           isDestructive
+          icon={Trash}
           title={t('entry.leaveTitle')}
           message={t('entry.leaveMessage')}
           confirmLabel={t('common:actions.discard')}

@@ -39,6 +39,7 @@ export function BlankSlot({
       <Text
         weight={text ? 'semibold' : 'regular'}
         color={text ? 'text' : 'textSecondary'}
+        align={marker === undefined && !action?.icon ? 'center' : undefined}
         style={styles.text}
       >
         {text || placeholder}

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {Badge} from '../../../components/atoms/Badge';
 import {ListRow, type ListRowProps} from '../../../components/molecules/ListRow';
@@ -52,7 +53,11 @@ export function FormList<Entry>({
     const description = describeEntry(entry.value);
     const title = truncateTitle(description.title) || formatFormTitle({name, index});
     const row = {
-      leading: <Badge tone="neutral" label={String(index + 1)} />,
+      leading: (
+        <View style={styles.number}>
+          <Badge tone="neutral" label={String(index + 1)} />
+        </View>
+      ),
       ...description,
       title,
     };
@@ -84,3 +89,8 @@ function truncateTitle(title: string): string {
     ? `${title.slice(0, MAX_TITLE_LENGTH).trim()}…`
     : title.trim();
 }
+
+const styles = StyleSheet.create({
+  // Digits differ in width, which would misalign the titles.
+  number: {minWidth: 28, alignItems: 'center'},
+});

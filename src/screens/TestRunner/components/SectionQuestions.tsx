@@ -1,3 +1,4 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -34,6 +35,7 @@ export function SectionQuestions(): ReactElement {
       {overlay === 'notes' && <NotesSheet onClose={closeOverlay} />}
       <Dialog
         isVisible={overlay === 'skipWarning'}
+        icon={SkipForward}
         title={t('title')}
         message={t('message')}
         confirmLabel={t('confirm')}
