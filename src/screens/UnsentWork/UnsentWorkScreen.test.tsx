@@ -76,3 +76,12 @@ test('discards refused work after confirmation', async () => {
 
   expect(await screen.findByText('Nothing left to send')).toBeOnTheScreen();
 });
+
+test('work that was refused for lack of a plan leads to Plans', async () => {
+  api.setError('post', AUDIO_ROUTE, {status: 403, code: 'plan_required'});
+  const {getCurrentRoute} = await renderWithRecording();
+
+  await pressButton('See plans');
+
+  expect(getCurrentRoute().name).toBe('Plans');
+});

@@ -4,9 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/atoms/Button';
 import {Notice} from '../../../components/molecules/Notice';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {SeePlansButton} from '../../../components/molecules/SeePlansButton';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import {getErrorCodeMessage, getErrorMessage} from '../../../i18n/errorMessages';
@@ -28,7 +27,6 @@ export function ResultNotice({
   onRetry,
 }: ResultNoticeProps): ReactElement | null {
   const {t} = useTranslation(['tests', 'common']);
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const {isAttemptUnsent, unsentRecordingCount, refusalCode, retry} = useSyncStatus(attemptId);
   const sections = result?.sectionScores ?? [];
@@ -45,12 +43,7 @@ export function ResultNotice({
           message={getErrorCodeMessage(refusalCode)}
           action={{label: retryLabel, onPress: retry}}
         />
-        {refusalCode === 'plan_required' && (
-          <Button
-            label={t('common:actions.seePlans')}
-            onPress={() => navigation.navigate('Plans', {})}
-          />
-        )}
+        {refusalCode === 'plan_required' && <SeePlansButton />}
       </>
     );
   }

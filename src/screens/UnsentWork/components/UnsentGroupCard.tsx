@@ -13,6 +13,7 @@ import {ItemTile} from '../../../components/atoms/ItemTile';
 import {Column, Row} from '../../../components/atoms/Layout';
 import {Text} from '../../../components/atoms/Text';
 import {ButtonRow} from '../../../components/molecules/ButtonRow';
+import {SeePlansButton} from '../../../components/molecules/SeePlansButton';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import {getErrorCodeMessage} from '../../../i18n/errorMessages';
@@ -36,6 +37,7 @@ export function UnsentGroupCard({groupId}: {groupId: string}): ReactElement {
   const item = useAppSelector(state => selectAttemptItem(state, groupId));
   const {refusalCode, retry} = useSyncStatus(groupId);
   const status = getGroupStatus(entries, useIsOnline());
+  const isPlanRequired = refusalCode === 'plan_required';
   const contents = joinDetails(
     ...countEntriesByKind(entries).map(([kind, count]) => t(`unsent.kinds.${kind}`, {count})),
   );
@@ -61,9 +63,15 @@ export function UnsentGroupCard({groupId}: {groupId: string}): ReactElement {
           <Text color="textSecondary">
             {refusalCode === null ? t('unsent.retrying') : getErrorCodeMessage(refusalCode)}
           </Text>
+          {isPlanRequired && <SeePlansButton />}
           <ButtonRow>
             {status === 'refused' && <DiscardButton groupId={groupId} />}
-            <Button label={t('common:actions.retry')} size="medium" onPress={retry} />
+            <Button
+              label={t('common:actions.retry')}
+              variant={isPlanRequired ? 'secondary' : 'primary'}
+              size="medium"
+              onPress={retry}
+            />
           </ButtonRow>
         </>
       )}
