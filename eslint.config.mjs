@@ -131,8 +131,13 @@ export default defineConfig(
   },
   {
     files: ['e2e/**/*.ts'],
-    // Playwright reads a fixture's dependencies from this pattern, even when there are none.
-    rules: {'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}]},
+    languageOptions: {globals: {...globals.node, ...globals.browser, NodeJS: 'readonly'}},
+    rules: {
+      // Playwright reads a fixture's dependencies from this pattern, even when there are none.
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
+      // tsc skips these files, and `npm test` does not run the screenshot scenarios.
+      'no-undef': 'error',
+    },
   },
   {files: ['**/*.{js,mjs}'], languageOptions: {globals: globals.node}},
 );

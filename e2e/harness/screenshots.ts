@@ -9,7 +9,8 @@ const SMALL_PHONE = {viewport: {width: 320, height: 568}, insets: {top: 20, bott
 
 const DEFAULT_VARIANT = {suffix: 'light', colorScheme: 'light', ...PHONE};
 export const SMALL_VARIANT = {suffix: 'small', colorScheme: 'light', ...SMALL_PHONE};
-const VARIANTS = [DEFAULT_VARIANT, {suffix: 'dark', colorScheme: 'dark', ...PHONE}, SMALL_VARIANT];
+export const PHONE_VARIANTS = [DEFAULT_VARIANT, {suffix: 'dark', colorScheme: 'dark', ...PHONE}];
+const VARIANTS = [...PHONE_VARIANTS, SMALL_VARIANT];
 
 /** A running timer or level meter never gives two equal pictures. */
 const MAX_SCREENSHOT_COUNT = 4;

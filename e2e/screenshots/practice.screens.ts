@@ -1,4 +1,5 @@
 import {expect, test} from '../harness/fixtures';
+import {PHONE_VARIANTS, SMALL_VARIANT} from '../harness/screenshots';
 import {getButton} from '../steps/tests';
 
 test('practice list and filters', async ({page, signInLearner, captureScreen}) => {
@@ -37,7 +38,13 @@ test('practice loading and error', async ({page, signInLearner, captureScreen}) 
 
   failRequests();
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await captureScreen('practice-error');
+  await captureScreen('practice-error', PHONE_VARIANTS);
+
+  // A resize moves Home's level check prompt, which requests the catalogue again when it mounts.
+  await page.setViewportSize(SMALL_VARIANT.viewport);
+  await expect(getButton(page, 'Try again')).toBeHidden();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen('practice-error', [SMALL_VARIANT]);
 });
 
 test('catalogue without interviews', async ({page, signInLearner, captureScreen}) => {
